@@ -1,0 +1,59 @@
+@import '../global.css';
+
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../src/assets/fonts/Figtree-Regular.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../src/assets/fonts/Figtree-Medium.ttf');
+}
+
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../src/assets/fonts/Figtree-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../src/assets/fonts/Figtree-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+html.dark {
+  color-scheme: dark;
+}
+
+body {
+  overflow: hidden;
+  background: var(--color-background);
+  font-synthesis: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* On a phone, scroll indicators take no width and text inputs have no focus outline. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
