@@ -1,41 +1,63 @@
-import Svg, { Rect } from 'react-native-svg';
-import { MODULE_DRAWINGS } from './modules/moduleDrawings';
-import { PALETTE } from './palette';
+import Svg from 'react-native-svg';
 import { Placement } from './parts/Placement';
+import { AllDoneScene } from './scenes/AllDoneScene';
+import { AssetsScene } from './scenes/AssetsScene';
+import { ChecksScene } from './scenes/ChecksScene';
+import { ClosedSeasonScene } from './scenes/ClosedSeasonScene';
+import { CommentsScene } from './scenes/CommentsScene';
+import { DocumentsScene } from './scenes/DocumentsScene';
+import { ErrorScene } from './scenes/ErrorScene';
+import { IncidentsScene } from './scenes/IncidentsScene';
+import { JobsScene } from './scenes/JobsScene';
+import { NoResultsScene } from './scenes/NoResultsScene';
+import { NotFoundScene } from './scenes/NotFoundScene';
+import { NotificationsScene } from './scenes/NotificationsScene';
+import { OfflineScene } from './scenes/OfflineScene';
+import { ParksScene } from './scenes/ParksScene';
+import { RecordsScene } from './scenes/RecordsScene';
+import { ReportsScene } from './scenes/ReportsScene';
+import { RiskScene } from './scenes/RiskScene';
+import { SupportScene } from './scenes/SupportScene';
+import { SyncedScene } from './scenes/SyncedScene';
+import { TeamScene } from './scenes/TeamScene';
+import { TrainingScene } from './scenes/TrainingScene';
 
 const SCENES = {
-  parks: MODULE_DRAWINGS.playground,
-  checks: MODULE_DRAWINGS.risk,
-  allDone: MODULE_DRAWINGS.pool_hottub,
-  records: MODULE_DRAWINGS.permits,
-  incidents: MODULE_DRAWINGS.incidents,
-  jobs: MODULE_DRAWINGS.maintenance,
-  documents: MODULE_DRAWINGS.permits,
-  risk: MODULE_DRAWINGS.risk,
-  training: MODULE_DRAWINGS.training,
-  team: MODULE_DRAWINGS.contractors,
-  notifications: MODULE_DRAWINGS.emergency_plans,
-  support: MODULE_DRAWINGS.water_safety,
-  assets: MODULE_DRAWINGS.gas,
-  reports: MODULE_DRAWINGS.dse,
-  comments: MODULE_DRAWINGS.lone_working,
-  closedSeason: MODULE_DRAWINGS.security,
-  noResults: MODULE_DRAWINGS.weather,
-  offline: MODULE_DRAWINGS.lone_working,
-  error: MODULE_DRAWINGS.incidents,
-  notFound: MODULE_DRAWINGS.weather,
-  synced: MODULE_DRAWINGS.permits,
+  parks: ParksScene,
+  checks: ChecksScene,
+  allDone: AllDoneScene,
+  records: RecordsScene,
+  incidents: IncidentsScene,
+  jobs: JobsScene,
+  documents: DocumentsScene,
+  risk: RiskScene,
+  training: TrainingScene,
+  team: TeamScene,
+  notifications: NotificationsScene,
+  support: SupportScene,
+  assets: AssetsScene,
+  reports: ReportsScene,
+  comments: CommentsScene,
+  closedSeason: ClosedSeasonScene,
+  noResults: NoResultsScene,
+  offline: OfflineScene,
+  error: ErrorScene,
+  notFound: NotFoundScene,
+  synced: SyncedScene,
 };
 
 export type EmptyIllustrationName = keyof typeof SCENES;
 
-/** The 160 × 120 drawing for the empty state `name`. */
-export function EmptyIllustration({ name }: { name: EmptyIllustrationName }) {
+interface EmptyIllustrationProps {
+  name: EmptyIllustrationName;
+}
+
+/** The 160 × 120 scene for the empty state `name`. */
+export function EmptyIllustration({ name }: EmptyIllustrationProps) {
   const Scene = SCENES[name];
   return (
     <Svg width={160} height={120} viewBox="0 0 160 120" aria-hidden>
-      <Rect width={160} height={120} rx={56} fill={PALETTE.skyPale} />
-      <Placement x={44} y={24} scale={1.5}>
+      <Placement x={0} y={0}>
         <Scene />
       </Placement>
     </Svg>

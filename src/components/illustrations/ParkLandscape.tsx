@@ -37,7 +37,7 @@ export function ParkLandscape() {
     >
       <Circle cx={306} cy={46} r={30} fill={PALETTE.yellow} />
       <Path
-        d="M-505 60q90-40 190-8t170 10T0 54q50-24 125-2t145 12 120 2 150-14 170 2 185-4v80H-505z"
+        d="M-505 60q90-36 190-8t170 6q40-10 75-2t70-4q55-20 125 0t145 12q60-6 120 2t150-10 170-2 185-4v80H-505z"
         fill={PALETTE.cobalt}
       />
       {PINES.map(pine => (

@@ -1,15 +1,15 @@
 import { Path, Rect } from 'react-native-svg';
 import { PALETTE } from '../palette';
 
-/** A ladder against a building. */
+/** A stepladder with a height marker. */
 export function WorkingHeightDrawing() {
   return (
     <>
-      <Path d="M24 20h17v23H24z" fill={PALETTE.white} />
-      <Path d="M22 9h15l7 11H22z" fill={PALETTE.red} />
-      <Rect x={30} y={26} width={6} height={7} rx={1} fill={PALETTE.skyLight} strokeWidth={1.5} />
-      <Path d="M14.2 10h11l-5.4 27h-11z" fill={PALETTE.yellow} />
-      <Path d="M15.2 5L7.6 43M26.2 5l-7.6 38M12.9 16.7h11M11.5 23.5h11M10.2 30.2h11M4 43h40" />
+      <Path d="M26 10l8 33M22.5 29h8" />
+      <Path d="M12 10h14l-5 28H7z" fill={PALETTE.yellow} />
+      <Path d="M7 38l-.9 5M21 38l-.9 5M10.8 17h14M9.5 24h14M8.3 31h14" />
+      <Rect x={9.5} y={5} width={19} height={5} rx={2} fill={PALETTE.red} />
+      <Path d="M40 27V8M36.5 11.5L40 8l3.5 3.5" stroke={PALETTE.skyDark} />
     </>
   );
 }
