@@ -1,7 +1,7 @@
 /** Illustration colours. They are identical in the light and dark themes. */
 export const PALETTE = {
   navy: '#1E3A8A',
-  navyDark: '#172E73',
+  navyDark: '#101C4A',
   cobalt: '#2B4EB8',
   royalBlue: '#2563EB',
   blue: '#60A5FA',

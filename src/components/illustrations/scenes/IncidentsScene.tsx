@@ -14,7 +14,7 @@ export function IncidentsScene() {
     <>
       <Backdrop />
       <Sun x={120} y={32} />
-      <Cloud x={36} y={42} />
+      <Cloud x={29} y={54} scale={0.9} />
       <Placement x={26} y={33} scale={1.65}>
         <IncidentsDrawing />
       </Placement>

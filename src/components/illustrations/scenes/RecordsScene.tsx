@@ -12,7 +12,7 @@ export function RecordsScene() {
     <>
       <Backdrop />
       <Cloud x={46} y={28} />
-      <Sun x={126} y={38} scale={0.8} />
+      <Sun x={104} y={22} scale={0.8} />
       <Rect x={26} y={46} width={92} height={53} rx={5} fill={PALETTE.blue} />
       <Path
         d="M72 44c-10-7-26-7-40-4v51c14-3 30-3 40 3 10-6 26-6 40-3V40c-14-3-30-3-40 4z"

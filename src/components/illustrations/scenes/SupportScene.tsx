@@ -1,8 +1,8 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { PALETTE } from '../palette';
 import { Backdrop } from '../parts/Backdrop';
 import { Gull } from '../parts/Gull';
-import { Placement } from '../parts/Placement';
+import { Lifebuoy } from '../parts/Lifebuoy';
 
 /** A lighthouse and a lifebuoy. */
 export function SupportScene() {
@@ -16,19 +16,7 @@ export function SupportScene() {
       <Path d="M62 26h16v14H62z" fill={PALETTE.yellow} />
       <Path d="M58 26l12-12 12 12z" fill={PALETTE.red} />
       <Rect x={55} y={40} width={30} height={5} rx={2} fill={PALETTE.slate} />
-      <Placement x={111} y={87}>
-        <Circle r={12} stroke={PALETTE.white} strokeWidth={9} />
-        <Circle
-          r={12}
-          stroke={PALETTE.orange}
-          strokeWidth={9}
-          strokeDasharray="9.42 9.42"
-          strokeDashoffset={4.71}
-          strokeLinecap="butt"
-        />
-        <Circle r={16.5} />
-        <Circle r={7.5} />
-      </Placement>
+      <Lifebuoy x={111} y={88} scale={1.1} holeColor={PALETTE.yellowPale} />
       <Gull x={32} y={100} scale={0.9} />
     </>
   );
