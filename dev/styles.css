@@ -57,3 +57,8 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+/* An iframe has no env(safe-area-inset-*), so pad the element that measures them. */
+html[data-framed] body > [style*='safe-area-inset-top'] {
+  padding: 50px 0 26px !important;
+}

@@ -8,7 +8,8 @@ export const tailwindPlugin: Plugin = {
   name: 'tailwind',
   setup(build) {
     build.onLoad({ filter: /global\.css$/ }, async ({ path }) => {
-      const result = await postcss([tailwindcss()]).process(await readFile(path), { from: path });
+      const processor = postcss([tailwindcss('dev/tailwind.config.js')]);
+      const result = await processor.process(await readFile(path), { from: path });
       return { contents: result.css, loader: 'css' };
     });
   },

@@ -1,15 +1,12 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { KeyValueStore } from '../../src/services/Services';
 
-/** Returns a store over the localStorage keys that start with `namespace`. */
-export function createKeyValueStore(namespace: string): KeyValueStore {
-  const prefix = `${namespace}:`;
+export function createKeyValueStore(databaseName: string): KeyValueStore {
+  const store = createStore(databaseName, 'values');
   return {
-    getItem: async key => localStorage.getItem(prefix + key),
-    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
-    removeItem: async key => localStorage.removeItem(prefix + key),
-    getAllKeys: async () =>
-      Object.keys(localStorage)
-        .filter(key => key.startsWith(prefix))
-        .map(key => key.slice(prefix.length)),
+    getItem: async key => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: key => del(key, store),
+    getAllKeys: () => keys<string>(store),
   };
 }

@@ -1,0 +1,16 @@
+import { storageKeys } from './storageKeys';
+import { createStoredState } from './storedState';
+
+export interface DeviceSettings {
+  isAirplaneMode: boolean;
+  isCameraDenied: boolean;
+  isPhotoLibraryDenied: boolean;
+  areNotificationsDenied: boolean;
+}
+
+export const deviceSettings = createStoredState<DeviceSettings>(storageKeys.deviceSettings, {
+  isAirplaneMode: false,
+  isCameraDenied: false,
+  isPhotoLibraryDenied: false,
+  areNotificationsDenied: false,
+});
