@@ -1,0 +1,28 @@
+// Packages that publish ES modules, Flow or JSX under the "react-native" export condition.
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@formatjs',
+  '@notifee',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'nativewind',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
+  testTimeout: 60_000,
+  globalSetup: './jest/compileStyles.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['./jest/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
