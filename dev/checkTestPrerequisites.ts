@@ -1,0 +1,4 @@
+import { checkServerPrerequisites, findChromium } from './prerequisites';
+
+findChromium();
+checkServerPrerequisites();
