@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { format, setHours, setMinutes } from 'date-fns';
+import { format, setHours, setMinutes, startOfMinute } from 'date-fns';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import type { DateTimePickerProps } from '../../src/services/Services';
@@ -26,7 +26,10 @@ export function DateTimePicker({
         className="flex h-full overflow-y-auto bg-black/50 p-4"
         onClick={event => event.stopPropagation()}
       >
-        <div className="m-auto flex w-full max-w-[340px] flex-col gap-3 rounded-sheet bg-surface p-5 text-foreground shadow-2xl">
+        <div
+          tabIndex={-1}
+          className="m-auto flex outline-none w-full max-w-[340px] flex-col gap-3 rounded-sheet bg-surface p-5 text-foreground shadow-2xl"
+        >
           <h2 className="font-bold text-figure">{format(selection, TITLE_FORMATS[mode])}</h2>
           {mode !== 'time' && <Calendar value={selection} onChange={setSelection} />}
           {mode !== 'date' && (
@@ -54,7 +57,7 @@ export function DateTimePicker({
             </button>
             <button
               type="submit"
-              onClick={() => onConfirm(new Date(selection.getTime()))}
+              onClick={() => onConfirm(startOfMinute(selection.getTime()))}
               className="rounded-control bg-action text-on-brand"
             >
               {confirmLabel}

@@ -20,12 +20,12 @@ export function MailInbox() {
 
   if (!messages?.length) {
     return (
-      <p className="flex flex-col items-center gap-2 rounded-card border border-border bg-surface p-6 text-center text-label text-foreground-muted">
+      <div className="flex flex-col items-center gap-2 rounded-card border border-border bg-surface p-6 text-center text-label text-foreground-muted">
         <Glyph name={messages ? 'email-outline' : 'email-off-outline'} size={28} />
         {messages
           ? 'Sign-in codes and every other e-mail arrive here, whatever the address.'
           : 'The inbox is not responding. Check the terminal that runs the server.'}
-      </p>
+      </div>
     );
   }
   return (

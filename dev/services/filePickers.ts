@@ -44,12 +44,10 @@ async function pickFiles(
   }
   try {
     const files = await Promise.all(
-      selectedFiles
-        .slice(0, maxCount)
-        .map(async file => ({
-          uri: URL.createObjectURL(await convertFile(file)),
-          name: file.name,
-        })),
+      selectedFiles.slice(0, maxCount).map(async file => ({
+        uri: URL.createObjectURL(await convertFile(file)),
+        name: file.name,
+      })),
     );
     return { status: 'picked', files };
   } catch {
