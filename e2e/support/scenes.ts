@@ -14,7 +14,7 @@ import { getSeededUser } from './seededUsers';
  */
 type SceneRole = TestRole | 'emptyOrganisation' | 'newUser' | 'signedOut';
 
-interface SceneContext {
+export interface SceneContext {
   page: Page;
   phone: Phone;
   inbox: Inbox;
@@ -30,6 +30,8 @@ interface Scene {
   prepare?(context: SceneContext): Promise<unknown>;
   /** Goes from the app's first screen to the state to capture. */
   navigate?(context: SceneContext): Promise<unknown>;
+  /** Turns airplane mode on once the screen has loaded. */
+  isOffline?: boolean;
 }
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -60,7 +62,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** Declares one test per scene, which captures it in each theme and width and runs axe on it. */
 export function defineScenes(area: string, scenes: Scene[]): void {
-  for (const { name, role, prepare, navigate } of scenes) {
+  for (const { name, role, prepare, navigate, isOffline } of scenes) {
     test(`${area}-${name}`, async ({ page, phone, inbox, accounts, request }) => {
       const user = await getSceneUser(role, accounts, request);
       const context = { page, phone, inbox, accounts, user };
@@ -69,6 +71,9 @@ export function defineScenes(area: string, scenes: Scene[]): void {
       await phone.setTextScale(TEXT_SCALE);
       await navigate?.(context);
       await phone.waitUntilIdle();
+      if (isOffline) {
+        await phone.setAirplaneMode(true);
+      }
 
       for (const theme of THEMES) {
         for (const width of WIDTHS) {
