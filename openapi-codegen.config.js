@@ -1,0 +1,16 @@
+/** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
+module.exports = {
+  schemaFile: './server/openapi.json',
+  apiFile: './src/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/api/generatedApi.ts',
+  exportName: 'api',
+  hooks: true,
+  tag: true,
+  useUnknown: true,
+  // File transfers and the support desk's web pages are not JSON, so they get no endpoint here.
+  filterEndpoints: (_name, { operation }) =>
+    Object.values(operation.responses).every(
+      response => !response.content || 'application/json' in response.content,
+    ),
+};

@@ -1,0 +1,25 @@
+-- Up Migration
+
+CREATE TABLE audit_events (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  park_id uuid REFERENCES parks,
+  actor_id uuid NOT NULL REFERENCES users,
+  actor_name text NOT NULL,
+  action text NOT NULL,
+  entity_type text NOT NULL,
+  entity_id uuid NOT NULL,
+  entity_label text NOT NULL,
+  detail text,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON audit_events (org_id, created_at, id);
+CREATE INDEX ON audit_events (park_id, created_at, id);
+
+CREATE FUNCTION reject_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION 'audit_events is append-only';
+END $$;
+
+CREATE TRIGGER audit_events_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_audit_change();

@@ -1,0 +1,25 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.js';
+import { handleError, handleUnknownPath } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import type { Route } from './http/route.js';
+import { createRouter } from './http/router.js';
+import { ROUTES } from './routes.js';
+
+export function createApp(dependencies: Dependencies, routes: Route[] = ROUTES): Express {
+  const app = express();
+  app.set('etag', false);
+  app.set('trust proxy', dependencies.config.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // Android shares one HTTP cache between all accounts on the phone.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(createRouter(routes, dependencies));
+  app.use(handleUnknownPath);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { BackgroundJob } from '../../worker/backgroundJob.js';
+
+export const fileBackgroundJobs: BackgroundJob[] = [];

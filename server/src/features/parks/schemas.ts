@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { createRequiredTextSchema, idSchema } from '../../http/schemas.js';
+import { moduleKeySchema } from '../modules/moduleKeys.js';
+
+const POSTCODE_MESSAGE = 'Enter a UK postcode like LA23 1LF.';
+
+/** Accepts any case and spacing, and outputs "LA23 1LF". */
+const postcodeSchema = z
+  .string(POSTCODE_MESSAGE)
+  .overwrite(text => {
+    const characters = text.replace(/\s/g, '').toUpperCase();
+    return `${characters.slice(0, -3)} ${characters.slice(-3)}`;
+  })
+  .regex(/^[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}$/, POSTCODE_MESSAGE);
+
+export const parkSchema = z
+  .object({
+    id: idSchema,
+    orgId: idSchema,
+    name: z.string(),
+    postcode: z.string(),
+    enabledModules: z.array(moduleKeySchema),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'Park' });
+
+export const createParkBodySchema = z.object({
+  name: createRequiredTextSchema('park name'),
+  postcode: postcodeSchema,
+});
+
+export type Park = z.output<typeof parkSchema>;
+export type CreateParkBody = z.output<typeof createParkBodySchema>;

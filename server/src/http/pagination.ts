@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { idSchema } from './schemas.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 500;
+
+/** The sort key and id of the last row of the previous page. */
+export interface Cursor<SortKey> {
+  sortKey: SortKey;
+  id: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+function decodeCursor(encodedCursor: string): unknown {
+  try {
+    return JSON.parse(Buffer.from(encodedCursor, 'base64url').toString());
+  } catch {
+    return undefined;
+  }
+}
+
+/** The `cursor` and `limit` parameters of a list whose sort key matches `sortKeySchema`. */
+export function createPageQuerySchema<SortKey>(sortKeySchema: z.ZodType<SortKey>) {
+  const cursorSchema = z.object({ sortKey: sortKeySchema, id: idSchema });
+  return z.object({
+    cursor: z
+      .string()
+      .transform((encodedCursor, context): Cursor<SortKey> => {
+        const result = cursorSchema.safeParse(decodeCursor(encodedCursor));
+        if (!result.success) {
+          context.addIssue('This list is out of date. Refresh it and try again.');
+          return z.NEVER;
+        }
+        return result.data;
+      })
+      .optional(),
+    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  });
+}
+
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Builds a page from `rows` selected with `LIMIT limit + 1`; the extra row signals a next page. */
+export function toPage<Row extends { id: string }>(
+  rows: Row[],
+  limit: number,
+  getSortKey: (row: Row) => unknown,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (rows.length <= limit || !lastItem) {
+    return { items, nextCursor: null };
+  }
+  const cursor: Cursor<unknown> = { sortKey: getSortKey(lastItem), id: lastItem.id };
+  return { items, nextCursor: Buffer.from(JSON.stringify(cursor)).toString('base64url') };
+}

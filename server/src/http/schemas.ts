@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_LONG_TEXT_LENGTH = 5000;
+export const MAX_PHOTO_COUNT = 20;
+
+const YEAR_RANGE_MESSAGE = 'Choose a date between 1950 and 2099.';
+const isInYearRange = (isoText: string) => isoText >= '1950' && isoText < '2100';
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const photoIdsSchema = z
+  .array(idSchema)
+  .max(MAX_PHOTO_COUNT, `Add up to ${MAX_PHOTO_COUNT} photos.`);
+
+/** A calendar date, "YYYY-MM-DD", in a request or a response. */
+export const dateSchema = z.iso.date().refine(isInYearRange, YEAR_RANGE_MESSAGE);
+
+/** An ISO 8601 instant in a request, parsed to a Date. Responses use `z.date()`. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .refine(isInYearRange, YEAR_RANGE_MESSAGE)
+  .transform(isoText => new Date(isoText));
+
+export const booleanQuerySchema = z.stringbool().meta({ type: 'boolean' });
+
+/** Trimmed text that may be empty. `label` is the user's word for the field, such as "title". */
+export function createTextSchema(label: string, maxLength = MAX_NAME_LENGTH) {
+  return (
+    z
+      .string(`Enter the ${label}.`)
+      .trim()
+      .normalize()
+      .max(maxLength, `Keep the ${label} to ${maxLength.toLocaleString('en-GB')} characters.`)
+      // PostgreSQL stores neither NUL nor an unpaired surrogate.
+      .refine(
+        text => !text.includes('\0') && text.isWellFormed(),
+        `The ${label} contains a character that can’t be saved.`,
+      )
+  );
+}
+
+export function createRequiredTextSchema(label: string, maxLength = MAX_NAME_LENGTH) {
+  return createTextSchema(label, maxLength).min(1, `Enter the ${label}.`);
+}
+
+/** A search query, parsed to an ILIKE pattern in which the user's % and _ are literal. */
+export const searchPatternSchema = createTextSchema('search')
+  .transform(text => `%${text.replace(/[\\%_]/g, '\\$&')}%`)
+  .optional();

@@ -1,0 +1,12 @@
+import { fileBackgroundJobs } from '../features/files/backgroundJobs.js';
+import { notificationBackgroundJobs } from '../features/notifications/backgroundJobs.js';
+import { schedulingBackgroundJobs } from '../features/scheduling/backgroundJobs.js';
+import { sendMailJob } from '../mail/queue.js';
+import type { BackgroundJob } from './backgroundJob.js';
+
+export const BACKGROUND_JOBS: BackgroundJob[] = [
+  sendMailJob,
+  ...fileBackgroundJobs,
+  ...notificationBackgroundJobs,
+  ...schedulingBackgroundJobs,
+];
