@@ -1,0 +1,71 @@
+import type { StarterTemplate } from '../types.js';
+
+export const COSHH_TEMPLATES: StarterTemplate[] = [
+  {
+    key: 'chemical-store',
+    moduleKey: 'coshh',
+    title: 'Chemical store check',
+    summary: 'Keep cleaning, grounds and pool chemicals locked up and apart.',
+    guidanceTitle: 'COSHH Regulations',
+    assetType: null,
+    recurrence: 'weekly',
+    recurrenceInterval: 1,
+    dueTimes: ['12:00'],
+    runsDuringClosedPeriod: false,
+    items: [
+      { id: 'locked', label: 'Is the store kept locked?', kind: 'bool' },
+      { id: 'containers', label: 'Is every container labelled and closed?', kind: 'bool' },
+      { id: 'bunds', label: 'Are liquids standing in a bund or drip tray?', kind: 'bool' },
+      {
+        id: 'separation',
+        label: 'Are acids stored away from chlorine?',
+        kind: 'bool',
+        guidance: 'They give off toxic gas if they mix.',
+        allowNotApplicable: true,
+      },
+      { id: 'protection', label: 'Are PPE, eyewash and the spill kit ready?', kind: 'bool' },
+    ],
+  },
+  {
+    key: 'coshh-review',
+    moduleKey: 'coshh',
+    title: 'COSHH assessment review',
+    summary: 'Match the products on the shelves to your data sheets and assessments.',
+    guidanceTitle: 'COSHH regulation 6',
+    assetType: null,
+    recurrence: 'yearly',
+    recurrenceInterval: 1,
+    dueTimes: ['16:00'],
+    runsDuringClosedPeriod: true,
+    items: [
+      { id: 'inventory', label: 'Is every product on the inventory?', kind: 'bool' },
+      { id: 'data-sheets', label: 'Does each have a current data sheet?', kind: 'bool' },
+      {
+        id: 'assessments',
+        label: 'Has each hazardous product been assessed?',
+        kind: 'bool',
+        guidance:
+          'You need your own assessment of how it is used, as well as the supplier’s sheet.',
+      },
+      { id: 'briefing', label: 'Do the people who use them know the controls?', kind: 'bool' },
+    ],
+  },
+  {
+    key: 'respirator-check',
+    moduleKey: 'coshh',
+    title: 'Respirator check',
+    summary: 'Make sure a reusable mask will still protect the person who wears it.',
+    guidanceTitle: 'HSG53',
+    assetType: 'Respirator',
+    recurrence: 'monthly',
+    recurrenceInterval: 1,
+    dueTimes: ['15:00'],
+    runsDuringClosedPeriod: false,
+    items: [
+      { id: 'seal', label: 'Is the face seal soft and free of splits?', kind: 'bool' },
+      { id: 'straps', label: 'Are the straps and valves sound?', kind: 'bool' },
+      { id: 'filters', label: 'Are the filters the right type and in date?', kind: 'bool' },
+      { id: 'storage', label: 'Is it stored clean and dry?', kind: 'bool' },
+    ],
+  },
+];

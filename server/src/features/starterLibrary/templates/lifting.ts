@@ -1,0 +1,68 @@
+import type { StarterTemplate } from '../types.js';
+
+export const LIFTING_TEMPLATES: StarterTemplate[] = [
+  {
+    key: 'lifting-pre-use',
+    moduleKey: 'lifting',
+    title: 'Lifting check before use',
+    summary: 'Look over a hoist, jack or sling before it takes any weight.',
+    guidanceTitle: 'LOLER',
+    assetType: 'Lifting equipment',
+    recurrence: 'on_demand',
+    recurrenceInterval: 1,
+    dueTimes: [],
+    runsDuringClosedPeriod: true,
+    items: [
+      { id: 'marking', label: 'Can you read the safe working load?', kind: 'bool' },
+      { id: 'load', label: 'Is the load within that limit?', kind: 'bool' },
+      { id: 'damage', label: 'Any cracks, fraying or leaks?', kind: 'bool', expectedValue: false },
+      { id: 'report', label: 'Is its thorough examination in date?', kind: 'bool' },
+    ],
+  },
+  {
+    key: 'hoist-and-sling-examination',
+    moduleKey: 'lifting',
+    title: 'Hoist and sling examination',
+    summary: 'Record the six-monthly examination of an accessory or anything that lifts people.',
+    guidanceTitle: 'LOLER regulation 9',
+    assetType: 'Lifting equipment',
+    recurrence: 'monthly',
+    recurrenceInterval: 6,
+    dueTimes: ['16:00'],
+    runsDuringClosedPeriod: true,
+    items: [
+      { id: 'examined', label: 'Has a competent person examined it?', kind: 'bool' },
+      { id: 'safe', label: 'Was it passed as safe to use?', kind: 'bool' },
+      { id: 'report', label: 'Is the report saved in Documents?', kind: 'bool' },
+      { id: 'examiner', label: 'Examiner and company', kind: 'text' },
+    ],
+  },
+  {
+    key: 'lifting-equipment-examination',
+    moduleKey: 'lifting',
+    title: 'Lifting equipment examination',
+    summary: 'Record the yearly examination of a loader or other machine that never lifts people.',
+    guidanceTitle: 'LOLER regulation 9',
+    assetType: 'Lifting equipment',
+    recurrence: 'yearly',
+    recurrenceInterval: 1,
+    dueTimes: ['16:00'],
+    runsDuringClosedPeriod: true,
+    items: [
+      {
+        id: 'passed',
+        label: 'Did it pass its thorough examination?',
+        kind: 'bool',
+        guidance: 'A written scheme of examination can set a different interval.',
+      },
+      {
+        id: 'defects',
+        label: 'Any defects still to be fixed?',
+        kind: 'bool',
+        expectedValue: false,
+      },
+      { id: 'report', label: 'Is the report saved in Documents?', kind: 'bool' },
+      { id: 'examiner', label: 'Examiner and company', kind: 'text' },
+    ],
+  },
+];
