@@ -43,7 +43,7 @@ async function printAddressesWhenReady(): Promise<void> {
 Pitchwarden is ready.
 
   Preview  ${PREVIEW_URL}
-  API      http://${LOOPBACK_HOST}:${ports.api}
+  API      http://${LOOPBACK_HOST}:${ports.api} (set HOST=0.0.0.0 for a phone on your network)
   Metro    http://${LOOPBACK_HOST}:${METRO_PORT} (for npm run android or npm run ios)
   Inbox    in the preview's dev panel, or as JSON at ${PREVIEW_URL}/inbox/messages
 
@@ -60,7 +60,7 @@ async function startDevelopmentStack(): Promise<void> {
   await checkPortsAreFree();
   const { result } = concurrently(
     [
-      { name: 'server', command: 'npm run --silent dev --prefix server' },
+      { name: 'server', command: 'npm run --silent dev --prefix server', env: PORTS_BY_VARIABLE },
       { name: 'preview', command: 'npm run --silent preview' },
       { name: 'metro', command: `react-native start --no-interactive --port ${METRO_PORT}` },
     ],

@@ -1,16 +1,14 @@
 import type { FileTransfer } from '../../src/services/FileTransfer';
+import { sendMultipart } from '../../src/services/sendMultipart';
 import { readBlob, writeBlob } from './fileStore';
+import { sendUnlessAirplaneMode } from './network';
 
-/** Reports progress on completion only, because `fetch` has no upload progress. */
 export const fileTransfer: FileTransfer = {
-  async uploadFile({ url, headers, path, signal, onProgress, fields, mimeType }) {
-    const body = new FormData();
-    Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+  async uploadFile(request) {
+    const { path, mimeType } = request;
     const fileName = path.slice(path.lastIndexOf('/') + 1);
-    body.append('file', new File([await readBlob(path)], fileName, { type: mimeType }));
-    const response = await fetch(url, { method: 'POST', headers, body, signal });
-    onProgress?.(1);
-    return { status: response.status, body: await response.text() };
+    const file = new File([await readBlob(path)], fileName, { type: mimeType });
+    return sendUnlessAirplaneMode(() => sendMultipart(request, form => form.append('file', file)));
   },
 
   async downloadFile({ url, headers, path, signal, onProgress }) {

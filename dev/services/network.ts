@@ -9,18 +9,23 @@ function assertAirplaneModeOff(): void {
   }
 }
 
-/** Makes API requests fail in airplane mode. A request that is in flight loses its response. */
+/** Rejects in airplane mode. A request in flight when it is turned on loses its response. */
+export async function sendUnlessAirplaneMode<Result>(
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  assertAirplaneModeOff();
+  const result = await sendRequest();
+  assertAirplaneModeOff();
+  return result;
+}
+
+/** Applies airplane mode to the app's `fetch` calls to the API. */
 export function enforceAirplaneMode(): void {
   const browserFetch = window.fetch.bind(window);
   window.fetch = async (input: RequestInfo | URL, init?: RequestInit) => {
     const request = new Request(input, init);
-    if (!request.url.startsWith(API_URL)) {
-      return browserFetch(request);
-    }
-    assertAirplaneModeOff();
-    const response = await browserFetch(request);
-    assertAirplaneModeOff();
-    return response;
+    const sendRequest = () => browserFetch(request);
+    return request.url.startsWith(API_URL) ? sendUnlessAirplaneMode(sendRequest) : sendRequest();
   };
 }
 

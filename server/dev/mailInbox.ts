@@ -31,7 +31,9 @@ export async function startMailInbox(): Promise<void> {
     disableReverseLookup: true,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(mail => {
-        messages.unshift(toInboxMessage(mail, envelope));
+        const message = toInboxMessage(mail, envelope);
+        console.log(`Mail to ${message.recipients.join(', ')}: ${message.subject}`);
+        messages.unshift(message);
         messages.splice(MAX_STORED_COUNT);
         callback();
       }, callback);
