@@ -46,11 +46,12 @@ export class Accounts {
   async createOrganisation(): Promise<TestOrganisation> {
     const user = await this.signIn(createUniqueEmail('admin'));
     const displayName = 'Alice Hart';
-    const { member, parks } = await user.api.post('/organisations', {
+    await user.api.post('/organisations', {
       name: 'Lakeside Holidays',
       displayName,
       park: { name: 'Birch Park', postcode: 'LA23 1LF' },
     });
+    const { member, parks } = await user.api.get('/me');
     return { admin: { ...user, memberId: member.id, displayName }, park: parks[0] };
   }
 
