@@ -5,5 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     // Required by the FormatJS polyfills.
     '@babel/plugin-transform-class-static-block',
+    './scripts/inlineApiUrl.js',
   ],
 };

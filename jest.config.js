@@ -18,7 +18,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{js,ts,tsx}'],
   testTimeout: 60_000,
   globalSetup: './jest/compileStyles.js',
