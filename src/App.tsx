@@ -1,11 +1,14 @@
-import { Text } from 'react-native';
+import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/session/ErrorBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
-import { ServicesContext } from './services/ServicesContext';
 
 export function App({ services }: { services: Services }) {
   return (
-    <ServicesContext value={services}>
-      <Text className="font-bold text-title text-primary">Pitchwarden</Text>
-    </ServicesContext>
+    <AppProviders services={services}>
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+    </AppProviders>
   );
 }

@@ -1,3 +1,12 @@
-import { createApi, fetchBaseQuery } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { baseQuery } from './baseQuery';
 
-export const baseApi = createApi({ baseQuery: fetchBaseQuery(), endpoints: () => ({}) });
+const FRESH_RESPONSE_SECONDS = 10;
+
+export const baseApi = createApi({
+  baseQuery,
+  refetchOnMountOrArgChange: FRESH_RESPONSE_SECONDS,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

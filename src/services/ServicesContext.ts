@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../utils/useRequiredContext';
 import type { Services } from './Services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices was called outside ServicesContext.');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

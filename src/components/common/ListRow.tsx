@@ -1,0 +1,65 @@
+import clsx from 'clsx';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+
+interface ListRowProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A status. It replaces the chevron, and moves under the text where the row is too narrow. */
+  badge?: ReactNode;
+  /** A control or value that always stays at the end of the row. It replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** `children` appear under the subtitle. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  badge,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps) {
+  const isCompact = useIsCompact();
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <AppText variant="row" numberOfLines={isCompact ? 3 : 2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="foreground-muted" numberOfLines={isCompact ? 3 : 2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+        {isCompact && badge ? <View className="mt-1 flex-row">{badge}</View> : null}
+      </View>
+      {!isCompact && badge}
+      {trailing}
+      {onPress && !badge && !trailing && <Icon name="chevron-right" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View className={ROW_CLASSES}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx(ROW_CLASSES, 'active:bg-surface-muted')}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { QueryResult } from '../../hooks/useApiQuery';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatDuration } from '../../utils/time';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TextLink } from './TextLink';
+
+/** Gives the age of saved data while offline or after a failed refresh. */
+export function StaleDataNote({ query }: { query: QueryResult<unknown> }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (query.fetchedAt === undefined || (isOnline && !query.error)) {
+    return null;
+  }
+  const age = formatDuration(Date.now() - query.fetchedAt);
+  return (
+    <View className="flex-row items-center gap-2 bg-surface-muted px-4 py-2">
+      <Icon name="history" size={16} />
+      <AppText variant="caption" color="foreground-muted" className="flex-1">
+        {t(isOnline ? 'common.offline.refreshFailed' : 'common.offline.lastUpdated', { age })}
+      </AppText>
+      {isOnline && <TextLink label={t('common.actions.retry')} onPress={query.refetch} />}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import clsx from 'clsx';
+import { Pressable, useWindowDimensions } from 'react-native';
+import { type Tone, TONES } from '../../theme/tones';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+/** Above this scale a row holds two choices instead of three. */
+const LARGE_FONT_SCALE = 1.3;
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** The colour while selected. Defaults to "primary". */
+  tone?: Tone;
+}
+
+interface ChoiceButtonProps {
+  choice: Choice<unknown>;
+  isSelected: boolean;
+  /** Puts the icon above the label. */
+  isTile: boolean;
+  onPress(): void;
+}
+
+export function ChoiceButton({ choice, isSelected, isTile, onPress }: ChoiceButtonProps) {
+  const { fontScale } = useWindowDimensions();
+  const { background, border, color } = TONES[isSelected ? (choice.tone ?? 'primary') : 'neutral'];
+  return (
+    <Pressable
+      role="radio"
+      aria-label={choice.label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className={clsx(
+        'grow items-center justify-center rounded-control border-2 px-1.5 active:opacity-70',
+        fontScale > LARGE_FONT_SCALE ? 'basis-[45%]' : 'basis-[28%]',
+        isTile ? 'min-h-[68px] gap-0.5 py-2' : 'min-h-touch flex-row gap-1.5 py-1',
+        background,
+        isSelected ? border : 'border-transparent',
+      )}
+    >
+      {choice.icon && <Icon name={choice.icon} size={isTile ? 24 : 20} color={color} />}
+      <AppText
+        variant={isTile ? 'captionStrong' : 'bodyStrong'}
+        color={color}
+        maxFontSizeMultiplier={1.6}
+        className="shrink text-center"
+      >
+        {choice.label}
+      </AppText>
+    </Pressable>
+  );
+}

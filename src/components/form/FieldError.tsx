@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <View accessible role="alert" aria-live="polite" className="flex-row gap-1">
+      <Icon name="alert-circle" size={17} color="danger" />
+      <AppText variant="caption" color="danger" className="flex-1">
+        {message}
+      </AppText>
+    </View>
+  );
+}

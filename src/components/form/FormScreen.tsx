@@ -1,0 +1,35 @@
+import type { FormSubmission } from '../../hooks/useZodForm';
+import { ConnectionNotice } from '../common/ConnectionNotice';
+import { Screen } from '../common/Screen';
+import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
+import { DiscardGuard } from './DiscardGuard';
+import { FormBody } from './FormBody';
+import { SubmitButton } from './SubmitButton';
+
+interface FormScreenProps extends ScreenHeaderProps {
+  form: FormSubmission;
+  submitLabel: string;
+  background?: 'background' | 'surface';
+  /** Replaces the standard text that says a connection is needed. */
+  offlineMessage?: string;
+}
+
+/** A form that saves straight to the server. An outbox form composes Screen and FormBody itself. */
+export function FormScreen({
+  form,
+  submitLabel,
+  background = 'surface',
+  offlineMessage,
+  children,
+  ...headerProps
+}: FormScreenProps) {
+  return (
+    <Screen background={background} header={<ScreenHeader exit="close" {...headerProps} />}>
+      <FormBody footer={<SubmitButton form={form} label={submitLabel} />}>
+        <ConnectionNotice message={offlineMessage} />
+        {children}
+      </FormBody>
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+    </Screen>
+  );
+}

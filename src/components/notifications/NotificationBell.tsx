@@ -1,0 +1,3 @@
+export function NotificationBell(_props: { color?: 'foreground' | 'on-brand' }) {
+  return null;
+}

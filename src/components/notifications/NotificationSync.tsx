@@ -1,0 +1,3 @@
+export function NotificationSync() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export function ErrorBoundary({ children }: PropsWithChildren) {
+  return children;
+}

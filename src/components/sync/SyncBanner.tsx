@@ -1,0 +1,3 @@
+export function SyncBanner() {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 350;
+
+/** True on a narrow phone or with large text, where side-by-side content should stack. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

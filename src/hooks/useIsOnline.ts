@@ -1,0 +1,6 @@
+import { useAppSelector } from '../store/hooks';
+import { selectIsOnline } from '../store/selectors';
+
+export function useIsOnline(): boolean {
+  return useAppSelector(selectIsOnline);
+}

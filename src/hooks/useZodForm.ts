@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { isApiError } from '../api/errors';
+import { useAsyncAction } from './useAsyncAction';
+
+/** What FormScreen and SubmitButton need from a form. */
+export interface FormSubmission {
+  submit(): Promise<void>;
+  isSubmitting: boolean;
+  isDirty: boolean;
+  submitError: string | undefined;
+}
+
+interface ZodFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
+  /** A rejection is shown on the form, and the input is kept. */
+  onSubmit(values: Output): Promise<unknown> | void;
+}
+
+/** A react-hook-form form that validates on blur and on submit, and shows the server's errors. */
+export function useZodForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ZodFormOptions<Input, Output>) {
+  const [submitError, setSubmitError] = useState<string>();
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    mode: 'onTouched',
+  });
+
+  async function submitValues(values: Output) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const fieldErrors = (isApiError(error) && error.fieldErrors) || {};
+      for (const [fieldName, message] of Object.entries(fieldErrors)) {
+        form.setError(fieldName as Path<Input>, { message });
+      }
+      throw error;
+    }
+  }
+
+  const { run: submit, isBusy: isSubmitting } = useAsyncAction(() => {
+    setSubmitError(undefined);
+    return form.handleSubmit(submitValues)();
+  }, setSubmitError);
+
+  const submission: FormSubmission = {
+    submit,
+    isSubmitting,
+    isDirty: form.formState.isDirty,
+    submitError,
+  };
+  return { ...form, ...submission };
+}

@@ -1,0 +1,1 @@
+export const closedPeriods = {} as const;

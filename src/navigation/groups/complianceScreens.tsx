@@ -1,0 +1,6 @@
+export type ComplianceRoutes = {
+  Compliance: { parkId?: string };
+  ModuleSettings: { parkId: string };
+};
+
+export const complianceScreens = <></>;

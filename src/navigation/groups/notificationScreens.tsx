@@ -1,0 +1,5 @@
+export type NotificationRoutes = {
+  Notifications: undefined;
+};
+
+export const notificationScreens = <></>;

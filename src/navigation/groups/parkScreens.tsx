@@ -1,0 +1,6 @@
+export type ParkRoutes = {
+  Parks: undefined;
+  ParkEdit: { parkId: string } | undefined;
+};
+
+export const parkScreens = <></>;

@@ -1,0 +1,6 @@
+export type RiskRoutes = {
+  RiskAssessments: { parkId?: string } | undefined;
+  RiskAssessmentDetail: { assessmentId: string };
+};
+
+export const riskScreens = <></>;

@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export const settingsScreens = <></>;

@@ -1,0 +1,6 @@
+export type SupportRoutes = {
+  Support: undefined;
+  SupportTicket: { ticketId: string };
+};
+
+export const supportScreens = <></>;

@@ -1,0 +1,5 @@
+export type SyncRoutes = {
+  Sync: undefined;
+};
+
+export const syncScreens = <></>;

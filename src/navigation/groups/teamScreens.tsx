@@ -1,0 +1,5 @@
+export type TeamRoutes = {
+  Team: undefined;
+};
+
+export const teamScreens = <></>;

@@ -1,0 +1,6 @@
+export type TrainingRoutes = {
+  Training: { parkId?: string; memberId?: string } | undefined;
+  TrainingRecordDetail: { trainingRecordId: string };
+};
+
+export const trainingScreens = <></>;

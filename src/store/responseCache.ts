@@ -1,0 +1,40 @@
+import { readCacheEntries, writeCacheEntry } from './cacheEntries';
+import { responsesRemoved, responsesSaved, type SavedResponse } from './slices/responsesSlice';
+import type { AppThunk } from './store';
+
+const NAMESPACE = 'responses';
+/** A limit per endpoint means that browsing one list never evicts another screen's data. */
+const MAX_RESPONSES_PER_ENDPOINT = 20;
+
+export function restoreResponses(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    dispatch(responsesSaved(await readCacheEntries<SavedResponse>(context, NAMESPACE)));
+  };
+}
+
+export function removeResponses(keys: string[]): AppThunk {
+  return (dispatch, _getState, context) => {
+    dispatch(responsesRemoved(keys));
+    keys.forEach(key => writeCacheEntry(context, NAMESPACE, key, null));
+  };
+}
+
+export function saveResponse(response: SavedResponse): AppThunk {
+  return (dispatch, getState, context) => {
+    const { key, endpointName, fetchedAt } = response;
+    if (getState().responses[key]?.fetchedAt === fetchedAt) {
+      return;
+    }
+    dispatch(responsesSaved([response]));
+    writeCacheEntry(context, NAMESPACE, key, response);
+
+    const evictedKeys = Object.values(getState().responses)
+      .filter(saved => saved.endpointName === endpointName)
+      .sort((first, second) => second.fetchedAt - first.fetchedAt)
+      .slice(MAX_RESPONSES_PER_ENDPOINT)
+      .map(saved => saved.key);
+    if (evictedKeys.length > 0) {
+      dispatch(removeResponses(evictedKeys));
+    }
+  };
+}

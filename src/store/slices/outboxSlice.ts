@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const outboxSlice = createSlice({ name: 'outbox', initialState: {}, reducers: {} });

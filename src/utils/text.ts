@@ -1,0 +1,28 @@
+/** Joins the non-empty `parts` with a middle dot: "Indoor pool · Weekly". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/** True if `text` holds every word of `searchText`, ignoring case, accents and apostrophes. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(searchText)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}
+
+/** "Lena Górska" gives "LG". */
+export function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map(([firstCharacter]) => firstCharacter);
+  return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
+}
