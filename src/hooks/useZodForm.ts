@@ -28,7 +28,7 @@ export function useZodForm<Input extends FieldValues, Output>({
 }: ZodFormOptions<Input, Output>) {
   const [submitError, setSubmitError] = useState<string>();
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema, { error: () => t('common.validation.required') }),
     defaultValues,
     mode: 'onTouched',
   });

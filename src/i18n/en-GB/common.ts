@@ -71,6 +71,7 @@ export const common = {
     email: 'Enter an e-mail address like name@example.com.',
     parkName: 'Enter the park’s name.',
     postcode: 'Enter a UK postcode like LA23 1LF.',
+    required: 'Fill this in to continue.',
     tooLong: 'Keep this to {{maxLength, number}} characters.',
   },
 } as const;
