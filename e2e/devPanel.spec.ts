@@ -8,7 +8,8 @@ test('a test login opens the seeded organisation in the phone frame', async ({ p
   await page.getByRole('button', { name: 'Sign in as admin' }).click();
 
   const app = page.getByTitle('Pitchwarden app').contentFrame();
-  await expect(app.getByText('Westcoast Holidays').first()).toBeVisible();
+  await app.getByRole('tab', { name: 'More' }).click();
+  await expect(app.getByRole('button', { name: 'Ruth Okafor' })).toBeVisible();
 });
 
 test('the inbox shows a sign-in code in a narrow window', async ({ page, request, inbox }) => {

@@ -1,4 +1,3 @@
-import type { TZDate } from '@date-fns/tz';
 import clsx from 'clsx';
 import { format, getDaysInMonth, getISODay, setDate, setMonth, setYear } from 'date-fns';
 import { NumberSelect } from './NumberSelect';
@@ -6,7 +5,7 @@ import { NumberSelect } from './NumberSelect';
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const YEAR_RANGE = 20;
 
-export function Calendar({ value, onChange }: { value: TZDate; onChange(value: TZDate): void }) {
+export function Calendar({ value, onChange }: { value: Date; onChange(value: Date): void }) {
   const days = Array.from({ length: getDaysInMonth(value) }, (_, index) =>
     setDate(value, index + 1),
   );

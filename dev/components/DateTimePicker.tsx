@@ -17,7 +17,7 @@ export function DateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const [selection, setSelection] = useState(() => new TZDate(value, timeZone));
+  const [selection, setSelection] = useState<Date>(() => new TZDate(value, timeZone));
 
   return (
     <Modal transparent aria-label="Date and time picker" onRequestClose={onCancel}>

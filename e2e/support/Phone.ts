@@ -47,7 +47,7 @@ export class Phone {
 
   /** Waits until the app has rendered and has stopped making requests, such as its prefetch. */
   async waitUntilIdle(): Promise<void> {
-    await expect(this.page.locator('#root > div').first()).toBeAttached();
+    await expect(this.page.locator('#root')).toContainText(/\w/);
     let idleRequestCount: number | null = null;
     const isStillIdle = () => {
       const isUnchanged = idleRequestCount === this.requestCount;
