@@ -21,6 +21,11 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{js,ts,tsx}'],
   testTimeout: 60_000,
+  fakeTimers: {
+    enableGlobally: true,
+    now: Date.parse('2027-07-16T08:00:00Z'),
+    doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'],
+  },
   globalSetup: './jest/compileStyles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./jest/setup.js'],

@@ -5,8 +5,3 @@ import 'react-native-get-random-values';
 import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-
-// @date-fns/tz reads offsets with timeZoneName "longOffset", which Hermes does not format reliably.
-import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/add-golden-tz.js';
