@@ -5,6 +5,9 @@ export const addTagTypes = [
   "Me",
   "Members",
   "Parks",
+  "Assets",
+  "CheckTemplates",
+  "Tasks",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -66,6 +69,58 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Parks"],
       }),
+      listAssets: build.query<ListAssetsApiResponse, ListAssetsApiArg>({
+        query: (queryArg) => ({
+          url: `/assets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+            active: queryArg.active,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["Assets"],
+      }),
+      createAsset: build.mutation<CreateAssetApiResponse, CreateAssetApiArg>({
+        query: (queryArg) => ({
+          url: `/assets`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Assets"],
+      }),
+      getAsset: build.query<GetAssetApiResponse, GetAssetApiArg>({
+        query: (queryArg) => ({ url: `/assets/${queryArg.id}` }),
+        providesTags: ["Assets"],
+      }),
+      updateAsset: build.mutation<UpdateAssetApiResponse, UpdateAssetApiArg>({
+        query: (queryArg) => ({
+          url: `/assets/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+      }),
+      deleteAsset: build.mutation<DeleteAssetApiResponse, DeleteAssetApiArg>({
+        query: (queryArg) => ({
+          url: `/assets/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+      }),
+      createAssetBatch: build.mutation<
+        CreateAssetBatchApiResponse,
+        CreateAssetBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assets/batch`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Assets"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -120,6 +175,65 @@ export type CreateParkApiArg = {
   body: {
     name: string;
     postcode: string;
+  };
+};
+export type ListAssetsApiResponse = /** status 200 Success */ {
+  items: Asset[];
+  nextCursor: string | null;
+};
+export type ListAssetsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  moduleKey?: ModuleKey;
+  active?: boolean;
+  search?: string;
+};
+export type CreateAssetApiResponse = /** status 201 Success */ Asset;
+export type CreateAssetApiArg = {
+  body: {
+    parkId: string;
+    moduleKey: ModuleKey;
+    name: string;
+    type: string;
+    locationNote?: string;
+    photoId?: string | null;
+    active?: boolean;
+  };
+};
+export type GetAssetApiResponse = /** status 200 Success */ Asset;
+export type GetAssetApiArg = {
+  id: string;
+};
+export type UpdateAssetApiResponse = /** status 200 Success */ Asset;
+export type UpdateAssetApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    type?: string;
+    locationNote?: string;
+    photoId?: string | null;
+    active?: boolean;
+  };
+};
+export type DeleteAssetApiResponse = unknown;
+export type DeleteAssetApiArg = {
+  id: string;
+};
+export type CreateAssetBatchApiResponse = /** status 201 Success */ {
+  /** Every asset in the range, new or existing. */
+  items: Asset[];
+  createdCount: number;
+};
+export type CreateAssetBatchApiArg = {
+  body: {
+    parkId: string;
+    moduleKey: ModuleKey;
+    type: string;
+    locationNote?: string;
+    namePrefix: string;
+    firstNumber: number;
+    lastNumber: number;
   };
 };
 export type ErrorBody = {
@@ -205,6 +319,16 @@ export type Me = {
   organisation: Organisation | null;
   parks: Park[];
 };
+export type Asset = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  name: string;
+  type: string;
+  locationNote: string;
+  photoId: string | null;
+  active: boolean;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -214,4 +338,10 @@ export const {
   useCreateOrganisationMutation,
   useListParksQuery,
   useCreateParkMutation,
+  useListAssetsQuery,
+  useCreateAssetMutation,
+  useGetAssetQuery,
+  useUpdateAssetMutation,
+  useDeleteAssetMutation,
+  useCreateAssetBatchMutation,
 } = injectedRtkApi;

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { describeChanges } from '../audit/changes.js';
+import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
+import { requireManager, requirePark, requireVisible } from '../auth/access.js';
+import type { ActorContext } from '../auth/actor.js';
+import { attachFiles } from '../files/attachments.js';
+import {
+  insertAsset,
+  insertMissingAssets,
+  lockAsset,
+  markAssetDeleted,
+  saveAsset,
+} from './queries.js';
+import type {
+  Asset,
+  AssetBatch,
+  AssetBatchBody,
+  CreateAssetBody,
+  UpdateAssetBody,
+} from './schemas.js';
+
+const FIELD_LABELS = {
+  name: 'name',
+  type: 'type',
+  locationNote: 'location note',
+  photoId: 'photo',
+};
+
+function recordAssetEvent(
+  context: ActorContext,
+  asset: Asset,
+  event: Pick<AuditEventInput, 'action' | 'detail'> & { entityLabel?: string },
+) {
+  return recordAuditEvent(context, {
+    entityType: 'asset',
+    entityId: asset.id,
+    entityLabel: asset.name,
+    parkId: asset.parkId,
+    ...event,
+  });
+}
+
+function attachPhoto(context: ActorContext, { id, parkId, photoId }: Asset) {
+  return attachFiles(context, { type: 'asset', id, parkId }, photoId ? [photoId] : []);
+}
+
+/** Returns an empty string if nothing differs. */
+function describeAssetChanges(before: Asset, after: Asset): string {
+  const serviceChange = after.active ? 'Put back in service.' : 'Taken out of service.';
+  return [
+    before.active !== after.active && serviceChange,
+    describeChanges(before, after, FIELD_LABELS),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+async function lockEditableAsset({ db, actor }: ActorContext, assetId: string): Promise<Asset> {
+  const asset = requireVisible(actor, await lockAsset(db, assetId), 'asset');
+  requireManager(actor);
+  return asset;
+}
+
+export async function createAsset(context: ActorContext, body: CreateAssetBody): Promise<Asset> {
+  requirePark(context.actor, body.parkId);
+  requireManager(context.actor);
+  const asset = { id: randomUUID(), locationNote: '', photoId: null, active: true, ...body };
+  await attachPhoto(context, asset);
+  await insertAsset(context.db, asset, context.now);
+  await recordAssetEvent(context, asset, { action: 'created' });
+  return asset;
+}
+
+/** Creates "`namePrefix` N" for each number in the range. Existing names are reused, not repeated. */
+export async function createAssetBatch(
+  context: ActorContext,
+  body: AssetBatchBody,
+): Promise<AssetBatch> {
+  requirePark(context.actor, body.parkId);
+  requireManager(context.actor);
+  const items = await insertMissingAssets(context.db, body, context.now);
+  const [firstAsset, ...otherAssets] = items.filter(asset => asset.isNew);
+  if (!firstAsset) {
+    return { items, createdCount: 0 };
+  }
+  const lastAsset = otherAssets.at(-1);
+  await recordAssetEvent(context, firstAsset, {
+    action: 'created',
+    entityLabel: lastAsset ? `${firstAsset.name} to ${lastAsset.name}` : firstAsset.name,
+  });
+  return { items, createdCount: otherAssets.length + 1 };
+}
+
+export async function updateAsset(
+  context: ActorContext,
+  assetId: string,
+  changes: UpdateAssetBody,
+): Promise<Asset> {
+  const before = await lockEditableAsset(context, assetId);
+  const asset = { ...before, ...changes };
+  const detail = describeAssetChanges(before, asset);
+  if (detail) {
+    await attachPhoto(context, asset);
+    await saveAsset(context.db, asset);
+    await recordAssetEvent(context, asset, { action: 'updated', detail });
+  }
+  return asset;
+}
+
+export async function deleteAsset(context: ActorContext, assetId: string): Promise<void> {
+  const asset = await lockEditableAsset(context, assetId);
+  await markAssetDeleted(context.db, asset.id, context.now);
+  await recordAssetEvent(context, asset, { action: 'deleted' });
+}
