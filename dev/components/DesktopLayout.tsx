@@ -9,7 +9,7 @@ export function DesktopLayout() {
   return (
     <div className="flex h-full items-center justify-center gap-12 bg-gradient-to-br from-primary-subtle to-background p-4">
       <main className="h-full max-h-[866px] shrink-0 rounded-[58px] bg-black p-[11px] shadow-2xl ring-2 ring-border-input">
-        <div className="relative isolate h-full w-[390px] overflow-hidden rounded-[47px] bg-background">
+        <div className="relative isolate h-full w-[390px] overflow-hidden rounded-[47px]">
           <iframe ref={frameRef} title="Pitchwarden app" src="/app" className="size-full" />
           <SystemBars />
           <div className="absolute inset-x-0 top-2.5 mx-auto h-[30px] w-28 rounded-full bg-black" />

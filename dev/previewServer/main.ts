@@ -32,9 +32,11 @@ async function serveBundleFile(request: IncomingMessage, response: ServerRespons
     response.writeHead(304).end();
     return;
   }
+  const extension = path.extname(file.path);
   response.writeHead(200, {
-    'Cache-Control': 'no-cache',
-    'Content-Type': CONTENT_TYPES[path.extname(file.path)] ?? 'application/octet-stream',
+    // Font file names contain a content hash, and text is invisible while a font is revalidated.
+    'Cache-Control': extension === '.ttf' ? 'max-age=31536000, immutable' : 'no-cache',
+    'Content-Type': CONTENT_TYPES[extension] ?? 'application/octet-stream',
     ETag: entityTag,
   });
   response.end(file.contents);
