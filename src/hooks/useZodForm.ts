@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { isApiError } from '../api/errors';
+import { t } from '../i18n';
 import { useAsyncAction } from './useAsyncAction';
 
 /** What FormScreen and SubmitButton need from a form. */
