@@ -6,7 +6,7 @@ export interface QueryResult<Data> {
   /** The latest response, or the one saved on the phone. */
   data: Data | undefined;
   error: unknown;
-  /** When `data` was fetched, in epoch milliseconds on the device clock. */
+  /** When `data` was requested, in epoch milliseconds on the device clock. */
   fetchedAt: number | undefined;
   isFetching: boolean;
   refetch(): Promise<unknown>;
@@ -24,14 +24,7 @@ export function useApiQuery<Data, Args>(
   args: NoInfer<Args> | SkipToken,
   { pollingInterval }: { pollingInterval?: number } = {},
 ): QueryResult<Data> {
-  const { currentData, error, fulfilledTimeStamp, isFetching, refetch } = endpoint.useQuery(args, {
-    pollingInterval,
-    skipPollingIfUnfocused: true,
-  });
-  const result = useSavedResponse<Data>(endpoint.name, args, {
-    data: currentData,
-    error,
-    fetchedAt: fulfilledTimeStamp,
-  });
-  return { ...result, isFetching, refetch };
+  const query = endpoint.useQuery(args, { pollingInterval, skipPollingIfUnfocused: true });
+  const result = useSavedResponse<Data>(endpoint.name, args, query.currentData, query);
+  return { ...result, refetch: query.refetch };
 }

@@ -16,11 +16,7 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
 ): PagedQueryResult<Data> {
   const query = listPages.useInfiniteQuery({ endpointName: endpoint.name, args });
   const pages = query.currentData?.pages as Data[] | undefined;
-  const { data: firstPage, ...result } = useSavedResponse(endpoint.name, args, {
-    data: pages?.[0],
-    error: query.error,
-    fetchedAt: query.fulfilledTimeStamp,
-  });
+  const { data: firstPage, ...result } = useSavedResponse(endpoint.name, args, pages?.[0], query);
   const data = useMemo(
     () => firstPage && { ...firstPage, items: (pages ?? [firstPage]).flatMap(page => page.items) },
     [firstPage, pages],
@@ -29,7 +25,6 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   return {
     ...result,
     data,
-    isFetching: query.isFetching,
     isFetchingNextPage: query.isFetchingNextPage,
     refetch: query.refetch,
     fetchNextPage() {

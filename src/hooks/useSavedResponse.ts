@@ -4,35 +4,40 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { removeResponses, saveResponse } from '../store/responseCache';
 import { getResponseKey } from '../store/slices/responsesSlice';
 
-interface LiveResult<Data> {
-  data: Data | undefined;
-  error: unknown;
-  fetchedAt: number | undefined;
+interface RequestState {
+  error?: unknown;
+  isFetching: boolean;
+  startedTimeStamp?: number;
 }
 
-/** Saves each `live` response to the phone, and returns the saved one while there is no other. */
+/** Saves each `liveData` response to the phone, and returns the saved one while there is none. */
 export function useSavedResponse<Data>(
   endpointName: string,
   args: unknown,
-  { data, error, fetchedAt }: LiveResult<Data>,
-): LiveResult<Data> {
+  liveData: Data | undefined,
+  { error, isFetching, startedTimeStamp }: RequestState,
+) {
   const dispatch = useAppDispatch();
   const key = getResponseKey(endpointName, args);
-  const saved = useAppSelector(state => (data === undefined ? state.responses[key] : undefined));
+  // The start time is used because a response is only sure to hold what was committed before it.
+  const fetchedAt = isFetching || error ? undefined : startedTimeStamp;
+  const saved = useAppSelector(state =>
+    fetchedAt === undefined ? state.responses[key] : undefined,
+  );
   const isInaccessible = isAccessError(error);
 
   useEffect(() => {
     if (isInaccessible) {
       dispatch(removeResponses([key]));
-    } else if (data !== undefined && fetchedAt !== undefined) {
-      dispatch(saveResponse({ key, endpointName, data, fetchedAt }));
+    } else if (liveData !== undefined && fetchedAt !== undefined) {
+      dispatch(saveResponse({ key, endpointName, data: liveData, fetchedAt }));
     }
-  }, [dispatch, key, endpointName, data, fetchedAt, isInaccessible]);
+  }, [dispatch, key, endpointName, liveData, fetchedAt, isInaccessible]);
 
-  if (isInaccessible) {
-    return { data: undefined, error, fetchedAt: undefined };
-  }
-  return saved
-    ? { data: saved.data as Data, error, fetchedAt: saved.fetchedAt }
-    : { data, error, fetchedAt };
+  return {
+    data: isInaccessible ? undefined : (liveData ?? (saved?.data as Data | undefined)),
+    fetchedAt: fetchedAt ?? saved?.fetchedAt,
+    error,
+    isFetching,
+  };
 }
