@@ -61,6 +61,8 @@ CREATE TABLE members (
   status text NOT NULL CHECK (status IN ('invited', 'active', 'removed')),
   -- True from an invitation until the member dismisses the welcome card.
   is_welcome_pending boolean NOT NULL DEFAULT false,
+  -- When the latest invitation e-mail was sent. NULL for the organisation's creator.
+  invited_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
   UNIQUE (org_id, user_id)
 );

@@ -5,9 +5,15 @@ export const addTagTypes = [
   "Me",
   "Members",
   "Parks",
-  "Assets",
-  "CheckTemplates",
   "Tasks",
+  "CheckTemplates",
+  "Incidents",
+  "Jobs",
+  "Documents",
+  "RiskAssessments",
+  "Notifications",
+  "Training",
+  "Assets",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -46,6 +52,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["Me", "Members", "Parks"],
       }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Me", "Members"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
+      }),
+      leaveOrganisation: build.mutation<
+        LeaveOrganisationApiResponse,
+        LeaveOrganisationApiArg
+      >({
+        query: () => ({ url: `/me/membership`, method: "DELETE" }),
+        invalidatesTags: ["Me"],
+      }),
       createOrganisation: build.mutation<
         CreateOrganisationApiResponse,
         CreateOrganisationApiArg
@@ -53,6 +81,17 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/organisations`,
           method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      updateOrganisation: build.mutation<
+        UpdateOrganisationApiResponse,
+        UpdateOrganisationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organisations/${queryArg.id}`,
+          method: "PATCH",
           body: queryArg.body,
         }),
         invalidatesTags: ["Me"],
@@ -67,7 +106,103 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ["Parks"],
+        invalidatesTags: ["Parks", "Members"],
+      }),
+      getPark: build.query<GetParkApiResponse, GetParkApiArg>({
+        query: (queryArg) => ({ url: `/parks/${queryArg.id}` }),
+        providesTags: ["Parks"],
+      }),
+      updatePark: build.mutation<UpdateParkApiResponse, UpdateParkApiArg>({
+        query: (queryArg) => ({
+          url: `/parks/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Parks", "Tasks", "CheckTemplates"],
+      }),
+      deletePark: build.mutation<DeleteParkApiResponse, DeleteParkApiArg>({
+        query: (queryArg) => ({
+          url: `/parks/${queryArg.id}`,
+          method: "DELETE",
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        invalidatesTags: [
+          "Parks",
+          "Members",
+          "Tasks",
+          "Incidents",
+          "Jobs",
+          "Documents",
+          "RiskAssessments",
+          "Notifications",
+        ],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/members`,
+          params: {
+            parkId: queryArg.parkId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Members"],
+      }),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Members"],
+        },
+      ),
+      getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+        query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
+        providesTags: ["Members"],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${queryArg.id}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: [
+            "Members",
+            "Tasks",
+            "Jobs",
+            "CheckTemplates",
+            "Training",
+          ],
+        },
+      ),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: [
+            "Members",
+            "Tasks",
+            "Jobs",
+            "CheckTemplates",
+            "Training",
+          ],
+        },
+      ),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}/resend-invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Members"],
       }),
       listAssets: build.query<ListAssetsApiResponse, ListAssetsApiArg>({
         query: (queryArg) => ({
@@ -149,6 +284,18 @@ export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
 export type GetMeApiResponse = /** status 200 Success */ Me;
 export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Success */ Me;
+export type UpdateMeApiArg = {
+  body: {
+    displayName?: string;
+    isWelcomePending?: boolean;
+    wantsSummaryEmail?: boolean;
+  };
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type LeaveOrganisationApiResponse = unknown;
+export type LeaveOrganisationApiArg = void;
 export type CreateOrganisationApiResponse = /** status 201 Success */ {
   id: string;
   name: string;
@@ -165,6 +312,14 @@ export type CreateOrganisationApiArg = {
     };
   };
 };
+export type UpdateOrganisationApiResponse =
+  /** status 200 Success */ Organisation;
+export type UpdateOrganisationApiArg = {
+  id: string;
+  body: {
+    name: string;
+  };
+};
 export type ListParksApiResponse = /** status 200 Success */ {
   items: Park[];
   nextCursor: string | null;
@@ -176,6 +331,65 @@ export type CreateParkApiArg = {
     name: string;
     postcode: string;
   };
+};
+export type GetParkApiResponse = /** status 200 Success */ Park;
+export type GetParkApiArg = {
+  id: string;
+};
+export type UpdateParkApiResponse = /** status 200 Success */ Park;
+export type UpdateParkApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    postcode?: string;
+    enabledModules?: ModuleKey[];
+  };
+};
+export type DeleteParkApiResponse = unknown;
+export type DeleteParkApiArg = {
+  id: string;
+  /** The name of the park, as confirmation */
+  name: string;
+};
+export type ListMembersApiResponse = /** status 200 Success */ {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type ListMembersApiArg = {
+  /** Keeps the members who can access this park */
+  parkId?: string;
+  /** Defaults to active, plus invited for an admin who gives no parkId */
+  status?: "invited" | "active" | "removed";
+};
+export type InviteMemberApiResponse = /** status 201 Success */ Member;
+export type InviteMemberApiArg = {
+  body: {
+    email: string;
+    displayName?: string;
+    role: Role;
+    parkIds?: string[];
+  };
+};
+export type GetMemberApiResponse = /** status 200 Success */ Member;
+export type GetMemberApiArg = {
+  id: string;
+};
+export type UpdateMemberApiResponse = /** status 200 Success */ Member;
+export type UpdateMemberApiArg = {
+  id: string;
+  body: {
+    displayName?: string;
+    role?: Role;
+    parkIds?: string[];
+  };
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  id: string;
+};
+export type ResendInvitationApiResponse = /** status 200 Success */ Member;
+export type ResendInvitationApiArg = {
+  id: string;
 };
 export type ListAssetsApiResponse = /** status 200 Success */ {
   items: Asset[];
@@ -270,6 +484,7 @@ export type Member = {
   parkIds: string[];
   status: "invited" | "active" | "removed";
   isWelcomePending: boolean;
+  invitedAt: string | null;
 };
 export type Organisation = {
   id: string;
@@ -315,6 +530,7 @@ export type Park = {
 export type Me = {
   userId: string;
   email: string;
+  wantsSummaryEmail: boolean;
   member: Member | null;
   organisation: Organisation | null;
   parks: Park[];
@@ -335,9 +551,22 @@ export const {
   useVerifyCodeMutation,
   useDeleteSessionMutation,
   useGetMeQuery,
+  useUpdateMeMutation,
+  useDeleteAccountMutation,
+  useLeaveOrganisationMutation,
   useCreateOrganisationMutation,
+  useUpdateOrganisationMutation,
   useListParksQuery,
   useCreateParkMutation,
+  useGetParkQuery,
+  useUpdateParkMutation,
+  useDeleteParkMutation,
+  useListMembersQuery,
+  useInviteMemberMutation,
+  useGetMemberQuery,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useResendInvitationMutation,
   useListAssetsQuery,
   useCreateAssetMutation,
   useGetAssetQuery,

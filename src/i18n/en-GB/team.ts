@@ -1,1 +1,117 @@
-export const team = {} as const;
+export const team = {
+  title: 'Team',
+  search: 'Search by name, e-mail or park',
+  you: '{{name}} (you)',
+  noParks: 'No parks',
+  parkCount: '{{count}} parks',
+  filters: {
+    all: 'Everyone',
+    staff: 'Staff',
+    manager: 'Managers',
+    admin: 'Admins',
+    removed: 'Removed',
+  },
+  statuses: { invited: 'Invited', removed: 'Removed' },
+  sections: {
+    invited: 'Waiting to join',
+    active_one: '{{count}} person',
+    active_other: '{{count}} people',
+    removed: 'No longer on the team',
+  },
+  alone: {
+    title: 'It’s just you so far',
+    message: 'Invite your managers and staff, so they can sign off checks and report incidents.',
+  },
+  empty: {
+    title: 'Nobody to show yet',
+    message: 'Your team will appear here once an admin gives you a park.',
+  },
+  noneRemoved: {
+    title: 'Nobody has been removed',
+    message: 'People who leave appear here, ready to be invited back next season.',
+  },
+  roleDescriptions: {
+    staff: 'Completes checks, and reports incidents and faults',
+    manager: 'Schedules checks, reviews incidents and keeps documents',
+    admin: 'Runs every park, the team and the organisation',
+  },
+  fields: {
+    email: 'E-mail address',
+    emailPlaceholder: 'name@example.com',
+    emailHint: 'They’ll sign in with this address.',
+    name: 'Name',
+    nameHint: 'Shown on the checks they sign off.',
+    nameRequired: 'Enter their name.',
+    role: 'Role',
+    parks: 'Parks',
+    parksPlaceholder: 'Choose parks',
+    parksHint: 'They’ll only see the parks you choose.',
+    adminParksHint: 'Admins see every park, and get reminders for the ones you choose.',
+    parksRequired: 'Choose at least one park.',
+  },
+  invite: {
+    action: 'Invite',
+    title: 'Invite someone',
+    again: 'Invite again',
+    submit: 'Send invitation',
+    sent: 'Invitation sent to {{email}}',
+    resend: 'Resend invitation',
+  },
+  detail: {
+    title: 'Team member',
+    invitedTitle: 'Invited on {{date}}',
+    invited:
+      'They’ll join when they sign in with this address. If they’re in another organisation, they need to leave it first.',
+    removed: 'Their records keep their name. Inviting them again restores their history.',
+    deletedAccount: 'They’ve deleted their account. Their records keep their name.',
+    access: 'Role and parks',
+    reminders: 'Gets reminders for {{parks}}',
+    noParks: 'They can’t see any park until they’re given one.',
+    training: 'Training records',
+    trainingHint: 'Courses and certificates',
+  },
+  edit: {
+    action: 'Change role and parks',
+    title: 'Role and parks',
+    submit: 'Save changes',
+    saved: 'Changes saved',
+    lostParks: 'Their open checks and jobs at {{parks}} will be unassigned.',
+    ownDemotion: 'You’ll no longer be able to manage the team or parks.',
+  },
+  remove: {
+    active: {
+      action: 'Remove from team',
+      title: 'Remove {{name}}?',
+      message:
+        'They’ll be signed out, and anything unsent on their phone will not arrive. Their open checks and jobs will be unassigned. Their records keep their name.',
+      confirm: 'Remove',
+      done: '{{name}} has been removed',
+    },
+    invited: {
+      action: 'Withdraw invitation',
+      title: 'Withdraw the invitation?',
+      message: '{{name}} won’t be able to join. You can invite them again at any time.',
+      confirm: 'Withdraw',
+      done: 'Invitation withdrawn',
+    },
+  },
+  assignee: {
+    label: 'Assigned to',
+    unassigned: 'Unassigned',
+    unassignedHint: 'Anyone at the park can pick it up',
+  },
+  welcome: {
+    title: 'Welcome to {{name}}',
+    roles: {
+      staff: 'You’ve joined as a member of staff.',
+      manager: 'You’ve joined as a manager.',
+      admin: 'You’ve joined as an admin.',
+    },
+    name: 'You’ll sign off as {{name}}, which you can change in Settings.',
+    dismiss: 'Got it',
+    decline: 'Not my organisation',
+    declineMessage:
+      'You’ll lose access to its parks. You can then create your own organisation, or join another by invitation.',
+  },
+  leave: { title: 'Leave {{name}}?', confirm: 'Leave' },
+} as const;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { createRequiredTextSchema, idSchema } from '../../http/schemas.js';
 import { memberSchema } from '../members/schemas.js';
 import { organisationSchema } from '../organisations/schemas.js';
 import { parkSchema } from '../parks/schemas.js';
@@ -8,10 +8,20 @@ export const meSchema = z
   .object({
     userId: idSchema,
     email: z.string(),
+    wantsSummaryEmail: z.boolean(),
     member: memberSchema.or(z.null()),
     organisation: organisationSchema.or(z.null()),
     parks: z.array(parkSchema),
   })
   .meta({ id: 'Me' });
 
+export const updateMeBodySchema = z
+  .object({
+    displayName: createRequiredTextSchema('name'),
+    isWelcomePending: z.boolean(),
+    wantsSummaryEmail: z.boolean(),
+  })
+  .partial();
+
 export type Me = z.output<typeof meSchema>;
+export type UpdateMeBody = z.output<typeof updateMeBodySchema>;

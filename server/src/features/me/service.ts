@@ -1,10 +1,12 @@
 import type { Database } from '../../db/query.js';
-import type { Actor, Session } from '../auth/actor.js';
-import { findSession } from '../auth/queries.js';
-import { acceptPendingInvitation, findActiveMember } from '../members/queries.js';
-import { getOrganisation } from '../organisations/queries.js';
+import type { Actor, ActorContext, Session } from '../auth/actor.js';
+import { deleteUserSessions, findSession } from '../auth/queries.js';
+import { acceptPendingInvitation } from '../members/queries.js';
+import { leaveOrganisation } from '../members/removal.js';
+import { lockTeam, saveMemberChanges } from '../members/service.js';
 import { listParks } from '../parks/queries.js';
-import type { Me } from './schemas.js';
+import { eraseUser, getPreferences, getProfile, updatePreferences } from './queries.js';
+import type { Me, UpdateMeBody } from './schemas.js';
 
 /** Covers a user who was invited while signed in, or who has just left another organisation. */
 async function joinInvitingOrganisation(db: Database, session: Session): Promise<Actor | null> {
@@ -16,13 +18,34 @@ export async function getMe(db: Database, session: Session): Promise<Me> {
   const { userId, email } = session;
   const actor = session.actor ?? (await joinInvitingOrganisation(db, session));
   if (!actor) {
-    return { userId, email, member: null, organisation: null, parks: [] };
+    const preferences = await getPreferences(db, userId);
+    return { userId, email, ...preferences, member: null, organisation: null, parks: [] };
   }
+  const { wantsSummaryEmail, organisationName, organisationCreatedAt, ...member } =
+    await getProfile(db, actor.memberId);
   return {
     userId,
     email,
-    member: (await findActiveMember(db, userId)) ?? null,
-    organisation: await getOrganisation(db, actor.orgId),
+    wantsSummaryEmail,
+    member,
+    organisation: { id: actor.orgId, name: organisationName, createdAt: organisationCreatedAt },
     parks: await listParks(db, actor.parkIds),
   };
+}
+
+export async function editMe(context: ActorContext, body: UpdateMeBody) {
+  const { wantsSummaryEmail, ...memberChanges } = body;
+  const member = await lockTeam(context);
+  await saveMemberChanges(context, member, { ...member, ...memberChanges });
+  if (wantsSummaryEmail !== undefined) {
+    await updatePreferences(context.db, member.userId, { wantsSummaryEmail });
+  }
+}
+
+export async function deleteAccount(db: Database, { actor, userId, email }: Session, now: Date) {
+  if (actor) {
+    await leaveOrganisation({ db, actor, now });
+  }
+  await eraseUser(db, userId, email);
+  await deleteUserSessions(db, userId);
 }

@@ -16,3 +16,26 @@ export async function requireAssignee(
   }
   return member;
 }
+
+/** Clears `memberId` from the template defaults, open tasks and unfinished jobs of `parkIds`. */
+export async function unassignOpenWork(db: Database, memberId: string, parkIds: string[]) {
+  if (parkIds.length === 0) {
+    return;
+  }
+  const values = [memberId, parkIds];
+  await db.query(
+    `UPDATE check_templates SET default_assignee_id = NULL
+     WHERE default_assignee_id = $1 AND park_id = ANY ($2)`,
+    values,
+  );
+  await db.query(
+    `UPDATE tasks SET assignee_id = NULL
+     WHERE assignee_id = $1 AND park_id = ANY ($2) AND status = 'open'`,
+    values,
+  );
+  await db.query(
+    `UPDATE maintenance_jobs SET assignee_id = NULL
+     WHERE assignee_id = $1 AND park_id = ANY ($2) AND status <> 'done'`,
+    values,
+  );
+}

@@ -1,9 +1,11 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
 import type { Member } from './schemas.js';
 
+export const MEMBER_COLUMNS = `members.id, org_id, user_id, email, display_name, role, park_ids,
+  status, is_welcome_pending, invited_at`;
+
 const SELECT_MEMBERS = `
-  SELECT members.id, org_id, user_id, email, display_name, role, park_ids, status,
-    is_welcome_pending
+  SELECT ${MEMBER_COLUMNS}
   FROM members
   JOIN users ON users.id = members.user_id`;
 
@@ -36,6 +38,73 @@ export function findActiveMember(db: Database, userId: string) {
   );
 }
 
+export function findMember(db: Database, orgId: string, memberId: string) {
+  return queryOptionalRow<Member>(db, `${SELECT_MEMBERS} WHERE org_id = $1 AND members.id = $2`, [
+    orgId,
+    memberId,
+  ]);
+}
+
+/** The row lock stops an invitation from being accepted until the transaction ends. */
+export function lockMember(db: Database, orgId: string, memberId: string) {
+  return queryOptionalRow<Member>(
+    db,
+    `${SELECT_MEMBERS} WHERE org_id = $1 AND members.id = $2 FOR NO KEY UPDATE OF members`,
+    [orgId, memberId],
+  );
+}
+
+export function findMemberByUser(db: Database, orgId: string, userId: string) {
+  return queryOptionalRow<Member>(db, `${SELECT_MEMBERS} WHERE org_id = $1 AND user_id = $2`, [
+    orgId,
+    userId,
+  ]);
+}
+
+interface MemberFilter {
+  orgId: string;
+  statuses: Member['status'][];
+  /** Keeps the members who can access any of these parks. Null keeps everyone. */
+  parkIds: string[] | null;
+}
+
+export function listMembers(db: Database, { orgId, statuses, parkIds }: MemberFilter) {
+  return queryRows<Member>(
+    db,
+    `${SELECT_MEMBERS}
+     WHERE org_id = $1 AND status = ANY ($2)
+       AND ($3::uuid[] IS NULL OR role = 'admin' OR park_ids && $3)
+     ORDER BY lower(display_name), members.id`,
+    [orgId, statuses, parkIds],
+  );
+}
+
+export async function updateMember(db: Database, member: Member) {
+  const { id, displayName, role, parkIds, status, isWelcomePending, invitedAt } = member;
+  await db.query(
+    `UPDATE members
+     SET display_name = $2, role = $3, park_ids = $4, status = $5, is_welcome_pending = $6,
+       invited_at = $7
+     WHERE id = $1`,
+    [id, displayName, role, parkIds, status, isWelcomePending, invitedAt],
+  );
+}
+
+/** Counts the active members of the organisation other than `member`. */
+export function countOtherMembers(db: Database, member: Member) {
+  return queryRow<{ memberCount: number; adminCount: number }>(
+    db,
+    `SELECT count(*) AS member_count, count(*) FILTER (WHERE role = 'admin') AS admin_count
+     FROM members
+     WHERE org_id = $1 AND id <> $2 AND status = 'active'`,
+    [member.orgId, member.id],
+  );
+}
+
+export async function markAllMembersRemoved(db: Database, orgId: string) {
+  await db.query("UPDATE members SET status = 'removed' WHERE org_id = $1", [orgId]);
+}
+
 /** Returns those of `memberIds` who are active and can access `parkId`. */
 export function listMembersWithParkAccess(db: Database, parkId: string, memberIds: string[]) {
   return queryRows<Member>(
@@ -53,6 +122,14 @@ export async function addMemberPark(db: Database, memberId: string, parkId: stri
     memberId,
     parkId,
   ]);
+}
+
+export async function removeParkFromMembers(db: Database, orgId: string, parkId: string) {
+  await db.query(
+    `UPDATE members SET park_ids = array_remove(park_ids, $2)
+     WHERE org_id = $1 AND $2 = ANY (park_ids)`,
+    [orgId, parkId],
+  );
 }
 
 /** Activates the oldest invitation of `userId`, unless the user is already active somewhere. */

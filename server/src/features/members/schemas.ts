@@ -1,6 +1,16 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { createRequiredTextSchema, createTextSchema, idSchema } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
+import { emailSchema } from '../auth/schemas.js';
+
+const MAX_PARK_COUNT = 1000;
+
+const memberStatusSchema = z.enum(['invited', 'active', 'removed']);
+
+const parkIdsSchema = z
+  .array(idSchema)
+  .max(MAX_PARK_COUNT)
+  .overwrite(parkIds => [...new Set(parkIds)]);
 
 export const memberSchema = z
   .object({
@@ -12,9 +22,35 @@ export const memberSchema = z
     displayName: z.string(),
     role: roleSchema,
     parkIds: z.array(idSchema),
-    status: z.enum(['invited', 'active', 'removed']),
+    status: memberStatusSchema,
     isWelcomePending: z.boolean(),
+    invitedAt: z.date().nullable(),
   })
   .meta({ id: 'Member' });
 
+export const listMembersQuerySchema = z.object({
+  parkId: idSchema.optional().describe('Keeps the members who can access this park'),
+  status: memberStatusSchema
+    .optional()
+    .describe('Defaults to active, plus invited for an admin who gives no parkId'),
+});
+
+export const inviteMemberBodySchema = z.object({
+  email: emailSchema,
+  displayName: createTextSchema('name').optional(),
+  role: roleSchema,
+  parkIds: parkIdsSchema.default([]),
+});
+
+export const updateMemberBodySchema = z
+  .object({
+    displayName: createRequiredTextSchema('name'),
+    role: roleSchema,
+    parkIds: parkIdsSchema,
+  })
+  .partial();
+
 export type Member = z.output<typeof memberSchema>;
+export type ListMembersQuery = z.output<typeof listMembersQuerySchema>;
+export type InviteMemberBody = z.output<typeof inviteMemberBodySchema>;
+export type UpdateMemberBody = z.output<typeof updateMemberBodySchema>;

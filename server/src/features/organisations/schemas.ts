@@ -12,5 +12,7 @@ export const createOrganisationBodySchema = z.object({
   park: createParkBodySchema,
 });
 
+export const updateOrganisationBodySchema = createOrganisationBodySchema.pick({ name: true });
+
 export type Organisation = z.output<typeof organisationSchema>;
 export type CreateOrganisationBody = z.output<typeof createOrganisationBodySchema>;

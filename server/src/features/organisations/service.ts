@@ -1,11 +1,11 @@
 import type { Database } from '../../db/query.js';
 import { ApiError } from '../../http/errors.js';
 import { recordAuditEvent } from '../audit/events.js';
-import type { Actor } from '../auth/actor.js';
+import type { Actor, ActorContext } from '../auth/actor.js';
 import { lockUser } from '../auth/queries.js';
-import { findActiveMember, insertMember } from '../members/queries.js';
+import { acceptPendingInvitation, findActiveMember, insertMember } from '../members/queries.js';
 import { createPark } from '../parks/service.js';
-import { insertOrganisation } from './queries.js';
+import { insertOrganisation, lockOrganisation, updateOrganisationName } from './queries.js';
 import type { CreateOrganisationBody } from './schemas.js';
 
 /** Creates the organisation and its first park, with `userId` as the admin. */
@@ -16,6 +16,8 @@ export async function createOrganisation(
   now: Date,
 ) {
   await lockUser(db, userId);
+  // A concurrent request may be accepting the same invitation; this waits for its outcome.
+  await acceptPendingInvitation(db, userId);
   if (await findActiveMember(db, userId)) {
     throw new ApiError('conflict', 'You already belong to an organisation.');
   }
@@ -37,4 +39,20 @@ export async function createOrganisation(
     parkId: null,
   });
   return { ...organisation, parks: [await createPark(context, body.park)] };
+}
+
+export async function renameOrganisation(context: ActorContext, name: string) {
+  const organisation = await lockOrganisation(context.db, context.actor.orgId);
+  if (name !== organisation.name) {
+    await updateOrganisationName(context.db, organisation.id, name);
+    await recordAuditEvent(context, {
+      action: 'updated',
+      entityType: 'organisation',
+      entityId: organisation.id,
+      entityLabel: name,
+      parkId: null,
+      detail: `Renamed from ${organisation.name}.`,
+    });
+  }
+  return { ...organisation, name };
 }

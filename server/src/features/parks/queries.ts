@@ -1,4 +1,4 @@
-import { type Database, queryRow, queryRows } from '../../db/query.js';
+import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
 import type { Park } from './schemas.js';
 
 const PARK_COLUMNS = 'id, org_id, name, postcode, enabled_modules, created_at';
@@ -24,4 +24,25 @@ export function insertPark(db: Database, park: Omit<Park, 'id'>) {
      RETURNING ${PARK_COLUMNS}`,
     [park.orgId, park.name, park.postcode, park.enabledModules, park.createdAt],
   );
+}
+
+export function lockUndeletedPark(db: Database, parkId: string) {
+  return queryOptionalRow<Park>(
+    db,
+    `SELECT ${PARK_COLUMNS} FROM parks WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE`,
+    [parkId],
+  );
+}
+
+export async function updatePark(db: Database, park: Park) {
+  await db.query('UPDATE parks SET name = $2, postcode = $3, enabled_modules = $4 WHERE id = $1', [
+    park.id,
+    park.name,
+    park.postcode,
+    park.enabledModules,
+  ]);
+}
+
+export async function markParkDeleted(db: Database, parkId: string, now: Date) {
+  await db.query('UPDATE parks SET deleted_at = $2 WHERE id = $1', [parkId, now]);
 }

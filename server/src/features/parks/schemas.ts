@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, idSchema } from '../../http/schemas.js';
-import { moduleKeySchema } from '../modules/moduleKeys.js';
+import { MODULE_KEYS, moduleKeySchema } from '../modules/moduleKeys.js';
 
+const MAX_MODULE_KEY_COUNT = 100;
 const POSTCODE_MESSAGE = 'Enter a UK postcode like LA23 1LF.';
 
 /** Accepts any case and spacing, and outputs "LA23 1LF". */
@@ -29,5 +30,19 @@ export const createParkBodySchema = z.object({
   postcode: postcodeSchema,
 });
 
+export const updateParkBodySchema = createParkBodySchema
+  .extend({
+    enabledModules: z
+      .array(moduleKeySchema)
+      .max(MAX_MODULE_KEY_COUNT)
+      .overwrite(moduleKeys => MODULE_KEYS.filter(moduleKey => moduleKeys.includes(moduleKey))),
+  })
+  .partial();
+
+export const deleteParkQuerySchema = z.object({
+  name: createRequiredTextSchema('park name').describe('The name of the park, as confirmation'),
+});
+
+export type UpdateParkBody = z.output<typeof updateParkBodySchema>;
 export type Park = z.output<typeof parkSchema>;
 export type CreateParkBody = z.output<typeof createParkBodySchema>;

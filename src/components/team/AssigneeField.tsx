@@ -1,0 +1,38 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useParkMembers } from '../../hooks/useParkMembers';
+import { IconTile } from '../common/IconTile';
+import type { BoundFieldProps } from '../form/Field';
+import { SelectField } from '../form/SelectField';
+import { toMemberOption } from './memberOptions';
+
+interface AssigneeFieldProps<Values extends FieldValues> extends Omit<
+  BoundFieldProps<Values>,
+  'label'
+> {
+  parkId: string | undefined;
+  label?: string;
+}
+
+/** The field's value is a member id, or null for nobody. */
+export function AssigneeField<Values extends FieldValues>({
+  parkId,
+  label,
+  ...props
+}: AssigneeFieldProps<Values>) {
+  const { t } = useTranslation();
+  const members = useParkMembers(parkId);
+  const unassignedOption = {
+    value: null,
+    label: t('team.assignee.unassigned'),
+    description: t('team.assignee.unassignedHint'),
+    leading: <IconTile icon="account-group-outline" />,
+  };
+  return (
+    <SelectField
+      label={label ?? t('team.assignee.label')}
+      options={[unassignedOption, ...members.map(toMemberOption)]}
+      {...props}
+    />
+  );
+}
