@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const ESBUILD_PACKAGES = ['@react-navigation', 'react-native-reanimated', 'react-native-svg'];
+
 /** @type {import('jest').Config} */
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -29,5 +31,9 @@ module.exports = {
   globalSetup: './jest/compileStyles.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./jest/setup.js'],
+  transform: {
+    [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(js|tsx?)$`]:
+      './jest/transformWithEsbuild.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
