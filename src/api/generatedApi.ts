@@ -14,6 +14,7 @@ export const addTagTypes = [
   "Notifications",
   "Training",
   "Assets",
+  "Comments",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -256,6 +257,168 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Assets"],
       }),
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/incidents`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              parkId: queryArg.parkId,
+              status: queryArg.status,
+              isOpen: queryArg.isOpen,
+              isParkDeleted: queryArg.isParkDeleted,
+              type: queryArg["type"],
+              severity: queryArg.severity,
+              riddor: queryArg.riddor,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["Incidents", "Parks"],
+        },
+      ),
+      createIncident: build.mutation<
+        CreateIncidentApiResponse,
+        CreateIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents`,
+          method: "POST",
+          body: queryArg.createIncidentBody,
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
+      getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
+        query: (queryArg) => ({ url: `/incidents/${queryArg.id}` }),
+        providesTags: ["Incidents"],
+      }),
+      updateIncident: build.mutation<
+        UpdateIncidentApiResponse,
+        UpdateIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateIncidentBody,
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
+      deleteIncident: build.mutation<
+        DeleteIncidentApiResponse,
+        DeleteIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incidents/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Incidents"],
+      }),
+      listMaintenanceJobs: build.query<
+        ListMaintenanceJobsApiResponse,
+        ListMaintenanceJobsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/maintenance-jobs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            status: queryArg.status,
+            isOpen: queryArg.isOpen,
+            priority: queryArg.priority,
+            moduleKey: queryArg.moduleKey,
+            assigneeId: queryArg.assigneeId,
+            assetId: queryArg.assetId,
+            sourceRecordId: queryArg.sourceRecordId,
+            sourceIncidentId: queryArg.sourceIncidentId,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["Jobs", "Members"],
+      }),
+      createMaintenanceJob: build.mutation<
+        CreateMaintenanceJobApiResponse,
+        CreateMaintenanceJobApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/maintenance-jobs`,
+          method: "POST",
+          body: queryArg.createMaintenanceJobBody,
+        }),
+        invalidatesTags: ["Jobs"],
+      }),
+      getMaintenanceJob: build.query<
+        GetMaintenanceJobApiResponse,
+        GetMaintenanceJobApiArg
+      >({
+        query: (queryArg) => ({ url: `/maintenance-jobs/${queryArg.id}` }),
+        providesTags: ["Jobs", "Members"],
+      }),
+      updateMaintenanceJob: build.mutation<
+        UpdateMaintenanceJobApiResponse,
+        UpdateMaintenanceJobApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/maintenance-jobs/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateMaintenanceJobBody,
+        }),
+        invalidatesTags: ["Jobs"],
+      }),
+      deleteMaintenanceJob: build.mutation<
+        DeleteMaintenanceJobApiResponse,
+        DeleteMaintenanceJobApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/maintenance-jobs/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Jobs"],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parentType: queryArg.parentType,
+            parentId: queryArg.parentId,
+          },
+        }),
+        providesTags: ["Comments"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Comments"],
+      }),
+      updateComment: build.mutation<
+        UpdateCommentApiResponse,
+        UpdateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Comments"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Comments"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -450,6 +613,114 @@ export type CreateAssetBatchApiArg = {
     lastNumber: number;
   };
 };
+export type ListIncidentsApiResponse = /** status 200 Success */ {
+  items: Incident[];
+  nextCursor: string | null;
+};
+export type ListIncidentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  status?: IncidentStatus;
+  isOpen?: boolean;
+  isParkDeleted?: boolean;
+  type?: IncidentType;
+  severity?: IncidentSeverity;
+  riddor?: boolean;
+  search?: string;
+};
+export type CreateIncidentApiResponse =
+  /** status 200 Success */ Incident | /** status 201 Success */ Incident;
+export type CreateIncidentApiArg = {
+  createIncidentBody: CreateIncidentBody;
+};
+export type GetIncidentApiResponse = /** status 200 Success */ IncidentDetail;
+export type GetIncidentApiArg = {
+  id: string;
+};
+export type UpdateIncidentApiResponse = /** status 200 Success */ Incident;
+export type UpdateIncidentApiArg = {
+  id: string;
+  updateIncidentBody: UpdateIncidentBody;
+};
+export type DeleteIncidentApiResponse = unknown;
+export type DeleteIncidentApiArg = {
+  id: string;
+};
+export type ListMaintenanceJobsApiResponse = /** status 200 Success */ {
+  items: MaintenanceJob[];
+  nextCursor: string | null;
+};
+export type ListMaintenanceJobsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  status?: JobStatus;
+  isOpen?: boolean;
+  priority?: JobPriority;
+  moduleKey?: ModuleKey;
+  assigneeId?: string;
+  assetId?: string;
+  sourceRecordId?: string;
+  sourceIncidentId?: string;
+  search?: string;
+};
+export type CreateMaintenanceJobApiResponse =
+  | /** status 200 Success */ MaintenanceJob
+  | /** status 201 Success */ MaintenanceJob;
+export type CreateMaintenanceJobApiArg = {
+  createMaintenanceJobBody: CreateMaintenanceJobBody;
+};
+export type GetMaintenanceJobApiResponse =
+  /** status 200 Success */ MaintenanceJobDetail;
+export type GetMaintenanceJobApiArg = {
+  id: string;
+};
+export type UpdateMaintenanceJobApiResponse =
+  /** status 200 Success */ MaintenanceJob;
+export type UpdateMaintenanceJobApiArg = {
+  id: string;
+  updateMaintenanceJobBody: UpdateMaintenanceJobBody;
+};
+export type DeleteMaintenanceJobApiResponse = unknown;
+export type DeleteMaintenanceJobApiArg = {
+  id: string;
+};
+export type ListCommentsApiResponse = /** status 200 Success */ {
+  items: Comment[];
+  nextCursor: string | null;
+};
+export type ListCommentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parentType: CommentParentType;
+  parentId: string;
+};
+export type CreateCommentApiResponse =
+  /** status 200 Success */ Comment | /** status 201 Success */ Comment;
+export type CreateCommentApiArg = {
+  body: {
+    body: string;
+    /** The ids of the members to notify. */
+    mentionIds?: string[];
+    parentType: CommentParentType;
+    parentId: string;
+    clientId?: string;
+  };
+};
+export type UpdateCommentApiResponse = /** status 200 Success */ Comment;
+export type UpdateCommentApiArg = {
+  id: string;
+  body: {
+    body: string;
+    /** The ids of the members to notify. */
+    mentionIds?: string[];
+  };
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  id: string;
+};
 export type ErrorBody = {
   code:
     | "malformed_request"
@@ -545,6 +816,204 @@ export type Asset = {
   photoId: string | null;
   active: boolean;
 };
+export type IncidentType =
+  "injury" | "near_miss" | "property_damage" | "fire" | "environmental";
+export type IncidentSeverity = "low" | "medium" | "high";
+export type IncidentStatus = "open" | "investigating" | "closed";
+export type Incident = {
+  id: string;
+  parkId: string;
+  parkName: string;
+  type: IncidentType;
+  occurredAt: string;
+  location: string;
+  description: string;
+  people: string;
+  severity: IncidentSeverity;
+  riddor: boolean;
+  isOverSevenDayInjury: boolean;
+  /** Null unless flagged and not yet reported. */
+  riddorDueOn: string | null;
+  riddorReportedOn: string | null;
+  riddorReference: string | null;
+  actions: string;
+  photoIds: string[];
+  /** True if people and photoIds are withheld from the caller. */
+  isRedacted: boolean;
+  status: IncidentStatus;
+  closureNote: string | null;
+  wasEverClosed: boolean;
+  reportedBy: string;
+  reportedByName: string;
+  clientId: string;
+  createdAt: string;
+};
+export type CreateIncidentBody = {
+  type: IncidentType;
+  occurredAt: string;
+  description: string;
+  location?: string;
+  people?: string;
+  severity?: IncidentSeverity;
+  riddor?: boolean;
+  actions?: string;
+  photoIds?: string[];
+  parkId: string;
+  clientId?: string;
+};
+export type IncidentEvent = {
+  id: number;
+  kind:
+    | "open"
+    | "investigating"
+    | "closed"
+    | "reopened"
+    | "edited"
+    | "riddor_reported";
+  note: string | null;
+  actorName: string;
+  createdAt: string;
+};
+export type IncidentDetail = {
+  id: string;
+  parkId: string;
+  parkName: string;
+  type: IncidentType;
+  occurredAt: string;
+  location: string;
+  description: string;
+  people: string;
+  severity: IncidentSeverity;
+  riddor: boolean;
+  isOverSevenDayInjury: boolean;
+  /** Null unless flagged and not yet reported. */
+  riddorDueOn: string | null;
+  riddorReportedOn: string | null;
+  riddorReference: string | null;
+  actions: string;
+  photoIds: string[];
+  /** True if people and photoIds are withheld from the caller. */
+  isRedacted: boolean;
+  status: IncidentStatus;
+  closureNote: string | null;
+  wasEverClosed: boolean;
+  reportedBy: string;
+  reportedByName: string;
+  clientId: string;
+  createdAt: string;
+  events: IncidentEvent[];
+};
+export type UpdateIncidentBody = {
+  type?: IncidentType;
+  occurredAt?: string;
+  description?: string;
+  location?: string;
+  people?: string;
+  severity?: IncidentSeverity;
+  riddor?: boolean;
+  actions?: string;
+  photoIds?: string[];
+  status?: IncidentStatus;
+  closureNote?: string | null;
+  reopenReason?: string;
+  isOverSevenDayInjury?: boolean;
+  riddorReportedOn?: string | null;
+  riddorReference?: string | null;
+};
+export type JobPriority = "low" | "normal" | "urgent";
+export type JobStatus = "open" | "in_progress" | "done";
+export type MaintenanceJob = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  title: string;
+  description: string;
+  priority: JobPriority;
+  status: JobStatus;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  dueAt: string | null;
+  assetId: string | null;
+  assetName: string | null;
+  sourceRecordId: string | null;
+  sourceIncidentId: string | null;
+  photoIds: string[];
+  createdBy: string;
+  createdByName: string;
+  createdAt: string;
+  completedByName: string | null;
+  completedAt: string | null;
+  clientId: string;
+};
+export type CreateMaintenanceJobBody = {
+  moduleKey?: ModuleKey;
+  description?: string;
+  priority?: JobPriority;
+  assigneeId?: string | null;
+  dueAt?: string | null;
+  assetId?: string | null;
+  photoIds?: string[];
+  parkId: string;
+  title: string;
+  clientId?: string;
+  sourceRecordId?: string | null;
+  /** The clientId of one of the caller’s check records. If unknown, it is ignored. */
+  sourceRecordClientId?: string;
+  sourceIncidentId?: string | null;
+};
+export type MaintenanceJobDetail = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  title: string;
+  description: string;
+  priority: JobPriority;
+  status: JobStatus;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  dueAt: string | null;
+  assetId: string | null;
+  assetName: string | null;
+  sourceRecordId: string | null;
+  sourceIncidentId: string | null;
+  photoIds: string[];
+  createdBy: string;
+  createdByName: string;
+  createdAt: string;
+  completedByName: string | null;
+  completedAt: string | null;
+  clientId: string;
+  sourceRecordTitle: string | null;
+  sourceIncidentType: IncidentType | null;
+};
+export type UpdateMaintenanceJobBody = {
+  moduleKey?: ModuleKey;
+  description?: string;
+  priority?: JobPriority;
+  assigneeId?: string | null;
+  dueAt?: string | null;
+  assetId?: string | null;
+  photoIds?: string[];
+  title?: string;
+  status?: JobStatus;
+};
+export type CommentParentType = "job" | "incident";
+export type Mention = {
+  memberId: string;
+  displayName: string;
+};
+export type Comment = {
+  parentType: CommentParentType;
+  parentId: string;
+  id: string;
+  authorId: string;
+  authorName: string;
+  body: string;
+  mentions: Mention[];
+  clientId: string;
+  createdAt: string;
+  editedAt: string | null;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -573,4 +1042,18 @@ export const {
   useUpdateAssetMutation,
   useDeleteAssetMutation,
   useCreateAssetBatchMutation,
+  useListIncidentsQuery,
+  useCreateIncidentMutation,
+  useGetIncidentQuery,
+  useUpdateIncidentMutation,
+  useDeleteIncidentMutation,
+  useListMaintenanceJobsQuery,
+  useCreateMaintenanceJobMutation,
+  useGetMaintenanceJobQuery,
+  useUpdateMaintenanceJobMutation,
+  useDeleteMaintenanceJobMutation,
+  useListCommentsQuery,
+  useCreateCommentMutation,
+  useUpdateCommentMutation,
+  useDeleteCommentMutation,
 } = injectedRtkApi;

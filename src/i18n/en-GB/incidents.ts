@@ -1,1 +1,1 @@
-export const incidents = {} as const;
+export const incidents = { report: 'Report' } as const;

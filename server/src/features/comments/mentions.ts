@@ -1,0 +1,56 @@
+import type { Database } from '../../db/query.js';
+import { createFieldError } from '../../http/errors.js';
+import type { ActorContext } from '../auth/actor.js';
+import { listMembersWithParkAccess } from '../members/queries.js';
+import type { Member } from '../members/schemas.js';
+import { insertNotifications } from '../notifications/queries.js';
+import type { CommentParent } from './parents.js';
+import type { Comment, Mention } from './schemas.js';
+
+/** Returns the members in `mentionIds`, or throws a 422 unless all can access `parkId`. */
+export async function requireMentionedMembers(
+  db: Database,
+  parkId: string,
+  mentionIds: string[] = [],
+): Promise<Member[]> {
+  if (mentionIds.length === 0) {
+    return [];
+  }
+  const members = await listMembersWithParkAccess(db, parkId, mentionIds);
+  if (members.length !== new Set(mentionIds).size) {
+    throw createFieldError('mentionIds', 'You can only mention people who work at this park.');
+  }
+  return members;
+}
+
+export function toMention({ id, displayName }: Member): Mention {
+  return { memberId: id, displayName };
+}
+
+/** Omits the comment's text, which would outlive an edit or deletion and show on a lock screen. */
+export async function notifyMentionedMembers(
+  { db, actor, now }: ActorContext,
+  comment: Comment,
+  parent: CommentParent,
+  members: Member[],
+): Promise<void> {
+  const userIds = members.map(member => member.userId).filter(userId => userId !== actor.userId);
+  if (userIds.length === 0) {
+    return;
+  }
+  await insertNotifications(
+    db,
+    userIds,
+    {
+      kind: 'mention',
+      targetType: comment.parentType,
+      targetId: comment.parentId,
+      parkId: parent.parkId,
+      moduleKey: parent.moduleKey,
+      title: `${actor.displayName} mentioned you`,
+      body: parent.label,
+      deduplicationKey: `mention:${comment.id}`,
+    },
+    now,
+  );
+}

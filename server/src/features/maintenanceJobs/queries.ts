@@ -1,0 +1,140 @@
+import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
+import type { ActorContext } from '../auth/actor.js';
+import type { CreateJobBody, Job, JobDetail, ListJobsQuery } from './schemas.js';
+
+const JOB_COLUMNS = `jobs.*,
+  (SELECT display_name FROM members WHERE id = jobs.assignee_id) AS assignee_name,
+  (SELECT name FROM assets WHERE id = jobs.asset_id) AS asset_name`;
+
+const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
+
+/** Returns up to `limit + 1` rows: unfinished jobs by priority, then done ones, newest first. */
+export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
+  return queryRows<Job & { sortRank: number }>(
+    db,
+    `SELECT ${JOB_COLUMNS}
+     FROM unnest($1::uuid[]) AS listed_park_id
+     CROSS JOIN LATERAL (
+       SELECT * FROM maintenance_jobs
+       WHERE park_id = listed_park_id AND deleted_at IS NULL
+         AND ($2::text IS NULL OR status = $2)
+         AND ($3::boolean IS NULL OR (sort_rank > 0) = $3)
+         AND ($4::text IS NULL OR priority = $4)
+         AND ($5::text IS NULL OR module_key = $5)
+         AND ($6::uuid IS NULL OR assignee_id = $6)
+         AND ($7::uuid IS NULL OR asset_id = $7)
+         AND ($8::uuid IS NULL OR source_record_id = $8)
+         AND ($9::uuid IS NULL OR source_incident_id = $9)
+         AND ($10::text IS NULL OR title ILIKE $10 OR description ILIKE $10
+           OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($1) AND name ILIKE $10))
+         AND ($11::integer IS NULL
+           OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))
+       ORDER BY ${LIST_ORDER}
+       LIMIT $14
+     ) AS jobs
+     ORDER BY ${LIST_ORDER}
+     LIMIT $14`,
+    [
+      parkIds,
+      query.status,
+      query.isOpen,
+      query.priority,
+      query.moduleKey,
+      query.assigneeId,
+      query.assetId,
+      query.sourceRecordId,
+      query.sourceIncidentId,
+      query.search,
+      query.cursor?.sortKey.sortRank,
+      query.cursor?.sortKey.createdAt,
+      query.cursor?.id,
+      query.limit + 1,
+    ],
+  );
+}
+
+export function findJob(db: Database, jobId: string, shouldLock = false) {
+  return queryOptionalRow<JobDetail>(
+    db,
+    `SELECT ${JOB_COLUMNS},
+       (SELECT title FROM check_records WHERE id = jobs.source_record_id AND deleted_at IS NULL)
+         AS source_record_title,
+       (SELECT type FROM incidents WHERE id = jobs.source_incident_id AND deleted_at IS NULL)
+         AS source_incident_type
+     FROM maintenance_jobs AS jobs
+     WHERE id = $1 AND deleted_at IS NULL
+     ${shouldLock ? 'FOR NO KEY UPDATE' : ''}`,
+    [jobId],
+  );
+}
+
+/** Also returns a deleted job, so that a replay is acknowledged. */
+export function findJobByClientId({ db, actor }: ActorContext, clientId: string) {
+  return queryOptionalRow<Job>(
+    db,
+    `SELECT ${JOB_COLUMNS} FROM maintenance_jobs AS jobs WHERE created_by = $1 AND client_id = $2`,
+    [actor.userId, clientId],
+  );
+}
+
+/** Returns undefined if the actor has already used `clientId`. */
+export function insertJob({ db, actor, now }: ActorContext, body: CreateJobBody, clientId: string) {
+  return queryOptionalRow<Job>(
+    db,
+    `INSERT INTO maintenance_jobs AS jobs (park_id, created_by, created_by_name, client_id,
+       created_at, module_key, title, description, priority, assignee_id, due_at, asset_id,
+       photo_ids, source_incident_id, source_record_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, coalesce($15::uuid, (
+       SELECT id FROM check_records WHERE completed_by = $2 AND client_id = $16 AND park_id = $1)))
+     ON CONFLICT (created_by, client_id) DO NOTHING
+     RETURNING ${JOB_COLUMNS}`,
+    [
+      body.parkId,
+      actor.userId,
+      actor.displayName,
+      clientId,
+      now,
+      body.moduleKey ?? 'maintenance',
+      body.title,
+      body.description ?? '',
+      body.priority ?? 'normal',
+      body.assigneeId,
+      body.dueAt,
+      body.assetId,
+      body.photoIds ?? [],
+      body.sourceIncidentId,
+      body.sourceRecordId,
+      body.sourceRecordClientId,
+    ],
+  );
+}
+
+export function saveJob(db: Database, job: Job) {
+  return queryRow<Job>(
+    db,
+    `UPDATE maintenance_jobs AS jobs
+     SET module_key = $2, title = $3, description = $4, priority = $5, status = $6,
+       assignee_id = $7, due_at = $8, asset_id = $9, photo_ids = $10, completed_by_name = $11,
+       completed_at = $12
+     WHERE id = $1
+     RETURNING ${JOB_COLUMNS}`,
+    [
+      job.id,
+      job.moduleKey,
+      job.title,
+      job.description,
+      job.priority,
+      job.status,
+      job.assigneeId,
+      job.dueAt,
+      job.assetId,
+      job.photoIds,
+      job.completedByName,
+      job.completedAt,
+    ],
+  );
+}
+
+export async function markJobDeleted({ db, now }: ActorContext, jobId: string) {
+  await db.query('UPDATE maintenance_jobs SET deleted_at = $2 WHERE id = $1', [jobId, now]);
+}
