@@ -205,6 +205,41 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Members"],
       }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard`,
+          params: {
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: [
+          "Parks",
+          "Tasks",
+          "CheckTemplates",
+          "Incidents",
+          "Documents",
+        ],
+      }),
+      getCompliance: build.query<GetComplianceApiResponse, GetComplianceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/compliance`,
+            params: {
+              parkId: queryArg.parkId,
+            },
+          }),
+          providesTags: ["Parks", "Tasks"],
+        },
+      ),
+      listModules: build.query<ListModulesApiResponse, ListModulesApiArg>({
+        query: (queryArg) => ({
+          url: `/modules`,
+          params: {
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: ["Parks", "Tasks", "CheckTemplates"],
+      }),
       listAssets: build.query<ListAssetsApiResponse, ListAssetsApiArg>({
         query: (queryArg) => ({
           url: `/assets`,
@@ -554,6 +589,24 @@ export type ResendInvitationApiResponse = /** status 200 Success */ Member;
 export type ResendInvitationApiArg = {
   id: string;
 };
+export type GetDashboardApiResponse = /** status 200 Success */ Dashboard;
+export type GetDashboardApiArg = {
+  parkId?: string;
+};
+export type GetComplianceApiResponse =
+  /** status 200 Success */ ComplianceBreakdown;
+export type GetComplianceApiArg = {
+  parkId?: string;
+};
+export type ListModulesApiResponse = /** status 200 Success */ {
+  items: ModuleSummary[];
+  nextCursor: string | null;
+  /** The instant that separates overdue tasks from those due today. */
+  countedAt: string;
+};
+export type ListModulesApiArg = {
+  parkId?: string;
+};
 export type ListAssetsApiResponse = /** status 200 Success */ {
   items: Asset[];
   nextCursor: string | null;
@@ -806,6 +859,98 @@ export type Me = {
   organisation: Organisation | null;
   parks: Park[];
 };
+export type ParkSummary = {
+  id: string;
+  name: string;
+  postcode: string;
+  doneCount: number;
+  /** Tasks that are done, overdue or skipped. */
+  scoredCount: number;
+  /** Null if `scoredCount` is 0. */
+  compliancePercent: number | null;
+  /** The compliance percentage of each of the 30 days, oldest first. */
+  trend: (number | null)[];
+  /** Every overdue task, however old. */
+  overdueCount: number;
+  /** Open tasks that are due later today. */
+  dueTodayCount: number;
+  /** Includes those being investigated. */
+  openIncidentCount: number;
+  expiringDocumentCount: number;
+  expiredDocumentCount: number;
+  hasTemplates: boolean;
+};
+export type Dashboard = {
+  doneCount: number;
+  /** Tasks that are done, overdue or skipped. */
+  scoredCount: number;
+  /** Null if `scoredCount` is 0. */
+  compliancePercent: number | null;
+  /** The compliance percentage of each of the 30 days, oldest first. */
+  trend: (number | null)[];
+  /** The instant that separates overdue tasks from those due today. */
+  countedAt: string;
+  /** Worst first. */
+  parks: ParkSummary[];
+};
+export type ComplianceSummary = {
+  doneCount: number;
+  /** Done tasks that were completed after `dueAt`. */
+  lateCount: number;
+  /** Done tasks with a failed answer. */
+  failedCount: number;
+  /** Overdue tasks that were due in the window. */
+  overdueCount: number;
+  skippedCount: number;
+  /** Tasks that are done, overdue or skipped. */
+  scoredCount: number;
+  /** Null if `scoredCount` is 0. */
+  compliancePercent: number | null;
+  onTimeCount: number;
+};
+export type DayCompliance = {
+  date: string;
+  doneCount: number;
+  /** Tasks that are done, overdue or skipped. */
+  scoredCount: number;
+  /** Null if `scoredCount` is 0. */
+  compliancePercent: number | null;
+};
+export type ModuleCompliance = {
+  moduleKey: ModuleKey;
+  doneCount: number;
+  /** Done tasks that were completed after `dueAt`. */
+  lateCount: number;
+  /** Done tasks with a failed answer. */
+  failedCount: number;
+  /** Overdue tasks that were due in the window. */
+  overdueCount: number;
+  skippedCount: number;
+  /** Tasks that are done, overdue or skipped. */
+  scoredCount: number;
+  /** Null if `scoredCount` is 0. */
+  compliancePercent: number | null;
+  onTimeCount: number;
+};
+export type ComplianceBreakdown = {
+  startsOn: string;
+  endsOn: string;
+  total: ComplianceSummary;
+  /** Oldest first. */
+  days: DayCompliance[];
+  /** Worst first. */
+  modules: ModuleCompliance[];
+};
+export type ModuleSummary = {
+  key: ModuleKey;
+  name: string;
+  /** Every overdue task, however old. */
+  overdueCount: number;
+  /** Open tasks that are due later today. */
+  dueTodayCount: number;
+  /** The first of these that describes any of the module’s templates. */
+  schedule: "recurring" | "on_demand" | "paused" | "none";
+};
 export type Asset = {
   id: string;
   parkId: string;
@@ -1036,6 +1181,9 @@ export const {
   useUpdateMemberMutation,
   useRemoveMemberMutation,
   useResendInvitationMutation,
+  useGetDashboardQuery,
+  useGetComplianceQuery,
+  useListModulesQuery,
   useListAssetsQuery,
   useCreateAssetMutation,
   useGetAssetQuery,

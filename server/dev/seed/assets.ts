@@ -1,4 +1,4 @@
-import { listAssets } from '../../src/features/assets/queries.js';
+import { listParkAssets } from '../../src/features/assets/queries.js';
 import type { Asset } from '../../src/features/assets/schemas.js';
 import { createAsset } from '../../src/features/assets/service.js';
 import type { Actor } from '../../src/features/auth/actor.js';
@@ -89,5 +89,5 @@ export async function seedAssets(context: SeedContext): Promise<void> {
 
 /** Returns every seeded asset of `parkId`, by name. */
 export function listSeededAssets({ db }: SeedContext, parkId: string): Promise<Asset[]> {
-  return listAssets(db, [parkId], { limit: 500 });
+  return listParkAssets(db, parkId);
 }

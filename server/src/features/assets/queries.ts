@@ -30,6 +30,16 @@ export function listAssets(db: Database, parkIds: string[], query: AssetListQuer
   );
 }
 
+/** Returns every undeleted asset of `parkId`, in or out of service. */
+export function listParkAssets(db: Database, parkId: string) {
+  return queryRows<Asset>(
+    db,
+    `SELECT ${ASSET_COLUMNS} FROM assets WHERE park_id = $1 AND deleted_at IS NULL
+     ORDER BY sort_name, id`,
+    [parkId],
+  );
+}
+
 export function listAssetsById(db: Database, parkId: string, assetIds: string[]) {
   return queryRows<Asset>(
     db,

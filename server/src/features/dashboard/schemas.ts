@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema } from '../../http/schemas.js';
+import { complianceScoreSchema } from '../compliance/schemas.js';
+import { countedAtSchema, openTaskCountsSchema } from '../modules/schemas.js';
+
+const scoreWithTrendSchema = complianceScoreSchema.extend({
+  trend: z
+    .array(z.number().nullable())
+    .meta({ description: 'The compliance percentage of each of the 30 days, oldest first.' }),
+});
+
+const parkSummarySchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    postcode: z.string(),
+    ...scoreWithTrendSchema.shape,
+    ...openTaskCountsSchema.shape,
+    openIncidentCount: z.number().meta({ description: 'Includes those being investigated.' }),
+    expiringDocumentCount: z.number(),
+    expiredDocumentCount: z.number(),
+    hasTemplates: z.boolean(),
+  })
+  .meta({ id: 'ParkSummary' });
+
+export const dashboardSchema = scoreWithTrendSchema
+  .extend({
+    countedAt: countedAtSchema,
+    parks: z.array(parkSummarySchema).meta({ description: 'Worst first.' }),
+  })
+  .meta({ id: 'Dashboard' });
+
+export type ParkSummary = z.output<typeof parkSummarySchema>;
+export type Dashboard = z.output<typeof dashboardSchema>;
