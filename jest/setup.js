@@ -1,4 +1,5 @@
 /* global jest */
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/Modal'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
