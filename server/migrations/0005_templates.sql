@@ -15,6 +15,12 @@ CREATE TABLE check_templates (
   default_assignee_id uuid REFERENCES members,
   runs_during_closed_period boolean NOT NULL DEFAULT false,
   active boolean NOT NULL DEFAULT true,
+  -- The starter library entry that this template was copied from.
+  starter_key text,
+  -- The last date on which a closed period changed while it was deferring this check.
+  carried_over_on date,
+  -- The first occurrence that is too far ahead to have a task.
+  due_after_horizon_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
   deleted_at timestamptz(3)
 );

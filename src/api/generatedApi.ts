@@ -14,6 +14,8 @@ export const addTagTypes = [
   "Notifications",
   "Training",
   "Assets",
+  "ClosedPeriods",
+  "StarterLibrary",
   "Comments",
 ] as const;
 const injectedRtkApi = api
@@ -291,6 +293,133 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Assets"],
+      }),
+      listCheckTemplates: build.query<
+        ListCheckTemplatesApiResponse,
+        ListCheckTemplatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-templates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+          },
+        }),
+        providesTags: ["CheckTemplates", "Assets"],
+      }),
+      createCheckTemplate: build.mutation<
+        CreateCheckTemplateApiResponse,
+        CreateCheckTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-templates`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["CheckTemplates", "Tasks"],
+      }),
+      getCheckTemplate: build.query<
+        GetCheckTemplateApiResponse,
+        GetCheckTemplateApiArg
+      >({
+        query: (queryArg) => ({ url: `/check-templates/${queryArg.id}` }),
+        providesTags: ["CheckTemplates"],
+      }),
+      updateCheckTemplate: build.mutation<
+        UpdateCheckTemplateApiResponse,
+        UpdateCheckTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-templates/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["CheckTemplates", "Tasks"],
+      }),
+      deleteCheckTemplate: build.mutation<
+        DeleteCheckTemplateApiResponse,
+        DeleteCheckTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-templates/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["CheckTemplates", "Tasks"],
+      }),
+      listClosedPeriods: build.query<
+        ListClosedPeriodsApiResponse,
+        ListClosedPeriodsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closed-periods`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: ["ClosedPeriods"],
+      }),
+      createClosedPeriod: build.mutation<
+        CreateClosedPeriodApiResponse,
+        CreateClosedPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closed-periods`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
+      }),
+      updateClosedPeriod: build.mutation<
+        UpdateClosedPeriodApiResponse,
+        UpdateClosedPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closed-periods/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
+      }),
+      deleteClosedPeriod: build.mutation<
+        DeleteClosedPeriodApiResponse,
+        DeleteClosedPeriodApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/closed-periods/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
+      }),
+      listStarterTemplates: build.query<
+        ListStarterTemplatesApiResponse,
+        ListStarterTemplatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/starter-templates`,
+          params: {
+            moduleKey: queryArg.moduleKey,
+          },
+        }),
+        providesTags: ["StarterLibrary"],
+      }),
+      getParkSetup: build.query<GetParkSetupApiResponse, GetParkSetupApiArg>({
+        query: (queryArg) => ({ url: `/parks/${queryArg.id}/setup` }),
+        providesTags: ["StarterLibrary", "CheckTemplates", "Assets", "Parks"],
+      }),
+      applyParkSetup: build.mutation<
+        ApplyParkSetupApiResponse,
+        ApplyParkSetupApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/parks/${queryArg.id}/setup`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["CheckTemplates", "Assets", "Tasks"],
       }),
       listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
         {
@@ -666,6 +795,149 @@ export type CreateAssetBatchApiArg = {
     lastNumber: number;
   };
 };
+export type ListCheckTemplatesApiResponse = /** status 200 Success */ {
+  items: CheckTemplate[];
+  nextCursor: string | null;
+};
+export type ListCheckTemplatesApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  moduleKey?: ModuleKey;
+};
+export type CreateCheckTemplateApiResponse =
+  /** status 201 Success */ CheckTemplate;
+export type CreateCheckTemplateApiArg = {
+  body: {
+    title: string;
+    items: {
+      id?: string;
+      label: string;
+      kind: CheckItemKind;
+      min?: number | null;
+      max?: number | null;
+      unit?: string | null;
+      guidance?: string | null;
+      allowNotApplicable?: boolean;
+      expectedValue?: boolean;
+    }[];
+    recurrence: Recurrence;
+    recurrenceInterval?: number;
+    dueTimes?: string[];
+    /** Shorthand for `dueTimes` with one entry. */
+    dueTime?: string;
+    assetIds?: string[];
+    /** Shorthand for `assetIds` with at most one entry. */
+    assetId?: string | null;
+    startsOn?: string;
+    defaultAssigneeId?: string | null;
+    runsDuringClosedPeriod?: boolean;
+    active?: boolean;
+    parkId: string;
+    moduleKey: ModuleKey;
+    starterKey?: string | null;
+  };
+};
+export type GetCheckTemplateApiResponse =
+  /** status 200 Success */ CheckTemplate;
+export type GetCheckTemplateApiArg = {
+  id: string;
+};
+export type UpdateCheckTemplateApiResponse =
+  /** status 200 Success */ CheckTemplate;
+export type UpdateCheckTemplateApiArg = {
+  id: string;
+  body: {
+    title?: string;
+    items?: {
+      id?: string;
+      label: string;
+      kind: CheckItemKind;
+      min?: number | null;
+      max?: number | null;
+      unit?: string | null;
+      guidance?: string | null;
+      allowNotApplicable?: boolean;
+      expectedValue?: boolean;
+    }[];
+    recurrence?: Recurrence;
+    recurrenceInterval?: number;
+    dueTimes?: string[];
+    /** Shorthand for `dueTimes` with one entry. */
+    dueTime?: string;
+    assetIds?: string[];
+    /** Shorthand for `assetIds` with at most one entry. */
+    assetId?: string | null;
+    startsOn?: string;
+    defaultAssigneeId?: string | null;
+    runsDuringClosedPeriod?: boolean;
+    active?: boolean;
+  };
+};
+export type DeleteCheckTemplateApiResponse = unknown;
+export type DeleteCheckTemplateApiArg = {
+  id: string;
+};
+export type ListClosedPeriodsApiResponse = /** status 200 Success */ {
+  items: ClosedPeriod[];
+  nextCursor: string | null;
+};
+export type ListClosedPeriodsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+};
+export type CreateClosedPeriodApiResponse =
+  /** status 201 Success */ ClosedPeriod;
+export type CreateClosedPeriodApiArg = {
+  body: {
+    startsOn: string;
+    endsOn: string;
+    note?: string;
+    parkId: string;
+  };
+};
+export type UpdateClosedPeriodApiResponse =
+  /** status 200 Success */ ClosedPeriod;
+export type UpdateClosedPeriodApiArg = {
+  id: string;
+  body: {
+    startsOn?: string;
+    endsOn?: string;
+    note?: string;
+  };
+};
+export type DeleteClosedPeriodApiResponse = unknown;
+export type DeleteClosedPeriodApiArg = {
+  id: string;
+};
+export type ListStarterTemplatesApiResponse = /** status 200 Success */ {
+  items: StarterTemplate[];
+  nextCursor: string | null;
+};
+export type ListStarterTemplatesApiArg = {
+  moduleKey?: ModuleKey;
+};
+export type GetParkSetupApiResponse = /** status 200 Success */ {
+  facilities: SetupFacility[];
+};
+export type GetParkSetupApiArg = {
+  id: string;
+};
+export type ApplyParkSetupApiResponse =
+  /** status 200 Success */ ParkSetupResult;
+export type ApplyParkSetupApiArg = {
+  id: string;
+  body: {
+    facilities: {
+      key: string;
+      /** The total that the park has, including assets that already exist. */
+      assetCount?: number;
+    }[];
+    excludedStarterKeys?: string[];
+    startsOn?: string;
+  };
+};
 export type ListIncidentsApiResponse = /** status 200 Success */ {
   items: Incident[];
   nextCursor: string | null;
@@ -961,6 +1233,97 @@ export type Asset = {
   photoId: string | null;
   active: boolean;
 };
+export type CheckItemKind = "bool" | "number" | "text" | "photo";
+export type CheckItem = {
+  id: string;
+  label: string;
+  kind: CheckItemKind;
+  min?: number;
+  max?: number;
+  unit?: string;
+  guidance?: string;
+  allowNotApplicable?: boolean;
+  /** The passing answer of a `bool` item. Defaults to true. */
+  expectedValue?: boolean;
+};
+export type Recurrence =
+  "daily" | "weekly" | "monthly" | "quarterly" | "yearly" | "on_demand";
+export type CheckTemplate = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  version: number;
+  title: string;
+  items: CheckItem[];
+  /** Empty for a check of the whole park. */
+  assetIds: string[];
+  /** How many of `assetIds` are in service. */
+  activeAssetCount: number;
+  recurrence: Recurrence;
+  recurrenceInterval: number;
+  dueTimes: string[];
+  startsOn: string;
+  defaultAssigneeId: string | null;
+  runsDuringClosedPeriod: boolean;
+  active: boolean;
+  starterKey: string | null;
+  /** Null while the template generates no tasks. */
+  nextDueAt: string | null;
+  createdAt: string;
+};
+export type ClosedPeriod = {
+  id: string;
+  parkId: string;
+  /** The first closed day. */
+  startsOn: string;
+  /** The last closed day. */
+  endsOn: string;
+  note: string;
+};
+export type StarterTemplate = {
+  moduleKey: ModuleKey;
+  title: string;
+  items: CheckItem[];
+  recurrence: Recurrence;
+  recurrenceInterval: number;
+  dueTimes: string[];
+  runsDuringClosedPeriod: boolean;
+  key: string;
+  summary: string;
+  guidanceTitle: string;
+  assetType: string | null;
+};
+export type SetupCheck = {
+  moduleKey: ModuleKey;
+  title: string;
+  recurrence: Recurrence;
+  recurrenceInterval: number;
+  dueTimes: string[];
+  key: string;
+  assetType: string | null;
+  /** Days from the start of the schedule to the first task. */
+  startOffsetDays: number;
+  /** True if the park already has a copy. */
+  isAdded: boolean;
+};
+export type SetupFacility = {
+  key: string;
+  label: string;
+  description: string;
+  moduleKey: ModuleKey;
+  isPreselected: boolean;
+  asset: {
+    countLabel: string;
+    defaultCount: number;
+    existingCount: number;
+  } | null;
+  checks: SetupCheck[];
+};
+export type ParkSetupResult = {
+  createdTemplateCount: number;
+  updatedTemplateCount: number;
+  createdAssetCount: number;
+};
 export type IncidentType =
   "injury" | "near_miss" | "property_damage" | "fire" | "environmental";
 export type IncidentSeverity = "low" | "medium" | "high";
@@ -1190,6 +1553,18 @@ export const {
   useUpdateAssetMutation,
   useDeleteAssetMutation,
   useCreateAssetBatchMutation,
+  useListCheckTemplatesQuery,
+  useCreateCheckTemplateMutation,
+  useGetCheckTemplateQuery,
+  useUpdateCheckTemplateMutation,
+  useDeleteCheckTemplateMutation,
+  useListClosedPeriodsQuery,
+  useCreateClosedPeriodMutation,
+  useUpdateClosedPeriodMutation,
+  useDeleteClosedPeriodMutation,
+  useListStarterTemplatesQuery,
+  useGetParkSetupQuery,
+  useApplyParkSetupMutation,
   useListIncidentsQuery,
   useCreateIncidentMutation,
   useGetIncidentQuery,
