@@ -13,6 +13,7 @@ export const addTagTypes = [
   "RiskAssessments",
   "Notifications",
   "Training",
+  "Files",
   "Assets",
   "ClosedPeriods",
   "StarterLibrary",
@@ -206,6 +207,14 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["Members"],
+      }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: (queryArg) => ({
+          url: `/files`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Files"],
       }),
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
         query: (queryArg) => ({
@@ -718,6 +727,17 @@ export type ResendInvitationApiResponse = /** status 200 Success */ Member;
 export type ResendInvitationApiArg = {
   id: string;
 };
+export type UploadFileApiResponse =
+  | /** status 200 Success */ UploadedFile
+  | /** status 201 Success */ UploadedFile;
+export type UploadFileApiArg = {
+  body: {
+    parkId: string;
+    /** Repeating it returns the first upload. */
+    clientId?: string;
+    file: Blob;
+  };
+};
 export type GetDashboardApiResponse = /** status 200 Success */ Dashboard;
 export type GetDashboardApiArg = {
   parkId?: string;
@@ -1130,6 +1150,13 @@ export type Me = {
   member: Member | null;
   organisation: Organisation | null;
   parks: Park[];
+};
+export type MimeType = "application/pdf" | "image/jpeg" | "image/png";
+export type UploadedFile = {
+  fileId: string;
+  clientId: string;
+  mimeType: MimeType;
+  byteCount: number;
 };
 export type ParkSummary = {
   id: string;
@@ -1544,6 +1571,7 @@ export const {
   useUpdateMemberMutation,
   useRemoveMemberMutation,
   useResendInvitationMutation,
+  useUploadFileMutation,
   useGetDashboardQuery,
   useGetComplianceQuery,
   useListModulesQuery,

@@ -1,3 +1,62 @@
-import type { Route } from '../../http/route.js';
+import { ApiError } from '../../http/errors.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { requireReadableFile } from './access.js';
+import { parseUpload } from './multipart.js';
+import {
+  downloadQuerySchema,
+  MAX_FILE_MEGABYTES,
+  mimeTypeSchema,
+  uploadBodySchema,
+  uploadedFileSchema,
+} from './schemas.js';
+import { getThumbnailName, uploadFile } from './service.js';
 
-export const fileRoutes: Route[] = [];
+export const fileRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/files',
+    operationId: 'uploadFile',
+    summary: `Upload a PDF, JPEG or PNG of up to ${MAX_FILE_MEGABYTES} MB`,
+    tags: ['Files'],
+    access: 'member',
+    body: uploadBodySchema,
+    bodyFormat: { mediaType: 'multipart/form-data', parser: parseUpload },
+    response: uploadedFileSchema,
+    statuses: [201, 200],
+    // A transaction would hold a connection while the image is decoded.
+    isTransactional: false,
+    async handler(context) {
+      const { dependencies, body, response } = context;
+      const { file, isNew } = await uploadFile(context, dependencies.fileStorage, body);
+      response.status(isNew ? 201 : 200);
+      return { ...file, fileId: file.id };
+    },
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/files/:id',
+    operationId: 'downloadFile',
+    summary: 'Download a file or its thumbnail',
+    tags: ['Files'],
+    access: 'member',
+    params: idParamsSchema,
+    query: downloadQuerySchema,
+    produces: mimeTypeSchema.options,
+    async handler(context) {
+      const { params, query, dependencies, response } = context;
+      const file = await requireReadableFile(context, params.id);
+      const isThumbnail = query.size === 'thumbnail';
+      if (isThumbnail && file.mimeType === 'application/pdf') {
+        throw new ApiError('not_found', 'A PDF has no thumbnail.');
+      }
+      const name = isThumbnail ? getThumbnailName(file.id) : file.id;
+      const content = await dependencies.fileStorage.readFile(name);
+      response
+        .attachment()
+        .type(isThumbnail ? 'image/jpeg' : file.mimeType)
+        .send(content);
+    },
+  }),
+];
