@@ -17,6 +17,7 @@ export const addTagTypes = [
   "Assets",
   "ClosedPeriods",
   "StarterLibrary",
+  "CheckRecords",
   "Comments",
 ] as const;
 const injectedRtkApi = api
@@ -429,6 +430,150 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["CheckTemplates", "Assets", "Tasks"],
+      }),
+      getParkWork: build.query<GetParkWorkApiResponse, GetParkWorkApiArg>({
+        query: (queryArg) => ({
+          url: `/park-work`,
+          params: {
+            parkId: queryArg.parkId,
+            syncToken: queryArg.syncToken,
+          },
+        }),
+        providesTags: [
+          "Tasks",
+          "CheckTemplates",
+          "ClosedPeriods",
+          "Assets",
+          "Members",
+          "Parks",
+        ],
+      }),
+      listParkProgress: build.query<
+        ListParkProgressApiResponse,
+        ListParkProgressApiArg
+      >({
+        query: () => ({ url: `/park-progress` }),
+        providesTags: ["Tasks", "Parks"],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+            templateId: queryArg.templateId,
+            assetId: queryArg.assetId,
+            assigneeId: queryArg.assigneeId,
+            status: queryArg.status,
+            filter: queryArg.filter,
+            search: queryArg.search,
+            includeCount: queryArg.includeCount,
+          },
+        }),
+        providesTags: ["Tasks"],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tasks"],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: (queryArg) => ({ url: `/tasks/${queryArg.id}` }),
+        providesTags: ["Tasks"],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tasks"],
+      }),
+      deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Tasks"],
+      }),
+      skipTask: build.mutation<SkipTaskApiResponse, SkipTaskApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/${queryArg.id}/skip`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tasks"],
+      }),
+      skipTasks: build.mutation<SkipTasksApiResponse, SkipTasksApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks/skip`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tasks"],
+      }),
+      listCheckRecords: build.query<
+        ListCheckRecordsApiResponse,
+        ListCheckRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+            assetId: queryArg.assetId,
+            isFailedOnly: queryArg.isFailedOnly,
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ["CheckRecords", "Jobs"],
+      }),
+      createCheckRecord: build.mutation<
+        CreateCheckRecordApiResponse,
+        CreateCheckRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-records`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["CheckRecords", "Tasks"],
+      }),
+      getCheckRecord: build.query<
+        GetCheckRecordApiResponse,
+        GetCheckRecordApiArg
+      >({
+        query: (queryArg) => ({ url: `/check-records/${queryArg.id}` }),
+        providesTags: ["CheckRecords", "Jobs"],
+      }),
+      deleteCheckRecord: build.mutation<
+        DeleteCheckRecordApiResponse,
+        DeleteCheckRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-records/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["CheckRecords", "Tasks"],
+      }),
+      listReadings: build.query<ListReadingsApiResponse, ListReadingsApiArg>({
+        query: (queryArg) => ({
+          url: `/readings`,
+          params: {
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+            assetId: queryArg.assetId,
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ["CheckRecords"],
       }),
       listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
         {
@@ -958,6 +1103,173 @@ export type ApplyParkSetupApiArg = {
     startsOn?: string;
   };
 };
+export type GetParkWorkApiResponse = /** status 200 Success */ ParkWorkUpdate;
+export type GetParkWorkApiArg = {
+  parkId: string;
+  syncToken?: string;
+};
+export type ListParkProgressApiResponse = /** status 200 Success */ {
+  items: ParkProgress[];
+  nextCursor: string | null;
+};
+export type ListParkProgressApiArg = void;
+export type ListTasksApiResponse = /** status 200 Success */ {
+  items: Task[];
+  nextCursor: string | null;
+  totalCount?: number;
+};
+export type ListTasksApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  moduleKey?: ModuleKey;
+  templateId?: string;
+  assetId?: string;
+  assigneeId?: string;
+  status?: "open" | "done" | "overdue" | "skipped";
+  filter?: TaskFilter;
+  search?: string;
+  includeCount?: boolean;
+};
+export type CreateTaskApiResponse = /** status 201 Success */ Task;
+export type CreateTaskApiArg = {
+  body: {
+    parkId: string;
+    moduleKey: ModuleKey;
+    title: string;
+    dueAt: string;
+    assetId?: string | null;
+    assigneeId?: string | null;
+  };
+};
+export type GetTaskApiResponse = /** status 200 Success */ {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  templateId: string | null;
+  templateVersion: number | null;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  availableAt: string;
+  dueAt: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  completedRecordId: string | null;
+  completedAt: string | null;
+  completedByName: string | null;
+  hasFailed: boolean;
+  skipReason: string | null;
+  skippedByName: string | null;
+  skippedAt: string | null;
+  items: CheckItem[];
+};
+export type GetTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskApiResponse = /** status 200 Success */ Task;
+export type UpdateTaskApiArg = {
+  id: string;
+  body: {
+    moduleKey?: ModuleKey;
+    title?: string;
+    dueAt?: string;
+    assetId?: string | null;
+    assigneeId?: string | null;
+  };
+};
+export type DeleteTaskApiResponse = unknown;
+export type DeleteTaskApiArg = {
+  id: string;
+};
+export type SkipTaskApiResponse = /** status 200 Success */ {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  templateId: string | null;
+  templateVersion: number | null;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  availableAt: string;
+  dueAt: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  completedRecordId: string | null;
+  completedAt: string | null;
+  completedByName: string | null;
+  hasFailed: boolean;
+  skipReason: string | null;
+  skippedByName: string | null;
+  skippedAt: string | null;
+  clientId: string | null;
+};
+export type SkipTaskApiArg = {
+  id: string;
+  body: {
+    reason: string;
+    clientId?: string;
+  };
+};
+export type SkipTasksApiResponse = /** status 200 Success */ {
+  skippedCount: number;
+};
+export type SkipTasksApiArg = {
+  body: {
+    taskIds: string[];
+    reason: string;
+  };
+};
+export type ListCheckRecordsApiResponse = /** status 200 Success */ {
+  items: CheckRecord[];
+  nextCursor: string | null;
+};
+export type ListCheckRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  moduleKey?: ModuleKey;
+  assetId?: string;
+  isFailedOnly?: boolean;
+  dayCount?: number;
+};
+export type CreateCheckRecordApiResponse =
+  /** status 200 Success */ CheckRecord | /** status 201 Success */ CheckRecord;
+export type CreateCheckRecordApiArg = {
+  body: {
+    clientId: string;
+    taskId?: string;
+    templateId?: string;
+    assetId?: string;
+    templateVersion?: number;
+    isExtra?: boolean;
+    answers?: CheckAnswerInput[];
+    note?: string;
+    photoIds?: string[];
+    completedAt?: string;
+  };
+};
+export type GetCheckRecordApiResponse =
+  /** status 200 Success */ CheckRecordDetail;
+export type GetCheckRecordApiArg = {
+  id: string;
+};
+export type DeleteCheckRecordApiResponse = unknown;
+export type DeleteCheckRecordApiArg = {
+  id: string;
+};
+export type ListReadingsApiResponse = /** status 200 Success */ {
+  items: ReadingSeries[];
+  nextCursor: string | null;
+};
+export type ListReadingsApiArg = {
+  parkId: string;
+  moduleKey?: ModuleKey;
+  assetId?: string;
+  dayCount?: number;
+};
 export type ListIncidentsApiResponse = /** status 200 Success */ {
   items: Incident[];
   nextCursor: string | null;
@@ -1351,6 +1663,148 @@ export type ParkSetupResult = {
   updatedTemplateCount: number;
   createdAssetCount: number;
 };
+export type Task = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  templateId: string | null;
+  templateVersion: number | null;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  availableAt: string;
+  dueAt: string;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  completedRecordId: string | null;
+  completedAt: string | null;
+  completedByName: string | null;
+  hasFailed: boolean;
+  skipReason: string | null;
+  skippedByName: string | null;
+  skippedAt: string | null;
+};
+export type TemplateVersion = {
+  templateId: string;
+  version: number;
+  items: CheckItem[];
+};
+export type TemplateSummary = {
+  id: string;
+  moduleKey: ModuleKey;
+  title: string;
+  version: number;
+  recurrence: Recurrence;
+  /** Empty for a check of the whole park. */
+  assetIds: string[];
+};
+export type MemberSummary = {
+  id: string;
+  userId: string;
+  displayName: string;
+  role: Role;
+};
+export type ParkWorkUpdate = {
+  syncToken: string;
+  syncedAt: string;
+  overdueCount: number;
+  tasks: Task[];
+  versions: TemplateVersion[];
+  reference?: {
+    templates: TemplateSummary[];
+    assets: Asset[];
+    members: MemberSummary[];
+  };
+};
+export type ParkProgress = {
+  parkId: string;
+  openCount: number;
+  doneCount: number;
+  skippedCount: number;
+  overdueCount: number;
+};
+export type TaskFilter =
+  | "overdue"
+  | "dueToday"
+  | "today"
+  | "onTime"
+  | "late"
+  | "missed"
+  | "skipped"
+  | "failed";
+export type CheckAnswer = {
+  itemId: string;
+  value: string | number | boolean | null;
+  failed: boolean;
+  notApplicable?: boolean;
+  actionNote?: string;
+  photoIds?: string[];
+};
+export type CheckRecord = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  taskId: string | null;
+  dueAt: string | null;
+  isExtra: boolean;
+  templateId: string | null;
+  templateVersion: number | null;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  answers: CheckAnswer[];
+  note: string;
+  photoIds: string[];
+  failedCount: number;
+  hasJob: boolean;
+  completedBy: string;
+  completedByName: string;
+  completedAt: string;
+  receivedAt: string;
+  clientId: string;
+};
+export type CheckAnswerInput = {
+  itemId: string;
+  value?: string | number | boolean | null;
+  notApplicable?: boolean;
+  actionNote?: string;
+  photoIds?: string[];
+};
+export type CheckRecordDetail = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  taskId: string | null;
+  dueAt: string | null;
+  isExtra: boolean;
+  templateId: string | null;
+  templateVersion: number | null;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  answers: CheckAnswer[];
+  note: string;
+  photoIds: string[];
+  failedCount: number;
+  hasJob: boolean;
+  completedBy: string;
+  completedByName: string;
+  completedAt: string;
+  receivedAt: string;
+  clientId: string;
+  items: CheckItem[];
+};
+export type ReadingSeries = {
+  id: string;
+  checkTitle: string;
+  item: CheckItem;
+  readings: {
+    completedAt: string;
+    value: number;
+    failed: boolean;
+  }[];
+};
 export type IncidentType =
   "injury" | "near_miss" | "property_damage" | "fire" | "environmental";
 export type IncidentSeverity = "low" | "medium" | "high";
@@ -1593,6 +2047,20 @@ export const {
   useListStarterTemplatesQuery,
   useGetParkSetupQuery,
   useApplyParkSetupMutation,
+  useGetParkWorkQuery,
+  useListParkProgressQuery,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useDeleteTaskMutation,
+  useSkipTaskMutation,
+  useSkipTasksMutation,
+  useListCheckRecordsQuery,
+  useCreateCheckRecordMutation,
+  useGetCheckRecordQuery,
+  useDeleteCheckRecordMutation,
+  useListReadingsQuery,
   useListIncidentsQuery,
   useCreateIncidentMutation,
   useGetIncidentQuery,

@@ -1,0 +1,90 @@
+import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
+import { toPage } from '../../http/pagination.js';
+import type { ActorContext } from '../auth/actor.js';
+import type { CheckItem } from '../checkTemplates/schemas.js';
+import { getPeriodStart } from '../tasks/periods.js';
+import type { CheckRecord, ListCheckRecordsQuery } from './schemas.js';
+
+/** Selects a CheckRecord from a relation named `records`. */
+export const RECORD_COLUMNS = `
+  records.*, (SELECT name FROM assets WHERE id = records.asset_id) AS asset_name,
+  EXISTS (SELECT FROM maintenance_jobs
+          WHERE source_record_id = records.id AND deleted_at IS NULL) AS has_job`;
+
+export function findCheckRecord(db: Database, recordId: string) {
+  return queryOptionalRow<CheckRecord>(
+    db,
+    `SELECT ${RECORD_COLUMNS} FROM check_records AS records WHERE id = $1 AND deleted_at IS NULL`,
+    [recordId],
+  );
+}
+
+/** Also returns a deleted record, so that a replay is acknowledged and restores nothing. */
+export function findCheckRecordByClientId(db: Database, userId: string, clientId: string) {
+  return queryOptionalRow<CheckRecord>(
+    db,
+    `SELECT ${RECORD_COLUMNS} FROM check_records AS records
+     WHERE completed_by = $1 AND client_id = $2`,
+    [userId, clientId],
+  );
+}
+
+export async function listCheckRecords(
+  db: Database,
+  parkIds: string[],
+  query: ListCheckRecordsQuery,
+  now: Date,
+) {
+  const orderAndLimit = 'ORDER BY completed_at DESC, id DESC LIMIT $8';
+  const rows = await queryRows<CheckRecord>(
+    db,
+    `SELECT ${RECORD_COLUMNS}
+     FROM (
+       SELECT park_records.* FROM unnest($1::uuid[]) AS park (id), LATERAL (
+         SELECT * FROM check_records
+         WHERE park_id = park.id AND deleted_at IS NULL AND completed_at >= $2
+           AND ($3::text IS NULL OR module_key = $3)
+           AND ($4::uuid IS NULL OR asset_id = $4)
+           AND ($5::boolean IS NOT TRUE OR failed_count > 0)
+           AND ($6::timestamptz IS NULL OR (completed_at, id) < ($6, $7::uuid))
+         ${orderAndLimit}
+       ) AS park_records
+       ${orderAndLimit}
+     ) AS records
+     ${orderAndLimit}`,
+    [
+      parkIds,
+      getPeriodStart(query.dayCount, now),
+      query.moduleKey,
+      query.assetId,
+      query.isFailedOnly,
+      query.cursor?.sortKey,
+      query.cursor?.id,
+      query.limit + 1,
+    ],
+  );
+  return toPage(rows, query.limit, record => record.completedAt);
+}
+
+/** Returns no items for a one-off task or its record. */
+export async function listVersionItems(
+  db: Database,
+  { templateId, templateVersion }: Pick<CheckRecord, 'templateId' | 'templateVersion'>,
+): Promise<CheckItem[]> {
+  const version = await queryOptionalRow<{ items: CheckItem[] }>(
+    db,
+    'SELECT items FROM check_template_versions WHERE template_id = $1 AND version = $2',
+    [templateId, templateVersion],
+  );
+  return version?.items ?? [];
+}
+
+/** Returns false if a concurrent request has already deleted the record. */
+export async function markCheckRecordDeleted({ db, actor, now }: ActorContext, recordId: string) {
+  const { rowCount } = await db.query(
+    `UPDATE check_records SET deleted_at = $2, deleted_by_name = $3
+     WHERE id = $1 AND deleted_at IS NULL`,
+    [recordId, now, actor.displayName],
+  );
+  return rowCount === 1;
+}

@@ -1,0 +1,110 @@
+import { min } from 'date-fns';
+import { createFieldError } from '../../http/errors.js';
+import { MAX_PHOTO_COUNT } from '../../http/schemas.js';
+import { MAX_CLOCK_SKEW_MS } from '../../utils/time.js';
+import { requireVisible } from '../auth/access.js';
+import type { ActorContext } from '../auth/actor.js';
+import type { CheckItem } from '../checkTemplates/schemas.js';
+import { formatDateAtTime, requireNotCompleted } from '../tasks/messages.js';
+import type { Task } from '../tasks/schemas.js';
+import { evaluateAnswers } from './evaluation.js';
+import type { CreateCheckRecordBody } from './schemas.js';
+import {
+  findTemplateWithVersion,
+  isAssetOfPark,
+  lockTaskWithVersion,
+  type NewCheckRecord,
+  type RecordSubject,
+} from './submissionQueries.js';
+
+type Submission = CreateCheckRecordBody & { completedAt: Date };
+type Checklist = RecordSubject & { items: CheckItem[] };
+
+function createVersionError() {
+  return createFieldError('templateVersion', 'This version of the check doesn’t exist.');
+}
+
+/** The skew allowance is for a slow phone clock. It never admits a task before `availableAt`. */
+function requireAvailable({ availableAt }: Task, completedAt: Date, now: Date): void {
+  if (min([now, completedAt.getTime() + MAX_CLOCK_SKEW_MS]) < availableAt) {
+    throw createFieldError(
+      'completedAt',
+      `This check can’t be signed off before ${formatDateAtTime(availableAt)}.`,
+    );
+  }
+}
+
+async function resolveTaskChecklist(
+  context: ActorContext,
+  taskId: string,
+  { templateVersion, completedAt, isExtra = false }: Submission,
+): Promise<Checklist> {
+  const lockedTask = await lockTaskWithVersion(context, taskId, templateVersion);
+  const { answeredVersion, ...task } = requireVisible(context.actor, lockedTask, 'task');
+  if (task.templateId && !answeredVersion) {
+    throw createVersionError();
+  }
+  if (!isExtra) {
+    requireNotCompleted(task);
+    requireAvailable(task, completedAt, context.now);
+  }
+  return {
+    ...task,
+    isExtra,
+    taskId: isExtra ? null : taskId,
+    dueAt: isExtra ? null : task.dueAt,
+    templateVersion: answeredVersion?.version ?? null,
+    title: answeredVersion?.title ?? task.title,
+    items: answeredVersion?.items ?? [],
+  };
+}
+
+/** The template's current recurrence is not checked: it may have changed since the check. */
+async function resolveOnDemandChecklist(
+  { db, actor }: ActorContext,
+  { templateId, templateVersion, assetId }: Submission,
+): Promise<Checklist> {
+  if (!templateId) {
+    throw createFieldError('taskId', 'Choose the task or check that these answers are for.');
+  }
+  const template = await findTemplateWithVersion(db, templateId, templateVersion);
+  const { parkId, moduleKey, answeredVersion } = requireVisible(actor, template, 'check');
+  if (!answeredVersion) {
+    throw createVersionError();
+  }
+  if (assetId && !(await isAssetOfPark(db, assetId, parkId))) {
+    throw createFieldError('assetId', 'Choose an asset at this park.');
+  }
+  return {
+    parkId,
+    moduleKey,
+    taskId: null,
+    dueAt: null,
+    isExtra: false,
+    templateId,
+    templateVersion: answeredVersion.version,
+    assetId: assetId ?? null,
+    title: answeredVersion.title,
+    items: answeredVersion.items,
+  };
+}
+
+/** Validates and evaluates `body`, leaving its task locked. Writes nothing. */
+export async function prepareCheckRecord(
+  context: ActorContext,
+  body: CreateCheckRecordBody,
+): Promise<NewCheckRecord> {
+  const completedAt = min([body.completedAt ?? context.now, context.now]);
+  const submission = { ...body, completedAt };
+  const { items, ...subject } = body.taskId
+    ? await resolveTaskChecklist(context, body.taskId, submission)
+    : await resolveOnDemandChecklist(context, submission);
+
+  const answers = evaluateAnswers(items, body.answers);
+  const answerPhotoIds = answers.flatMap(answer => answer.photoIds ?? []);
+  const photoIds = [...new Set([...answerPhotoIds, ...body.photoIds])];
+  if (photoIds.length > MAX_PHOTO_COUNT) {
+    throw createFieldError('photoIds', `Add up to ${MAX_PHOTO_COUNT} photos.`);
+  }
+  return { ...subject, answers, photoIds, completedAt, note: body.note, clientId: body.clientId };
+}

@@ -1,0 +1,23 @@
+import { ApiError } from '../../http/errors.js';
+import { formatParkTime } from '../../utils/time.js';
+import type { Task } from './schemas.js';
+
+/** "16 Jul 2027 at 09:38" */
+export function formatDateAtTime(instant: Date): string {
+  return formatParkTime(instant, "d MMM yyyy 'at' HH:mm");
+}
+
+/** "Water test · Hot tub 14" */
+export function formatCheckLabel({ title, assetName }: Pick<Task, 'title' | 'assetName'>): string {
+  return assetName ? `${title} · ${assetName}` : title;
+}
+
+/** Throws a 409 that names who completed `task` and when. */
+export function requireNotCompleted({ completedAt, completedByName }: Task): void {
+  if (completedAt) {
+    throw new ApiError(
+      'task_already_completed',
+      `${completedByName} already completed this check on ${formatDateAtTime(completedAt)}.`,
+    );
+  }
+}

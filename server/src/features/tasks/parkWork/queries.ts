@@ -1,0 +1,117 @@
+import { type Database, queryRow, queryRows } from '../../../db/query.js';
+import { getParkDate } from '../../../utils/time.js';
+import { listParkAssets } from '../../assets/queries.js';
+import { getStartOfDay } from '../periods.js';
+import { TASK_COLUMNS } from '../queries.js';
+import type { Task } from '../schemas.js';
+import type { MemberSummary, ParkProgress, TemplateSummary, TemplateVersion } from './schemas.js';
+
+/** Today and the seven days after it. */
+const WINDOW_DAY_COUNT = 8;
+const MAX_OVERDUE_TASK_COUNT = 500;
+
+// The reference data of the park in $1.
+const SELECT_TEMPLATES = `
+  SELECT id, module_key, title, templates.version, recurrence, asset_ids
+  FROM check_templates AS templates
+  JOIN check_template_versions AS versions
+    ON versions.template_id = templates.id AND versions.version = templates.version
+  WHERE park_id = $1 AND active AND deleted_at IS NULL
+  ORDER BY title, id`;
+const SELECT_ASSETS = 'SELECT * FROM assets WHERE park_id = $1 ORDER BY id';
+const SELECT_MEMBERS = `
+  SELECT id, user_id, display_name, role FROM members
+  WHERE org_id = (SELECT org_id FROM parks WHERE id = $1) AND status = 'active'
+    AND (role = 'admin' OR $1 = ANY (park_ids))
+  ORDER BY lower(display_name), id`;
+
+/** Beyond the window's end in $3, a phone holds only the tasks that do not recur every day. */
+const IS_HELD_BY_PHONES = `
+  (due_at < $3 OR NOT EXISTS (
+    SELECT FROM check_templates
+    WHERE id = tasks.template_id AND park_id = $2
+      AND recurrence = 'daily' AND recurrence_interval = 1))`;
+
+/** Every change that a later statement cannot see has a transaction id of `oldestXid` or more. */
+export function getSyncState(db: Database, parkId: string, now: Date) {
+  const referenceTexts = [SELECT_TEMPLATES, SELECT_ASSETS, SELECT_MEMBERS].map(
+    select => `ARRAY(SELECT entity::text FROM (${select}) AS entity)`,
+  );
+  return queryRow<{ referenceHash: string; oldestXid: string; overdueCount: number }>(
+    db,
+    `SELECT md5(concat($1::uuid, $3::text, ${referenceTexts.join(', ')})) AS reference_hash,
+       pg_snapshot_xmin(pg_current_snapshot())::text AS oldest_xid,
+       (SELECT count(*) FROM tasks WHERE park_id = $1 AND status = 'open' AND due_at < $2)
+         AS overdue_count`,
+    [parkId, now, getParkDate(now)],
+  );
+}
+
+export async function getReferenceData(db: Database, parkId: string) {
+  return {
+    templates: await queryRows<TemplateSummary>(db, SELECT_TEMPLATES, [parkId]),
+    assets: await listParkAssets(db, parkId),
+    members: await queryRows<MemberSummary>(db, SELECT_MEMBERS, [parkId]),
+  };
+}
+
+export function listSnapshotTasks(db: Database, parkId: string, now: Date) {
+  return queryRows<Task>(
+    db,
+    `SELECT ${TASK_COLUMNS} FROM (
+       (SELECT * FROM tasks WHERE park_id = $2 AND status = 'open' AND due_at < $4
+        ORDER BY due_at DESC, id DESC LIMIT $5)
+       UNION ALL
+       SELECT * FROM tasks
+       WHERE park_id = $2 AND status <> 'removed' AND due_at >= $4 AND ${IS_HELD_BY_PHONES}
+     ) AS tasks
+     ORDER BY due_at, id`,
+    [
+      now,
+      parkId,
+      getStartOfDay(now, WINDOW_DAY_COUNT),
+      getStartOfDay(now, 0),
+      MAX_OVERDUE_TASK_COUNT,
+    ],
+  );
+}
+
+export function listChangedTasks(
+  db: Database,
+  { parkId, sinceXid, limit }: { parkId: string; sinceXid: string; limit: number },
+  now: Date,
+) {
+  return queryRows<Task>(
+    db,
+    `SELECT ${TASK_COLUMNS} FROM tasks
+     WHERE park_id = $2 AND changed_xid >= $4 AND ${IS_HELD_BY_PHONES} LIMIT $5`,
+    [now, parkId, getStartOfDay(now, WINDOW_DAY_COUNT), sinceXid, limit],
+  );
+}
+
+/** Each of `versionKeys` is "<template id>:<version>". */
+export function listTemplateVersions(db: Database, versionKeys: string[]) {
+  return queryRows<TemplateVersion>(
+    db,
+    `SELECT template_id, version, items FROM unnest($1::text[]) AS version_key
+     JOIN check_template_versions ON template_id = split_part(version_key, ':', 1)::uuid
+       AND version = split_part(version_key, ':', 2)::integer`,
+    [versionKeys],
+  );
+}
+
+export function listParkProgress(db: Database, parkIds: string[], now: Date) {
+  return queryRows<ParkProgress>(
+    db,
+    `SELECT park.id AS park_id, today.*,
+       (SELECT count(*) FROM tasks WHERE park_id = park.id AND status = 'open' AND due_at < $2)
+         AS overdue_count
+     FROM unnest($1::uuid[]) AS park (id), LATERAL (
+       SELECT count(*) FILTER (WHERE status = 'open') AS open_count,
+         count(*) FILTER (WHERE status = 'done') AS done_count,
+         count(*) FILTER (WHERE status = 'skipped') AS skipped_count
+       FROM tasks WHERE park_id = park.id AND due_at >= $3 AND due_at < $4
+     ) AS today`,
+    [parkIds, now, getStartOfDay(now, 0), getStartOfDay(now, 1)],
+  );
+}

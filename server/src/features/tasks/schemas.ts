@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import {
+  booleanQuerySchema,
+  createRequiredTextSchema,
+  idSchema,
+  searchPatternSchema,
+  timestampInputSchema,
+} from '../../http/schemas.js';
+import { moduleKeySchema } from '../modules/moduleKeys.js';
+
+const MAX_SKIP_REASON_LENGTH = 500;
+const MAX_BULK_TASK_COUNT = 500;
+
+const listedStatusSchema = z.enum(['open', 'done', 'overdue', 'skipped']);
+
+export const taskSchema = z
+  .object({
+    id: idSchema,
+    parkId: idSchema,
+    moduleKey: moduleKeySchema,
+    /** Null for a one-off task. */
+    templateId: idSchema.nullable(),
+    templateVersion: z.int().nullable(),
+    assetId: idSchema.nullable(),
+    assetName: z.string().nullable(),
+    title: z.string(),
+    availableAt: z.date(),
+    dueAt: z.date(),
+    assigneeId: idSchema.nullable(),
+    assigneeName: z.string().nullable(),
+    /** A removed task appears only in park work changes and in the reply to a late skip. */
+    status: z.enum([...listedStatusSchema.options, 'removed']),
+    completedRecordId: idSchema.nullable(),
+    completedAt: z.date().nullable(),
+    completedByName: z.string().nullable(),
+    hasFailed: z.boolean(),
+    skipReason: z.string().nullable(),
+    skippedByName: z.string().nullable(),
+    skippedAt: z.date().nullable(),
+  })
+  .meta({ id: 'Task' });
+
+const taskFilterSchema = z
+  .enum(['overdue', 'dueToday', 'today', 'onTime', 'late', 'missed', 'skipped', 'failed'])
+  .meta({ id: 'TaskFilter' });
+
+export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema).extend({
+  parkId: idSchema.optional(),
+  moduleKey: moduleKeySchema.optional(),
+  templateId: idSchema.optional(),
+  assetId: idSchema.optional(),
+  assigneeId: idSchema.optional(),
+  status: listedStatusSchema.optional(),
+  filter: taskFilterSchema.optional(),
+  search: searchPatternSchema,
+  includeCount: booleanQuerySchema.optional(),
+});
+
+export const taskPageSchema = createPageSchema(taskSchema).extend({
+  /** The number of tasks on all pages. Present on the first page with `includeCount`. */
+  totalCount: z.int().optional(),
+});
+
+export const createTaskBodySchema = z.object({
+  parkId: idSchema,
+  moduleKey: moduleKeySchema,
+  title: createRequiredTextSchema('title'),
+  dueAt: timestampInputSchema,
+  assetId: idSchema.nullish(),
+  assigneeId: idSchema.nullish(),
+});
+
+export const updateTaskBodySchema = createTaskBodySchema.omit({ parkId: true }).partial();
+
+const skipReasonSchema = createRequiredTextSchema('reason', MAX_SKIP_REASON_LENGTH);
+
+export const skipTaskBodySchema = z.object({
+  reason: skipReasonSchema,
+  clientId: idSchema.optional(),
+});
+
+export const skippedTaskSchema = taskSchema.extend({ clientId: idSchema.nullable() });
+
+export const skipTasksBodySchema = z.object({
+  taskIds: z
+    .array(idSchema)
+    .min(1, 'Choose at least one task.')
+    .max(MAX_BULK_TASK_COUNT, `Skip up to ${MAX_BULK_TASK_COUNT} tasks at a time.`),
+  reason: skipReasonSchema,
+});
+
+export type Task = z.output<typeof taskSchema>;
+export type TaskFilter = z.output<typeof taskFilterSchema>;
+export type ListTasksQuery = z.output<typeof listTasksQuerySchema>;
+export type CreateTaskBody = z.output<typeof createTaskBodySchema>;
+export type UpdateTaskBody = z.output<typeof updateTaskBodySchema>;
+export type SkipTaskBody = z.output<typeof skipTaskBodySchema>;
+export type SkipTasksBody = z.output<typeof skipTasksBodySchema>;
