@@ -737,6 +737,77 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Comments"],
       }),
+      listRiskAssessments: build.query<
+        ListRiskAssessmentsApiResponse,
+        ListRiskAssessmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            status: queryArg.status,
+            reviewStatus: queryArg.reviewStatus,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["RiskAssessments"],
+      }),
+      createRiskAssessment: build.mutation<
+        CreateRiskAssessmentApiResponse,
+        CreateRiskAssessmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["RiskAssessments"],
+      }),
+      getRiskAssessment: build.query<
+        GetRiskAssessmentApiResponse,
+        GetRiskAssessmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments/${queryArg.id}`,
+          params: {
+            version: queryArg.version,
+          },
+        }),
+        providesTags: ["RiskAssessments"],
+      }),
+      updateRiskAssessment: build.mutation<
+        UpdateRiskAssessmentApiResponse,
+        UpdateRiskAssessmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["RiskAssessments"],
+      }),
+      deleteRiskAssessment: build.mutation<
+        DeleteRiskAssessmentApiResponse,
+        DeleteRiskAssessmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["RiskAssessments"],
+      }),
+      discardRiskAssessmentDraft: build.mutation<
+        DiscardRiskAssessmentDraftApiResponse,
+        DiscardRiskAssessmentDraftApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/risk-assessments/${queryArg.id}/draft`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["RiskAssessments"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1378,6 +1449,79 @@ export type DeleteCommentApiResponse = unknown;
 export type DeleteCommentApiArg = {
   id: string;
 };
+export type ListRiskAssessmentsApiResponse = /** status 200 Success */ {
+  items: RiskAssessment[];
+  nextCursor: string | null;
+  /** Covers the parks, whatever the other filters are */
+  counts: {
+    overdueCount: number;
+    dueSoonCount: number;
+    draftCount: number;
+  };
+};
+export type ListRiskAssessmentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  status?: "draft" | "approved";
+  reviewStatus?: "overdue" | "due_soon";
+  search?: string;
+};
+export type CreateRiskAssessmentApiResponse =
+  /** status 201 Success */ RiskAssessment;
+export type CreateRiskAssessmentApiArg = {
+  body: {
+    title: string;
+    hazards?: {
+      hazard: string;
+      peopleAtRisk?: string;
+      likelihood: number;
+      severity: number;
+      controls?: string;
+      residualLikelihood?: number | null;
+      residualSeverity?: number | null;
+      residual?: number;
+    }[];
+    status?: "draft" | "approved";
+    reviewOn?: string | null;
+    parkId: string;
+  };
+};
+export type GetRiskAssessmentApiResponse =
+  /** status 200 Success */ RiskAssessmentDetail;
+export type GetRiskAssessmentApiArg = {
+  id: string;
+  /** Defaults to the latest version for managers and the approved one for staff */
+  version?: number;
+};
+export type UpdateRiskAssessmentApiResponse =
+  /** status 200 Success */ RiskAssessment;
+export type UpdateRiskAssessmentApiArg = {
+  id: string;
+  body: {
+    title?: string;
+    hazards?: {
+      hazard: string;
+      peopleAtRisk?: string;
+      likelihood: number;
+      severity: number;
+      controls?: string;
+      residualLikelihood?: number | null;
+      residualSeverity?: number | null;
+      residual?: number;
+    }[];
+    status?: "draft" | "approved";
+    reviewOn?: string | null;
+  };
+};
+export type DeleteRiskAssessmentApiResponse = unknown;
+export type DeleteRiskAssessmentApiArg = {
+  id: string;
+};
+export type DiscardRiskAssessmentDraftApiResponse = unknown;
+export type DiscardRiskAssessmentDraftApiArg = {
+  id: string;
+};
 export type ErrorBody = {
   code:
     | "malformed_request"
@@ -2003,6 +2147,57 @@ export type Comment = {
   createdAt: string;
   editedAt: string | null;
 };
+export type Hazard = {
+  hazard: string;
+  peopleAtRisk: string;
+  likelihood: number;
+  severity: number;
+  score: number;
+  controls: string;
+  residualLikelihood: number | null;
+  residualSeverity: number | null;
+  residual: number;
+};
+export type RiskAssessment = {
+  id: string;
+  parkId: string;
+  title: string;
+  hazards: Hazard[];
+  status: "draft" | "approved";
+  reviewOn: string | null;
+  approvedBy: string | null;
+  approvedByName: string | null;
+  approvedAt: string | null;
+  updatedByName: string;
+  updatedAt: string;
+  version: number;
+  latestVersion: number;
+  approvedVersion: number | null;
+  approvedReviewOn: string | null;
+};
+export type RiskAssessmentDetail = {
+  id: string;
+  parkId: string;
+  title: string;
+  hazards: Hazard[];
+  status: "draft" | "approved";
+  reviewOn: string | null;
+  approvedBy: string | null;
+  approvedByName: string | null;
+  approvedAt: string | null;
+  updatedByName: string;
+  updatedAt: string;
+  version: number;
+  latestVersion: number;
+  approvedVersion: number | null;
+  approvedReviewOn: string | null;
+  versions: {
+    version: number;
+    status: "draft" | "approved";
+    updatedByName: string;
+    updatedAt: string;
+  }[];
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -2075,4 +2270,10 @@ export const {
   useCreateCommentMutation,
   useUpdateCommentMutation,
   useDeleteCommentMutation,
+  useListRiskAssessmentsQuery,
+  useCreateRiskAssessmentMutation,
+  useGetRiskAssessmentQuery,
+  useUpdateRiskAssessmentMutation,
+  useDeleteRiskAssessmentMutation,
+  useDiscardRiskAssessmentDraftMutation,
 } = injectedRtkApi;

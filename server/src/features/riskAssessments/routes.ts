@@ -1,3 +1,119 @@
-import type { Route } from '../../http/route.js';
+import { toPage } from '../../http/pagination.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { getParkDate } from '../../utils/time.js';
+import { isManager, requireManager, requirePark, resolveParkIds } from '../auth/access.js';
+import { countRiskAssessments, listRiskAssessments, listVersionSummaries } from './queries.js';
+import {
+  createRiskAssessmentBodySchema,
+  getRiskAssessmentQuerySchema,
+  listRiskAssessmentsQuerySchema,
+  riskAssessmentDetailSchema,
+  riskAssessmentPageSchema,
+  riskAssessmentSchema,
+  updateRiskAssessmentBodySchema,
+} from './schemas.js';
+import {
+  createRiskAssessment,
+  deleteRiskAssessment,
+  discardDraft,
+  editRiskAssessment,
+  getVisibleRiskAssessment,
+} from './service.js';
 
-export const riskAssessmentRoutes: Route[] = [];
+export const riskAssessmentRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/risk-assessments',
+    operationId: 'listRiskAssessments',
+    summary: 'List risk assessments, the next to be reviewed first',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    query: listRiskAssessmentsQuerySchema,
+    response: riskAssessmentPageSchema,
+    async handler({ db, actor, query, now }) {
+      const scope = {
+        includesDrafts: isManager(actor),
+        parkIds: resolveParkIds(actor, query.parkId),
+        today: getParkDate(now),
+      };
+      const [rows, counts] = await Promise.all([
+        listRiskAssessments(db, scope, query),
+        countRiskAssessments(db, scope),
+      ]);
+      return { ...toPage(rows, query.limit, row => row.approvedReviewOn ?? scope.today), counts };
+    },
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/risk-assessments/:id',
+    operationId: 'getRiskAssessment',
+    summary: 'Get one version of a risk assessment, with its version history',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    params: idParamsSchema,
+    query: getRiskAssessmentQuerySchema,
+    response: riskAssessmentDetailSchema,
+    async handler(context) {
+      const { db, actor, params, query } = context;
+      const assessment = await getVisibleRiskAssessment(context, params.id, query.version);
+      return {
+        ...assessment,
+        versions: await listVersionSummaries(db, params.id, isManager(actor)),
+      };
+    },
+  }),
+
+  defineRoute({
+    method: 'post',
+    path: '/risk-assessments',
+    operationId: 'createRiskAssessment',
+    summary: 'Create a risk assessment, as a draft or approved',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    body: createRiskAssessmentBodySchema,
+    response: riskAssessmentSchema,
+    statuses: [201],
+    handler(context) {
+      requirePark(context.actor, context.body.parkId);
+      requireManager(context.actor);
+      return createRiskAssessment(context, context.body);
+    },
+  }),
+
+  defineRoute({
+    method: 'patch',
+    path: '/risk-assessments/:id',
+    operationId: 'updateRiskAssessment',
+    summary: 'Edit or approve a risk assessment; editing an approved one starts a draft',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    params: idParamsSchema,
+    body: updateRiskAssessmentBodySchema,
+    response: riskAssessmentSchema,
+    handler: context => editRiskAssessment(context, context.params.id, context.body),
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/risk-assessments/:id/draft',
+    operationId: 'discardRiskAssessmentDraft',
+    summary: 'Discard a draft and return to the approved version',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    params: idParamsSchema,
+    handler: context => discardDraft(context, context.params.id),
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/risk-assessments/:id',
+    operationId: 'deleteRiskAssessment',
+    summary: 'Delete a risk assessment',
+    tags: ['RiskAssessments'],
+    access: 'member',
+    params: idParamsSchema,
+    handler: context => deleteRiskAssessment(context, context.params.id),
+  }),
+];

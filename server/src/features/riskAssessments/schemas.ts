@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import {
+  createRequiredTextSchema,
+  dateSchema,
+  idSchema,
+  searchPatternSchema,
+} from '../../http/schemas.js';
+import { hazardInputSchema, hazardSchema } from './hazards.js';
+
+const MAX_HAZARD_COUNT = 100;
+const MAX_VERSION = 1_000_000;
+
+const statusSchema = z.enum(['draft', 'approved']);
+
+/** One version of an assessment. */
+export const riskAssessmentSchema = z
+  .object({
+    id: idSchema,
+    parkId: idSchema,
+    title: z.string(),
+    hazards: z.array(hazardSchema),
+    status: statusSchema,
+    reviewOn: dateSchema.nullable(),
+    approvedBy: idSchema.nullable(),
+    approvedByName: z.string().nullable(),
+    approvedAt: z.date().nullable(),
+    updatedByName: z.string(),
+    updatedAt: z.date(),
+    version: z.int(),
+    latestVersion: z.int(),
+    approvedVersion: z.int().nullable(),
+    /** The review date of `approvedVersion`, which a draft does not postpone. */
+    approvedReviewOn: dateSchema.nullable(),
+  })
+  .meta({ id: 'RiskAssessment' });
+
+const versionSummarySchema = z
+  .object(riskAssessmentSchema.shape)
+  .pick({ version: true, status: true, updatedByName: true, updatedAt: true });
+
+export const riskAssessmentDetailSchema = z
+  .object({ ...riskAssessmentSchema.shape, versions: z.array(versionSummarySchema) })
+  .meta({ id: 'RiskAssessmentDetail' });
+
+const countsSchema = z.object({
+  overdueCount: z.int(),
+  dueSoonCount: z.int(),
+  draftCount: z.int(),
+});
+
+export const riskAssessmentPageSchema = createPageSchema(riskAssessmentSchema).extend({
+  counts: countsSchema.describe('Covers the parks, whatever the other filters are'),
+});
+
+export const listRiskAssessmentsQuerySchema = createPageQuerySchema(dateSchema).extend({
+  parkId: idSchema.optional(),
+  status: statusSchema.optional(),
+  reviewStatus: z.enum(['overdue', 'due_soon']).optional(),
+  search: searchPatternSchema,
+});
+
+export const getRiskAssessmentQuerySchema = z.object({
+  version: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_VERSION)
+    .optional()
+    .describe('Defaults to the latest version for managers and the approved one for staff'),
+});
+
+export const updateRiskAssessmentBodySchema = z
+  .object({
+    title: createRequiredTextSchema('title'),
+    hazards: z
+      .array(hazardInputSchema)
+      .max(MAX_HAZARD_COUNT, `Add up to ${MAX_HAZARD_COUNT} hazards.`),
+    status: statusSchema,
+    reviewOn: dateSchema.nullable(),
+  })
+  .partial();
+
+export const createRiskAssessmentBodySchema = updateRiskAssessmentBodySchema.extend({
+  parkId: idSchema,
+  title: createRequiredTextSchema('title'),
+});
+
+export type RiskAssessment = z.output<typeof riskAssessmentSchema>;
+export type RiskAssessmentCounts = z.output<typeof countsSchema>;
+export type VersionSummary = z.output<typeof versionSummarySchema>;
+export type ListRiskAssessmentsQuery = z.output<typeof listRiskAssessmentsQuerySchema>;
+export type CreateRiskAssessmentBody = z.output<typeof createRiskAssessmentBodySchema>;
+export type UpdateRiskAssessmentBody = z.output<typeof updateRiskAssessmentBodySchema>;
