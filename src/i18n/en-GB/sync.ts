@@ -1,1 +1,69 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  banner: {
+    offline_zero: 'Offline – nothing waiting',
+    offline_one: 'Offline – {{count}} item waiting',
+    offline_other: 'Offline – {{count}} items waiting',
+    sending_one: 'Sending {{count}} item',
+    sending_other: 'Sending {{count}} items',
+    attention_one: '{{count}} item needs attention',
+    attention_other: '{{count}} items need attention',
+  },
+  connection: { online: 'Connected', offline: 'No connection' },
+  sections: { attention: 'Needs attention', waiting: 'Waiting to send', sent: 'Recently sent' },
+  summary: {
+    offline: 'Your work is safe on this phone. It’s sent when the app is open and you have signal.',
+    sending: 'Your work is safe on this phone. Keep the app open until it’s sent.',
+    attention: 'Nothing is lost. Choose what to do with each one below.',
+  },
+  kinds: { checkRecord: 'Check', skip: 'Skipped check', incident: 'Incident', job: 'Job' },
+  states: {
+    waiting: 'Waiting',
+    sending: 'Sending',
+    retrying: 'Retrying',
+    refused: 'Needs attention',
+    sent: 'Sent',
+  },
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  uploading: 'Uploading photo {{position}} of {{total}}',
+  outcomeUnknown: 'This may already have arrived, so it can’t be changed until that’s confirmed.',
+  retryNote: 'The last try didn’t get through. It will be tried again shortly.',
+  missingPhotos_one: 'Sent without {{count}} photo, which was no longer on this phone.',
+  missingPhotos_other: 'Sent without {{count}} photos, which were no longer on this phone.',
+  refusalTitle: 'This wasn’t accepted',
+  draftRestored: 'Your draft has been restored',
+  actions: {
+    sendNow: 'Send now',
+    correct: 'Correct',
+    discard: 'Discard',
+    discardItem: 'Discard {{title}}',
+    keepAsExtra: 'Keep as an extra record',
+    dismiss: 'Got it',
+  },
+  discard: {
+    title: 'Discard “{{title}}”?',
+    message: 'It hasn’t been sent, and this phone has the only copy. You can’t undo this.',
+    confirm: 'Discard for good',
+    cancel: 'Keep it',
+  },
+  empty: {
+    title: 'Everything is sent',
+    message: 'With no signal, your checks, incidents and jobs wait here until you’re back in range.',
+  },
+  signOut: {
+    title_one: '{{count}} item hasn’t been sent',
+    title_other: '{{count}} items haven’t been sent',
+    message:
+      'Unsent work stays on this phone, and nobody else can see it. It’s only sent when you sign in here again.',
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+  errors: {
+    storageFailed: 'This couldn’t be saved on your phone. Free up some space and try again.',
+    draftFailed: 'Your draft couldn’t be saved. Free up some space on this phone.',
+    locked: 'This is already being sent, so it can’t be changed.',
+    unreadable:
+      'Some work saved on this phone couldn’t be read. It hasn’t been changed. If this continues, restart or update the app.',
+  },
+} as const;

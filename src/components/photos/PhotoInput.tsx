@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFilePicker } from '../../hooks/useFilePicker';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { PhotoGallery } from './PhotoGallery';
+import { PickerNotice } from './PickerNotice';
+
+/** The server's limit for one record. */
+const MAX_PHOTO_COUNT = 10;
+
+interface PhotoInputProps {
+  /** Server file ids or staged names. */
+  photoIds: string[];
+  onChange(photoIds: string[]): void;
+  maxCount?: number;
+}
+
+export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: PhotoInputProps) {
+  const { t } = useTranslation();
+  const remainingCount = maxCount - photoIds.length;
+  const picker = useFilePicker({
+    maxCount: remainingCount,
+    onPicked: files => onChange([...photoIds, ...files.map(file => file.name)]),
+  });
+
+  return (
+    <View className="gap-2">
+      <PhotoGallery
+        photoIds={photoIds}
+        onRemove={removedId => onChange(photoIds.filter(photoId => photoId !== removedId))}
+      />
+      {remainingCount > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="muted"
+            icon="camera-outline"
+            label={t('photos.take')}
+            onPress={picker.takePhoto}
+            className="min-w-[45%] grow"
+          />
+          <Button
+            variant="muted"
+            icon="image-outline"
+            label={t('common.actions.choose')}
+            onPress={picker.choosePhotos}
+            className="min-w-[45%] grow"
+          />
+        </View>
+      )}
+      {remainingCount <= 0 && maxCount > 1 && (
+        <AppText variant="caption" color="foreground-muted">
+          {t('photos.limitReached', { maxCount })}
+        </AppText>
+      )}
+      <PickerNotice picker={picker} />
+    </View>
+  );
+}
