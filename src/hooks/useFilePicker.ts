@@ -45,7 +45,9 @@ export function useFilePicker({ onPicked, maxCount = 1 }: FilePickerOptions) {
     const files = [];
     for (const pickedFile of result.status === 'picked' ? result.files : []) {
       try {
-        files.push(await dispatch(stageFile(pickedFile, source === 'files' ? 'document' : 'photo')));
+        files.push(
+          await dispatch(stageFile(pickedFile, source === 'files' ? 'document' : 'photo')),
+        );
       } catch (error) {
         setErrorMessage(getErrorMessage(error));
       }

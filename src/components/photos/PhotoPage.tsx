@@ -23,7 +23,12 @@ export function PhotoPage({ photoId, size, onZoomChange }: PhotoPageProps) {
   return (
     <View className="items-center justify-center" style={size}>
       {uri ? (
-        <ZoomableImage uri={uri} label={t('photos.photo')} size={size} onZoomChange={onZoomChange} />
+        <ZoomableImage
+          uri={uri}
+          label={t('photos.photo')}
+          size={size}
+          onZoomChange={onZoomChange}
+        />
       ) : null}
       {!file && !error && (
         <View className="absolute rounded-full bg-black/50 p-3">

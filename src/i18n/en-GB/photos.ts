@@ -24,7 +24,8 @@ export const photos = {
     },
     files: {
       deniedTitle: 'File access is off',
-      deniedMessage: 'Pitchwarden needs access to attach the file you choose. Allow it in settings.',
+      deniedMessage:
+        'Pitchwarden needs access to attach the file you choose. Allow it in settings.',
       failed: 'That file couldn’t be opened. Try again, or choose another.',
     },
   },

@@ -49,7 +49,8 @@ export const sync = {
   },
   empty: {
     title: 'Everything is sent',
-    message: 'With no signal, your checks, incidents and jobs wait here until you’re back in range.',
+    message:
+      'With no signal, your checks, incidents and jobs wait here until you’re back in range.',
   },
   signOut: {
     title_one: '{{count}} item hasn’t been sent',
