@@ -1,1 +1,31 @@
-export const closedPeriods = {} as const;
+export const closedPeriods = {
+  title: 'Closed periods',
+  description: 'Stop tasks while the park is shut',
+  add: 'Add closed period',
+  edit: 'Edit closed period',
+  emptyTitle: 'Open all year',
+  emptyMessage: 'If the park shuts for winter, add the dates so that checks don’t go overdue.',
+  explanation:
+    'Daily and weekly checks stop. Monthly and rarer ones move to the day you reopen. Checks set to keep going when closed carry on.',
+  current: 'Now and coming up',
+  past: 'Past',
+  closedNow: 'Closed now',
+  range: '{{startsOn}} to {{endsOn}}',
+  startsOn: 'First closed day',
+  endsOn: 'Last closed day',
+  note: 'Reason',
+  notePlaceholder: 'Winter closure',
+  summary: 'Closed for {{duration}}, reopening {{date}}',
+  pastNote: 'Tasks that are already overdue stay in the list, where you can skip them.',
+  submit: 'Save closed period',
+  saved: 'Closed period saved',
+  delete: 'Delete closed period',
+  deleteTitle: 'Delete this closed period?',
+  deleteMessage: 'Checks will be scheduled again on any of its days that are still to come.',
+  deleted: 'Closed period deleted',
+  validation: {
+    startsOn: 'Choose the first closed day.',
+    endsOn: 'Choose the last closed day.',
+    order: 'The last closed day can’t be before the first.',
+  },
+} as const;

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import type { Page } from '../api/pagedApi';
+import type { QueryEndpoint, QueryResult } from './useApiQuery';
+import { usePagedQuery } from './usePagedQuery';
+
+const MAX_PAGE_SIZE = 500;
+
+/** Like usePagedQuery, but loads every page without waiting for the user to scroll. */
+export function useAllPages<
+  Data extends Page<unknown>,
+  Args extends { cursor?: string; limit?: number },
+>(endpoint: QueryEndpoint<Data, Args>, args: NoInfer<Args>): QueryResult<Data> {
+  const query = usePagedQuery(endpoint, { ...args, limit: MAX_PAGE_SIZE });
+
+  useEffect(() => {
+    if (!query.error) {
+      query.fetchNextPage();
+    }
+  }, [query]);
+
+  return query;
+}
