@@ -7,7 +7,7 @@ import { PhotoGallery } from './PhotoGallery';
 import { PickerNotice } from './PickerNotice';
 
 /** The server's limit for one record. */
-const MAX_PHOTO_COUNT = 10;
+const MAX_PHOTO_COUNT = 20;
 
 interface PhotoInputProps {
   /** Server file ids or staged names. */

@@ -8,6 +8,7 @@ export const sync = {
     sending_other: 'Sending {{count}} items',
     attention_one: '{{count}} item needs attention',
     attention_other: '{{count}} items need attention',
+    unreadable: 'Saved work couldn’t be read',
   },
   connection: { online: 'Connected', offline: 'No connection' },
   sections: { attention: 'Needs attention', waiting: 'Waiting to send', sent: 'Recently sent' },
@@ -32,7 +33,6 @@ export const sync = {
   missingPhotos_one: 'Sent without {{count}} photo, which was no longer on this phone.',
   missingPhotos_other: 'Sent without {{count}} photos, which were no longer on this phone.',
   refusalTitle: 'This wasn’t accepted',
-  draftRestored: 'Your draft has been restored',
   actions: {
     sendNow: 'Send now',
     correct: 'Correct',

@@ -1,0 +1,40 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { getServerNow } from '../store/selectors';
+import type { AppThunk } from '../store/store';
+import { updateDraft } from './drafts';
+import { listStagedFiles, removeStagedFiles } from './stagedFiles';
+import { findStagedNames } from './stagedNames';
+
+export const MAX_DRAFT_AGE_MS = 90 * millisecondsInDay;
+
+/** Removes drafts that were never submitted and have not been opened for MAX_DRAFT_AGE_MS. */
+export function removeExpiredDrafts(): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const { drafts, items } = getState().outbox;
+    const minUpdatedAt = getServerNow(getState()).getTime() - MAX_DRAFT_AGE_MS;
+    return Promise.allSettled(
+      Object.entries(drafts)
+        .filter(([clientId, draft]) => !items[clientId] && draft.updatedAt < minUpdatedAt)
+        .map(([clientId]) => dispatch(updateDraft(clientId, () => undefined))),
+    );
+  };
+}
+
+/**
+ * Removes the user's staged files that no draft or item names. It is safe only before any form is
+ * open, and does nothing if an entry is unreadable, because that entry may name any of them.
+ */
+export function removeOrphanedFiles(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, context) => {
+    const names = await listStagedFiles(context);
+    const { drafts, items, hasUnreadableEntries } = getState().outbox;
+    if (names.length === 0 || hasUnreadableEntries || context.signal.aborted) {
+      return;
+    }
+    const referencedNames = new Set(findStagedNames([drafts, items]));
+    await removeStagedFiles(
+      context,
+      names.filter(name => !referencedNames.has(name)),
+    );
+  };
+}

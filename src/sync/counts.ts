@@ -1,0 +1,46 @@
+import type { ModuleKey, Task } from '../api/generatedApi';
+import { addCalendarDays, getParkDate, getParkInstant } from '../utils/time';
+import { filterByKind } from './selectors';
+import type { OutboxItem } from './types';
+
+export interface CountScope {
+  parkId?: string;
+  moduleKey?: ModuleKey;
+}
+
+export interface OutboxCounts {
+  /** Tasks completed or skipped on this phone that the server counted as overdue. */
+  closedOverdueCount: number;
+  /** Tasks completed or skipped on this phone that the server counted as due later that day. */
+  closedDueTodayCount: number;
+  incidentCount: number;
+  jobCount: number;
+}
+
+function getClosedTask(item: OutboxItem): Task | undefined {
+  return item.kind === 'checkRecord' || item.kind === 'skip' ? item.task : undefined;
+}
+
+/** Returns what `items` change in counts that the server computed at `countedAt`. */
+export function countItems(
+  items: OutboxItem[],
+  countedAt: number,
+  { parkId, moduleKey }: CountScope,
+): OutboxCounts {
+  const countedItems = items.filter(
+    item =>
+      item.status !== 'refused' &&
+      (!parkId || item.parkId === parkId) &&
+      (!moduleKey || item.moduleKey === moduleKey),
+  );
+  const dayEnd = getParkInstant(addCalendarDays(getParkDate(countedAt), 1)).getTime();
+  const dueTimes = countedItems
+    .flatMap(item => getClosedTask(item) ?? [])
+    .map(task => Date.parse(task.dueAt));
+  return {
+    closedOverdueCount: dueTimes.filter(dueAt => dueAt < countedAt).length,
+    closedDueTodayCount: dueTimes.filter(dueAt => dueAt >= countedAt && dueAt < dayEnd).length,
+    incidentCount: filterByKind(countedItems, 'incident').length,
+    jobCount: filterByKind(countedItems, 'job').length,
+  };
+}
