@@ -19,6 +19,10 @@ export const selectAttentionItems = createSelector(selectOutboxItems, items =>
   items.filter(needsAttention),
 );
 
+export const selectSentItems = createSelector(selectOutboxItems, items =>
+  items.filter(item => item.status === 'sent' && !needsAttention(item)),
+);
+
 export const selectUnsentCount = createSelector(
   selectOutboxItems,
   items => items.filter(item => item.status !== 'sent').length,

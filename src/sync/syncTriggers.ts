@@ -10,23 +10,25 @@ import { selectWaitingItems } from './selectors';
 export const PROBE_INTERVAL_MS = 30_000;
 
 /** Checks what no event reports: storage that is readable again, and a wrong "offline" state. */
-function probeStorageAndServer(): AppThunk<Promise<void>> {
+function probeStorageAndServer(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     if (getState().outbox.hasUnreadableEntries) {
       await dispatch(restoreEntries());
     }
-    if (!selectIsOnline(getState()) && selectWaitingItems(getState()).length > 0) {
-      // Probing with an item would make its outcome unknown, and so read-only.
-      const { isSuccess } = await dispatch(
-        api.endpoints.getHealth.initiate(undefined, { forceRefetch: true, subscribe: false }),
-      );
-      dispatch(probeFinished(isSuccess));
+    if (selectIsOnline(getState()) || selectWaitingItems(getState()).length === 0) {
+      return true;
     }
+    // Probing with an item would make its outcome unknown, and so read-only.
+    const { isSuccess } = await dispatch(
+      api.endpoints.getHealth.initiate(undefined, { forceRefetch: true, subscribe: false }),
+    );
+    dispatch(probeFinished(isSuccess));
+    return isSuccess;
   };
 }
 
-/** Makes every waiting item due at once. */
-export function syncNow(): AppThunk<Promise<void>> {
+/** Makes every waiting item due at once. Resolves to false if there is no connection to send on. */
+export function syncNow(): AppThunk<Promise<boolean>> {
   return dispatch => {
     dispatch(backoffsReset());
     return dispatch(probeStorageAndServer());

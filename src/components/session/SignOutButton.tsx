@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteSessionMutation } from '../../api/generatedApi';
 import { useSession } from '../../hooks/useSession';
 import { useSheet } from '../../hooks/useSheet';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnsentCount } from '../../sync/selectors';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
@@ -10,6 +12,13 @@ export function SignOutButton() {
   const { session } = useSession();
   const [deleteSession] = useDeleteSessionMutation();
   const sheet = useSheet();
+  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentWarning = unsentCount > 0 && {
+    title: t('sync.signOut.title', { count: unsentCount }),
+    message: t('sync.signOut.message'),
+    confirmLabel: t('sync.signOut.confirm'),
+    cancelLabel: t('sync.signOut.cancel'),
+  };
 
   async function signOut() {
     // Not awaited: signing out must work with no signal.
@@ -33,6 +42,7 @@ export function SignOutButton() {
         confirmLabel={t('auth.signOut.action')}
         needsConnection={false}
         onConfirm={signOut}
+        {...unsentWarning}
       />
     </>
   );
