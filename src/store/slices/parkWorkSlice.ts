@@ -1,3 +1,47 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  Asset,
+  MemberSummary,
+  Task,
+  TemplateSummary,
+  TemplateVersion,
+} from '../../api/generatedApi';
 
-export const parkWorkSlice = createSlice({ name: 'parkWork', initialState: {}, reducers: {} });
+export interface ParkWorkCollections {
+  /** In no order, and including those removed since the last snapshot. */
+  tasks: Task[];
+  versions: TemplateVersion[];
+  templates: TemplateSummary[];
+  assets: Asset[];
+  members: MemberSummary[];
+}
+
+/** What the phone holds in order to work at one park offline. */
+export interface ParkWork extends ParkWorkCollections {
+  parkId: string;
+  /** When the latest request started, in epoch milliseconds on the device clock. */
+  fetchedAt: number;
+  /** The server's time at that request. */
+  syncedAt: string;
+  /** The number of overdue tasks that are too old to be in `tasks`. */
+  olderOverdueCount: number;
+  /** Never stored: the snapshot that follows each launch repairs an interrupted write. */
+  syncToken?: string;
+}
+
+const initialState: Record<string, ParkWork> = {};
+
+export const parkWorkSlice = createSlice({
+  name: 'parkWork',
+  initialState,
+  reducers: {
+    parkWorkReceived(state, { payload: work }: PayloadAction<ParkWork>) {
+      state[work.parkId] = work;
+    },
+    parkWorkRemoved(state, { payload: parkId }: PayloadAction<string>) {
+      delete state[parkId];
+    },
+  },
+});
+
+export const { parkWorkReceived, parkWorkRemoved } = parkWorkSlice.actions;

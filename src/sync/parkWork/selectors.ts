@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Me } from '../../api/generatedApi';
+import type { ParkWork } from '../../store/slices/parkWorkSlice';
+import { MAX_RECENT_PARK_COUNT } from '../../store/slices/preferencesSlice';
+import { getResponseKey } from '../../store/slices/responsesSlice';
+import type { RootState } from '../../store/store';
+
+const ME_RESPONSE_KEY = getResponseKey('getMe', undefined);
+
+/** The parks whose work the phone keeps, sorted by id. Undefined until the user is known. */
+export const selectHeldParkIds = createSelector(
+  (state: RootState) => state.responses[ME_RESPONSE_KEY]?.data as Me | undefined,
+  (state: RootState) => state.preferences.selectedParkId,
+  (state: RootState) => state.preferences.recentParkIds,
+  (me, selectedParkId, recentParkIds) => {
+    if (!me) {
+      return undefined;
+    }
+    const accessibleIds = me.parks.map(park => park.id);
+    const ownIds = me.member?.parkIds ?? [];
+    return [...new Set([selectedParkId ?? [], recentParkIds, ownIds, accessibleIds].flat())]
+      .filter(parkId => accessibleIds.includes(parkId))
+      .slice(0, MAX_RECENT_PARK_COUNT)
+      .sort();
+  },
+);
+
+/** Returns undefined unless the phone holds `parkId`. Its tasks ignore the outbox. */
+export function selectParkWork(state: RootState, parkId: string | undefined): ParkWork | undefined {
+  return parkId === undefined ? undefined : state.parkWork[parkId];
+}

@@ -1,0 +1,44 @@
+import type { Task } from '../api/generatedApi';
+import { addCalendarDays, getParkDate, getParkInstant } from './time';
+
+/** True until `task` is done, skipped or removed. */
+export function isTaskOpen({ status }: Task): boolean {
+  return status === 'open' || status === 'overdue';
+}
+
+/** Ignores the "overdue" status, which is only as recent as the last response. */
+export function isTaskOverdue(task: Task, now: Date): boolean {
+  return isTaskOpen(task) && Date.parse(task.dueAt) < now.getTime();
+}
+
+export function isTaskAvailable({ availableAt }: Task, now: Date): boolean {
+  return Date.parse(availableAt) <= now.getTime();
+}
+
+/** A round is the tasks of one template that share a due time: one for each of its assets. */
+export function getRoundKey({ id, templateId, dueAt }: Task): string {
+  return `${templateId ?? id}:${dueAt}`;
+}
+
+/** Returns the park day of `now` as ISO instants, which compare as text with those of a task. */
+export function getDayBounds(now: Date): { startsAt: string; endsAt: string } {
+  const today = getParkDate(now);
+  return {
+    startsAt: getParkInstant(today).toISOString(),
+    endsAt: getParkInstant(addCalendarDays(today, 1)).toISOString(),
+  };
+}
+
+/** Returns a copy by due time, title and asset, with "Hot tub 2" before "Hot tub 10". */
+export function sortTasks<Item extends Task>(tasks: Item[]): Item[] {
+  return tasks
+    .map(task => {
+      const assetKey = task.assetName?.replace(/\d+/g, digits => digits.padStart(10, '0'));
+      return {
+        task,
+        sortKey: [task.dueAt, task.title, assetKey, task.id].join('\n').toLowerCase(),
+      };
+    })
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ task }) => task);
+}
