@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createUserFixture } from './support/fixtures.js';
+import { createOrganisationFixture, createUserFixture } from './support/fixtures.js';
 
 function buildOrganisationBody(postcode = 'LA23 1LF') {
   return { name: 'Lakeside', displayName: 'Ruth Okafor', park: { name: 'Birch Park', postcode } };
@@ -39,4 +39,15 @@ it('creates one organisation from concurrent requests', async () => {
   const responses = await Promise.all([postOrganisation(), postOrganisation()]);
 
   expect(responses.map(response => response.status).sort()).toEqual([201, 409]);
+});
+
+it('lets only an admin rename the organisation', async () => {
+  const { admin, manager, organisation } = await createOrganisationFixture();
+  const path = `/organisations/${organisation.id}`;
+
+  await admin.client.patch(path).send({ name: 'Lakeside' }).expect(200);
+  await manager.client.patch(path).send({ name: 'Seaside' }).expect(403);
+
+  const { body } = await manager.client.get('/me').expect(200);
+  expect(body.organisation.name).toBe('Lakeside');
 });

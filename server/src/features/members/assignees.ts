@@ -1,5 +1,6 @@
 import type { Database } from '../../db/query.js';
 import { createFieldError } from '../../http/errors.js';
+import { lockParkSchedule } from '../scheduling/queries.js';
 import { listMembersWithParkAccess } from './queries.js';
 import type { Member } from './schemas.js';
 
@@ -22,6 +23,10 @@ export async function unassignOpenWork(db: Database, memberId: string, parkIds: 
   if (parkIds.length === 0) {
     return;
   }
+  // Waits for task generation, which would otherwise copy the old default assignee to new tasks.
+  for (const parkId of parkIds.toSorted()) {
+    await lockParkSchedule(db, parkId);
+  }
   const values = [memberId, parkIds];
   await db.query(
     `UPDATE check_templates SET default_assignee_id = NULL
@@ -30,7 +35,9 @@ export async function unassignOpenWork(db: Database, memberId: string, parkIds: 
   );
   await db.query(
     `UPDATE tasks SET assignee_id = NULL
-     WHERE assignee_id = $1 AND park_id = ANY ($2) AND status = 'open'`,
+     WHERE id IN (
+       SELECT id FROM tasks WHERE assignee_id = $1 AND park_id = ANY ($2) AND status = 'open'
+       ORDER BY id FOR NO KEY UPDATE)`,
     values,
   );
   await db.query(

@@ -1,18 +1,19 @@
 import type { ActorContext } from '../auth/actor.js';
 import { deleteUserSessions } from '../auth/queries.js';
 import { markOrganisationClosed } from '../organisations/queries.js';
-import { markParkDeleted } from '../parks/queries.js';
+import { deactivatePark } from '../parks/service.js';
 import { unassignOpenWork } from './assignees.js';
 import { countOtherMembers, markAllMembersRemoved, updateMember } from './queries.js';
 import type { Member } from './schemas.js';
 import { createLastAdminError, lockMemberAsAdmin, lockTeam, recordMemberEvent } from './service.js';
 
 /** Withdraws pending invitations, and deletes the parks so that their tasks and reminders stop. */
-async function closeOrganisation({ db, actor, now }: ActorContext) {
+async function closeOrganisation(context: ActorContext) {
+  const { db, actor, now } = context;
   await markOrganisationClosed(db, actor.orgId, now);
   await markAllMembersRemoved(db, actor.orgId);
   for (const parkId of actor.parkIds) {
-    await markParkDeleted(db, parkId, now);
+    await deactivatePark(context, parkId);
   }
 }
 

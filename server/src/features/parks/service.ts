@@ -5,6 +5,7 @@ import type { ActorContext } from '../auth/actor.js';
 import { addMemberPark, removeParkFromMembers } from '../members/queries.js';
 import { MODULE_KEYS, MODULE_NAMES } from '../modules/moduleKeys.js';
 import { lockOrganisation } from '../organisations/queries.js';
+import { reconcileTasks } from '../scheduling/service.js';
 import { insertPark, lockUndeletedPark, markParkDeleted, updatePark } from './queries.js';
 import type { CreateParkBody, Park, UpdateParkBody } from './schemas.js';
 
@@ -77,17 +78,26 @@ export async function editPark(context: ActorContext, parkId: string, body: Upda
     await updatePark(context.db, after);
     await recordParkEvent(context, 'updated', after, detail);
   }
+  if (body.enabledModules) {
+    await reconcileTasks(context.db, parkId, context.now);
+  }
   return after;
 }
 
+/** Hides the park and removes its future tasks. Its records are kept. */
+export async function deactivatePark({ db, now }: ActorContext, parkId: string) {
+  await markParkDeleted(db, parkId, now);
+  await reconcileTasks(db, parkId, now);
+}
+
 export async function deletePark(context: ActorContext, parkId: string, typedName: string) {
-  const { db, actor, now } = context;
+  const { db, actor } = context;
   await lockOrganisation(db, actor.orgId);
   const park = await requireLockedPark(context, parkId);
   if (nameCollator.compare(typedName, park.name) !== 0) {
     throw createFieldError('name', 'That doesn’t match the park’s name.');
   }
-  await markParkDeleted(db, parkId, now);
+  await deactivatePark(context, parkId);
   await removeParkFromMembers(db, actor.orgId, parkId);
   await recordParkEvent(context, 'deleted', park);
 }
