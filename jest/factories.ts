@@ -23,6 +23,7 @@ export function buildMember(overrides = {}) {
     parkIds: ['park-1'],
     status: 'active',
     isWelcomePending: false,
+    invitedAt: null,
     ...overrides,
   };
 }
@@ -31,6 +32,7 @@ export function buildMe({ role = 'staff', ...overrides } = {}) {
   return {
     userId: 'user-1',
     email: 'lena@example.com',
+    wantsSummaryEmail: true,
     member: buildMember({ role }),
     organisation: {
       id: 'org-1',

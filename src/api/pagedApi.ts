@@ -1,5 +1,5 @@
-import type { FetchArgs } from '@reduxjs/toolkit/query';
-import { type addTagTypes, api } from './generatedApi';
+import { getEndpointDefinition } from './endpointDefinitions';
+import { api } from './generatedApi';
 
 export interface Page<Item> {
   items: Item[];
@@ -12,20 +12,6 @@ export interface PagedQueryArg {
   args: object;
 }
 
-interface ListDefinition {
-  query(args: object): FetchArgs;
-  providesTags: (typeof addTagTypes)[number][];
-}
-
-/** `enhanceEndpoints` is the only public way to read a generated endpoint's definition. */
-function getListDefinition(endpointName: string): ListDefinition {
-  let listDefinition: unknown;
-  api.enhanceEndpoints({
-    endpoints: { [endpointName]: (definition: unknown) => (listDefinition = definition) },
-  });
-  return listDefinition as ListDefinition;
-}
-
 /** The generator emits no infinite queries, so this one runs any generated list page by page. */
 export const { listPages } = api.injectEndpoints({
   endpoints: build => ({
@@ -35,9 +21,9 @@ export const { listPages } = api.injectEndpoints({
         getNextPageParam: lastPage => lastPage.nextCursor,
       },
       query: ({ queryArg: { endpointName, args }, pageParam }) =>
-        getListDefinition(endpointName).query({ ...args, cursor: pageParam ?? undefined }),
+        getEndpointDefinition(endpointName).query({ ...args, cursor: pageParam ?? undefined }),
       providesTags: (_data, _error, { endpointName }) =>
-        getListDefinition(endpointName).providesTags,
+        getEndpointDefinition(endpointName).providesTags,
     }),
   }),
 }).endpoints;

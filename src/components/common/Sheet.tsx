@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -51,7 +51,10 @@ export function Sheet({
       aria-label={title}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={sheet.handleHidden}
+      // On iOS, onModalHide fires before the native modal has been dismissed.
+      {...(Platform.OS === 'ios'
+        ? { onDismiss: sheet.handleHidden }
+        : { onModalHide: sheet.handleHidden })}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ToastCard } from './ToastCard';
@@ -14,13 +15,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState(state => state.height);
   return (
     // A toast never takes a tap that was meant for the screen beneath it.
     <View className="pointer-events-none absolute inset-0 overflow-hidden">
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={bottom + BOTTOM_CLEARANCE}
+        bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+        avoidKeyboard={false}
         visibilityTime={VISIBILITY_MS}
         swipeable={false}
       />

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../hooks/useSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  onDiscard?(): Promise<unknown> | void;
+}
+
 /** Asks before any navigation removes a screen that has unsaved input. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -24,6 +29,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       needsConnection={false}
+      onConfirm={onDiscard}
       onConfirmed={() => blockedAction.current && navigation.dispatch(blockedAction.current)}
     />
   );
