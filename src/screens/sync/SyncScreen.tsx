@@ -84,7 +84,7 @@ export function SyncScreen() {
       )}
       <ConfirmSheet
         sheet={discardSheet}
-        title={t('sync.discard.title', { title: itemToDiscard?.title })}
+        title={t('sync.discard.title', { title: itemToDiscard?.title ?? '' })}
         message={t('sync.discard.message')}
         confirmLabel={t('sync.discard.confirm')}
         cancelLabel={t('sync.discard.cancel')}
