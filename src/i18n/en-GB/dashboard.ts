@@ -1,1 +1,83 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  yourParks_one: 'Your park',
+  yourParks_other: 'Your parks',
+  addPark: 'Add park',
+  searchParks: 'Search parks',
+  noParks: {
+    title: 'No parks yet',
+    adminMessage: 'Each park gets its own checks, records and compliance score.',
+    memberMessage: 'Ask your admin to give you access to the park where you work.',
+    action: 'Add your first park',
+  },
+  card: {
+    checksLeft_one: '{{count}} check left today',
+    checksLeft_other: '{{count, number}} checks left today',
+    allDone: 'Nothing left today',
+    noMoreDue: 'No more due today',
+    overdue: 'Overdue',
+    openIncidents: 'Open incidents',
+    expiringDocuments: 'Docs expiring',
+    expiredDocuments_one: '{{count}} document has expired',
+    expiredDocuments_other: '{{count, number}} documents have expired',
+    setUp: 'Set up your checks',
+  },
+  outstanding: { title: 'Still to do', allModules: 'All modules' },
+  score: {
+    title: 'Compliance, last 30 days',
+    none: '—',
+    percent: '{{percent}}%',
+    label: 'Compliance {{percent}}%',
+    noneLabel: 'No compliance score yet',
+    done_zero: 'No checks have been due yet',
+    done_one: '{{doneCount}} of {{count}} check done',
+    done_other: '{{doneCount, number}} of {{count, number}} checks done',
+    openHint: 'Shows how the score is worked out',
+  },
+  breakdown: {
+    title: 'Compliance',
+    period: 'Last 30 days',
+    dateRange: '{{startDate}} to {{endDate}}',
+    createReport: 'Create a report',
+    formula: {
+      done: '{{doneCount, number}} done',
+      scored:
+        '{{doneCount, number}}\u00A0done + {{overdueCount, number}}\u00A0overdue + {{skippedCount, number}}\u00A0skipped',
+      label: '{{numerator}} divided by {{denominator}} is {{percent}}',
+      note: 'A check counts once it’s done, skipped or overdue. Late and failed checks count as done, so look at those too.',
+    },
+    trend: 'Day by day',
+    trendLabel: 'Chart of daily compliance. {{summary}}',
+    lowestDay: 'Lowest: {{percent}} on {{date}}',
+    perfectTrend: 'Every check done, every day',
+    outcomes: 'What happened',
+    modules: 'Modules, worst first',
+    empty: {
+      title: 'No score yet',
+      message:
+        'The score is the share of checks done in the last 30 days. It appears with your first check.',
+    },
+  },
+  outcomes: {
+    onTime: { title: 'Done on time', description: 'Signed off by the due time' },
+    late: {
+      title: 'Done late',
+      description: 'Signed off after the due time',
+      count: '{{count, number}} late',
+    },
+    missed: {
+      title: 'Overdue',
+      description: 'Due in these 30 days and not done',
+      count: '{{count, number}} overdue',
+    },
+    skipped: {
+      title: 'Skipped',
+      description: 'Not done, with a reason given',
+      count: '{{count, number}} skipped',
+    },
+    failed: {
+      title: 'Failed',
+      description: 'Done, but an answer failed',
+      count: '{{count, number}} failed',
+    },
+  },
+} as const;

@@ -4,6 +4,8 @@ import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireManager, requirePark, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
+import { lockParkSchedule } from '../scheduling/queries.js';
+import { reconcileTasks } from '../scheduling/service.js';
 import {
   insertAsset,
   insertMissingAssets,
@@ -78,6 +80,8 @@ export async function createAssetBatch(
 ): Promise<AssetBatch> {
   requirePark(context.actor, body.parkId);
   requireManager(context.actor);
+  // Without the lock, two concurrent requests would both find a name missing.
+  await lockParkSchedule(context.db, body.parkId);
   const items = await insertMissingAssets(context.db, body, context.now);
   const [firstAsset, ...otherAssets] = items.filter(asset => asset.isNew);
   if (!firstAsset) {
@@ -104,6 +108,9 @@ export async function updateAsset(
     await saveAsset(context.db, asset);
     await recordAssetEvent(context, asset, { action: 'updated', detail });
   }
+  if (asset.active !== before.active) {
+    await reconcileTasks(context.db, asset.parkId, context.now);
+  }
   return asset;
 }
 
@@ -111,4 +118,5 @@ export async function deleteAsset(context: ActorContext, assetId: string): Promi
   const asset = await lockEditableAsset(context, assetId);
   await markAssetDeleted(context.db, asset.id, context.now);
   await recordAssetEvent(context, asset, { action: 'deleted' });
+  await reconcileTasks(context.db, asset.parkId, context.now);
 }

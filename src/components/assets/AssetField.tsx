@@ -1,0 +1,42 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ModuleKey } from '../../api/generatedApi';
+import { useAssets } from '../../hooks/useAssets';
+import { describeAsset } from '../../utils/assets';
+import { joinDetails } from '../../utils/text';
+import type { BoundFieldProps } from '../form/Field';
+import { SelectField } from '../form/SelectField';
+
+interface AssetFieldProps<Values extends FieldValues> extends Omit<
+  BoundFieldProps<Values>,
+  'label'
+> {
+  parkId: string;
+  /** Limits the options to this module's assets. */
+  moduleKey?: ModuleKey;
+}
+
+/** Its value is an asset id or null. Renders nothing while there is no asset to choose. */
+export function AssetField<Values extends FieldValues>({
+  parkId,
+  moduleKey,
+  ...props
+}: AssetFieldProps<Values>) {
+  const { t } = useTranslation();
+  const options = (useAssets(parkId, moduleKey).data ?? []).map(asset => ({
+    value: asset.id,
+    label: asset.name,
+    description: joinDetails(describeAsset(asset), !asset.active && t('assets.outOfService')),
+  }));
+  if (options.length === 0) {
+    return null;
+  }
+  return (
+    <SelectField
+      isOptional
+      label={t('assets.asset')}
+      options={[{ value: null, label: t('assets.noAsset') }, ...options]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Asset } from '../../api/generatedApi';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+import { PhotoGallery } from '../photos/PhotoGallery';
+
+export function AssetSummaryCard({ asset }: { asset: Asset }) {
+  const { t } = useTranslation();
+  return (
+    <Card className="flex-row items-center gap-4 p-4">
+      {asset.photoId ? (
+        <PhotoGallery photoIds={[asset.photoId]} />
+      ) : (
+        <ModuleIllustration moduleKey={asset.moduleKey} size={80} />
+      )}
+      <View className="flex-1 gap-1">
+        <AppText variant="heading">{asset.type}</AppText>
+        <View className="-ml-0.5 flex-row gap-1">
+          <Icon name="map-marker-outline" size={20} />
+          <AppText selectable color="foreground-muted" className="flex-1">
+            {asset.locationNote || t('assets.detail.noLocation')}
+          </AppText>
+        </View>
+        <View className="mt-0.5 flex-row">
+          {asset.active ? (
+            <Badge tone="success" icon="check" label={t('assets.inService')} />
+          ) : (
+            <Badge tone="warning" icon="pause" label={t('assets.outOfService')} />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { ParkSummary } from '../../api/generatedApi';
+import { getScoreLabel } from '../../utils/compliance';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ComplianceRing } from '../compliance/ComplianceRing';
+
+export function ParkCardHeader({ park, onPress }: { park: ParkSummary; onPress(): void }) {
+  const { t } = useTranslation();
+
+  function describeToday() {
+    if (park.dueTodayCount > 0) {
+      return t('dashboard.card.checksLeft', { count: park.dueTodayCount });
+    }
+    if (park.overdueCount > 0) {
+      return t('dashboard.card.noMoreDue');
+    }
+    return park.hasTemplates ? t('dashboard.card.allDone') : t('modules.status.none');
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[park.name, getScoreLabel(park.compliancePercent), describeToday()].join(', ')}
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3 px-4 pb-3 pt-4 active:bg-surface-muted"
+    >
+      <ComplianceRing percent={park.compliancePercent} size={56} />
+      <View className="flex-1">
+        <AppText variant="heading" numberOfLines={2}>
+          {park.name}
+        </AppText>
+        <AppText variant="caption" color="foreground-muted">
+          {joinDetails(park.postcode, describeToday())}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ModuleScope } from '../../navigation/DashboardNavigator';
+import { getSuggestedAssetTypes } from '../../utils/assets';
+import { ModuleAssetsTab } from '../assets/ModuleAssetsTab';
+import { ScrollContent } from '../common/ScrollContent';
+import { SyncBanner } from '../sync/SyncBanner';
+import { ModuleTabLabel } from './ModuleTabLabel';
+
+// The prefix keeps a tab from capturing navigation to the stack's route of the same name.
+type ModuleTabName = 'ModuleTasks' | 'ModuleRecords' | 'ModuleDocuments' | 'ModuleAssets';
+
+const Tabs = createBottomTabNavigator<Record<ModuleTabName, undefined>>();
+
+const SCREEN_OPTIONS: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarPosition: 'top',
+  tabBarLabelPosition: 'below-icon',
+  tabBarIconStyle: { display: 'none' },
+  tabBarStyle: { height: 49, elevation: 0 },
+  tabBarLabel: ({ children, focused }) => <ModuleTabLabel label={children} isFocused={focused} />,
+};
+
+/** The header above the tab bar already clears the status bar. */
+const SAFE_AREA_INSETS = { top: 0, bottom: 0 };
+
+function renderTabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <BottomTabBar {...props} />
+      <SyncBanner />
+    </>
+  );
+}
+
+export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeader: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      safeAreaInsets={SAFE_AREA_INSETS}
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={renderTabBar}
+    >
+      <Tabs.Screen name="ModuleTasks" options={{ title: t('modules.tabs.tasks') }}>
+        {() => <ScrollContent>{tasksHeader}</ScrollContent>}
+      </Tabs.Screen>
+      <Tabs.Screen name="ModuleRecords" options={{ title: t('modules.tabs.records') }}>
+        {() => null}
+      </Tabs.Screen>
+      <Tabs.Screen name="ModuleDocuments" options={{ title: t('modules.tabs.documents') }}>
+        {() => null}
+      </Tabs.Screen>
+      {getSuggestedAssetTypes(scope.moduleKey).length > 0 && (
+        <Tabs.Screen name="ModuleAssets" options={{ title: t('modules.tabs.assets') }}>
+          {() => <ModuleAssetsTab {...scope} />}
+        </Tabs.Screen>
+      )}
+    </Tabs.Navigator>
+  );
+}

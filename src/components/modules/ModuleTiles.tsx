@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Park } from '../../api/generatedApi';
+import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
+import type { ModuleCounts } from '../../utils/moduleFilters';
+import { ModuleTile } from './ModuleTile';
+import { TileGrid } from './TileGrid';
+
+export function ModuleTiles({ park, summaries }: { park: Park; summaries: ModuleCounts[] }) {
+  const navigation = useNavigation<DashboardNavigation>();
+  return (
+    <TileGrid>
+      {summaries.map(summary => (
+        <ModuleTile
+          key={summary.key}
+          summary={summary}
+          isEnabled={park.enabledModules.includes(summary.key)}
+          onPress={() => navigation.navigate('Module', { parkId: park.id, moduleKey: summary.key })}
+        />
+      ))}
+    </TileGrid>
+  );
+}
