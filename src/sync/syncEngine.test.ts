@@ -1,0 +1,156 @@
+import { advanceTime, createSyncFixture } from '../../jest/sync/FakePhone';
+import { RECORD_ROUTES } from '../../jest/sync/FakeServer';
+import * as faults from '../../jest/sync/faults';
+import { api } from '../api/generatedApi';
+import { discardItem } from './outboxActions';
+import { selectSentItems } from './selectors';
+import { MAX_RETRY_DELAY_MS } from './sendOrder';
+import { selectSyncStatus } from './syncStatus';
+
+describe('photos', () => {
+  it('replaces staged names inside answers, and uploads a shared photo once', async () => {
+    const { phone, server } = await createSyncFixture();
+    const photoIds = await phone.attachPhotos(1);
+
+    await phone.submit('checkRecord', { photoIds, answers: [{ itemId: 'strip', photoIds }] });
+
+    expect(phone.services.fileTransfer.uploads).toHaveLength(1);
+    expect(server.records).toMatchObject([
+      { photoIds: ['file-1'], answers: [{ photoIds: ['file-1'] }] },
+    ]);
+  });
+
+  it('uploads again when the server has deleted an unattached file', async () => {
+    const { phone, server } = await createSyncFixture();
+    server.selectFault = ({ route }) => route === RECORD_ROUTES.incident && faults.dropRequest;
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(1) });
+
+    server.deleteUnattachedFiles();
+    server.clearFaults();
+    await advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(server.records).toMatchObject([{ photoIds: ['file-2'] }]);
+  });
+
+  it('treats file_missing as a refusal when every upload is new', async () => {
+    const { phone, server } = await createSyncFixture();
+    server.selectFault = ({ route }) =>
+      route === RECORD_ROUTES.incident && faults.createRefusal(422, 'file_missing');
+
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(1) });
+
+    expect(phone.getUnsentItems()).toMatchObject([{ status: 'refused' }]);
+  });
+
+  it('removes the entry and its photos after the acknowledgement', async () => {
+    const { phone } = await createSyncFixture();
+
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(2) });
+
+    expect(phone.services.outboxStorage.values.size).toBe(0);
+    expect(phone.services.fileStore.files.size).toBe(0);
+  });
+
+  it('removes at launch only the photos that no draft or item names', async () => {
+    const { phone } = await createSyncFixture({ isOnline: false });
+    const [itemPhoto, draftPhoto] = await phone.attachPhotos(3);
+    phone.openDraft().save({ photoIds: [draftPhoto] });
+    await phone.submit('incident', { photoIds: [itemPhoto] });
+
+    await phone.launch();
+
+    const names = await phone.services.fileStore.listDirectory('staged/user-1');
+    expect(names).toEqual([itemPhoto, draftPhoto]);
+  });
+});
+
+describe('a job raised from a check', () => {
+  async function createFailingSourceFixture() {
+    const { phone, server } = await createSyncFixture();
+    server.selectFault = ({ route }) =>
+      route === RECORD_ROUTES.checkRecord && faults.sendServerError;
+    await phone.submit('job', { sourceRecordClientId: await phone.submit('checkRecord') });
+    return server;
+  }
+
+  it('waits for its source record', async () => {
+    const server = await createFailingSourceFixture();
+
+    server.clearFaults();
+    await advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(server.records).toMatchObject([
+      { route: RECORD_ROUTES.checkRecord },
+      { route: RECORD_ROUTES.job },
+    ]);
+  });
+
+  it('is sent alone when its source record keeps failing', async () => {
+    const server = await createFailingSourceFixture();
+
+    await advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(server.records).toMatchObject([{ route: RECORD_ROUTES.job }]);
+  });
+});
+
+describe('storage', () => {
+  it('sends waiting items while the disk is full', async () => {
+    const { phone, server } = await createSyncFixture({ isOnline: false });
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(1) });
+
+    phone.services.outboxStorage.shouldFailWrites = true;
+    await phone.setOnline(true);
+
+    expect(server.records).toHaveLength(1);
+  });
+
+  it.each([
+    ['an unknown format version', '{"formatVersion":2}'],
+    ['truncated JSON', '{"formatVersion":1,"it'],
+  ])('reports and keeps an entry with %s, and sends the others', async (_description, value) => {
+    const { phone, server } = await createSyncFixture({ isOnline: false });
+    await phone.submit('incident');
+    phone.services.outboxStorage.values.set('outbox:user-1:unreadable', value);
+
+    await phone.launch();
+    await phone.setOnline(true);
+
+    expect(server.records).toHaveLength(1);
+    expect([...phone.services.outboxStorage.values.values()]).toEqual([value]);
+    expect(phone.select(selectSyncStatus).name).toBe('unreadable');
+  });
+
+  it('keeps a sent item across a restart, for lists saved before it', async () => {
+    const { phone } = await createSyncFixture();
+    await phone.submit('incident');
+
+    await phone.launch();
+
+    expect(phone.select(selectSentItems)).toMatchObject([{ result: { id: 'record-1' } }]);
+  });
+
+  it('never sends a discarded item', async () => {
+    const { phone, server } = await createSyncFixture({ isOnline: false });
+    await phone.store.dispatch(discardItem(await phone.submit('incident')));
+
+    await phone.launch();
+    await phone.setOnline(true);
+
+    expect(server.requests).toEqual([]);
+  });
+});
+
+it('refreshes a list once for a whole backlog', async () => {
+  const { phone, server } = await createSyncFixture({ isOnline: false });
+  server.api.handlers['GET /incidents'] = { items: [], nextCursor: null };
+  const subscriptionOptions = { refetchOnReconnect: false };
+  await phone.store.dispatch(api.endpoints.listIncidents.initiate({}, { subscriptionOptions }));
+  for (let index = 0; index < 10; index++) {
+    await phone.submit('incident');
+  }
+
+  await phone.setOnline(true);
+
+  expect(server.api.getRequests('GET /incidents')).toHaveLength(2);
+});
