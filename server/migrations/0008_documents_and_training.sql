@@ -1,11 +1,20 @@
 -- Up Migration
 
+-- A record is in date through the end of `expires_on`, and always if it has none.
+CREATE FUNCTION get_expiry_status(expires_on date, today date) RETURNS text LANGUAGE sql IMMUTABLE
+  RETURN CASE
+    WHEN expires_on < today THEN 'expired'
+    WHEN expires_on <= today + 30 THEN 'expiring'
+    ELSE 'valid'
+  END;
+
 CREATE TABLE documents (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   park_id uuid NOT NULL REFERENCES parks,
   module_key text NOT NULL,
   asset_id uuid REFERENCES assets,
   title text NOT NULL,
+  sort_title text COLLATE "C" GENERATED ALWAYS AS (to_natural_sort_key(title)) STORED,
   category text NOT NULL
     CHECK (category IN ('risk_assessment', 'certificate', 'coshh_data_sheet', 'policy', 'other')),
   file_id uuid NOT NULL REFERENCES files,
@@ -13,14 +22,23 @@ CREATE TABLE documents (
   expires_on date CHECK (expires_on >= issued_on),
   -- Set for a training certificate, which only its holder, their managers and admins can see.
   holder_member_id uuid REFERENCES members,
+  -- Shared by a document and its renewals.
+  series_id uuid NOT NULL DEFAULT gen_random_uuid(),
+  version integer NOT NULL DEFAULT 1,
   superseded_by uuid REFERENCES documents,
   uploaded_by uuid NOT NULL REFERENCES users,
   uploaded_by_name text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   deleted_at timestamptz(3)
 );
-CREATE INDEX documents_current ON documents (park_id, expires_on)
+CREATE INDEX documents_current ON documents (park_id, expires_on) INCLUDE (module_key)
   WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
+CREATE INDEX documents_current_by_module ON documents
+  (park_id, module_key, coalesce(expires_on, 'infinity'), sort_title, id)
+  WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
+CREATE INDEX ON documents (asset_id) WHERE asset_id IS NOT NULL;
+CREATE INDEX ON documents (series_id);
+CREATE INDEX ON documents (file_id);
 
 -- The documents that appear in a park's lists, counts and reminders.
 CREATE VIEW current_documents AS
@@ -31,10 +49,24 @@ CREATE TABLE training_records (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   member_id uuid NOT NULL REFERENCES members,
   course text NOT NULL,
+  -- Equal for "First aid at work" and "First-Aid at Work".
+  course_key text
+    GENERATED ALWAYS AS (regexp_replace(lower(course), '[\s.,:()''’–-]', '', 'g')) STORED,
   completed_on date NOT NULL,
   expires_on date CHECK (expires_on >= completed_on),
   document_id uuid REFERENCES documents,
   created_at timestamptz(3) NOT NULL,
   deleted_at timestamptz(3)
 );
-CREATE INDEX ON training_records (member_id);
+CREATE INDEX ON training_records (member_id, course_key);
+
+-- Each member's latest record of each course. A refresher stops the earlier record's reminders.
+CREATE VIEW current_training_records AS
+  SELECT * FROM training_records AS record
+  WHERE deleted_at IS NULL AND NOT EXISTS (
+    SELECT FROM training_records AS later
+    WHERE later.member_id = record.member_id AND later.course_key = record.course_key
+      AND later.deleted_at IS NULL
+      AND (later.completed_on, later.created_at, later.id)
+        > (record.completed_on, record.created_at, record.id)
+  );

@@ -737,6 +737,89 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Comments"],
       }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              parkId: queryArg.parkId,
+              moduleKey: queryArg.moduleKey,
+              assetId: queryArg.assetId,
+              category: queryArg.category,
+              expiryStatus: queryArg.expiryStatus,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["Documents", "Assets"],
+        },
+      ),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Documents", "Notifications"],
+      }),
+      listDocumentCoverage: build.query<
+        ListDocumentCoverageApiResponse,
+        ListDocumentCoverageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/document-coverage`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+          },
+        }),
+        providesTags: ["Documents", "Assets"],
+      }),
+      getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
+        query: (queryArg) => ({ url: `/documents/${queryArg.id}` }),
+        providesTags: ["Documents"],
+      }),
+      updateDocument: build.mutation<
+        UpdateDocumentApiResponse,
+        UpdateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Documents", "Notifications"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}`,
+          method: "DELETE",
+          params: {
+            allVersions: queryArg.allVersions,
+          },
+        }),
+        invalidatesTags: ["Documents"],
+      }),
+      renewDocument: build.mutation<
+        RenewDocumentApiResponse,
+        RenewDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.id}/renew`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Documents", "Notifications"],
+      }),
       listRiskAssessments: build.query<
         ListRiskAssessmentsApiResponse,
         ListRiskAssessmentsApiArg
@@ -807,6 +890,84 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["RiskAssessments"],
+      }),
+      listTrainingRecords: build.query<
+        ListTrainingRecordsApiResponse,
+        ListTrainingRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            memberId: queryArg.memberId,
+            expiryStatus: queryArg.expiryStatus,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["Training", "Members"],
+      }),
+      createTrainingRecord: build.mutation<
+        CreateTrainingRecordApiResponse,
+        CreateTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-records`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Training", "Documents", "Notifications"],
+      }),
+      listTrainees: build.query<ListTraineesApiResponse, ListTraineesApiArg>({
+        query: (queryArg) => ({
+          url: `/trainees`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: ["Training", "Members"],
+      }),
+      getTrainingRecord: build.query<
+        GetTrainingRecordApiResponse,
+        GetTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({ url: `/training-records/${queryArg.id}` }),
+        providesTags: ["Training"],
+      }),
+      updateTrainingRecord: build.mutation<
+        UpdateTrainingRecordApiResponse,
+        UpdateTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-records/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Training", "Documents", "Notifications"],
+      }),
+      deleteTrainingRecord: build.mutation<
+        DeleteTrainingRecordApiResponse,
+        DeleteTrainingRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-records/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Training", "Documents"],
+      }),
+      createTrainingBatch: build.mutation<
+        CreateTrainingBatchApiResponse,
+        CreateTrainingBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/training-records/batch`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Training", "Notifications"],
       }),
     }),
     overrideExisting: false,
@@ -1449,6 +1610,85 @@ export type DeleteCommentApiResponse = unknown;
 export type DeleteCommentApiArg = {
   id: string;
 };
+export type ListDocumentsApiResponse = /** status 200 Success */ {
+  items: Document[];
+  nextCursor: string | null;
+  counts: ExpiryCounts;
+};
+export type ListDocumentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  moduleKey?: ModuleKey;
+  assetId?: string;
+  category?: DocumentCategory;
+  /** `expiring` is today or within the next 30 days. */
+  expiryStatus?: ExpiryStatus;
+  search?: string;
+};
+export type CreateDocumentApiResponse =
+  /** status 200 Success */ Document | /** status 201 Success */ Document;
+export type CreateDocumentApiArg = {
+  body: {
+    parkId: string;
+    moduleKey: ModuleKey;
+    assetId?: string | null;
+    title: string;
+    category: DocumentCategory;
+    fileId: string;
+    issuedOn: string;
+    expiresOn?: string | null;
+  };
+};
+export type ListDocumentCoverageApiResponse = /** status 200 Success */ {
+  items: AssetCoverage[];
+  nextCursor: string | null;
+  counts: {
+    expired: number;
+    expiring: number;
+    valid: number;
+    missing: number;
+  };
+};
+export type ListDocumentCoverageApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId: string;
+  moduleKey: ModuleKey;
+};
+export type GetDocumentApiResponse = /** status 200 Success */ DocumentDetail;
+export type GetDocumentApiArg = {
+  id: string;
+};
+export type UpdateDocumentApiResponse = /** status 200 Success */ Document;
+export type UpdateDocumentApiArg = {
+  id: string;
+  body: {
+    moduleKey?: ModuleKey;
+    assetId?: string | null;
+    title?: string;
+    category?: DocumentCategory;
+    fileId?: string;
+    issuedOn?: string;
+    expiresOn?: string | null;
+  };
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  id: string;
+  allVersions?: boolean;
+};
+export type RenewDocumentApiResponse =
+  /** status 200 Success */ Document | /** status 201 Success */ Document;
+export type RenewDocumentApiArg = {
+  id: string;
+  body: {
+    title?: string;
+    fileId: string;
+    issuedOn: string;
+    expiresOn?: string | null;
+  };
+};
 export type ListRiskAssessmentsApiResponse = /** status 200 Success */ {
   items: RiskAssessment[];
   nextCursor: string | null;
@@ -1521,6 +1761,78 @@ export type DeleteRiskAssessmentApiArg = {
 export type DiscardRiskAssessmentDraftApiResponse = unknown;
 export type DiscardRiskAssessmentDraftApiArg = {
   id: string;
+};
+export type ListTrainingRecordsApiResponse = /** status 200 Success */ {
+  items: TrainingRecord[];
+  nextCursor: string | null;
+  counts: ExpiryCounts;
+};
+export type ListTrainingRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  memberId?: string;
+  /** `expiring` is today or within the next 30 days. */
+  expiryStatus?: ExpiryStatus;
+  search?: string;
+};
+export type CreateTrainingRecordApiResponse =
+  | /** status 200 Success */ TrainingRecord
+  | /** status 201 Success */ TrainingRecord;
+export type CreateTrainingRecordApiArg = {
+  body: {
+    memberId: string;
+    course: string;
+    completedOn: string;
+    expiresOn?: string | null;
+    /** An upload to keep as the private certificate. Null removes it. */
+    certificateFileId?: string | null;
+    /** Instead of an upload: a park’s certificate, which becomes private. */
+    documentId?: string | null;
+  };
+};
+export type ListTraineesApiResponse = /** status 200 Success */ {
+  items: Trainee[];
+  nextCursor: string | null;
+};
+export type ListTraineesApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+};
+export type GetTrainingRecordApiResponse =
+  /** status 200 Success */ TrainingRecord;
+export type GetTrainingRecordApiArg = {
+  id: string;
+};
+export type UpdateTrainingRecordApiResponse =
+  /** status 200 Success */ TrainingRecord;
+export type UpdateTrainingRecordApiArg = {
+  id: string;
+  body: {
+    course?: string;
+    completedOn?: string;
+    expiresOn?: string | null;
+    /** An upload to keep as the private certificate. Null removes it. */
+    certificateFileId?: string | null;
+    /** Instead of an upload: a park’s certificate, which becomes private. */
+    documentId?: string | null;
+  };
+};
+export type DeleteTrainingRecordApiResponse = unknown;
+export type DeleteTrainingRecordApiArg = {
+  id: string;
+};
+export type CreateTrainingBatchApiResponse = /** status 201 Success */ {
+  items: TrainingRecord[];
+};
+export type CreateTrainingBatchApiArg = {
+  body: {
+    course: string;
+    completedOn: string;
+    expiresOn?: string | null;
+    memberIds: string[];
+  };
 };
 export type ErrorBody = {
   code:
@@ -2147,6 +2459,68 @@ export type Comment = {
   createdAt: string;
   editedAt: string | null;
 };
+export type DocumentCategory =
+  "risk_assessment" | "certificate" | "coshh_data_sheet" | "policy" | "other";
+export type Document = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  category: DocumentCategory;
+  fileId: string;
+  mimeType: MimeType;
+  byteCount: number;
+  issuedOn: string;
+  expiresOn: string | null;
+  /** Set for a training certificate. */
+  holderMemberId: string | null;
+  version: number;
+  supersededBy: string | null;
+  uploadedBy: string;
+  uploadedByName: string;
+  createdAt: string;
+};
+export type ExpiryCounts = {
+  expired: number;
+  expiring: number;
+  valid: number;
+};
+export type ExpiryStatus = "expired" | "expiring" | "valid";
+export type AssetCoverage = {
+  /** The id of the asset. */
+  id: string;
+  name: string;
+  type: string;
+  status: "missing" | "expired" | "expiring" | "valid";
+  /** The certificate that expires first. */
+  documentId: string | null;
+  expiresOn: string | null;
+};
+export type DocumentDetail = {
+  id: string;
+  parkId: string;
+  moduleKey: ModuleKey;
+  assetId: string | null;
+  assetName: string | null;
+  title: string;
+  category: DocumentCategory;
+  fileId: string;
+  mimeType: MimeType;
+  byteCount: number;
+  issuedOn: string;
+  expiresOn: string | null;
+  /** Set for a training certificate. */
+  holderMemberId: string | null;
+  version: number;
+  supersededBy: string | null;
+  uploadedBy: string;
+  uploadedByName: string;
+  createdAt: string;
+  /** Newest first, this one included. */
+  versions: Document[];
+};
 export type Hazard = {
   hazard: string;
   peopleAtRisk: string;
@@ -2197,6 +2571,29 @@ export type RiskAssessmentDetail = {
     updatedByName: string;
     updatedAt: string;
   }[];
+};
+export type TrainingRecord = {
+  id: string;
+  memberId: string;
+  memberName: string;
+  course: string;
+  completedOn: string;
+  expiresOn: string | null;
+  documentId: string | null;
+  certificate: {
+    fileId: string;
+    mimeType: MimeType;
+    byteCount: number;
+  } | null;
+  /** The member has taken the course again since. */
+  isSuperseded: boolean;
+};
+export type Trainee = {
+  /** The id of the member. */
+  id: string;
+  displayName: string;
+  role: Role;
+  counts: ExpiryCounts;
 };
 export const {
   useGetHealthQuery,
@@ -2270,10 +2667,24 @@ export const {
   useCreateCommentMutation,
   useUpdateCommentMutation,
   useDeleteCommentMutation,
+  useListDocumentsQuery,
+  useCreateDocumentMutation,
+  useListDocumentCoverageQuery,
+  useGetDocumentQuery,
+  useUpdateDocumentMutation,
+  useDeleteDocumentMutation,
+  useRenewDocumentMutation,
   useListRiskAssessmentsQuery,
   useCreateRiskAssessmentMutation,
   useGetRiskAssessmentQuery,
   useUpdateRiskAssessmentMutation,
   useDeleteRiskAssessmentMutation,
   useDiscardRiskAssessmentDraftMutation,
+  useListTrainingRecordsQuery,
+  useCreateTrainingRecordMutation,
+  useListTraineesQuery,
+  useGetTrainingRecordQuery,
+  useUpdateTrainingRecordMutation,
+  useDeleteTrainingRecordMutation,
+  useCreateTrainingBatchMutation,
 } = injectedRtkApi;

@@ -1,6 +1,8 @@
 import { queryOptionalRow } from '../../db/query.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { ActorContext } from '../auth/actor.js';
+import { canReadDocument } from '../documents/access.js';
+import { findDocumentByFile } from '../documents/queries.js';
 import { canReadIncidentPhotos } from '../incidents/access.js';
 import { findFile, type StoredFile } from './queries.js';
 
@@ -10,13 +12,16 @@ const HOLDER_QUERIES = {
   job: 'SELECT FROM maintenance_jobs WHERE id = $1 AND $2 = ANY (photo_ids) AND deleted_at IS NULL',
   // A check record is immutable, so it holds every file that was attached to it.
   check_record: 'SELECT $2::uuid FROM check_records WHERE id = $1 AND deleted_at IS NULL',
-  document: 'SELECT FROM current_documents WHERE id = $1 AND file_id = $2',
 };
 
 async function canReadFile(context: ActorContext, file: StoredFile): Promise<boolean> {
   const { db, actor } = context;
   if (file.ownerType === 'incident') {
     return canReadIncidentPhotos(context, file.ownerId);
+  }
+  if (file.ownerType === 'document') {
+    const document = await findDocumentByFile(db, file.id);
+    return document !== undefined && canReadDocument(context, document);
   }
   if (!actor.parkIds.includes(file.parkId)) {
     return false;

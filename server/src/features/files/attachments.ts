@@ -10,6 +10,10 @@ export interface FileOwner {
   parkId: string;
 }
 
+export function createFileMissingError(): ApiError {
+  return new ApiError('file_missing', 'An attached file is no longer available. Add it again.');
+}
+
 /**
  * Makes `owner` the record that holds `fileIds`. Each file must already belong to `owner`, or be
  * the actor's own unattached upload to the same park. Only a document may hold a PDF.
@@ -31,7 +35,7 @@ export async function attachFiles(
     [fileIds, owner.type, owner.id, owner.parkId, actor.userId],
   );
   if (files.length !== new Set(fileIds).size) {
-    throw new ApiError('file_missing', 'An attached file is no longer available. Add it again.');
+    throw createFileMissingError();
   }
   if (owner.type !== 'document' && files.some(file => !file.mimeType.startsWith('image/'))) {
     throw new ApiError('unsupported_file_type', 'Photos must be JPEG or PNG.');

@@ -1,3 +1,119 @@
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
+import { createPageSchema } from '../../http/pagination.js';
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { listTrainingRecords } from './list.js';
+import { findTrainingRecord } from './queries.js';
+import {
+  createTrainingBodySchema,
+  traineeListQuerySchema,
+  traineeSchema,
+  trainingBatchBodySchema,
+  trainingListQuerySchema,
+  trainingPageSchema,
+  trainingRecordSchema,
+  updateTrainingBodySchema,
+} from './schemas.js';
+import {
+  createTrainingBatch,
+  createTrainingRecord,
+  deleteTrainingRecord,
+  requireVisibleRecord,
+  updateTrainingRecord,
+} from './service.js';
+import { listTrainees } from './trainees.js';
 
-export const trainingRecordRoutes: Route[] = [];
+export const trainingRecordRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/training-records',
+    operationId: 'listTrainingRecords',
+    summary: 'List training records, expired and expiring first',
+    tags: ['Training', 'Members'],
+    access: 'member',
+    query: trainingListQuerySchema,
+    response: trainingPageSchema,
+    handler: context => listTrainingRecords(context, context.query),
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/trainees',
+    operationId: 'listTrainees',
+    summary: 'List the members whose training the caller can see, with course counts',
+    tags: ['Training', 'Members'],
+    access: 'member',
+    query: traineeListQuerySchema,
+    response: createPageSchema(traineeSchema),
+    handler: context => listTrainees(context, context.query),
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/training-records/:id',
+    operationId: 'getTrainingRecord',
+    summary: 'Get a training record',
+    tags: ['Training'],
+    access: 'member',
+    params: idParamsSchema,
+    response: trainingRecordSchema,
+    async handler(context) {
+      const record = await findTrainingRecord(context.db, context.params.id);
+      return (await requireVisibleRecord(context, record)).record;
+    },
+  }),
+
+  defineRoute({
+    method: 'post',
+    path: '/training-records',
+    operationId: 'createTrainingRecord',
+    summary: 'Record a course; the same member, course and dates return the existing record',
+    tags: ['Training', 'Documents', 'Notifications'],
+    access: 'member',
+    body: createTrainingBodySchema,
+    response: trainingRecordSchema,
+    statuses: [201, 200],
+    async handler(context) {
+      const { record, isNew } = await createTrainingRecord(context, context.body);
+      context.response.status(isNew ? 201 : 200);
+      return record;
+    },
+  }),
+
+  defineRoute({
+    method: 'post',
+    path: '/training-records/batch',
+    operationId: 'createTrainingBatch',
+    summary: 'Record one course for several members',
+    tags: ['Training', 'Notifications'],
+    access: 'member',
+    body: trainingBatchBodySchema,
+    response: z.object({ items: z.array(trainingRecordSchema) }),
+    statuses: [201],
+    handler: async context => ({ items: await createTrainingBatch(context, context.body) }),
+  }),
+
+  defineRoute({
+    method: 'patch',
+    path: '/training-records/:id',
+    operationId: 'updateTrainingRecord',
+    summary: 'Edit a training record or its certificate',
+    tags: ['Training', 'Documents', 'Notifications'],
+    access: 'member',
+    params: idParamsSchema,
+    body: updateTrainingBodySchema,
+    response: trainingRecordSchema,
+    handler: context => updateTrainingRecord(context, context.params.id, context.body),
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/training-records/:id',
+    operationId: 'deleteTrainingRecord',
+    summary: 'Delete a training record and its certificate',
+    tags: ['Training', 'Documents'],
+    access: 'member',
+    params: idParamsSchema,
+    handler: context => deleteTrainingRecord(context, context.params.id),
+  }),
+];

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { queryRows } from '../../db/query.js';
+import { createPageQuerySchema, createPageSchema, toPage } from '../../http/pagination.js';
+import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { getParkDate } from '../../utils/time.js';
+import { requirePark } from '../auth/access.js';
+import type { ActorContext } from '../auth/actor.js';
+import { moduleKeySchema } from '../modules/moduleKeys.js';
+import {
+  expiryCountsSchema,
+  expiryStatusSchema,
+  type StatusCount,
+  sumStatus,
+  toExpiryCounts,
+} from './expiry.js';
+
+/** In list order. */
+const statusSchema = z.enum(['missing', ...expiryStatusSchema.options]);
+
+const assetCoverageSchema = z
+  .object({
+    id: idSchema.meta({ description: 'The id of the asset.' }),
+    name: z.string(),
+    type: z.string(),
+    status: statusSchema,
+    documentId: idSchema.nullable().meta({ description: 'The certificate that expires first.' }),
+    expiresOn: dateSchema.nullable(),
+  })
+  .meta({ id: 'AssetCoverage' });
+
+export const coverageQuerySchema = createPageQuerySchema(
+  z.object({ status: statusSchema, name: createTextSchema('name') }),
+).extend({ parkId: idSchema, moduleKey: moduleKeySchema });
+
+export const coveragePageSchema = createPageSchema(assetCoverageSchema).extend({
+  counts: expiryCountsSchema.extend({ missing: z.int() }),
+});
+
+// Only a certificate counts, and the first to expire, so that a manual or a lifetime certificate
+// cannot hide a gas record that is missing or out of date.
+const WITH_COVERAGE = `
+  WITH coverage AS (
+    SELECT id, name, sort_name, type, document_id, expires_on,
+      CASE WHEN document_id IS NULL THEN 'missing' ELSE get_expiry_status(expires_on, $3) END
+        AS status
+    FROM assets
+    LEFT JOIN LATERAL (
+      SELECT id AS document_id, expires_on FROM current_documents
+      WHERE asset_id = assets.id AND module_key = $2 AND category = 'certificate'
+      ORDER BY expires_on, id LIMIT 1
+    ) AS certificate ON true
+    WHERE park_id = $1 AND module_key = $2 AND active AND deleted_at IS NULL
+  )`;
+
+/** Returns a module's in-service assets with the state of their certificates, gaps first. */
+export async function listAssetCoverage(
+  { db, actor, now }: ActorContext,
+  { parkId, moduleKey, cursor, limit }: z.output<typeof coverageQuerySchema>,
+) {
+  requirePark(actor, parkId);
+  const values = [parkId, moduleKey, getParkDate(now)];
+  const counts = await queryRows<StatusCount<z.output<typeof statusSchema>>>(
+    db,
+    `${WITH_COVERAGE} SELECT status, count(*) FROM coverage GROUP BY status`,
+    values,
+  );
+  const rows = await queryRows<z.output<typeof assetCoverageSchema>>(
+    db,
+    `${WITH_COVERAGE}
+     SELECT * FROM coverage
+     WHERE $7::uuid IS NULL OR (array_position($4::text[], status), sort_name, id)
+       > (array_position($4, $5::text), to_natural_sort_key($6), $7)
+     ORDER BY array_position($4, status), sort_name, id LIMIT $8`,
+    [
+      ...values,
+      statusSchema.options,
+      cursor?.sortKey.status,
+      cursor?.sortKey.name,
+      cursor?.id,
+      limit + 1,
+    ],
+  );
+  return {
+    ...toPage(rows, limit, ({ status, name }) => ({ status, name })),
+    counts: { ...toExpiryCounts(counts), missing: sumStatus(counts, 'missing') },
+  };
+}

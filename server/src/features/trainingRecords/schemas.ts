@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  searchPatternSchema,
+} from '../../http/schemas.js';
+import { roleSchema } from '../auth/actor.js';
+import { expiryCountsSchema, expiryStatusSchema } from '../documents/expiry.js';
+import { mimeTypeSchema } from '../files/schemas.js';
+
+const MAX_BATCH_SIZE = 200;
+
+export const trainingRecordSchema = z
+  .object({
+    id: idSchema,
+    memberId: idSchema,
+    memberName: z.string(),
+    course: z.string(),
+    completedOn: dateSchema,
+    expiresOn: dateSchema.nullable(),
+    documentId: idSchema.nullable(),
+    certificate: z
+      .object({ fileId: idSchema, mimeType: mimeTypeSchema, byteCount: z.int() })
+      .nullable(),
+    isSuperseded: z.boolean().meta({ description: 'The member has taken the course again since.' }),
+  })
+  .meta({ id: 'TrainingRecord' });
+
+const sortKeySchema = z.object({
+  isSuperseded: z.boolean(),
+  expiresOn: dateSchema.nullable(),
+  memberName: createTextSchema('name'),
+});
+
+export const trainingListQuerySchema = createPageQuerySchema(sortKeySchema).extend({
+  parkId: idSchema.optional(),
+  memberId: idSchema.optional(),
+  expiryStatus: expiryStatusSchema.optional(),
+  search: searchPatternSchema,
+});
+
+export const trainingPageSchema = createPageSchema(trainingRecordSchema).extend({
+  /** Covers every page, and ignores the `expiryStatus` filter and superseded records. */
+  counts: expiryCountsSchema,
+});
+
+export const traineeSchema = z
+  .object({
+    id: idSchema.meta({ description: 'The id of the member.' }),
+    displayName: z.string(),
+    role: roleSchema,
+    counts: expiryCountsSchema,
+  })
+  .meta({ id: 'Trainee' });
+
+export const traineeListQuerySchema = createPageQuerySchema(createTextSchema('name')).extend({
+  parkId: idSchema.optional(),
+});
+
+const editableFields = {
+  course: createRequiredTextSchema('course'),
+  completedOn: dateSchema,
+  expiresOn: dateSchema.nullable().optional(),
+  certificateFileId: idSchema
+    .nullable()
+    .optional()
+    .meta({ description: 'An upload to keep as the private certificate. Null removes it.' }),
+  documentId: idSchema
+    .nullable()
+    .optional()
+    .meta({ description: 'Instead of an upload: a park’s certificate, which becomes private.' }),
+};
+
+export const createTrainingBodySchema = z.object({ memberId: idSchema, ...editableFields });
+
+export const updateTrainingBodySchema = z.object(editableFields).partial();
+
+export const trainingBatchBodySchema = createTrainingBodySchema
+  .pick({ course: true, completedOn: true, expiresOn: true })
+  .extend({
+    memberIds: z
+      .array(idSchema)
+      .min(1, 'Choose who took the course.')
+      .max(MAX_BATCH_SIZE, `Record up to ${MAX_BATCH_SIZE} people at a time.`),
+  });
+
+export type TrainingRecord = z.output<typeof trainingRecordSchema>;
+export type TrainingListQuery = z.output<typeof trainingListQuerySchema>;
+export type Trainee = z.output<typeof traineeSchema>;
+export type TraineeListQuery = z.output<typeof traineeListQuerySchema>;
+export type CreateTrainingBody = z.output<typeof createTrainingBodySchema>;
+export type UpdateTrainingBody = z.output<typeof updateTrainingBodySchema>;
+export type TrainingBatchBody = z.output<typeof trainingBatchBodySchema>;
