@@ -5,6 +5,8 @@ import type { AppThunk } from './store';
 const NAMESPACE = 'responses';
 /** A limit per endpoint means that browsing one list never evicts another screen's data. */
 const MAX_RESPONSES_PER_ENDPOINT = 20;
+/** A document that was opened once must open again offline, and its response is under 1 KB. */
+const MAX_DOCUMENT_RESPONSES = 500;
 
 export function restoreResponses(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
@@ -31,7 +33,7 @@ export function saveResponse(response: SavedResponse): AppThunk {
     const evictedKeys = Object.values(getState().responses)
       .filter(saved => saved.endpointName === endpointName)
       .sort((first, second) => second.fetchedAt - first.fetchedAt)
-      .slice(MAX_RESPONSES_PER_ENDPOINT)
+      .slice(endpointName === 'getDocument' ? MAX_DOCUMENT_RESPONSES : MAX_RESPONSES_PER_ENDPOINT)
       .map(saved => saved.key);
     if (evictedKeys.length > 0) {
       dispatch(removeResponses(evictedKeys));

@@ -18,7 +18,7 @@ export interface BoundFieldProps<Values extends FieldValues> extends LabelProps 
   name: FieldPath<Values>;
 }
 
-interface FieldProps extends LabelProps, PropsWithChildren {
+interface FieldProps extends Partial<LabelProps>, PropsWithChildren {
   error?: string;
   /** Pass `field.ref`: react-hook-form calls `focus` on the first invalid field. */
   ref?: Ref<{ focus(): void }>;
@@ -37,16 +37,18 @@ export function Field({ label, hint, isOptional, error, ref, children }: FieldPr
 
   return (
     <View ref={viewRef} collapsable={false} className="gap-1.5">
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <AppText variant="label" className="shrink">
-          {label}
-        </AppText>
-        {isOptional && (
-          <AppText variant="caption" color="foreground-muted">
-            {t('common.optional')}
+      {label !== undefined && (
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="label" className="shrink">
+            {label}
           </AppText>
-        )}
-      </View>
+          {isOptional && (
+            <AppText variant="caption" color="foreground-muted">
+              {t('common.optional')}
+            </AppText>
+          )}
+        </View>
+      )}
       {children}
       <FieldError message={error} />
       {hint && !error ? (
