@@ -969,6 +969,41 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Training", "Notifications"],
       }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      updateNotification: build.mutation<
+        UpdateNotificationApiResponse,
+        UpdateNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1834,6 +1869,30 @@ export type CreateTrainingBatchApiArg = {
     memberIds: string[];
   };
 };
+export type ListNotificationsApiResponse = /** status 200 Success */ {
+  items: Notification[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type UpdateNotificationApiResponse =
+  /** status 200 Success */ Notification;
+export type UpdateNotificationApiArg = {
+  id: string;
+  body: {
+    read: boolean;
+  };
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  body: {
+    /** Marks only the notifications about this record. */
+    targetId?: string;
+  };
+};
 export type ErrorBody = {
   code:
     | "malformed_request"
@@ -2595,6 +2654,40 @@ export type Trainee = {
   role: Role;
   counts: ExpiryCounts;
 };
+export type NotificationKind =
+  | "due"
+  | "overdue"
+  | "expiry"
+  | "mention"
+  | "assignment"
+  | "incident"
+  | "failed_check"
+  | "support_reply";
+export type Notification = {
+  id: string;
+  userId: string;
+  kind: NotificationKind;
+  targetType:
+    | "task"
+    | "task_list"
+    | "check_record"
+    | "incident"
+    | "job"
+    | "document"
+    | "risk_assessment"
+    | "training_record"
+    | "support_ticket";
+  /** For `task_list`, the id of the park. */
+  targetId: string;
+  parkId: string | null;
+  moduleKey: ModuleKey | null;
+  title: string;
+  body: string;
+  /** Set for the kinds `due` and `overdue`. */
+  dueAt: string | null;
+  read: boolean;
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -2687,4 +2780,7 @@ export const {
   useUpdateTrainingRecordMutation,
   useDeleteTrainingRecordMutation,
   useCreateTrainingBatchMutation,
+  useListNotificationsQuery,
+  useUpdateNotificationMutation,
+  useMarkNotificationsReadMutation,
 } = injectedRtkApi;

@@ -6,18 +6,10 @@ export interface Recipient {
 }
 
 /** Returns the managers and admins assigned to `parkId`, or every admin if there are none. */
-export async function listParkManagers(db: Database, parkId: string): Promise<Recipient[]> {
-  const candidates = await queryRows<Recipient & { isAssigned: boolean }>(
+export function listParkManagers(db: Database, parkId: string): Promise<Recipient[]> {
+  return queryRows<Recipient>(
     db,
-    `SELECT members.user_id, users.email, parks.id = ANY (members.park_ids) AS is_assigned
-     FROM parks
-     JOIN members ON members.org_id = parks.org_id AND members.status = 'active'
-     JOIN users ON users.id = members.user_id
-     WHERE parks.id = $1
-       AND (members.role = 'admin'
-         OR (members.role = 'manager' AND parks.id = ANY (members.park_ids)))`,
+    'SELECT user_id, email FROM park_managers JOIN users ON users.id = user_id WHERE park_id = $1',
     [parkId],
   );
-  const assignedManagers = candidates.filter(candidate => candidate.isAssigned);
-  return assignedManagers.length > 0 ? assignedManagers : candidates;
 }

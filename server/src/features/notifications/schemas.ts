@@ -1,17 +1,22 @@
 import { z } from 'zod';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import { idSchema, timestampInputSchema } from '../../http/schemas.js';
+import { moduleKeySchema } from '../modules/moduleKeys.js';
 
-export const notificationKindSchema = z.enum([
-  'due',
-  'overdue',
-  'expiry',
-  'mention',
-  'assignment',
-  'incident',
-  'failed_check',
-  'support_reply',
-]);
+const notificationKindSchema = z
+  .enum([
+    'due',
+    'overdue',
+    'expiry',
+    'mention',
+    'assignment',
+    'incident',
+    'failed_check',
+    'support_reply',
+  ])
+  .meta({ id: 'NotificationKind' });
 
-export const notificationTargetTypeSchema = z.enum([
+const notificationTargetTypeSchema = z.enum([
   'task',
   'task_list',
   'check_record',
@@ -23,5 +28,34 @@ export const notificationTargetTypeSchema = z.enum([
   'support_ticket',
 ]);
 
-export type NotificationKind = z.output<typeof notificationKindSchema>;
-export type NotificationTargetType = z.output<typeof notificationTargetTypeSchema>;
+export const notificationSchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema,
+    kind: notificationKindSchema,
+    targetType: notificationTargetTypeSchema,
+    targetId: idSchema.describe('For `task_list`, the id of the park.'),
+    parkId: idSchema.nullable(),
+    moduleKey: moduleKeySchema.or(z.null()),
+    title: z.string(),
+    body: z.string(),
+    dueAt: z.date().nullable().describe('Set for the kinds `due` and `overdue`.'),
+    read: z.boolean(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'Notification' });
+
+export const notificationPageSchema = createPageSchema(notificationSchema).extend({
+  unreadCount: z.int(),
+});
+
+export const listNotificationsQuerySchema = createPageQuerySchema(timestampInputSchema);
+
+export const updateNotificationBodySchema = z.object({ read: z.boolean() });
+
+export const markReadBodySchema = z.object({
+  targetId: idSchema.optional().describe('Marks only the notifications about this record.'),
+});
+
+export type Notification = z.output<typeof notificationSchema>;
+export type ListNotificationsQuery = z.output<typeof listNotificationsQuerySchema>;
