@@ -6,7 +6,6 @@ import {
   markDocumentDeleted,
   saveDocument,
 } from '../documents/queries.js';
-import type { Document } from '../documents/schemas.js';
 import { addDocument } from '../documents/service.js';
 import { createFileMissingError } from '../files/attachments.js';
 import { findFile } from '../files/queries.js';
@@ -34,7 +33,7 @@ async function addCertificate(context: ActorContext, record: TrainingRecordField
   return addDocument(context, { ...getCertificateFields(record), parkId: file.parkId, fileId });
 }
 
-async function lockUnheldCertificate({ db, actor }: ActorContext, id: string): Promise<Document> {
+async function lockUnheldCertificate({ db, actor }: ActorContext, id: string) {
   await lockDocumentSeries(db, id);
   const document = await findDocument(db, id);
   if (!document || !actor.parkIds.includes(document.parkId) || document.holderMemberId) {
