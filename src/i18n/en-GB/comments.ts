@@ -1,1 +1,19 @@
-export const comments = {} as const;
+export const comments = {
+  title: 'Comments',
+  empty: 'No comments yet. Type @ to bring in a colleague.',
+  unavailable: 'Comments couldn’t be loaded.',
+  offline: 'You need a connection to comment.',
+  write: 'Write a comment',
+  send: 'Send comment',
+  mention: 'Mention someone',
+  mentionMember: 'Mention {{name}}',
+  you: 'You',
+  edited: 'Edited',
+  actionsTitle: 'Comment by {{name}}',
+  actionsHint: 'Shows what you can do with this comment',
+  edit: 'Edit comment',
+  save: 'Save comment',
+  delete: 'Delete comment',
+  deleteTitle: 'Delete this comment?',
+  deleteMessage: 'It will be removed for everyone.',
+} as const;

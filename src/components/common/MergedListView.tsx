@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import type { Page } from '../../api/pagedApi';
+import type { QueryResult } from '../../hooks/useApiQuery';
+import { QueryView } from './QueryView';
+import { SectionPlaceholder } from './SectionPlaceholder';
+
+interface MergedListViewProps<Item> {
+  query: QueryResult<Page<Item>>;
+  /** Records that the phone holds and `query` lacks. */
+  localItems: Item[];
+  /** `footer` is set while the server's part of the list is missing, and says why. */
+  children(items: Item[], footer?: ReactNode): ReactNode;
+}
+
+/** A QueryView for a list that must show `localItems` even if `query` has never loaded. */
+export function MergedListView<Item>({ query, localItems, children }: MergedListViewProps<Item>) {
+  if (query.data === undefined && localItems.length > 0) {
+    return children(
+      localItems,
+      <SectionPlaceholder
+        query={query}
+        icon="cloud-off-outline"
+        errorMessage={getErrorMessage(query.error)}
+      />,
+    );
+  }
+  return <QueryView query={query}>{page => children([...localItems, ...page.items])}</QueryView>;
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMembership } from '../../hooks/useMembership';
+import { joinDetails } from '../../utils/text';
+import { formatRelativeDateTime } from '../../utils/time';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { SEVERITY_TONES, TYPE_ICONS } from './incidentOptions';
+import { IncidentStatusBadge } from './IncidentStatusBadge';
+import type { LocalIncident } from './localIncident';
+import { RiddorDeadlineBadge } from './RiddorDeadlineBadge';
+
+interface IncidentRowProps {
+  incident: LocalIncident;
+  now: Date;
+  isParkShown: boolean;
+}
+
+export function IncidentRow({ incident, now, isParkShown }: IncidentRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManager } = useMembership();
+  const { type, severity } = incident;
+  const riddorDueOn = isManager ? incident.riddorDueOn : null;
+
+  function openIncident() {
+    if (incident.outboxItem) {
+      navigation.navigate('UnsentIncident', { clientId: incident.clientId });
+    } else {
+      navigation.navigate('IncidentDetail', { incidentId: incident.id });
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon={TYPE_ICONS[type]} tone={SEVERITY_TONES[severity]} />}
+      title={joinDetails(t(`incidents.types.${type}`), incident.location)}
+      subtitle={joinDetails(
+        formatRelativeDateTime(incident.occurredAt, now),
+        isParkShown && incident.parkName,
+      )}
+      onPress={openIncident}
+    >
+      <AppText variant="caption" numberOfLines={1}>
+        {incident.description}
+      </AppText>
+      <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+        <IncidentStatusBadge incident={incident} />
+        <Badge
+          label={t(`incidents.severityLabels.${severity}`)}
+          tone={severity === 'high' ? 'danger' : 'neutral'}
+        />
+        {riddorDueOn ? (
+          <RiddorDeadlineBadge dueOn={riddorDueOn} now={now} prefix={t('incidents.riddor.name')} />
+        ) : (
+          incident.riddor && <Badge label={t('incidents.riddor.name')} />
+        )}
+      </View>
+    </ListRow>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePark } from '../../hooks/useMembership';
+import { joinDetails } from '../../utils/text';
+import { formatDuration, formatRelativeDay } from '../../utils/time';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+import { JobStatusBadge } from './JobStatusBadge';
+import { isJobOverdue, type LocalJob } from './localJob';
+
+interface JobRowProps {
+  job: LocalJob;
+  now: Date;
+  isParkShown?: boolean;
+}
+
+export function JobRow({ job, now, isParkShown = false }: JobRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const park = usePark(job.parkId);
+  const { dueAt, completedAt, outboxItem } = job;
+  const assigneeName = job.assigneeId ? job.assigneeName : t('jobs.unassigned');
+  const isOverdue = isJobOverdue(job, now);
+
+  function openJob() {
+    if (outboxItem) {
+      navigation.navigate('UnsentJob', { clientId: job.clientId });
+    } else {
+      navigation.navigate('JobDetail', { jobId: job.id });
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<ModuleIllustration moduleKey={job.moduleKey} size={44} />}
+      title={job.title}
+      subtitle={joinDetails(
+        job.completedByName ?? assigneeName,
+        completedAt && formatRelativeDay(completedAt, now),
+        isParkShown && park?.name,
+      )}
+      badge={(outboxItem || job.status !== 'open') && <JobStatusBadge job={job} />}
+      onPress={openJob}
+    >
+      {dueAt && !completedAt ? (
+        <AppText variant="captionStrong" color={isOverdue ? 'danger' : 'foreground-muted'}>
+          {t(isOverdue ? 'jobs.overdueBy' : 'jobs.dueIn', {
+            duration: formatDuration(Math.abs(Date.parse(dueAt) - now.getTime())),
+          })}
+        </AppText>
+      ) : null}
+    </ListRow>
+  );
+}

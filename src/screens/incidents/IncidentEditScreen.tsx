@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../../api/generatedApi';
+import { EditFormLoader } from '../../components/form/EditFormLoader';
+import { IncidentEditForm } from '../../components/incidents/IncidentEditForm';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import type { ScreenProps } from '../../navigation/types';
+
+export function IncidentEditScreen({ route }: ScreenProps<'IncidentEdit'>) {
+  const { t } = useTranslation();
+  const query = useApiQuery(api.endpoints.getIncident, { id: route.params.incidentId });
+  return (
+    <EditFormLoader title={t('incidents.form.editTitle')} query={query}>
+      {incident => <IncidentEditForm incident={incident} />}
+    </EditFormLoader>
+  );
+}
