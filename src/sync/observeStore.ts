@@ -1,12 +1,11 @@
 import type { AppStore, RootState } from '../store/store';
 
-/** Calls `listener` with the selected value now and on each change, until `signal` aborts. */
+/** Calls `listener` with the selected value now and on each change. Returns its unsubscriber. */
 export function observeStore<Value>(
   store: AppStore,
-  signal: AbortSignal,
   selectValue: (state: RootState) => Value,
   listener: (value: Value) => void,
-): void {
+): () => void {
   let value = selectValue(store.getState());
   const unsubscribe = store.subscribe(() => {
     const nextValue = selectValue(store.getState());
@@ -15,6 +14,6 @@ export function observeStore<Value>(
       listener(value);
     }
   });
-  signal.addEventListener('abort', unsubscribe);
   listener(value);
+  return unsubscribe;
 }

@@ -15,6 +15,8 @@ export const selectWaitingItems = createSelector(selectOutboxItems, items =>
   items.filter(item => item.status === 'waiting'),
 );
 
+export const selectHasWaitingItems = (state: RootState) => selectWaitingItems(state).length > 0;
+
 export const selectAttentionItems = createSelector(selectOutboxItems, items =>
   items.filter(needsAttention),
 );

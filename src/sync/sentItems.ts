@@ -4,14 +4,14 @@ import { entriesChanged, itemAcknowledged } from '../store/slices/outboxSlice';
 import type { AppThunk } from '../store/store';
 import { groupBy } from '../utils/collections';
 import { runExclusively, writeEntry } from './entryStorage';
-import { isNewerThan, needsAttention } from './selectors';
+import { isNewerThan, selectSentItems } from './selectors';
 import { removeStagedFiles } from './stagedFiles';
 import { findStagedNames } from './stagedNames';
 import type { OutboxItem } from './types';
 
 // A sent item stays in the cache, so that lists saved before its acknowledgement still show it.
 const NAMESPACE = 'sentItems';
-const MAX_RESTORED_COUNT_PER_KIND = 250;
+const MAX_COUNT_PER_KIND = 100;
 
 /** Moves `sentItem` from the outbox to the cache, and removes its staged photos. */
 export function acknowledgeItem(sentItem: OutboxItem): AppThunk<Promise<void>> {
@@ -37,24 +37,30 @@ export function dismissMissingPhotos(sentItem: OutboxItem): AppThunk {
   };
 }
 
-/** Loads the last week's sent items, and evicts the rest. */
 export function restoreSentItems(): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     const sentItems = await readCacheEntries<OutboxItem>(context, NAMESPACE);
-    sentItems.sort((first, second) => second.submittedAt - first.submittedAt);
+    const entries = sentItems
+      .filter(item => !getState().outbox.items[item.clientId])
+      .map(item => [item.clientId, { item }]);
+    dispatch(entriesChanged(Object.fromEntries(entries)));
+  };
+}
 
-    const entries: Record<string, { item: OutboxItem }> = {};
-    for (const [, items] of groupBy(sentItems, item => item.kind)) {
-      items.forEach((item, index) => {
-        const isRecent =
-          index < MAX_RESTORED_COUNT_PER_KIND && isNewerThan(item, Date.now() - millisecondsInWeek);
-        if (!isRecent && !needsAttention(item)) {
-          writeCacheEntry(context, NAMESPACE, item.clientId, null);
-        } else if (!getState().outbox.items[item.clientId]) {
-          entries[item.clientId] = { item };
-        }
-      });
-    }
-    dispatch(entriesChanged(entries));
+/** Removes old sent items, except those that the tasks saved on the phone do not reflect yet. */
+export function evictSentItems(): AppThunk {
+  return (dispatch, getState, context) => {
+    const { parkWork } = getState();
+    const minAcknowledgedAt = Date.now() - millisecondsInWeek;
+    const clientIds = groupBy(selectSentItems(getState()), item => item.kind)
+      .flatMap(([, items]) =>
+        items.filter(
+          (item, index) => index >= MAX_COUNT_PER_KIND || !isNewerThan(item, minAcknowledgedAt),
+        ),
+      )
+      .filter(item => !isNewerThan(item, parkWork[item.parkId]?.fetchedAt ?? Infinity))
+      .map(item => item.clientId);
+    dispatch(entriesChanged(Object.fromEntries(clientIds.map(clientId => [clientId, {}]))));
+    clientIds.forEach(clientId => writeCacheEntry(context, NAMESPACE, clientId, null));
   };
 }

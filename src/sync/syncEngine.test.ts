@@ -1,11 +1,14 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { advanceTime, createSyncFixture } from '../../jest/sync/FakePhone';
 import { RECORD_ROUTES } from '../../jest/sync/FakeServer';
 import * as faults from '../../jest/sync/faults';
 import { api } from '../api/generatedApi';
+import { parkWorkReceived } from '../store/slices/parkWorkSlice';
 import { discardItem } from './outboxActions';
 import { selectSentItems } from './selectors';
 import { MAX_RETRY_DELAY_MS } from './sendOrder';
 import { selectSyncStatus } from './syncStatus';
+import { PROBE_INTERVAL_MS } from './syncTriggers';
 
 describe('photos', () => {
   it('replaces staged names inside answers, and uploads a shared photo once', async () => {
@@ -129,6 +132,25 @@ describe('storage', () => {
 
     expect(phone.select(selectSentItems)).toMatchObject([{ result: { id: 'record-1' } }]);
   });
+
+  it.each([
+    ['evicts', 'after', 1, 0],
+    ['keeps', 'before', -1, 1],
+  ])(
+    '%s a week-old sent item if tasks were saved %s it',
+    async (_verb, _order, offsetMs, count) => {
+      const { phone } = await createSyncFixture();
+      await phone.submit('checkRecord');
+      phone.store.dispatch(
+        parkWorkReceived({ parkId: 'park-1', fetchedAt: Date.now() + offsetMs }),
+      );
+
+      jest.setSystemTime(Date.now() + millisecondsInWeek);
+      await advanceTime(PROBE_INTERVAL_MS);
+
+      expect(phone.select(selectSentItems)).toHaveLength(count);
+    },
+  );
 
   it('never sends a discarded item', async () => {
     const { phone, server } = await createSyncFixture({ isOnline: false });

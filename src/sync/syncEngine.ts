@@ -22,8 +22,8 @@ function selectSendableItem(state: RootState): OutboxItem | undefined {
     : undefined;
 }
 
-/** Sends one item at a time whenever the store has one that can be sent, until `signal` aborts. */
-export function startSyncEngine(store: AppStore, { services, signal }: StoreContext): void {
+/** Sends one item at a time whenever the store has one that can be sent. Returns a stop function. */
+export function startSyncEngine(store: AppStore, { services, signal }: StoreContext): () => void {
   const { dispatch, getState } = store;
   const backoffTimeoutIds = new Map<string, ReturnType<typeof setTimeout>>();
   let isDraining = false;
@@ -76,10 +76,13 @@ export function startSyncEngine(store: AppStore, { services, signal }: StoreCont
     }
   }
 
-  observeStore(store, signal, selectSendableItem, item => {
+  const unsubscribe = observeStore(store, selectSendableItem, item => {
     if (item && !isDraining) {
       drainQueue();
     }
   });
-  signal.addEventListener('abort', () => backoffTimeoutIds.forEach(id => clearTimeout(id)));
+  return () => {
+    unsubscribe();
+    backoffTimeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
+  };
 }

@@ -1,11 +1,11 @@
 import { api } from '../api/generatedApi';
-import type { StoreContext } from '../store/context';
 import { selectIsForeground, selectIsOnline } from '../store/selectors';
 import { backoffsReset, probeFinished } from '../store/slices/outboxSlice';
 import type { AppStore, AppThunk } from '../store/store';
 import { restoreEntries } from './entryStorage';
 import { observeStore } from './observeStore';
-import { selectWaitingItems } from './selectors';
+import { selectHasWaitingItems } from './selectors';
+import { evictSentItems } from './sentItems';
 
 export const PROBE_INTERVAL_MS = 30_000;
 
@@ -15,7 +15,7 @@ function probeStorageAndServer(): AppThunk<Promise<boolean>> {
     if (getState().outbox.hasUnreadableEntries) {
       await dispatch(restoreEntries());
     }
-    if (selectIsOnline(getState()) || selectWaitingItems(getState()).length === 0) {
+    if (selectIsOnline(getState()) || !selectHasWaitingItems(getState())) {
       return true;
     }
     // Probing with an item would make its outcome unknown, and so read-only.
@@ -35,15 +35,18 @@ export function syncNow(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Syncs now, on each return to the foreground, on each reconnection, and on a timer. */
-export function startSyncTriggers(store: AppStore, { signal }: StoreContext): void {
-  for (const selectTrigger of [selectIsForeground, selectIsOnline]) {
-    observeStore(store, signal, selectTrigger, isTriggered => {
-      if (isTriggered) {
-        store.dispatch(syncNow());
-      }
-    });
-  }
-  const intervalId = setInterval(() => store.dispatch(probeStorageAndServer()), PROBE_INTERVAL_MS);
-  signal.addEventListener('abort', () => clearInterval(intervalId));
+/** Syncs at launch, on foregrounding, on reconnection and on a timer. Returns a stop function. */
+export function startSyncTriggers(store: AppStore): () => void {
+  const syncIfTrue = (isTriggered: boolean) => isTriggered && store.dispatch(syncNow());
+  const unsubscribeFromForeground = observeStore(store, selectIsForeground, syncIfTrue);
+  const unsubscribeFromNetwork = observeStore(store, selectIsOnline, syncIfTrue);
+  const intervalId = setInterval(() => {
+    store.dispatch(probeStorageAndServer());
+    store.dispatch(evictSentItems());
+  }, PROBE_INTERVAL_MS);
+  return () => {
+    unsubscribeFromForeground();
+    unsubscribeFromNetwork();
+    clearInterval(intervalId);
+  };
 }

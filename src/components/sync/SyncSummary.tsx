@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { restoreEntries } from '../../sync/entryStorage';
-import { selectUnsentCount, selectWaitingItems } from '../../sync/selectors';
+import { selectHasWaitingItems, selectUnsentCount } from '../../sync/selectors';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 
@@ -11,7 +11,7 @@ export function SyncSummary() {
   const dispatch = useAppDispatch();
   const hasUnreadableEntries = useAppSelector(state => state.outbox.hasUnreadableEntries);
   const unsentCount = useAppSelector(selectUnsentCount);
-  const hasWaitingItems = useAppSelector(state => selectWaitingItems(state).length > 0);
+  const hasWaitingItems = useAppSelector(selectHasWaitingItems);
 
   if (hasUnreadableEntries) {
     return (
