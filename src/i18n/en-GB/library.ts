@@ -7,11 +7,8 @@ export const library = {
   riskAssessmentNote:
     'Limits and frequencies are a starting point. Your park’s own risk assessment decides, and you can edit them at any time.',
   preview: {
-    furtherReading: 'Further reading',
-    howOften: 'How often',
-    whenClosed: 'While the park is closed',
-    continues: 'Keeps going',
-    stops: 'Waits until you reopen',
+    furtherReading: 'Further reading: {{title}}',
+    runsDuringClosedPeriod: 'Even when closed',
     alreadyAdded: 'This is already in the park’s schedule. Adding it again makes a second copy.',
     missingAssets:
       'This is usually done for each asset of the type “{{assetType}}”, and the park has none yet.',
@@ -28,7 +25,7 @@ export const library = {
     facilities: {
       heading: 'What does {{parkName}} have?',
       message: 'Tick everything that applies. You can come back for more later.',
-      allAdded: 'Set up',
+      addedCount: '{{addedCount}} of {{count}} added',
       required: 'Tick at least one to continue.',
     },
     counts: {
@@ -49,8 +46,16 @@ export const library = {
       dailyTasks: 'Daily tasks',
       startsOnInvalid: 'Choose today or a later date.',
       endOfDay: 'Checks whose times have already passed today will be due at 23:59.',
-      from: 'Starts: {{day}}',
-      extended: 'Adds the new assets',
+      from: 'From {{day}}',
+      extended_one: 'Already scheduled · Adds {{count}} asset',
+      extended_other: 'Already scheduled · Adds {{count}} assets',
+      groups: {
+        daily: 'Every day',
+        weekly: 'Every week',
+        monthly: 'Every month',
+        rarer: 'Less often',
+        on_demand: 'When needed',
+      },
       nothingNew: 'The park already has everything you ticked, so there’s nothing to add.',
       submit: 'Create schedule',
     },
@@ -58,7 +63,6 @@ export const library = {
       heading: '{{parkName}} is ready',
       message:
         'Tasks appear on the Today tab as they fall due, and your team gets a reminder an hour before each one.',
-      updated: 'Checks extended',
       openToday: 'See today’s checks',
     },
   },

@@ -1,0 +1,65 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Asset, CheckTemplate } from '../../api/generatedApi';
+import { getParkDate } from '../../utils/time';
+import { Card } from '../common/Card';
+import { SectionHeading } from '../common/SectionHeading';
+import { ChoiceField } from '../form/ChoiceField';
+import { DateTimeField } from '../form/DateTimeField';
+import { ScheduleSummary } from './ScheduleSummary';
+import { parseInterval, RECURRENCES, type TemplateControl } from './templateFormSchema';
+
+interface ScheduleFieldsProps {
+  control: TemplateControl;
+  assets: Asset[];
+  editedTemplate: CheckTemplate | undefined;
+}
+
+function hasStarted({ startsOn, nextDueAt }: CheckTemplate): boolean {
+  return nextDueAt === null || getParkDate(nextDueAt) > startsOn;
+}
+
+export function ScheduleFields({ control, assets, editedTemplate }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const [recurrence, intervalText, dueTime, otherDueTimes, startsOn, assetIds] = useWatch({
+    control,
+    name: ['recurrence', 'recurrenceInterval', 'dueTime', 'otherDueTimes', 'startsOn', 'assetIds'],
+  });
+
+  return (
+    <View className="gap-3">
+      <SectionHeading title={t('templates.editor.schedule')} />
+      <Card className="gap-4 p-4">
+        <ChoiceField
+          control={control}
+          name="recurrence"
+          label={t('templates.editor.recurrence')}
+          choices={RECURRENCES.map(value => ({
+            value,
+            label: t(`templates.recurrences.${value}`),
+          }))}
+        />
+        {recurrence !== 'on_demand' && (
+          <DateTimeField
+            control={control}
+            name="dueTime"
+            mode="time"
+            label={t('templates.editor.dueTime')}
+          />
+        )}
+        <ScheduleSummary
+          schedule={{
+            recurrence,
+            recurrenceInterval: parseInterval(intervalText) ?? 1,
+            dueTimes: [dueTime, ...otherDueTimes],
+            startsOn,
+          }}
+          assetIds={assetIds}
+          assets={assets}
+          hasStarted={editedTemplate?.startsOn === startsOn && hasStarted(editedTemplate)}
+        />
+      </Card>
+    </View>
+  );
+}

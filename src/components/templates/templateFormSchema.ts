@@ -1,0 +1,168 @@
+import type { Control } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import type { CheckItem, CheckTemplate } from '../../api/generatedApi';
+import { t } from '../../i18n';
+import { parseNumber } from '../../utils/numbers';
+import { createRequiredTextSchema, createTextSchema } from '../../utils/validation';
+
+// The server's limits.
+export const MAX_ITEM_COUNT = 100;
+export const MAX_DUE_TIME_COUNT = 24;
+const MAX_LABEL_LENGTH = 200;
+export const MAX_UNIT_LENGTH = 20;
+const MAX_GUIDANCE_LENGTH = 500;
+const MAX_RECURRENCE_INTERVAL = 99;
+
+const DEFAULT_DUE_TIME = '17:00';
+
+export const ITEM_KINDS = ['bool', 'number', 'text', 'photo'] as const;
+export const RECURRENCES = [
+  'daily',
+  'weekly',
+  'monthly',
+  'quarterly',
+  'yearly',
+  'on_demand',
+] as const;
+
+/** Returns undefined unless `text` is a whole number from 1 to MAX_RECURRENCE_INTERVAL. */
+export function parseInterval(text: string): number | undefined {
+  return z.int().min(1).max(MAX_RECURRENCE_INTERVAL).safeParse(parseNumber(text)).data;
+}
+
+const itemFieldsSchema = z.object({
+  // Not named `id`, which useFieldArray reserves for its own keys.
+  itemId: z.string(),
+  label: createRequiredTextSchema(t('templates.validation.itemLabel'), MAX_LABEL_LENGTH),
+  kind: z.enum(ITEM_KINDS),
+  min: z.string().trim(),
+  max: z.string().trim(),
+  unit: createTextSchema(MAX_UNIT_LENGTH),
+  guidance: createTextSchema(MAX_GUIDANCE_LENGTH),
+  allowNotApplicable: z.boolean(),
+  expectedValue: z.boolean(),
+});
+
+type ItemValues = z.input<typeof itemFieldsSchema>;
+
+export function toCheckItem(values: ItemValues): CheckItem {
+  const { itemId, min, max, unit, expectedValue, ...commonFields } = values;
+  return {
+    id: itemId,
+    ...commonFields,
+    ...(values.kind === 'bool' && { expectedValue }),
+    ...(values.kind === 'number' && { min: parseNumber(min), max: parseNumber(max), unit }),
+  };
+}
+
+function validateLimits(values: ItemValues, context: z.RefinementCtx): void {
+  if (values.kind !== 'number') {
+    return;
+  }
+  const item = toCheckItem(values);
+  for (const name of ['min', 'max'] as const) {
+    if (values[name] !== '' && item[name] === undefined) {
+      context.addIssue({ code: 'custom', path: [name], message: t('templates.validation.limit') });
+    }
+  }
+  if ((item.min ?? -Infinity) > (item.max ?? Infinity)) {
+    context.addIssue({
+      code: 'custom',
+      path: ['max'],
+      message: t('templates.validation.limitOrder'),
+    });
+  }
+}
+
+export const templateFormSchema = z
+  .object({
+    title: createRequiredTextSchema(t('templates.validation.title')),
+    items: z.array(itemFieldsSchema.superRefine(validateLimits)),
+    recurrence: z.enum(RECURRENCES),
+    recurrenceInterval: z.string(),
+    dueTime: z.string(),
+    otherDueTimes: z.array(z.string()),
+    assetIds: z.array(z.string()),
+    startsOn: z.string(),
+    defaultAssigneeId: z.string().nullable(),
+    runsDuringClosedPeriod: z.boolean(),
+  })
+  .refine(values => values.recurrence === 'on_demand' || parseInterval(values.recurrenceInterval), {
+    path: ['recurrenceInterval'],
+    message: t('templates.validation.interval', { max: MAX_RECURRENCE_INTERVAL }),
+  })
+  .transform(({ dueTime, otherDueTimes, ...values }) => ({
+    ...values,
+    items: values.items.map(toCheckItem),
+    recurrenceInterval: parseInterval(values.recurrenceInterval) ?? 1,
+    dueTimes: values.recurrence === 'on_demand' ? [] : [dueTime, ...otherDueTimes],
+  }));
+
+export type TemplateValues = z.input<typeof templateFormSchema>;
+export type TemplateSettings = z.output<typeof templateFormSchema>;
+export type TemplateControl = Control<TemplateValues, unknown, TemplateSettings>;
+
+function toItemValues(item: CheckItem): ItemValues {
+  return {
+    itemId: item.id,
+    label: item.label,
+    kind: item.kind,
+    min: item.min?.toString() ?? '',
+    max: item.max?.toString() ?? '',
+    unit: item.unit ?? '',
+    guidance: item.guidance ?? '',
+    allowNotApplicable: item.allowNotApplicable ?? false,
+    expectedValue: item.expectedValue ?? true,
+  };
+}
+
+export function createBlankItem(): ItemValues {
+  return toItemValues({ id: createUuid(), label: '', kind: 'bool' });
+}
+
+export function createBlankTemplate(startsOn: string): TemplateValues {
+  return {
+    title: '',
+    items: [createBlankItem()],
+    recurrence: 'daily',
+    recurrenceInterval: '1',
+    dueTime: DEFAULT_DUE_TIME,
+    otherDueTimes: [],
+    assetIds: [],
+    startsOn,
+    defaultAssigneeId: null,
+    runsDuringClosedPeriod: false,
+  };
+}
+
+export function toTemplateValues(template: CheckTemplate): TemplateValues {
+  const [dueTime = DEFAULT_DUE_TIME, ...otherDueTimes] = template.dueTimes;
+  return {
+    title: template.title,
+    items: template.items.map(toItemValues),
+    recurrence: template.recurrence,
+    recurrenceInterval: String(template.recurrenceInterval),
+    dueTime,
+    otherDueTimes,
+    assetIds: template.assetIds,
+    startsOn: template.startsOn,
+    defaultAssigneeId: template.defaultAssigneeId,
+    runsDuringClosedPeriod: template.runsDuringClosedPeriod,
+  };
+}
+
+/** Returns a copy of `template` for `parkId`, keeping only the assets in `availableAssetIds`. */
+export function toCopyValues(
+  template: CheckTemplate,
+  parkId: string,
+  availableAssetIds: string[],
+): TemplateValues {
+  const isSamePark = template.parkId === parkId;
+  return {
+    ...toTemplateValues(template),
+    title: isSamePark ? t('templates.editor.copyTitle', { title: template.title }) : template.title,
+    assetIds: template.assetIds.filter(id => availableAssetIds.includes(id)),
+    defaultAssigneeId: isSamePark ? template.defaultAssigneeId : null,
+  };
+}

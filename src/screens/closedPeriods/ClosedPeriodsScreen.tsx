@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../../api/generatedApi';
+import { ClosedPeriodRow } from '../../components/closedPeriods/ClosedPeriodRow';
+import { EmptyState } from '../../components/common/EmptyState';
+import { FloatingButton } from '../../components/common/FloatingButton';
+import { GroupedList } from '../../components/common/GroupedList';
+import { Notice } from '../../components/common/Notice';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { usePark } from '../../hooks/useMembership';
+import { useNow } from '../../hooks/useNow';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { ScreenProps } from '../../navigation/types';
+import { getParkDate } from '../../utils/time';
+
+export function ClosedPeriodsScreen({ navigation, route }: ScreenProps<'ClosedPeriods'>) {
+  const { parkId } = route.params;
+  const { t } = useTranslation();
+  const park = usePark(parkId);
+  const today = getParkDate(useNow());
+  const query = usePagedQuery(api.endpoints.listClosedPeriods, { parkId });
+
+  return (
+    <Screen header={<ScreenHeader title={t('closedPeriods.title')} subtitle={park?.name} />}>
+      <QueryView query={query}>
+        {({ items }) => (
+          <GroupedList
+            query={query}
+            sections={[
+              {
+                key: 'current',
+                heading: { title: t('closedPeriods.current') },
+                items: items.filter(period => period.endsOn >= today).reverse(),
+              },
+              {
+                key: 'past',
+                heading: { title: t('closedPeriods.past') },
+                items: items.filter(period => period.endsOn < today),
+              },
+            ]}
+            renderItem={period => <ClosedPeriodRow period={period} today={today} />}
+            empty={
+              <EmptyState
+                illustration="closedSeason"
+                title={t('closedPeriods.emptyTitle')}
+                message={t('closedPeriods.emptyMessage')}
+              />
+            }
+            footer={
+              items.length > 0 && <Notice tone="neutral" message={t('closedPeriods.explanation')} />
+            }
+            hasFloatingButton
+          />
+        )}
+      </QueryView>
+      <FloatingButton
+        icon="plus"
+        label={t('closedPeriods.add')}
+        onPress={() => navigation.navigate('ClosedPeriodEdit', { parkId })}
+      />
+    </Screen>
+  );
+}
