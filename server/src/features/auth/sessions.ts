@@ -7,7 +7,7 @@ import type { Session } from './actor.js';
 import { findSession, insertSession, updateSessionLastUsed } from './queries.js';
 
 const TOKEN_BYTE_COUNT = 32;
-const IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
+export const IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
 /** `last_used_at` is written at most this often, so that most requests authenticate read-only. */
 const LAST_USED_RESOLUTION_MS = millisecondsInHour;
 
