@@ -1,4 +1,5 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
+import { isManager } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CreateIncidentBody, IncidentRow, ListIncidentsQuery } from './schemas.js';
 
@@ -18,7 +19,10 @@ function getVisibilityValues({ actor }: ActorContext) {
   return [actor.orgId, actor.parkIds, actor.role === 'admin'];
 }
 
-/** Returns up to `limit + 1` rows, newest first. `search` never matches the people involved. */
+/**
+ * Returns up to `limit + 1` rows, newest first. `search` matches the people involved only where
+ * the actor may read them.
+ */
 export function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
   return queryRows<IncidentRow>(
     context.db,
@@ -33,7 +37,8 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
          AND ($9::text IS NULL OR severity = $9)
          AND ($10::boolean IS NULL OR riddor = $10)
          AND ($11::text IS NULL OR concat_ws(E'\\n', replace(type, '_', ' '), location, description,
-           actions, reported_by_name, riddor_reference, parks.name) ILIKE $11)
+           actions, reported_by_name, riddor_reference, parks.name,
+           CASE WHEN $15 OR reported_by = $16 THEN people END) ILIKE $11)
          AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))
        ORDER BY occurred_at DESC, id DESC
        LIMIT $14
@@ -56,6 +61,8 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
       query.cursor?.sortKey,
       query.cursor?.id,
       query.limit + 1,
+      isManager(context.actor),
+      context.actor.userId,
     ],
   );
 }
