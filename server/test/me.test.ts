@@ -52,6 +52,16 @@ describe('DELETE /me/membership', () => {
 });
 
 describe('DELETE /me', () => {
+  async function listTablesContaining(text) {
+    const tables = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+    const statements = tables.rows.map(
+      ({ tablename }) =>
+        `SELECT '${tablename}' FROM ${tablename} entry WHERE strpos(entry::text, $1) > 0`,
+    );
+    const { rows } = await pool.query(statements.join(' UNION '), [text]);
+    return rows;
+  }
+
   it('ends every session', async () => {
     const secondSession = await createUserFixture(staff.email);
 
@@ -67,13 +77,7 @@ describe('DELETE /me', () => {
 
     await staff.client.delete('/me').expect(204);
 
-    const { rows } = await pool.query(
-      `SELECT tablename FROM pg_tables
-       WHERE CASE WHEN schemaname = 'public'
-         THEN strpos(table_to_xml(tablename::regclass, false, false, '')::text, $1) > 0 END`,
-      [staff.email],
-    );
-    expect(rows).toEqual([]);
+    expect(await listTablesContaining(staff.email)).toEqual([]);
   });
 
   it('keeps the name', async () => {

@@ -83,6 +83,14 @@ describe('approval', () => {
     expect(Object.keys(body.fieldErrors)).toEqual(Object.keys(overrides));
   });
 
+  it('reminds managers at once of a review within 30 days', async () => {
+    const { id } = await createAssessment({ reviewOn: '2027-08-10' });
+
+    const { body } = await manager.client.get('/notifications').expect(200);
+
+    expect(body.items).toMatchObject([{ kind: 'expiry', targetId: id }]);
+  });
+
   it('is not required to save a title alone', async () => {
     const response = await manager.client
       .post('/risk-assessments')

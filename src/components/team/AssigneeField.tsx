@@ -1,6 +1,8 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useParkMembers } from '../../hooks/useParkMembers';
+import { useAppSelector } from '../../store/hooks';
+import { selectParkWork } from '../../sync/parkWork/selectors';
 import { IconTile } from '../common/IconTile';
 import type { BoundFieldProps } from '../form/Field';
 import { SelectField } from '../form/SelectField';
@@ -21,7 +23,9 @@ export function AssigneeField<Values extends FieldValues>({
   ...props
 }: AssigneeFieldProps<Values>) {
   const { t } = useTranslation();
-  const members = useParkMembers(parkId);
+  const loadedMembers = useParkMembers(parkId);
+  const prefetchedMembers = useAppSelector(state => selectParkWork(state, parkId)?.members);
+  const members = loadedMembers.length > 0 ? loadedMembers : (prefetchedMembers ?? []);
   const unassignedOption = {
     value: null,
     label: t('team.assignee.unassigned'),

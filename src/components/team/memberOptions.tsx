@@ -3,7 +3,9 @@ import { t } from '../../i18n';
 import { Avatar } from '../common/Avatar';
 import type { Option } from '../common/OptionRow';
 
-export function toMemberOption(member: Member): Option<string> {
+export function toMemberOption(
+  member: Pick<Member, 'id' | 'displayName' | 'role'>,
+): Option<string> {
   return {
     value: member.id,
     label: member.displayName,

@@ -1,1 +1,34 @@
-export const parks = {} as const;
+export const parks = {
+  title: 'Parks',
+  search: 'Search name or postcode',
+  moduleCount: '{{enabledCount}} of {{totalCount}} modules on',
+  empty: {
+    adminTitle: 'Add your first park',
+    adminMessage: 'Each park has its own checks, incidents and documents.',
+    title: 'No parks yet',
+    message: 'Ask an admin to give you access to a park.',
+  },
+  deletedParkIncidents: {
+    title: 'Incidents from deleted parks',
+    subtitle: 'Closed incidents are kept for audit',
+  },
+  add: { action: 'Add park', title: 'Add a park', done: '{{name}} added' },
+  edit: { title: 'Edit park', action: 'Save changes', done: '{{name}} saved' },
+  sections: { details: 'Details', checks: 'Checks and modules', team: 'Who works here' },
+  links: {
+    modules: 'Modules',
+    closedPeriods: 'Closed periods',
+    closedPeriodsHint: 'Pause checks while the park is shut',
+    setup: 'Set up checks',
+    setupHint: 'Start from the facilities this park has',
+  },
+  delete: {
+    action: 'Delete park',
+    title: 'Delete {{name}}?',
+    message:
+      'Its checks and reminders stop, and nobody will see its records, jobs or documents. Closed incidents are kept for admins. This can’t be undone.',
+    label: 'Type the park’s name to confirm',
+    confirm: 'Delete this park',
+    done: '{{name}} deleted',
+  },
+} as const;

@@ -1,6 +1,20 @@
+import type { RiskAssessment } from '../../api/generatedApi';
+import { RiskAssessmentDetailScreen } from '../../screens/risk/RiskAssessmentDetailScreen';
+import { RiskAssessmentEditScreen } from '../../screens/risk/RiskAssessmentEditScreen';
+import { RiskAssessmentsScreen } from '../../screens/risk/RiskAssessmentsScreen';
+import { Stack } from '../stack';
+
 export type RiskRoutes = {
   RiskAssessments: { parkId?: string } | undefined;
-  RiskAssessmentDetail: { assessmentId: string };
+  RiskAssessmentDetail: { assessmentId: string; version?: number };
+  /** Edits `assessment`, or creates one: a copy of `copySource`, or an empty one for `parkId`. */
+  RiskAssessmentEdit: { assessment?: RiskAssessment; copySource?: RiskAssessment; parkId?: string };
 };
 
-export const riskScreens = <></>;
+export const riskScreens = (
+  <>
+    <Stack.Screen name="RiskAssessments" component={RiskAssessmentsScreen} />
+    <Stack.Screen name="RiskAssessmentDetail" component={RiskAssessmentDetailScreen} />
+    <Stack.Screen name="RiskAssessmentEdit" component={RiskAssessmentEditScreen} />
+  </>
+);

@@ -1,5 +1,22 @@
+import type { Member } from '../../api/generatedApi';
+import { MemberDetailScreen } from '../../screens/team/MemberDetailScreen';
+import { MemberEditScreen } from '../../screens/team/MemberEditScreen';
+import { MemberInviteScreen } from '../../screens/team/MemberInviteScreen';
+import { TeamScreen } from '../../screens/team/TeamScreen';
+import { Stack } from '../stack';
+
 export type TeamRoutes = {
   Team: undefined;
+  MemberDetail: { memberId: string };
+  MemberEdit: { member: Member };
+  MemberInvite: { formerMember: Member } | undefined;
 };
 
-export const teamScreens = <></>;
+export const teamScreens = (
+  <>
+    <Stack.Screen name="Team" component={TeamScreen} />
+    <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+    <Stack.Screen name="MemberEdit" component={MemberEditScreen} />
+    <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
+  </>
+);

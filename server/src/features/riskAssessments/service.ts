@@ -4,6 +4,7 @@ import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { isManager, requireManager, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
+import { sendExpiryReminders } from '../notifications/expiryReminders.js';
 import {
   deleteDraftVersion,
   findRiskAssessment,
@@ -95,6 +96,7 @@ async function approveDraft(context: ActorContext, draft: RiskAssessment): Promi
   await upsertLatestVersion(db, assessment);
   const detail = `Version ${version}, to be reviewed by ${formatCalendarDate(reviewOn)}.`;
   await recordAssessmentEvent(context, 'approved', assessment, detail);
+  await sendExpiryReminders(context, [assessment.id]);
   return assessment;
 }
 

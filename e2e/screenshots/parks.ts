@@ -1,0 +1,28 @@
+import { createMoreNavigation } from '../support/buttons';
+import { defineScenes } from '../support/scenes';
+
+const openParks = (...buttonNames) => createMoreNavigation(/^Parks/, ...buttonNames);
+
+async function deleteOnlyPark({ user }) {
+  const [{ id, name }] = (await user.api.get('/parks')).items;
+  await user.api.delete(`/parks/${id}?name=${name}`);
+}
+
+defineScenes('parks', [
+  { name: 'list', role: 'admin', navigate: openParks() },
+  { name: 'empty', role: 'emptyOrganisation', prepare: deleteOnlyPark, navigate: openParks() },
+  { name: 'add', role: 'admin', navigate: openParks('Add park') },
+  { name: 'detail', role: 'admin', navigate: openParks(/^Birch Park/) },
+  { name: 'detail-manager', role: 'manager', navigate: openParks(/^Gull Point/) },
+  {
+    name: 'edit-offline',
+    role: 'admin',
+    navigate: openParks(/^Birch Park/, 'Edit'),
+    isOffline: true,
+  },
+  {
+    name: 'delete',
+    role: 'admin',
+    navigate: openParks(/^Birch Park/, 'More actions', 'Delete park'),
+  },
+]);

@@ -1,0 +1,22 @@
+import { createMoreNavigation, pressButtons } from '../support/buttons';
+import { defineScenes } from '../support/scenes';
+
+const openSettings = (...buttonNames) => createMoreNavigation(/^Settings/, ...buttonNames);
+
+defineScenes('more', [
+  { name: 'admin', role: 'admin', navigate: createMoreNavigation() },
+  { name: 'staff', role: 'staff', navigate: createMoreNavigation() },
+]);
+
+defineScenes('settings', [
+  { name: 'admin', role: 'admin', navigate: openSettings() },
+  { name: 'offline', role: 'manager', navigate: openSettings(), isOffline: true },
+  {
+    name: 'no-organisation',
+    role: 'newUser',
+    navigate: ({ page }) => pressButtons(page, 'Settings'),
+  },
+  { name: 'name', role: 'staff', navigate: openSettings(/Your name$/) },
+  { name: 'leave', role: 'emptyOrganisation', navigate: openSettings(/^Leave organisation/) },
+  { name: 'delete-account', role: 'staff', navigate: openSettings(/^Delete my account/) },
+]);

@@ -1,0 +1,60 @@
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Hazard } from '../../api/generatedApi';
+import { TONES } from '../../theme/tones';
+import { formatRiskScore, getRiskLevel, RISK_TONES } from '../../utils/risk';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { getHazardRatings, type RiskRating } from './hazardForm';
+
+export function HazardCard({ hazard }: { hazard: Hazard }) {
+  const { t } = useTranslation();
+  const { initial, residual } = getHazardRatings(hazard);
+
+  function renderRating(label: string, { likelihood, severity, score }: RiskRating) {
+    const { background, color } = TONES[RISK_TONES[getRiskLevel(score)]];
+    return (
+      <View accessible className={clsx('flex-1 rounded-control px-3 py-2', background)}>
+        <AppText variant="caption" color={color}>
+          {label}
+        </AppText>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="row" color={color} className="shrink">
+            {formatRiskScore(score)}
+          </AppText>
+          {likelihood !== null && (
+            <AppText variant="caption" color={color}>
+              {likelihood} × {severity}
+            </AppText>
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <Card className="gap-3 p-4">
+      <View>
+        <AppText role="heading" variant="row">
+          {hazard.hazard}
+        </AppText>
+        {hazard.peopleAtRisk ? (
+          <AppText variant="caption" color="foreground-muted">
+            {t('risk.hazard.peopleAtRiskSummary', { people: hazard.peopleAtRisk })}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="gap-0.5">
+        <AppText variant="captionStrong" color="foreground-muted">
+          {t('risk.hazard.controls')}
+        </AppText>
+        <AppText selectable>{hazard.controls || t('risk.hazard.noControls')}</AppText>
+      </View>
+      <View className="flex-row gap-2">
+        {renderRating(t('risk.hazard.before'), initial)}
+        {renderRating(t('risk.hazard.after'), residual)}
+      </View>
+    </Card>
+  );
+}

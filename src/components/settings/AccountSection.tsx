@@ -1,0 +1,74 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { api, useDeleteAccountMutation } from '../../api/generatedApi';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { MembershipContext } from '../../hooks/useMembership';
+import { useSession } from '../../hooks/useSession';
+import { useSheet } from '../../hooks/useSheet';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeading } from '../common/SectionHeading';
+import { SignOutButton } from '../session/SignOutButton';
+import { LeaveOrganisationSheet } from '../team/LeaveOrganisationSheet';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const { session } = useSession();
+  const membership = useContext(MembershipContext);
+  const [deleteAccount] = useDeleteAccountMutation();
+  const leaveSheet = useSheet();
+  const deleteSheet = useSheet();
+  const teamQuery = useApiQuery(api.endpoints.listMembers, membership?.isAdmin ? {} : skipToken);
+  const hasColleagues = teamQuery.data?.items.some(
+    ({ id, status }) => status === 'active' && id !== membership?.member.id,
+  );
+
+  function addClosureWarning(message: string): string {
+    return membership?.isAdmin && !hasColleagues
+      ? `${t('settings.closureWarning', { name: membership.organisation.name })}\n\n${message}`
+      : message;
+  }
+
+  return (
+    <>
+      <SectionHeading title={t('settings.sections.account')} />
+      <View>
+        <RowGroup>
+          {membership && (
+            <ListRow
+              title={t('settings.leave.action')}
+              subtitle={t('settings.leave.hint')}
+              leading={<IconTile icon="exit-run" tone="warning" />}
+              onPress={leaveSheet.open}
+            />
+          )}
+          <ListRow
+            title={t('settings.deleteAccount.action')}
+            subtitle={t('settings.deleteAccount.hint')}
+            leading={<IconTile icon="trash-can-outline" tone="danger" />}
+            onPress={deleteSheet.open}
+          />
+        </RowGroup>
+        {membership && (
+          <LeaveOrganisationSheet
+            sheet={leaveSheet}
+            message={addClosureWarning(t('settings.leave.message'))}
+          />
+        )}
+        <ConfirmSheet
+          sheet={deleteSheet}
+          title={t('settings.deleteAccount.title')}
+          message={addClosureWarning(t('settings.deleteAccount.message'))}
+          confirmLabel={t('settings.deleteAccount.confirm')}
+          onConfirm={() => deleteAccount().unwrap()}
+          onConfirmed={() => session?.end('signedOut')}
+        />
+      </View>
+      <SignOutButton />
+    </>
+  );
+}

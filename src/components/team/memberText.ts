@@ -1,0 +1,35 @@
+import type { Member, Park } from '../../api/generatedApi';
+import { t } from '../../i18n';
+import { joinDetails, matchesSearch } from '../../utils/text';
+
+const MAX_NAMED_PARK_COUNT = 3;
+
+export function getAssignedParks({ parkIds }: Pick<Member, 'parkIds'>, parks: Park[]): Park[] {
+  return parks.filter(park => parkIds.includes(park.id));
+}
+
+export function getAccessibleParks(
+  member: Pick<Member, 'role' | 'parkIds'>,
+  parks: Park[],
+): Park[] {
+  return member.role === 'admin' ? parks : getAssignedParks(member, parks);
+}
+
+/** "Birch Park, Gull Point", or "12 parks". */
+export function formatParkNames(parks: Park[]): string {
+  if (parks.length > MAX_NAMED_PARK_COUNT) {
+    return t('team.parkCount', { count: parks.length });
+  }
+  return parks.map(park => park.name).join(', ') || t('team.noParks');
+}
+
+/** Searches the name, address, role and accessible parks of `member`. */
+export function matchesMemberSearch(member: Member, parks: Park[], searchText: string): boolean {
+  const text = joinDetails(
+    member.displayName,
+    member.email,
+    t(`common.roles.${member.role}`),
+    ...getAccessibleParks(member, parks).map(park => park.name),
+  );
+  return matchesSearch(text, searchText);
+}

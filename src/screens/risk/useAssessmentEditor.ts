@@ -1,0 +1,87 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type Hazard,
+  type RiskAssessment,
+  useCreateRiskAssessmentMutation,
+  useUpdateRiskAssessmentMutation,
+} from '../../api/generatedApi';
+import {
+  type AssessmentFormValues,
+  createAssessmentFormSchema,
+  suggestReviewDate,
+} from '../../components/risk/assessmentForm';
+import { useDraft } from '../../hooks/useDraft';
+import { useDraftAutosave } from '../../hooks/useDraftAutosave';
+import { useGetNow } from '../../hooks/useNow';
+import { useZodForm } from '../../hooks/useZodForm';
+import type { ScreenProps } from '../../navigation/types';
+import { getNextReviewDate } from '../../utils/risk';
+import { showSuccessToast } from '../../utils/toast';
+
+type EditorScreenProps = ScreenProps<'RiskAssessmentEdit'>;
+
+function getInitialValues(
+  { assessment, copySource, parkId }: EditorScreenProps['route']['params'],
+  now: Date,
+): AssessmentFormValues {
+  const source = assessment ?? copySource;
+  return {
+    title: source?.title ?? '',
+    parkId: source?.parkId ?? parkId ?? '',
+    hazards: source?.hazards ?? [],
+    reviewOn: assessment ? suggestReviewDate(assessment, now) : getNextReviewDate(now),
+  };
+}
+
+/** The form that the editor's screens share. Its values are kept on the phone until it is saved. */
+export function useAssessmentEditor({ navigation, route: { params } }: EditorScreenProps) {
+  const { t } = useTranslation();
+  const getNow = useGetNow();
+  const { assessment, copySource } = params;
+  const [createAssessment] = useCreateRiskAssessmentMutation();
+  const [updateAssessment] = useUpdateRiskAssessmentMutation();
+  const requestedStatus = useRef<RiskAssessment['status']>('draft');
+  const localDraft = useDraft<AssessmentFormValues>(
+    ['riskAssessment', assessment?.id, copySource?.id, params.parkId].join(':'),
+  );
+
+  const form = useZodForm({
+    schema: createAssessmentFormSchema(getNow),
+    defaultValues: localDraft.initialValues ?? getInitialValues(params, getNow()),
+    async onSubmit({ parkId, ...content }) {
+      const status = requestedStatus.current;
+      const request = assessment
+        ? updateAssessment({ id: assessment.id, body: { ...content, status } })
+        : createAssessment({ body: { ...content, parkId, status } });
+      const { id } = await request.unwrap();
+      await localDraft.discard();
+      showSuccessToast(t(status === 'draft' ? 'risk.editor.draftSaved' : 'risk.approval.done'));
+      if (assessment) {
+        navigation.popTo('RiskAssessmentDetail', { assessmentId: id });
+      } else {
+        navigation.replace('RiskAssessmentDetail', { assessmentId: id });
+      }
+    },
+  });
+  useDraftAutosave(localDraft, form);
+
+  return {
+    assessment,
+    form,
+    localDraft,
+    savingStatus: form.isSubmitting ? requestedStatus.current : undefined,
+    saveAs(status: RiskAssessment['status']) {
+      requestedStatus.current = status;
+      return form.submit();
+    },
+    /** Replaces the hazard at `index`, or removes it if `hazard` is undefined. */
+    replaceHazard(index: number, hazard?: Hazard) {
+      const hazards = [...form.getValues('hazards')];
+      hazards.splice(index, 1, ...(hazard ? [hazard] : []));
+      form.setValue('hazards', hazards, { shouldDirty: true, shouldValidate: true });
+    },
+  };
+}
+
+export type AssessmentEditor = ReturnType<typeof useAssessmentEditor>;
