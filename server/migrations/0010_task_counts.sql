@@ -13,8 +13,10 @@ CREATE TABLE task_counts (
   -- Both are subsets of done_count.
   late_count integer NOT NULL,
   failed_count integer NOT NULL
-) WITH (fillfactor = 80);
-CREATE INDEX ON task_counts (park_id, module_key, due_on);
+) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+-- A park's days are scattered across the heap, so reads rely on an index-only scan.
+CREATE INDEX task_counts_by_key ON task_counts (park_id, module_key, due_on)
+  INCLUDE (open_count, skipped_count, done_count, late_count, failed_count);
 
 -- Adds a statement's net change to an unlocked row of each key, or to a new row if all are locked.
 -- It never waits, so it neither serialises a park's submissions nor takes part in a deadlock.

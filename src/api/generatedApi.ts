@@ -1162,8 +1162,6 @@ export type GetComplianceApiArg = {
 export type ListModulesApiResponse = /** status 200 Success */ {
   items: ModuleSummary[];
   nextCursor: string | null;
-  /** The instant that separates overdue tasks from those due today. */
-  countedAt: string;
 };
 export type ListModulesApiArg = {
   parkId?: string;
@@ -2014,8 +2012,6 @@ export type Dashboard = {
   compliancePercent: number | null;
   /** The compliance percentage of each of the 30 days, oldest first. */
   trend: (number | null)[];
-  /** The instant that separates overdue tasks from those due today. */
-  countedAt: string;
   /** Worst first. */
   parks: ParkSummary[];
 };

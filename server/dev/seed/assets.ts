@@ -5,6 +5,7 @@ import type { Actor } from '../../src/features/auth/actor.js';
 import type { ModuleKey } from '../../src/features/modules/moduleKeys.js';
 import type { Park } from '../../src/features/parks/schemas.js';
 import type { SeedContext } from './context.js';
+import { storeSeedPhoto } from './files.js';
 
 type AssetRow = [moduleKey: ModuleKey, type: string, name: string, locationNote: string];
 
@@ -12,6 +13,7 @@ const HOT_TUB_LODGE_NUMBERS = [1, 2, 3, 5, 6, 8, 9, 11, 12, 14, 15, 17];
 
 const BIRCH_ASSETS: AssetRow[] = [
   ['pool_hottub', 'Pool', 'Indoor pool', 'Leisure centre'],
+  ['pool_hottub', 'Outdoor pool', 'Paddling pool', 'Sun terrace, drained for retiling'],
   ...HOT_TUB_LODGE_NUMBERS.map((lodgeNumber, index): AssetRow => [
     'pool_hottub',
     'Hot tub',
@@ -71,11 +73,22 @@ const HEATHER_ASSETS: AssetRow[] = [
   ['vehicles', 'Vehicle', 'Quad bike', 'Bike shed'],
 ];
 
-async function seedParkAssets({ db }: SeedContext, park: Park, actor: Actor, rows: AssetRow[]) {
+const PHOTOS_BY_ASSET_NAME: Record<string, Parameters<typeof storeSeedPhoto>[3]> = {
+  'Hot tub 1': 'hotTub',
+  'Toddler swings': 'swing',
+  'Reception foam extinguisher': 'extinguisher',
+};
+
+const OUT_OF_SERVICE_ASSET_NAME = 'Paddling pool';
+
+async function seedParkAssets(context: SeedContext, park: Park, actor: Actor, rows: AssetRow[]) {
   for (const [moduleKey, type, name, locationNote] of rows) {
+    const photoName = PHOTOS_BY_ASSET_NAME[name];
+    const photoId = photoName ? await storeSeedPhoto(context, actor, park.id, photoName) : null;
+    const active = name !== OUT_OF_SERVICE_ASSET_NAME;
     await createAsset(
-      { db, actor, now: park.createdAt },
-      { parkId: park.id, moduleKey, type, name, locationNote },
+      { db: context.db, actor, now: park.createdAt },
+      { parkId: park.id, moduleKey, type, name, locationNote, photoId, active },
     );
   }
 }

@@ -10,8 +10,12 @@ function sumField<Field extends string>(rows: Record<Field, number>[], field: Fi
 
 /** Returns done ÷ (done + overdue + skipped) × 100, rounded, over the summed counts of `rows`. */
 export function calculateScore(rows: ScoredCounts[]): ComplianceScore {
-  const doneCount = sumField(rows, 'doneCount');
-  const scoredCount = doneCount + sumField(rows, 'overdueCount') + sumField(rows, 'skippedCount');
+  let doneCount = 0;
+  let scoredCount = 0;
+  for (const row of rows) {
+    doneCount += row.doneCount;
+    scoredCount += row.doneCount + row.overdueCount + row.skippedCount;
+  }
   const compliancePercent = scoredCount === 0 ? null : Math.round((100 * doneCount) / scoredCount);
   return { doneCount, scoredCount, compliancePercent };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.js';
 import { complianceScoreSchema } from '../compliance/schemas.js';
-import { countedAtSchema, openTaskCountsSchema } from '../modules/schemas.js';
+import { openTaskCountsSchema } from '../modules/schemas.js';
 
 const scoreWithTrendSchema = complianceScoreSchema.extend({
   trend: z
@@ -25,7 +25,6 @@ const parkSummarySchema = z
 
 export const dashboardSchema = scoreWithTrendSchema
   .extend({
-    countedAt: countedAtSchema,
     parks: z.array(parkSummarySchema).meta({ description: 'Worst first.' }),
   })
   .meta({ id: 'Dashboard' });

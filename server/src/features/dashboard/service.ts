@@ -47,7 +47,6 @@ function toParkSummary(park: ParkCounts): ParkSummary {
 export async function getDashboard(db: Database, parkIds: string[], now: Date): Promise<Dashboard> {
   const parks = await listParkCounts(db, parkIds, now);
   return {
-    countedAt: now,
     parks: parks.map(toParkSummary).sort(compareWorstFirst),
     ...calculateScoreWithTrend(parks.flatMap(toDayCounts)),
   };

@@ -1,8 +1,9 @@
+import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { resolveParkIds } from '../auth/access.js';
 import { MODULE_NAMES } from './moduleKeys.js';
 import { listModuleCounts } from './queries.js';
-import { moduleListSchema, parkScopeQuerySchema } from './schemas.js';
+import { moduleSummarySchema, parkScopeQuerySchema } from './schemas.js';
 
 export const moduleRoutes = [
   defineRoute({
@@ -13,11 +14,11 @@ export const moduleRoutes = [
     tags: ['Parks', 'Tasks', 'CheckTemplates'],
     access: 'member',
     query: parkScopeQuerySchema,
-    response: moduleListSchema,
+    response: createPageSchema(moduleSummarySchema),
     async handler({ db, actor, query, now }) {
       const rows = await listModuleCounts(db, resolveParkIds(actor, query.parkId), now);
       const items = rows.map(row => ({ name: MODULE_NAMES[row.key], ...row }));
-      return { items, nextCursor: null, countedAt: now };
+      return { items, nextCursor: null };
     },
   }),
 ];
