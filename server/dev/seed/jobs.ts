@@ -45,7 +45,8 @@ async function seedFailedCheckJobs({ db, now, actors }: SeedContext, parkId: str
     db,
     `SELECT records.id AS source_record_id, records.park_id, records.module_key, asset_id,
        completed_by, completed_at,
-       concat(coalesce(assets.name, records.title), ': failed check') AS title,
+       concat(coalesce(assets.name, records.title), ': ', CASE WHEN item ->> 'kind' = 'number'
+         THEN concat(item ->> 'label', ' out of range') ELSE 'failed check' END) AS title,
        concat(records.title, ' failed on “', item ->> 'label', '”. ', answer ->> 'actionNote')
          AS description
      FROM (SELECT * FROM check_records WHERE park_id = $1 AND failed_count > 0

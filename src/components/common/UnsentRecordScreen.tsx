@@ -26,9 +26,9 @@ export function UnsentRecordScreen({ title, item, children }: UnsentRecordScreen
         {item ? (
           <Notice
             tone={item.status === 'refused' ? 'danger' : 'primary'}
-            message={item.refusal?.message ?? t('incidents.unsent.waiting')}
+            message={item.refusal?.message ?? t('common.unsent.waiting')}
             action={{
-              label: t('incidents.unsent.openSync'),
+              label: t('common.unsent.openSync'),
               onPress: () => navigation.navigate('Sync'),
             }}
           />
@@ -36,7 +36,7 @@ export function UnsentRecordScreen({ title, item, children }: UnsentRecordScreen
           <EmptyState
             illustration="notFound"
             title={t('common.errors.unavailableTitle')}
-            message={t('incidents.unsent.goneMessage')}
+            message={t('common.unsent.goneMessage')}
           />
         )}
         {children}

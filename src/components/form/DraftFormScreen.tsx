@@ -37,7 +37,7 @@ export function DraftFormScreen({
   const park = usePark(parkId);
   const isSaved = useIsDraftSaved(draft);
   const restartSheet = useSheet();
-  const subtitle = joinDetails(park?.name, isSaved && t('incidents.draft.saved'));
+  const subtitle = joinDetails(park?.name, isSaved && t('common.draft.saved'));
 
   function openBlankForm() {
     const params = { ...route.params, draftClientId: undefined };
@@ -54,16 +54,16 @@ export function DraftFormScreen({
         {draft.initialValues !== undefined && !draft.correctedItem && (
           <Notice
             icon="history"
-            message={t('incidents.draft.restored')}
-            action={{ label: t('incidents.draft.restart'), onPress: restartSheet.open }}
+            message={t('common.draft.restored')}
+            action={{ label: t('common.draft.restart'), onPress: restartSheet.open }}
           />
         )}
         {children}
       </FormBody>
       <ConfirmSheet
         sheet={restartSheet}
-        title={t('incidents.draft.restartTitle')}
-        message={t('incidents.draft.restartMessage')}
+        title={t('common.draft.restartTitle')}
+        message={t('common.draft.restartMessage')}
         confirmLabel={t('common.discard.confirm')}
         cancelLabel={t('common.discard.cancel')}
         needsConnection={false}

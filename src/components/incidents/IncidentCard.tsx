@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDateTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { PhotoGallery } from '../photos/PhotoGallery';
+import { IncidentBadges } from './IncidentBadges';
 import { SEVERITY_TONES, TYPE_ICONS } from './incidentOptions';
-import { IncidentStatusBadge } from './IncidentStatusBadge';
 import type { LocalIncident } from './localIncident';
 
 /** What happened, where and when. `children` appear at the bottom. */
@@ -29,14 +28,7 @@ export function IncidentCard({
           </AppText>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        <IncidentStatusBadge incident={incident} />
-        <Badge
-          label={t(`incidents.severityLabels.${severity}`)}
-          tone={severity === 'high' ? 'danger' : 'neutral'}
-        />
-        {incident.riddor && <Badge label={t('incidents.riddor.name')} />}
-      </View>
+      <IncidentBadges incident={incident} />
       <AppText variant="input" selectable>
         {incident.description}
       </AppText>

@@ -6,7 +6,7 @@ import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useAppDispatch } from '../../store/hooks';
 import { uploadPhotos } from '../../sync/uploads';
-import { getChangedValues } from '../../utils/changedValues';
+import { pickChangedFields } from '../../utils/changes';
 import { showSuccessToast } from '../../utils/toast';
 import { FormScreen } from '../form/FormScreen';
 import { IncidentFields } from './IncidentFields';
@@ -26,7 +26,7 @@ export function IncidentEditForm({ incident }: { incident: Incident }) {
     defaultValues: initialValues,
     async onSubmit(values) {
       const photoIds = await dispatch(uploadPhotos(incident.parkId, values.photoIds));
-      await updateIncident(getChangedValues(initialValues, { ...values, photoIds }));
+      await updateIncident(pickChangedFields(initialValues, { ...values, photoIds }));
       navigation.goBack();
       showSuccessToast(t('incidents.form.updated'));
     },

@@ -36,7 +36,7 @@ export function IncidentFields({ control }: { control: Control<IncidentValues> }
         control={control}
         name="description"
         label={t('incidents.fields.description')}
-        hint={t('incidents.fields.descriptionHint')}
+        hint={t('incidents.fields.publicHint')}
         multiline
       />
       <ChoiceField

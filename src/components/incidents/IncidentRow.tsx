@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
 import { joinDetails } from '../../utils/text';
 import { formatRelativeDateTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { IncidentBadges } from './IncidentBadges';
 import { SEVERITY_TONES, TYPE_ICONS } from './incidentOptions';
-import { IncidentStatusBadge } from './IncidentStatusBadge';
 import type { LocalIncident } from './localIncident';
 import { RiddorDeadlineBadge } from './RiddorDeadlineBadge';
 
@@ -23,8 +21,10 @@ export function IncidentRow({ incident, now, isParkShown }: IncidentRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManager } = useMembership();
-  const { type, severity } = incident;
-  const riddorDueOn = isManager ? incident.riddorDueOn : null;
+  const { type, severity, riddorDueOn } = incident;
+  const deadlineBadge = isManager && riddorDueOn && (
+    <RiddorDeadlineBadge dueOn={riddorDueOn} now={now} prefix={t('incidents.riddor.name')} />
+  );
 
   function openIncident() {
     if (incident.outboxItem) {
@@ -44,21 +44,10 @@ export function IncidentRow({ incident, now, isParkShown }: IncidentRowProps) {
       )}
       onPress={openIncident}
     >
-      <AppText variant="caption" numberOfLines={1}>
+      <AppText variant="caption" numberOfLines={1} className="mb-1.5">
         {incident.description}
       </AppText>
-      <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-        <IncidentStatusBadge incident={incident} />
-        <Badge
-          label={t(`incidents.severityLabels.${severity}`)}
-          tone={severity === 'high' ? 'danger' : 'neutral'}
-        />
-        {riddorDueOn ? (
-          <RiddorDeadlineBadge dueOn={riddorDueOn} now={now} prefix={t('incidents.riddor.name')} />
-        ) : (
-          incident.riddor && <Badge label={t('incidents.riddor.name')} />
-        )}
-      </View>
+      <IncidentBadges incident={incident} riddorBadge={deadlineBadge} />
     </ListRow>
   );
 }

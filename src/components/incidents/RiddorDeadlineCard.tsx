@@ -37,10 +37,14 @@ export function RiddorDeadlineCard({ incident, dueOn, onRecord }: RiddorDeadline
         badge={<RiddorDeadlineBadge dueOn={dueOn} now={now} />}
       />
       <View className="gap-3 px-4 pb-4">
-        <AppText>
-          {t(`incidents.riddor.${isOverSevenDayInjury ? 'overSevenDayPeriod' : 'withoutDelay'}`)}{' '}
-          {t('incidents.riddor.disclaimer')}
-        </AppText>
+        <View className="gap-1">
+          <AppText>
+            {t(`incidents.riddor.${isOverSevenDayInjury ? 'overSevenDayPeriod' : 'withoutDelay'}`)}
+          </AppText>
+          <AppText variant="caption" color="foreground-muted">
+            {t('incidents.riddor.disclaimer')}
+          </AppText>
+        </View>
         <RiddorGuideLink />
         {onRecord && (incident.type === 'injury' || isOverSevenDayInjury) && (
           <SwitchRow

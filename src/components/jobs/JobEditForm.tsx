@@ -6,7 +6,7 @@ import { usePark } from '../../hooks/useMembership';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useAppDispatch } from '../../store/hooks';
 import { uploadPhotos } from '../../sync/uploads';
-import { getChangedValues } from '../../utils/changedValues';
+import { pickChangedFields } from '../../utils/changes';
 import { showSuccessToast } from '../../utils/toast';
 import { FormScreen } from '../form/FormScreen';
 import { PhotoField } from '../photos/PhotoField';
@@ -28,7 +28,7 @@ export function JobEditForm({ job }: { job: MaintenanceJob }) {
     defaultValues: initialValues,
     async onSubmit(values) {
       const photoIds = await dispatch(uploadPhotos(job.parkId, values.photoIds));
-      await updateJob(getChangedValues(initialValues, { ...values, photoIds }));
+      await updateJob(pickChangedFields(initialValues, { ...values, photoIds }));
       navigation.goBack();
       showSuccessToast(t('jobs.form.updated'));
     },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePark } from '../../hooks/useMembership';
 import { joinDetails } from '../../utils/text';
 import { formatDuration, formatRelativeDay } from '../../utils/time';
-import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { JobStatusBadge } from './JobStatusBadge';
@@ -22,6 +23,13 @@ export function JobRow({ job, now, isParkShown = false }: JobRowProps) {
   const { dueAt, completedAt, outboxItem } = job;
   const assigneeName = job.assigneeId ? job.assigneeName : t('jobs.unassigned');
   const isOverdue = isJobOverdue(job, now);
+  const hasStatusBadge = outboxItem !== undefined || job.status !== 'open';
+  const dueLabel =
+    dueAt && !completedAt
+      ? t(isOverdue ? 'jobs.overdueBy' : 'jobs.dueIn', {
+          duration: formatDuration(Math.abs(Date.parse(dueAt) - now.getTime())),
+        })
+      : undefined;
 
   function openJob() {
     if (outboxItem) {
@@ -40,16 +48,16 @@ export function JobRow({ job, now, isParkShown = false }: JobRowProps) {
         completedAt && formatRelativeDay(completedAt, now),
         isParkShown && park?.name,
       )}
-      badge={(outboxItem || job.status !== 'open') && <JobStatusBadge job={job} />}
       onPress={openJob}
     >
-      {dueAt && !completedAt ? (
-        <AppText variant="captionStrong" color={isOverdue ? 'danger' : 'foreground-muted'}>
-          {t(isOverdue ? 'jobs.overdueBy' : 'jobs.dueIn', {
-            duration: formatDuration(Math.abs(Date.parse(dueAt) - now.getTime())),
-          })}
-        </AppText>
-      ) : null}
+      {(hasStatusBadge || dueLabel !== undefined) && (
+        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          {hasStatusBadge && <JobStatusBadge job={job} />}
+          {dueLabel !== undefined && (
+            <Badge icon="clock-outline" tone={isOverdue ? 'danger' : 'neutral'} label={dueLabel} />
+          )}
+        </View>
+      )}
     </ListRow>
   );
 }

@@ -11,9 +11,10 @@ export function useNewJobForm(
   onSaved: () => void,
 ) {
   const initialValues = draft.initialValues ?? createJobValues(prefill);
+  const defaultParkId = useDefaultParkId(initialValues.parkId || prefill.parkId);
   const form = useZodForm({
     schema: jobSchema,
-    defaultValues: { ...initialValues, parkId: useDefaultParkId(initialValues.parkId) },
+    defaultValues: { ...initialValues, parkId: defaultParkId },
     async onSubmit(values) {
       const { parkId, moduleKey, title } = values;
       const body = { ...values, clientId: draft.clientId };

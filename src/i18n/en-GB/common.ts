@@ -8,6 +8,7 @@ export const common = {
   switchPark: 'Switch park',
   switchParkFrom: 'Switch park: {{name}}',
   optional: 'Optional',
+  moreOptions: 'More options',
   loading: 'Loading',
   actions: {
     back: 'Back',
@@ -66,6 +67,18 @@ export const common = {
     message: 'What you’ve entered here hasn’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
+  },
+  draft: {
+    saved: 'Draft saved',
+    restored: 'This is the draft you started earlier.',
+    restart: 'Start again',
+    restartTitle: 'Discard this draft?',
+    restartMessage: 'What you’ve entered will be removed, and you’ll get a blank form.',
+  },
+  unsent: {
+    waiting: 'This is saved on your phone. Your team will see it once it has been sent.',
+    openSync: 'Open Sync',
+    goneMessage: 'This is no longer waiting on your phone.',
   },
   validation: {
     email: 'Enter an e-mail address like name@example.com.',

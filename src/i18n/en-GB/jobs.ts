@@ -35,7 +35,6 @@ export const jobs = {
     photos: 'Photos',
     dueAt: 'Due',
     noDueDate: 'No due date',
-    moreOptions: 'More options',
     moreOptionsHint: 'Assignee, due date, module and asset',
   },
   validation: { park: 'Choose the park with the fault.', title: 'Say what needs fixing.' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
-import { EditFormLoader } from '../../components/form/EditFormLoader';
+import { FormLoader } from '../../components/form/FormLoader';
 import { IncidentEditForm } from '../../components/incidents/IncidentEditForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -9,8 +9,8 @@ export function IncidentEditScreen({ route }: ScreenProps<'IncidentEdit'>) {
   const { t } = useTranslation();
   const query = useApiQuery(api.endpoints.getIncident, { id: route.params.incidentId });
   return (
-    <EditFormLoader title={t('incidents.form.editTitle')} query={query}>
+    <FormLoader title={t('incidents.form.editTitle')} query={query}>
       {incident => <IncidentEditForm incident={incident} />}
-    </EditFormLoader>
+    </FormLoader>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
-import { EditFormLoader } from '../../components/form/EditFormLoader';
+import { FormLoader } from '../../components/form/FormLoader';
 import { JobEditForm } from '../../components/jobs/JobEditForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -9,8 +9,8 @@ export function JobEditScreen({ route }: ScreenProps<'JobEdit'>) {
   const { t } = useTranslation();
   const query = useApiQuery(api.endpoints.getMaintenanceJob, { id: route.params.jobId });
   return (
-    <EditFormLoader title={t('jobs.form.editTitle')} query={query}>
+    <FormLoader title={t('jobs.form.editTitle')} query={query}>
       {job => <JobEditForm job={job} />}
-    </EditFormLoader>
+    </FormLoader>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { DraftFormScreen } from '../../components/form/DraftFormScreen';
+import { MoreOptions } from '../../components/form/MoreOptions';
 import { ParkField } from '../../components/form/ParkField';
 import { JobBasicFields } from '../../components/jobs/JobBasicFields';
 import type { JobValues } from '../../components/jobs/jobForm';
@@ -46,16 +46,13 @@ export function JobReportScreen({ route, navigation }: ScreenProps<'JobReport'>)
       <ParkField control={control} name="parkId" />
       <JobBasicFields control={control} />
       <PhotoField control={control} name="photoIds" label={t('jobs.fields.photos')} isOptional />
-      {isExpanded ? (
+      <MoreOptions
+        hint={t('jobs.fields.moreOptionsHint')}
+        isExpanded={isExpanded}
+        onToggle={setIsExpanded}
+      >
         <JobPlanningFields control={control} />
-      ) : (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          label={t('jobs.fields.moreOptions')}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      </MoreOptions>
     </DraftFormScreen>
   );
 }
