@@ -42,3 +42,41 @@ export function sortTasks<Item extends Task>(tasks: Item[]): Item[] {
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ task }) => task);
 }
+
+export interface TaskCounts {
+  openCount: number;
+  doneCount: number;
+  skippedCount: number;
+}
+
+export function countTasks(tasks: Task[]): TaskCounts {
+  return {
+    openCount: tasks.filter(isTaskOpen).length,
+    doneCount: tasks.filter(task => task.status === 'done').length,
+    skippedCount: tasks.filter(task => task.status === 'skipped').length,
+  };
+}
+
+/**
+ * Returns the task to offer after `current`: the next of its round, otherwise the first of today's
+ * that `memberId` can start and that is not assigned to someone else.
+ */
+export function findNextTask<Item extends Task>(
+  tasks: Item[],
+  current: Item,
+  memberId: string,
+  now: Date,
+): Item | undefined {
+  const candidates = tasks.filter(
+    task => task.id !== current.id && isTaskOpen(task) && isTaskAvailable(task, now),
+  );
+  const roundKey = getRoundKey(current);
+  const round = sortTasks([current, ...candidates.filter(task => getRoundKey(task) === roundKey)]);
+  if (round.length > 1) {
+    return round[(round.indexOf(current) + 1) % round.length];
+  }
+  const { startsAt, endsAt } = getDayBounds(now);
+  return sortTasks(candidates.filter(({ dueAt }) => dueAt >= startsAt && dueAt < endsAt)).find(
+    task => (task.assigneeId ?? memberId) === memberId,
+  );
+}

@@ -1,1 +1,39 @@
-export const records = {} as const;
+export const records = {
+  title: 'Records',
+  recent: 'Recent records',
+  seeAll: 'See all',
+  export: 'Export',
+  jobRaised: 'Job raised',
+  extra: 'Extra record',
+  filters: {
+    asset: 'Asset',
+    anyAsset: 'All assets',
+    failedOnly: 'Failed only',
+    period: 'Period',
+    anyPeriod: 'All time',
+    lastDays: 'Last {{count}} days',
+  },
+  unavailable: 'The records didn’t load.',
+  emptyTitle: 'No records yet',
+  emptyMessage: 'Every check that’s signed off is kept here.',
+  readings: {
+    title: 'Readings',
+    latest: 'Latest {{value}}',
+    summary_one: 'Chart of {{count}} reading. {{failedCount}} out of range.',
+    summary_other: 'Chart of {{count}} readings. {{failedCount}} out of range.',
+  },
+  detail: {
+    title: 'Check record',
+    answers: 'Answers',
+    received: 'Received from the phone',
+    onTime: 'On time',
+    notCounted: 'This record doesn’t count towards compliance.',
+  },
+  delete: {
+    action: 'Delete record',
+    title: 'Delete this record?',
+    message: 'Reports will show that you deleted it.',
+    reopenMessage: 'The check will need doing again. Reports will show that you deleted it.',
+    done: 'Record deleted',
+  },
+} as const;

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Me } from '../../api/generatedApi';
+import type { CheckItem, Me, Task } from '../../api/generatedApi';
 import type { ParkWork } from '../../store/slices/parkWorkSlice';
 import { MAX_RECENT_PARK_COUNT } from '../../store/slices/preferencesSlice';
 import { getResponseKey } from '../../store/slices/responsesSlice';
@@ -28,4 +28,16 @@ export const selectHeldParkIds = createSelector(
 /** Returns undefined unless the phone holds `parkId`. Its tasks ignore the outbox. */
 export function selectParkWork(state: RootState, parkId: string | undefined): ParkWork | undefined {
   return parkId === undefined ? undefined : state.parkWork[parkId];
+}
+
+type VersionReference = Pick<Task, 'templateId' | 'templateVersion'>;
+
+/** Returns undefined for a one-off task, and for a version that `work` does not hold. */
+export function findVersionItems(
+  work: Pick<ParkWork, 'versions'> | undefined,
+  { templateId, templateVersion }: VersionReference,
+): CheckItem[] | undefined {
+  return work?.versions.find(
+    version => version.templateId === templateId && version.version === templateVersion,
+  )?.items;
 }

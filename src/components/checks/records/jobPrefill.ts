@@ -1,0 +1,62 @@
+import { t } from '../../../i18n';
+import {
+  type AnsweredItem,
+  evaluateAnswers,
+  formatAnswer,
+  formatRange,
+} from '../../../utils/answers';
+import { formatParkTime, formatTime } from '../../../utils/time';
+import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../utils/validation';
+import type { JobPrefill } from '../../jobs/jobForm';
+import type { LocalRecordDetail } from './localRecords';
+
+/** Never ends in half of a surrogate pair, which the server would refuse. */
+function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** "Indoor pool: pH too high" for one failed reading, otherwise the name of the check. */
+function getJobTitle({ title, assetName }: LocalRecordDetail, failures: AnsweredItem[]): string {
+  const { item, failure } = failures[0] ?? {};
+  if (item && failures.length === 1 && (failure === 'tooHigh' || failure === 'tooLow')) {
+    return t(`checks.job.title.${failure}`, { subject: assetName ?? title, label: item.label });
+  }
+  return assetName
+    ? t('checks.job.title.assetCheck', { assetName, title })
+    : t('checks.job.title.check', { title });
+}
+
+function describeFailure(failure: AnsweredItem): string {
+  const { label } = failure.item;
+  const range = formatRange(failure.item);
+  const answer = formatAnswer(failure);
+  const note = failure.answer?.actionNote;
+  const finding = range
+    ? t('checks.job.reading', { label, answer, range })
+    : t('checks.job.choice', { label, answer });
+  return note ? `${finding} ${t('checks.answers.actionTaken', { note })}` : finding;
+}
+
+/** Fills in a maintenance job from the failed answers of `record`. */
+export function buildJobPrefill(record: LocalRecordDetail): JobPrefill {
+  const { parkId, moduleKey, assetId, title, completedAt, outboxItem } = record;
+  const failures = evaluateAnswers(record.items, record.answers).filter(({ failure }) => failure);
+  const introduction = t('checks.job.introduction', {
+    title,
+    date: formatParkTime(completedAt, 'd MMMM'),
+    time: formatTime(completedAt),
+  });
+  const description = [introduction, ...failures.map(describeFailure)].join(
+    failures.length > 1 ? '\n' : ' ',
+  );
+  return {
+    parkId,
+    moduleKey,
+    assetId,
+    title: truncateText(getJobTitle(record, failures), MAX_NAME_LENGTH),
+    description: truncateText(description, MAX_LONG_TEXT_LENGTH),
+    ...(outboxItem ? { sourceRecordClientId: record.clientId } : { sourceRecordId: record.id }),
+  };
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSheet } from '../../../hooks/useSheet';
+import { Button } from '../../common/Button';
+import { ScreenFooter } from '../../common/ScreenFooter';
+import { TextLink } from '../../common/TextLink';
+import { BulkSkipSheet } from './BulkSkipSheet';
+
+interface BulkSkipFooterProps {
+  /** Every listed task. */
+  taskIds: string[];
+  /** Undefined outside selection mode. */
+  selectedIds: string[] | undefined;
+  onSelectionChange(selectedIds: string[] | undefined): void;
+}
+
+export function BulkSkipFooter({ taskIds, selectedIds, onSelectionChange }: BulkSkipFooterProps) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const selection = new Set(selectedIds);
+  const skippedIds = taskIds.filter(taskId => selection.has(taskId));
+  const isAllSelected = skippedIds.length === taskIds.length;
+  const endSelection = () => onSelectionChange(undefined);
+
+  return (
+    <>
+      {taskIds.length > 0 && (
+        <ScreenFooter>
+          {selectedIds ? (
+            <>
+              <View className="flex-row justify-between pb-2 pt-1">
+                <TextLink
+                  label={t(
+                    isAllSelected ? 'common.actions.selectNone' : 'common.actions.selectAll',
+                  )}
+                  onPress={() => onSelectionChange(isAllSelected ? [] : taskIds)}
+                />
+                <TextLink label={t('common.actions.cancel')} onPress={endSelection} />
+              </View>
+              <Button
+                label={t('tasks.skip.bulkAction', { count: skippedIds.length })}
+                isDisabled={skippedIds.length === 0}
+                onPress={sheet.open}
+              />
+            </>
+          ) : (
+            <Button
+              variant="secondary"
+              icon="debug-step-over"
+              label={t('tasks.skip.select')}
+              onPress={() => onSelectionChange([])}
+            />
+          )}
+        </ScreenFooter>
+      )}
+      <BulkSkipSheet sheet={sheet} taskIds={skippedIds} onSkipped={endSelection} />
+    </>
+  );
+}

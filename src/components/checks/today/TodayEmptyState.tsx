@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../../hooks/useMembership';
+import { EmptyState } from '../../common/EmptyState';
+import { NoResults } from '../../common/NoResults';
+import type { TodayFilterProps } from './TodayControls';
+
+interface TodayEmptyStateProps extends TodayFilterProps {
+  /** The listed park, if it has no checks at all. */
+  unscheduledParkId?: string;
+}
+
+export function TodayEmptyState({
+  filter,
+  onFilterChange,
+  unscheduledParkId,
+}: TodayEmptyStateProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManager } = useMembership();
+  if (filter.searchText) {
+    return <NoResults />;
+  }
+  if (filter.isMineOnly) {
+    return (
+      <EmptyState
+        illustration="allDone"
+        title={t('tasks.today.noneMineTitle')}
+        message={t('tasks.today.noneMineMessage')}
+        action={{
+          label: t('tasks.today.showEveryone'),
+          variant: 'secondary',
+          onPress: () => onFilterChange({}),
+        }}
+      />
+    );
+  }
+  if (!unscheduledParkId) {
+    return (
+      <EmptyState
+        illustration="allDone"
+        title={t('tasks.today.emptyTitle')}
+        message={t('tasks.today.emptyMessage')}
+      />
+    );
+  }
+  const setUpAction = {
+    label: t('tasks.today.setUp'),
+    onPress: () => navigation.navigate('ParkSetup', { parkId: unscheduledParkId }),
+  };
+  return (
+    <EmptyState
+      illustration="checks"
+      title={t('tasks.empty.title')}
+      message={t(isManager ? 'tasks.empty.managerMessage' : 'tasks.empty.staffMessage')}
+      action={isManager ? setUpAction : undefined}
+    />
+  );
+}

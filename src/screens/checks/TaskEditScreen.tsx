@@ -1,0 +1,102 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCreateTaskMutation, useUpdateTaskMutation } from '../../api/generatedApi';
+import { AssetField } from '../../components/assets/AssetField';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { ModuleField } from '../../components/form/ModuleField';
+import { ParkField } from '../../components/form/ParkField';
+import { TextField } from '../../components/form/TextField';
+import { AssigneeField } from '../../components/team/AssigneeField';
+import { usePark } from '../../hooks/useMembership';
+import { useGetNow } from '../../hooks/useNow';
+import { useZodForm } from '../../hooks/useZodForm';
+import { t as translate } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { pickChangedFields } from '../../utils/changes';
+import { MODULE_KEYS } from '../../utils/modules';
+import { showSuccessToast } from '../../utils/toast';
+import { createRequiredTextSchema } from '../../utils/validation';
+
+const schema = z.object({
+  parkId: z.string(translate('tasks.edit.parkMissing')),
+  title: createRequiredTextSchema(translate('tasks.edit.titleMissing')),
+  moduleKey: z.enum(MODULE_KEYS),
+  dueAt: z.string(),
+  assetId: z.string().nullable(),
+  assigneeId: z.string().nullable(),
+});
+
+/** Returns the first whole hour that is at least two hours after `now`. */
+function getDefaultDueAt(now: Date): string {
+  const hourCount = Math.ceil(now.getTime() / millisecondsInHour) + 2;
+  return new Date(hourCount * millisecondsInHour).toISOString();
+}
+
+export function TaskEditScreen({ route: { params }, navigation }: ScreenProps<'TaskEdit'>) {
+  const { t } = useTranslation();
+  const getNow = useGetNow();
+  const [createTask] = useCreateTaskMutation();
+  const [updateTask] = useUpdateTaskMutation();
+  const task = 'task' in params ? params.task : undefined;
+  const scope = 'task' in params ? params.task : params;
+  const form = useZodForm({
+    schema,
+    defaultValues: {
+      parkId: scope.parkId,
+      moduleKey: scope.moduleKey ?? 'maintenance',
+      title: task?.title ?? '',
+      dueAt: task?.dueAt ?? getDefaultDueAt(getNow()),
+      assetId: task?.assetId ?? null,
+      assigneeId: task?.assigneeId ?? null,
+    },
+    async onSubmit(values) {
+      const request = task
+        ? updateTask({ id: task.id, body: pickChangedFields<typeof values>(task, values) })
+        : createTask({ body: values });
+      await request.unwrap();
+      showSuccessToast(t('tasks.edit.saved'));
+      navigation.goBack();
+    },
+  });
+  const { control, setValue, subscribe } = form;
+  const [parkId, moduleKey] = useWatch({ control, name: ['parkId', 'moduleKey'] });
+
+  // An asset belongs to one park and module, and an assignee may not work at another park.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, type }) {
+          if (type === 'change' && (name === 'parkId' || name === 'moduleKey')) {
+            setValue('assetId', null);
+          }
+          if (type === 'change' && name === 'parkId') {
+            setValue('assigneeId', null);
+          }
+        },
+      }),
+    [setValue, subscribe],
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(task ? 'tasks.edit.editTitle' : 'tasks.edit.addTitle')}
+      subtitle={usePark(scope.parkId)?.name}
+      submitLabel={t('tasks.edit.submit')}
+    >
+      <TextField control={control} name="title" label={t('tasks.edit.title')} />
+      {!scope.parkId && <ParkField control={control} name="parkId" />}
+      <DateTimeField control={control} name="dueAt" mode="datetime" label={t('tasks.edit.dueAt')} />
+      <AssigneeField control={control} name="assigneeId" parkId={parkId} />
+      <ModuleField control={control} name="moduleKey" parkId={parkId} />
+      {parkId ? (
+        <AssetField control={control} name="assetId" parkId={parkId} moduleKey={moduleKey} />
+      ) : null}
+    </FormScreen>
+  );
+}
