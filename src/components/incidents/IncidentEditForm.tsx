@@ -10,7 +10,7 @@ import { pickChangedFields } from '../../utils/changes';
 import { showSuccessToast } from '../../utils/toast';
 import { FormScreen } from '../form/FormScreen';
 import { IncidentFields } from './IncidentFields';
-import { createIncidentSchema } from './incidentForm';
+import { createIncidentSchema, type IncidentValues } from './incidentForm';
 import { useUpdateIncident } from './useUpdateIncident';
 
 export function IncidentEditForm({ incident }: { incident: Incident }) {
@@ -20,7 +20,7 @@ export function IncidentEditForm({ incident }: { incident: Incident }) {
   const getNow = useGetNow();
   const updateIncident = useUpdateIncident(incident.id);
   // Compared with a refreshed incident, an untouched field would undo someone else's edit.
-  const [initialValues] = useState(incident);
+  const [initialValues] = useState<IncidentValues>(incident);
   const form = useZodForm({
     schema: createIncidentSchema(getNow, initialValues.occurredAt),
     defaultValues: initialValues,

@@ -11,7 +11,7 @@ import { showSuccessToast } from '../../utils/toast';
 import { FormScreen } from '../form/FormScreen';
 import { PhotoField } from '../photos/PhotoField';
 import { JobBasicFields } from './JobBasicFields';
-import { jobSchema } from './jobForm';
+import { jobSchema, type JobValues } from './jobForm';
 import { JobPlanningFields } from './JobPlanningFields';
 import { useJobActions } from './useJobActions';
 
@@ -22,7 +22,7 @@ export function JobEditForm({ job }: { job: MaintenanceJob }) {
   const park = usePark(job.parkId);
   const { updateJob } = useJobActions(job);
   // Compared with a refreshed job, an untouched field would undo someone else's edit.
-  const [initialValues] = useState(job);
+  const [initialValues] = useState<JobValues>(job);
   const form = useZodForm({
     schema: jobSchema,
     defaultValues: initialValues,
