@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Tone, TONES } from '../../theme/tones';
@@ -9,19 +10,33 @@ export interface Stat {
   /** Applies to a value above zero. */
   tone: Tone;
   onPress?(): void;
+  /** Defined for a figure that filters the list beneath it. */
+  isSelected?: boolean;
+}
+
+function getRole({ onPress, isSelected }: Pick<Stat, 'onPress' | 'isSelected'>) {
+  if (isSelected !== undefined) {
+    return 'checkbox';
+  }
+  return onPress ? 'button' : 'group';
 }
 
 export function StatStrip({ stats }: { stats: Stat[] }) {
   return (
     <View className="flex-row">
-      {stats.map(({ label, value, tone, onPress }, index) => (
+      {stats.map(({ label, value, tone, onPress, isSelected }, index) => (
         <Fragment key={label}>
           {index > 0 && <View className="my-3 w-px bg-border" />}
           <Pressable
-            role={onPress ? 'button' : 'group'}
+            role={getRole({ onPress, isSelected })}
+            aria-checked={isSelected}
             aria-label={`${label}: ${value}`}
             onPress={onPress}
-            className={onPress ? 'flex-1 px-1 py-3 active:bg-surface-muted' : 'flex-1 px-1 py-3'}
+            className={clsx(
+              'flex-1 px-1 py-3',
+              onPress && 'active:bg-surface-muted',
+              isSelected && 'bg-primary-subtle',
+            )}
           >
             <AppText
               variant="figure"

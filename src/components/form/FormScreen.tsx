@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { FormSubmission } from '../../hooks/useZodForm';
 import { ConnectionNotice } from '../common/ConnectionNotice';
 import { Screen } from '../common/Screen';
@@ -12,6 +13,8 @@ interface FormScreenProps extends ScreenHeaderProps {
   background?: 'background' | 'surface';
   /** Replaces the standard text that says a connection is needed. */
   offlineMessage?: string;
+  /** Replaces the submit button. */
+  footer?: ReactNode;
 }
 
 /** A form that saves straight to the server. An outbox form composes Screen and FormBody itself. */
@@ -20,12 +23,13 @@ export function FormScreen({
   submitLabel,
   background = 'surface',
   offlineMessage,
+  footer,
   children,
   ...headerProps
 }: FormScreenProps) {
   return (
     <Screen background={background} header={<ScreenHeader exit="close" {...headerProps} />}>
-      <FormBody footer={<SubmitButton form={form} label={submitLabel} />}>
+      <FormBody footer={footer || <SubmitButton form={form} label={submitLabel} />}>
         <ConnectionNotice message={offlineMessage} />
         {children}
       </FormBody>
