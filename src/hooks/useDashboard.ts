@@ -1,9 +1,36 @@
-import { api, type Dashboard } from '../api/generatedApi';
-import { type QueryResult, useApiQuery } from './useApiQuery';
+import { api, type Dashboard, type ParkSummary } from '../api/generatedApi';
+import { useAppSelector } from '../store/hooks';
+import { selectOpenTasks } from '../sync/parkWork/localTasks';
+import { countOpenTasks, subtractClosedTasks } from '../utils/taskCounts';
+import type { QueryResult } from './useApiQuery';
+import { useCountQuery } from './useCountQuery';
 
-/** Tasks become overdue, and colleagues complete them, without any write from this phone. */
-export const COUNT_QUERY_OPTIONS = { pollingInterval: 60_000 };
-
+/** Returns the dashboard, with counts that include this phone's unsent work. */
 export function useDashboard(): QueryResult<Dashboard> {
-  return useApiQuery(api.endpoints.getDashboard, {}, COUNT_QUERY_OPTIONS);
+  const { query, now, getOutboxCounts, isOutdated } = useCountQuery(api.endpoints.getDashboard, {});
+  const workByParkId = useAppSelector(state => state.parkWork);
+  const openTasks = useAppSelector(selectOpenTasks);
+
+  function countHeldTasks(parkId: string) {
+    const work = workByParkId[parkId];
+    if (!work) {
+      return undefined;
+    }
+    const parkTasks = openTasks.filter(task => task.parkId === parkId);
+    const counts = countOpenTasks(parkTasks, now);
+    return { ...counts, overdueCount: counts.overdueCount + work.olderOverdueCount };
+  }
+
+  function applyLocalCounts(park: ParkSummary): ParkSummary {
+    const outboxCounts = getOutboxCounts({ parkId: park.id });
+    const heldCounts = isOutdated ? countHeldTasks(park.id) : undefined;
+    return {
+      ...park,
+      ...(heldCounts ?? subtractClosedTasks(park, outboxCounts)),
+      openIncidentCount: park.openIncidentCount + outboxCounts.incidentCount,
+    };
+  }
+
+  const { data } = query;
+  return { ...query, data: data && { ...data, parks: data.parks.map(applyLocalCounts) } };
 }

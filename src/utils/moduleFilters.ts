@@ -1,23 +1,10 @@
-import type { ModuleKey, ModuleSummary } from '../api/generatedApi';
+import type { ModuleKey } from '../api/generatedApi';
 import { MODULE_GROUPS } from './modules';
-
-export type ModuleCounts = Omit<ModuleSummary, 'name'>;
-export type OpenTaskCounts = Pick<ModuleSummary, 'overdueCount' | 'dueTodayCount'>;
+import { hasOpenTasks, type ModuleCounts } from './taskCounts';
 
 export const MODULE_FILTERS = ['all', 'overdue', 'dueToday'] as const;
 
 export type ModuleFilter = (typeof MODULE_FILTERS)[number];
-
-export function hasOpenTasks(counts: OpenTaskCounts): boolean {
-  return counts.overdueCount > 0 || counts.dueTodayCount > 0;
-}
-
-export function sumOpenTasks(rows: OpenTaskCounts[]): OpenTaskCounts {
-  return {
-    overdueCount: rows.reduce((total, row) => total + row.overdueCount, 0),
-    dueTodayCount: rows.reduce((total, row) => total + row.dueTodayCount, 0),
-  };
-}
 
 /** A module that is switched off stays while it has open tasks, so the tiles sum to the park card. */
 export function filterModules(

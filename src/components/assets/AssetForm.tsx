@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Asset, useCreateAssetMutation, useUpdateAssetMutation } from '../../api/generatedApi';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
@@ -5,6 +6,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { useAppDispatch } from '../../store/hooks';
 import { uploadPhotos } from '../../sync/uploads';
+import { pickChangedFields } from '../../utils/changes';
 import { showSuccessToast } from '../../utils/toast';
 import { FormScreen } from '../form/FormScreen';
 import { SwitchField } from '../form/SwitchField';
@@ -12,6 +14,8 @@ import { TextField } from '../form/TextField';
 import { PhotoField } from '../photos/PhotoField';
 import { assetSchema } from './assetSchemas';
 import { AssetTypeField } from './AssetTypeField';
+
+const NEW_ASSET_FIELDS = { name: '', type: '', locationNote: '', photoId: null, active: true };
 
 interface AssetFormProps extends ModuleScope {
   /** Undefined adds a new asset. */
@@ -25,20 +29,22 @@ export function AssetForm({ parkId, moduleKey, asset, onSaved }: AssetFormProps)
   const subtitle = useModuleSubtitle({ parkId, moduleKey });
   const [createAsset] = useCreateAssetMutation();
   const [updateAsset] = useUpdateAssetMutation();
+  // A refetch of `asset` must not make an untouched field look edited.
+  const [initialFields] = useState(asset ?? NEW_ASSET_FIELDS);
   const form = useZodForm({
     schema: assetSchema,
     defaultValues: {
-      name: asset?.name ?? '',
-      type: asset?.type ?? '',
-      locationNote: asset?.locationNote ?? '',
-      photoIds: asset?.photoId ? [asset.photoId] : [],
-      active: asset?.active ?? true,
+      ...initialFields,
+      photoIds: initialFields.photoId ? [initialFields.photoId] : [],
     },
     async onSubmit({ photoIds, ...values }) {
       const [photoId = null] = await dispatch(uploadPhotos(parkId, photoIds));
       const fields = { ...values, photoId };
       const request = asset
-        ? updateAsset({ id: asset.id, body: fields })
+        ? updateAsset({
+            id: asset.id,
+            body: pickChangedFields<typeof fields>(initialFields, fields),
+          })
         : createAsset({ body: { parkId, moduleKey, ...fields } });
       const { name } = await request.unwrap();
       showSuccessToast(t('assets.form.saved', { name }));

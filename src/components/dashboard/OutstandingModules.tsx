@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Park } from '../../api/generatedApi';
 import { useModuleSummaries } from '../../hooks/useModuleSummaries';
 import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
-import { hasOpenTasks } from '../../utils/moduleFilters';
+import { hasOpenTasks } from '../../utils/taskCounts';
 import { Button } from '../common/Button';
 import { SectionHeading } from '../common/SectionHeading';
 import { ModuleTiles } from '../modules/ModuleTiles';

@@ -5,9 +5,9 @@ import {
   filterModules,
   groupModules,
   MODULE_FILTERS,
-  type ModuleCounts,
   type ModuleFilter,
 } from '../../utils/moduleFilters';
+import type { ModuleCounts } from '../../utils/taskCounts';
 import type { ButtonProps } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';

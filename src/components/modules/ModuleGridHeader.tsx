@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import type { Park } from '../../api/generatedApi';
 import { useDashboard } from '../../hooks/useDashboard';
 import { useMembership } from '../../hooks/useMembership';
-import { type ModuleCounts, sumOpenTasks } from '../../utils/moduleFilters';
+import { type ModuleCounts, sumOpenTasks } from '../../utils/taskCounts';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasOpenTasks, type ModuleCounts } from '../../utils/moduleFilters';
+import { hasOpenTasks, type ModuleCounts } from '../../utils/taskCounts';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';

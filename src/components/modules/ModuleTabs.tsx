@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { getSuggestedAssetTypes } from '../../utils/assets';
 import { ModuleAssetsTab } from '../assets/ModuleAssetsTab';
-import { ScrollContent } from '../common/ScrollContent';
+import { ModuleRecordsTab } from '../checks/ModuleRecordsTab';
+import { ModuleTasksTab } from '../checks/ModuleTasksTab';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ModuleTabLabel } from './ModuleTabLabel';
 
@@ -49,10 +50,10 @@ export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeade
       tabBar={renderTabBar}
     >
       <Tabs.Screen name="ModuleTasks" options={{ title: t('modules.tabs.tasks') }}>
-        {() => <ScrollContent>{tasksHeader}</ScrollContent>}
+        {() => <ModuleTasksTab {...scope} header={tasksHeader} />}
       </Tabs.Screen>
       <Tabs.Screen name="ModuleRecords" options={{ title: t('modules.tabs.records') }}>
-        {() => null}
+        {() => <ModuleRecordsTab {...scope} />}
       </Tabs.Screen>
       <Tabs.Screen name="ModuleDocuments" options={{ title: t('modules.tabs.documents') }}>
         {() => null}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import type { ModuleCounts } from '../../utils/moduleFilters';
+import type { ModuleCounts } from '../../utils/taskCounts';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Park } from '../../api/generatedApi';
 import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
-import type { ModuleCounts } from '../../utils/moduleFilters';
+import type { ModuleCounts } from '../../utils/taskCounts';
 import { ModuleTile } from './ModuleTile';
 import { TileGrid } from './TileGrid';
 

@@ -36,7 +36,7 @@ export const assets = {
     rangeTooLarge: 'Add up to {{maxCount}} at a time.',
     preview_one: '{{namePrefix}} {{firstNumber}}',
     preview_other: '{{namePrefix}} {{firstNumber}} to {{namePrefix}} {{lastNumber}}',
-    previewNote: 'Any that you already have are kept as they are.',
+    previewNote: 'Any you already have are kept.',
     submit_zero: 'Add assets',
     submit_one: 'Add {{count}} asset',
     submit_other: 'Add {{count}} assets',

@@ -62,22 +62,22 @@ export const dashboard = {
     late: {
       title: 'Done late',
       description: 'Signed off after the due time',
-      count: '{{count, number}} late',
+      count: '{{count, number}}\u00A0late',
     },
     missed: {
       title: 'Overdue',
       description: 'Due in these 30 days and not done',
-      count: '{{count, number}} overdue',
+      count: '{{count, number}}\u00A0overdue',
     },
     skipped: {
       title: 'Skipped',
       description: 'Not done, with a reason given',
-      count: '{{count, number}} skipped',
+      count: '{{count, number}}\u00A0skipped',
     },
     failed: {
       title: 'Failed',
       description: 'Done, but an answer failed',
-      count: '{{count, number}} failed',
+      count: '{{count, number}}\u00A0failed',
     },
   },
 } as const;

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api/generatedApi';
 import { AssetActions } from '../../components/assets/AssetActions';
 import { AssetSummaryCard } from '../../components/assets/AssetSummaryCard';
 import { OutOfServiceNotice } from '../../components/assets/OutOfServiceNotice';
+import { AssetReadingsSection } from '../../components/checks/AssetReadingsSection';
+import { AssetRecordsSection } from '../../components/checks/AssetRecordsSection';
+import { AssetTasksSection } from '../../components/checks/AssetTasksSection';
 import { DetailSkeleton } from '../../components/common/DetailSkeleton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { AssetJobsSection } from '../../components/jobs/AssetJobsSection';
+import { useAsset } from '../../hooks/useAssets';
 import { useMembership } from '../../hooks/useMembership';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,7 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
   const { isManager } = useMembership();
-  const query = useApiQuery(api.endpoints.getAsset, { id: route.params.assetId });
+  const query = useAsset(route.params.assetId);
   const subtitle = useModuleSubtitle(query.data);
 
   return (
@@ -34,6 +37,10 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
           <ScrollContent onRefresh={query.refetch}>
             <AssetSummaryCard asset={asset} />
             {!asset.active && <OutOfServiceNotice asset={asset} />}
+            <AssetTasksSection asset={asset} />
+            <AssetReadingsSection asset={asset} />
+            <AssetRecordsSection asset={asset} />
+            <AssetJobsSection asset={asset} />
           </ScrollContent>
         )}
       </QueryView>

@@ -2,42 +2,34 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
 import { AssetForm } from '../../components/assets/AssetForm';
-import { DetailSkeleton } from '../../components/common/DetailSkeleton';
-import { QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { FormLoader } from '../../components/form/FormLoader';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AssetEditScreen({ navigation, route: { params } }: ScreenProps<'AssetEdit'>) {
   const { t } = useTranslation();
-  const query = useApiQuery(
-    api.endpoints.getAsset,
-    'assetId' in params ? { id: params.assetId } : skipToken,
-  );
-  const scope = 'assetId' in params ? query.data : params;
+  const isEditing = 'assetId' in params;
+  const query = useApiQuery(api.endpoints.getAsset, isEditing ? { id: params.assetId } : skipToken);
 
-  /** Saving returns to the module screen, so it also closes the asset's detail. */
+  /** Also closes the asset's detail if that lies between the module screen and this one. */
   function returnToModule() {
     const [previousRoute] = navigation.getState().routes.slice(-2);
     navigation.pop(previousRoute?.name === 'AssetDetail' ? 2 : 1);
   }
 
-  if (scope) {
-    return (
-      <AssetForm
-        parkId={scope.parkId}
-        moduleKey={scope.moduleKey}
-        asset={query.data}
-        onSaved={returnToModule}
-      />
-    );
+  if (!isEditing) {
+    return <AssetForm {...params} onSaved={returnToModule} />;
   }
   return (
-    <Screen header={<ScreenHeader exit="close" title={t('assets.edit')} />}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <FormLoader query={query} title={t('assets.edit')}>
+      {asset => (
+        <AssetForm
+          parkId={asset.parkId}
+          moduleKey={asset.moduleKey}
+          asset={asset}
+          onSaved={returnToModule}
+        />
+      )}
+    </FormLoader>
   );
 }

@@ -1,0 +1,37 @@
+import { countModules, countOpenTasks, subtractClosedTasks } from './taskCounts';
+
+const now = new Date('2027-07-16T08:00:00.000Z');
+
+it.each([
+  ['open', '2027-07-16T07:59:59.999Z', 1, 0],
+  ['open', '2027-07-16T08:00:00.000Z', 0, 1],
+  ['open', '2027-07-16T22:59:00.000Z', 0, 1],
+  ['open', '2027-07-16T23:00:00.000Z', 0, 0],
+  ['done', '2027-07-16T07:00:00.000Z', 0, 0],
+])(
+  'counts a %s task due %s as %i overdue, %i due today',
+  (status, dueAt, overdueCount, dueTodayCount) => {
+    expect(countOpenTasks([{ status, dueAt }], now)).toEqual({ overdueCount, dueTodayCount });
+  },
+);
+
+it.each([
+  [[], 'none'],
+  [['on_demand'], 'on_demand'],
+  [['on_demand', 'yearly'], 'recurring'],
+])('describes the recurrences %j as the schedule %s', (recurrences, expectedSchedule) => {
+  const templates = recurrences.map(recurrence => ({ moduleKey: 'gas', recurrence }));
+
+  const summaries = countModules([], templates, now);
+
+  expect(summaries.find(({ key }) => key === 'gas').schedule).toBe(expectedSchedule);
+});
+
+it('never subtracts below zero when a colleague closed the same task', () => {
+  const counts = subtractClosedTasks(
+    { overdueCount: 0, dueTodayCount: 3 },
+    { closedOverdueCount: 1, closedDueTodayCount: 1 },
+  );
+
+  expect(counts).toEqual({ overdueCount: 0, dueTodayCount: 2 });
+});

@@ -1,0 +1,60 @@
+import type { ModuleSummary, Task, TemplateSummary } from '../api/generatedApi';
+import { MODULE_KEYS } from './modules';
+import { getDayBounds, isTaskOpen, isTaskOverdue } from './tasks';
+
+export type ModuleCounts = Omit<ModuleSummary, 'name'>;
+export type OpenTaskCounts = Pick<ModuleSummary, 'overdueCount' | 'dueTodayCount'>;
+
+export function hasOpenTasks(counts: OpenTaskCounts): boolean {
+  return counts.overdueCount > 0 || counts.dueTodayCount > 0;
+}
+
+export function sumOpenTasks(rows: OpenTaskCounts[]): OpenTaskCounts {
+  return {
+    overdueCount: rows.reduce((total, row) => total + row.overdueCount, 0),
+    dueTodayCount: rows.reduce((total, row) => total + row.dueTodayCount, 0),
+  };
+}
+
+/** Removes from the server's `counts` the tasks that this phone has since completed or skipped. */
+export function subtractClosedTasks(
+  counts: OpenTaskCounts,
+  closed: { closedOverdueCount: number; closedDueTodayCount: number },
+): OpenTaskCounts {
+  return {
+    overdueCount: Math.max(0, counts.overdueCount - closed.closedOverdueCount),
+    dueTodayCount: Math.max(0, counts.dueTodayCount - closed.closedDueTodayCount),
+  };
+}
+
+export function countOpenTasks(tasks: Task[], now: Date): OpenTaskCounts {
+  const { endsAt } = getDayBounds(now);
+  const dueTasks = tasks.filter(task => isTaskOpen(task) && task.dueAt < endsAt);
+  const overdueCount = dueTasks.filter(task => isTaskOverdue(task, now)).length;
+  return { overdueCount, dueTodayCount: dueTasks.length - overdueCount };
+}
+
+function getSchedule(activeTemplates: TemplateSummary[]): ModuleCounts['schedule'] {
+  if (activeTemplates.length === 0) {
+    return 'none';
+  }
+  return activeTemplates.every(({ recurrence }) => recurrence === 'on_demand')
+    ? 'on_demand'
+    : 'recurring';
+}
+
+/** Computes every module's counts from one park's tasks and active templates. */
+export function countModules(
+  tasks: Task[],
+  templates: TemplateSummary[],
+  now: Date,
+): ModuleCounts[] {
+  return MODULE_KEYS.map(key => {
+    const isInModule = ({ moduleKey }: Task | TemplateSummary) => moduleKey === key;
+    return {
+      key,
+      schedule: getSchedule(templates.filter(isInModule)),
+      ...countOpenTasks(tasks.filter(isInModule), now),
+    };
+  });
+}
