@@ -24,6 +24,8 @@ export function createSmtpMailer(config: Config): Mailer {
         subject: message.subject,
         text: renderText(message),
         html: renderHtml(message),
+        // RFC 3834: suppresses out-of-office replies.
+        headers: { 'Auto-Submitted': 'auto-generated' },
       });
     },
   };

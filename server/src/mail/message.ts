@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 const mailBlockSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['paragraph', 'subheading', 'quote', 'code']), text: z.string() }),
-  z.object({ kind: z.literal('list'), items: z.array(z.string()) }),
+  z.object({
+    kind: z.enum(['paragraph', 'subheading', 'quote', 'code', 'note']),
+    text: z.string(),
+  }),
+  z.object({ kind: z.literal('list'), title: z.string().optional(), items: z.array(z.string()) }),
   z.object({ kind: z.literal('button'), text: z.string(), url: z.string() }),
 ]);
 
