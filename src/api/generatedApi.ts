@@ -19,6 +19,7 @@ export const addTagTypes = [
   "StarterLibrary",
   "CheckRecords",
   "Comments",
+  "Support",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1004,6 +1005,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Notifications"],
       }),
+      listSupportTickets: build.query<
+        ListSupportTicketsApiResponse,
+        ListSupportTicketsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support-tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Support", "Notifications"],
+      }),
+      createSupportTicket: build.mutation<
+        CreateSupportTicketApiResponse,
+        CreateSupportTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support-tickets`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Support"],
+      }),
+      getSupportTicket: build.query<
+        GetSupportTicketApiResponse,
+        GetSupportTicketApiArg
+      >({
+        query: (queryArg) => ({ url: `/support-tickets/${queryArg.id}` }),
+        providesTags: ["Support", "Notifications"],
+      }),
+      updateSupportTicket: build.mutation<
+        UpdateSupportTicketApiResponse,
+        UpdateSupportTicketApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support-tickets/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Support"],
+      }),
+      createSupportMessage: build.mutation<
+        CreateSupportMessageApiResponse,
+        CreateSupportMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support-tickets/${queryArg.id}/messages`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Support"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1891,6 +1945,48 @@ export type MarkNotificationsReadApiArg = {
     targetId?: string;
   };
 };
+export type ListSupportTicketsApiResponse = /** status 200 Success */ {
+  items: SupportTicket[];
+  nextCursor: string | null;
+};
+export type ListSupportTicketsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateSupportTicketApiResponse =
+  | /** status 200 Success */ SupportTicket
+  | /** status 201 Success */ SupportTicket;
+export type CreateSupportTicketApiArg = {
+  body: {
+    subject: string;
+    message: string;
+    device?: SupportDevice;
+    clientId?: string;
+  };
+};
+export type GetSupportTicketApiResponse =
+  /** status 200 Success */ SupportTicket;
+export type GetSupportTicketApiArg = {
+  id: string;
+};
+export type UpdateSupportTicketApiResponse =
+  /** status 200 Success */ SupportTicket;
+export type UpdateSupportTicketApiArg = {
+  id: string;
+  body: {
+    status: "open" | "closed";
+  };
+};
+export type CreateSupportMessageApiResponse =
+  | /** status 200 Success */ SupportTicket
+  | /** status 201 Success */ SupportTicket;
+export type CreateSupportMessageApiArg = {
+  id: string;
+  body: {
+    body: string;
+    clientId?: string;
+  };
+};
 export type ErrorBody = {
   code:
     | "malformed_request"
@@ -2684,6 +2780,32 @@ export type Notification = {
   read: boolean;
   createdAt: string;
 };
+export type SupportMessage = {
+  id: string;
+  author: "user" | "support";
+  body: string;
+  at: string;
+};
+export type SupportDevice = {
+  model: string;
+  operatingSystem: string;
+  appVersion: string;
+  buildNumber: string;
+};
+export type SupportTicket = {
+  id: string;
+  ticketNumber: number;
+  orgId: string | null;
+  userId: string;
+  subject: string;
+  status: "open" | "closed";
+  /** Oldest first. */
+  messages: SupportMessage[];
+  device: SupportDevice | null;
+  hasUnreadReply: boolean;
+  createdAt: string;
+  lastMessageAt: string;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -2779,4 +2901,9 @@ export const {
   useListNotificationsQuery,
   useUpdateNotificationMutation,
   useMarkNotificationsReadMutation,
+  useListSupportTicketsQuery,
+  useCreateSupportTicketMutation,
+  useGetSupportTicketQuery,
+  useUpdateSupportTicketMutation,
+  useCreateSupportMessageMutation,
 } = injectedRtkApi;

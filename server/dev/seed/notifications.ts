@@ -1,6 +1,9 @@
 import { subDays } from 'date-fns';
 import { queryRows } from '../../src/db/query.js';
-import { FIRST_REMINDER_DAYS, sendExpiryReminders } from '../../src/features/notifications/expiryReminders.js';
+import {
+  FIRST_REMINDER_DAYS,
+  sendExpiryReminders,
+} from '../../src/features/notifications/expiryReminders.js';
 import { claimSummaryRun } from '../../src/features/notifications/summaryQueries.js';
 import { sendTaskAlertBatch } from '../../src/features/notifications/taskAlerts.js';
 import { sendMailJob } from '../../src/mail/queue.js';

@@ -22,7 +22,9 @@ const MESSAGES_PER_USER_PER_HOUR = 60;
 /** The rate limiter takes a connection of its own, so it runs before the transaction opens. */
 async function handleMessageRequest(
   context: RequesterContext & { response: Response },
-  saveMessage: (context: RequesterContext) => Promise<{ ticket: SupportTicket; isCreated: boolean }>,
+  saveMessage: (
+    context: RequesterContext,
+  ) => Promise<{ ticket: SupportTicket; isCreated: boolean }>,
 ) {
   const { dependencies, session, response } = context;
   await consumeRateLimit(dependencies, `support:${session.userId}`, MESSAGES_PER_USER_PER_HOUR);

@@ -4,7 +4,12 @@ import { defineRoute } from '../../../http/route.js';
 import { deleteExpiredLink, findLinkedTicket, getLinkUrl } from '../links.js';
 import { enqueueMailToSupport } from '../mail.js';
 import { getRequester } from '../queries.js';
-import { linkParamsSchema, messageTextSchema, type ReplyForm, replyFormSchema } from '../schemas.js';
+import {
+  linkParamsSchema,
+  messageTextSchema,
+  type ReplyForm,
+  replyFormSchema,
+} from '../schemas.js';
 import { answerTicket } from '../service.js';
 import { sendPage } from './layout.js';
 import { buildExpiredLinkPage, RENEWAL_PAGE } from './linkPages.js';

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Notification, NotificationKind } from '../../api/generatedApi';
+import type { TextColor } from '../../theme/tones';
+import { formatTime } from '../../utils/time';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+
+const KIND_STYLES: Record<NotificationKind, { icon: IconName; color: TextColor }> = {
+  due: { icon: 'clock-outline', color: 'primary' },
+  overdue: { icon: 'clock-alert-outline', color: 'danger' },
+  expiry: { icon: 'calendar-clock-outline', color: 'warning' },
+  mention: { icon: 'at', color: 'primary' },
+  assignment: { icon: 'account-arrow-left-outline', color: 'primary' },
+  incident: { icon: 'alert-outline', color: 'danger' },
+  failed_check: { icon: 'close-circle-outline', color: 'danger' },
+  support_reply: { icon: 'message-reply-text-outline', color: 'primary' },
+};
+
+interface NotificationRowProps {
+  notification: Notification;
+  onPress(): void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const { t } = useTranslation();
+  const { kind, moduleKey, read: isRead } = notification;
+  const color = isRead ? 'foreground-muted' : KIND_STYLES[kind].color;
+  return (
+    <ListRow
+      title={notification.title}
+      subtitle={notification.body}
+      leading={
+        moduleKey ? (
+          <ModuleIllustration moduleKey={moduleKey} size={44} />
+        ) : (
+          <IconTile
+            icon={kind === 'support_reply' ? 'lifebuoy' : 'clipboard-list-outline'}
+            tone={kind === 'overdue' ? 'danger' : 'primary'}
+          />
+        )
+      }
+      trailing={
+        <View className="w-2.5">
+          {!isRead && (
+            <View
+              role="img"
+              aria-label={t('notifications.unread')}
+              className="h-2.5 rounded-full bg-primary"
+            />
+          )}
+        </View>
+      }
+      onPress={onPress}
+    >
+      <View className="mt-1 flex-row flex-wrap items-center gap-1">
+        <Icon name={KIND_STYLES[kind].icon} size={15} color={color} />
+        <AppText variant="captionStrong" color={color}>
+          {t(`notifications.kinds.${kind}`)}
+        </AppText>
+        <AppText variant="caption" color="foreground-muted">
+          · {formatTime(notification.createdAt)}
+        </AppText>
+      </View>
+    </ListRow>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import { useCreateSupportTicketMutation } from '../../api/generatedApi';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { AvailabilityCard } from '../../components/support/AvailabilityCard';
+import { DeviceDetails } from '../../components/support/DeviceDetails';
+import { TicketHistory } from '../../components/support/TicketHistory';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
+import { useZodForm } from '../../hooks/useZodForm';
+import { t } from '../../i18n';
+import { useServices } from '../../services/ServicesContext';
+import { showSuccessToast } from '../../utils/toast';
+import { createRequiredTextSchema, MAX_LONG_TEXT_LENGTH } from '../../utils/validation';
+
+const schema = z.object({
+  subject: createRequiredTextSchema(t('support.form.subjectRequired')),
+  message: createRequiredTextSchema(t('support.form.messageRequired'), MAX_LONG_TEXT_LENGTH),
+});
+
+export function SupportScreen() {
+  const { deviceInfo } = useServices();
+  const [createTicket] = useCreateSupportTicketMutation();
+  const [sentTicketId, setSentTicketId] = useState<string>();
+  const sendRequest = useIdempotentRequest((values: z.output<typeof schema>, clientId) =>
+    createTicket({ body: { ...values, device: deviceInfo, clientId } }).unwrap(),
+  );
+  const form = useZodForm({
+    schema,
+    defaultValues: { subject: '', message: '' },
+    async onSubmit(values) {
+      const ticket = await sendRequest(values);
+      Keyboard.dismiss();
+      form.reset();
+      setSentTicketId(ticket.id);
+      showSuccessToast(t('support.form.sent'));
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('support.title')}
+      exit="back"
+      background="background"
+      submitLabel={t('support.form.send')}
+      offlineMessage={t('support.form.offline')}
+    >
+      <AvailabilityCard />
+      <TextField
+        control={form.control}
+        name="subject"
+        label={t('support.form.subject')}
+        placeholder={t('support.form.subjectPlaceholder')}
+        enterKeyHint="next"
+      />
+      <TextField
+        control={form.control}
+        name="message"
+        label={t('support.form.message')}
+        placeholder={t('support.form.messagePlaceholder')}
+        multiline
+      />
+      <DeviceDetails device={deviceInfo} state="toAttach" />
+      <TicketHistory revealedId={sentTicketId} onRevealed={() => setSentTicketId(undefined)} />
+    </FormScreen>
+  );
+}
