@@ -8,6 +8,14 @@ CREATE FUNCTION get_expiry_status(expires_on date, today date) RETURNS text LANG
     ELSE 'valid'
   END;
 
+CREATE FUNCTION to_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
+  RETURN regexp_replace(normalize(source, NFD), '[\u0300-\u036f''’]', '', 'g');
+
+-- True if `source` holds every word of the "%…%" `pattern`, ignoring case, accents and apostrophes.
+CREATE FUNCTION matches_search(source text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
+  RETURN to_search_text(source)
+    ILIKE ALL (string_to_array(regexp_replace(to_search_text(pattern), '\s+', '% %', 'g'), ' '));
+
 CREATE TABLE documents (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   park_id uuid NOT NULL REFERENCES parks,

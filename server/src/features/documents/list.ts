@@ -13,8 +13,8 @@ type ModuleCount = StatusCount & { moduleKey: ModuleKey };
 const MATCHES_FILTERS = `
   ($3::uuid IS NULL OR asset_id = $3)
   AND ($4::text IS NULL OR category = $4)
-  AND ($5::text IS NULL OR title ILIKE $5
-    OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($1) AND name ILIKE $5))`;
+  AND ($5::text IS NULL OR matches_search(
+    title || ' ' || coalesce((SELECT name FROM assets WHERE assets.id = asset_id), ''), $5))`;
 
 const SELECT_COUNTS = `
   SELECT module_key, get_expiry_status(expires_on, $2) AS status, count(*)

@@ -6,6 +6,7 @@ import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireManager, requirePark } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
+import { sendExpiryReminders } from '../notifications/expiryReminders.js';
 import { requireReadableDocument } from './access.js';
 import { requireExpiryInOrder } from './expiry.js';
 import {
@@ -14,6 +15,7 @@ import {
   findDocumentByFile,
   insertDocument,
   linkDocumentVersions,
+  listDocumentVersions,
   lockDocumentSeries,
   markDocumentDeleted,
   type NewDocument,
@@ -99,6 +101,7 @@ export async function createDocument(
   }
   const document = await addDocument(context, body);
   await recordDocumentEvent(context, document, { action: 'created' });
+  await sendExpiryReminders(context, [document.id]);
   return { document, isNew: true };
 }
 
@@ -122,6 +125,7 @@ export async function renewDocument(
     action: 'renewed',
     detail: `Added version ${version}.`,
   });
+  await sendExpiryReminders(context, [document.id]);
   return { document, isNew: true };
 }
 
@@ -144,6 +148,7 @@ export async function updateDocument(
   await attachFiles(context, { type: 'document', id, parkId }, [after.fileId]);
   const document = await saveDocument(context.db, after);
   await recordDocumentEvent(context, document, { action: 'updated', detail });
+  await sendExpiryReminders(context, [id]);
   return document;
 }
 
@@ -160,4 +165,8 @@ export async function deleteDocument(
     action: 'deleted',
     detail: options.allVersions ? 'Deleted every version.' : `Deleted version ${document.version}.`,
   });
+  const [currentVersion] = await listDocumentVersions(context.db, documentId);
+  if (currentVersion) {
+    await sendExpiryReminders(context, [currentVersion.id]);
+  }
 }

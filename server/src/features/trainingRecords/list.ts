@@ -11,7 +11,7 @@ import { getScopeValues, IS_TRAINEE_IN_SCOPE } from './trainees.js';
 const MATCHES_FILTERS = `
   ${IS_TRAINEE_IN_SCOPE}
   AND (members.id = $7 OR ($7::uuid IS NULL AND members.status <> 'removed'))
-  AND ($8::text IS NULL OR record.course ILIKE $8 OR display_name ILIKE $8)`;
+  AND ($8::text IS NULL OR matches_search(record.course || ' ' || display_name, $8))`;
 
 const SELECT_COUNTS = `
   SELECT get_expiry_status(expires_on, $6) AS status, count(*)

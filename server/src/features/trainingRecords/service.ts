@@ -6,6 +6,7 @@ import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireManager } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { requireExpiryInOrder } from '../documents/expiry.js';
+import { sendExpiryReminders } from '../notifications/expiryReminders.js';
 import { saveCertificate } from './certificates.js';
 import {
   findIdenticalTrainingRecord,
@@ -77,7 +78,9 @@ async function applyChanges(
   }
   requireExpiryInOrder(record.completedOn, record.expiresOn, FIELD_LABELS.completedOn);
   record.documentId = await saveCertificate(context, record, { certificateFileId, documentId });
-  return upsertTrainingRecord(context.db, record, context.now);
+  const savedRecord = await upsertTrainingRecord(context.db, record, context.now);
+  await sendExpiryReminders(context, [record.id]);
+  return savedRecord;
 }
 
 export async function updateTrainingRecord(

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import type { ExpiryCounts, ExpiryStatus } from '../../api/generatedApi';
+import { EXPIRY_STATUSES, EXPIRY_TONES } from '../../utils/expiry';
+import { Card } from '../common/Card';
+import { StatStrip } from '../common/StatStrip';
+
+interface ExpiryStatsProps {
+  counts: ExpiryCounts;
+  selectedStatus: ExpiryStatus | undefined;
+  onSelect(status: ExpiryStatus | undefined): void;
+}
+
+/** Three figures, each of which switches its filter on and off. */
+export function ExpiryStats({ counts, selectedStatus, onSelect }: ExpiryStatsProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <StatStrip
+        stats={EXPIRY_STATUSES.map(status => ({
+          label: t(`documents.expiry.statuses.${status}`),
+          value: counts[status],
+          tone: EXPIRY_TONES[status],
+          isSelected: status === selectedStatus,
+          onPress: () => onSelect(status === selectedStatus ? undefined : status),
+        }))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,117 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import { api, type TrainingRecord } from '../../api/generatedApi';
+import { useAllPages } from '../../hooks/useAllPages';
+import { useNow } from '../../hooks/useNow';
+import { useZodForm } from '../../hooks/useZodForm';
+import { getParkDate } from '../../utils/time';
+import { Chip } from '../common/Chip';
+import { ChipBar } from '../common/ChipBar';
+import { Notice } from '../common/Notice';
+import { toFileValue } from '../documents/documentSchemas';
+import { ExpiryField } from '../documents/ExpiryField';
+import { FileField } from '../documents/FileField';
+import { UploadProgress } from '../documents/UploadProgress';
+import { DateTimeField } from '../form/DateTimeField';
+import { FormScreen } from '../form/FormScreen';
+import { MultiSelectField } from '../form/MultiSelectField';
+import { TextField } from '../form/TextField';
+import { toMemberOption } from '../team/memberOptions';
+import { createTrainingSchema } from './trainingSchema';
+import { useSaveTraining } from './useSaveTraining';
+
+export interface TrainingPrefill {
+  /** Limits the people to choose from. */
+  parkId?: string;
+  memberId?: string;
+  course?: string;
+}
+
+interface TrainingFormProps {
+  prefill?: TrainingPrefill;
+  /** Undefined adds new training. */
+  record?: TrainingRecord;
+  onSaved(): void;
+}
+
+export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProps) {
+  const { t } = useTranslation();
+  const today = getParkDate(useNow());
+  const trainees = useAllPages(api.endpoints.listTrainees, { parkId: prefill.parkId });
+  const { saveTraining, upload, canUpload } = useSaveTraining(record, onSaved);
+  const initialMemberId = record?.memberId ?? prefill.memberId;
+  const form = useZodForm({
+    schema: createTrainingSchema(today),
+    defaultValues: {
+      memberIds: initialMemberId ? [initialMemberId] : [],
+      course: record?.course ?? prefill.course ?? '',
+      completedOn: record?.completedOn ?? today,
+      expiresOn: record?.expiresOn ?? null,
+      file: record?.certificate ? toFileValue(record.certificate) : null,
+    },
+    onSubmit: saveTraining,
+  });
+  const { control } = form;
+  const [memberIds, course, file] = useWatch({ control, name: ['memberIds', 'course', 'file'] });
+  const isGroup = memberIds.length > 1 && !file;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(record ? 'training.form.editTitle' : 'training.add')}
+      subtitle={record?.memberName}
+      submitLabel={t('training.form.save')}
+      footer={upload.isUploading && <UploadProgress upload={upload} />}
+    >
+      {!record && (
+        <MultiSelectField
+          control={control}
+          name="memberIds"
+          label={t('training.form.people')}
+          placeholder={t('training.form.peoplePlaceholder')}
+          hint={trainees.error && !trainees.data ? getErrorMessage(trainees.error) : undefined}
+          options={trainees.data?.items.map(toMemberOption) ?? []}
+        />
+      )}
+      <View className="gap-2.5">
+        <TextField
+          control={control}
+          name="course"
+          label={t('training.form.course')}
+          enterKeyHint="done"
+        />
+        <ChipBar>
+          {t('training.form.suggestions', { returnObjects: true }).map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={suggestion === course}
+              onPress={() =>
+                form.setValue('course', suggestion, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          ))}
+        </ChipBar>
+      </View>
+      <DateTimeField
+        control={control}
+        name="completedOn"
+        mode="date"
+        label={t('training.form.completedOn')}
+      />
+      <ExpiryField control={control} name="expiresOn" startName="completedOn" isOptional />
+      {isGroup && <Notice icon="lock-outline" message={t('training.form.certificatesLater')} />}
+      {!isGroup && canUpload && (
+        <FileField
+          control={control}
+          name="file"
+          label={t('training.certificate.title')}
+          hint={t('training.certificate.privacy')}
+          isOptional
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+import { t } from '../i18n';
+import { useAppDispatch } from '../store/hooks';
+import { DeviceError } from '../sync/DeviceError';
+import { isStagedName } from '../sync/stagedNames';
+import { uploadStagedFile } from '../sync/uploads';
+import { useIsOnline } from './useIsOnline';
+
+export type FileUpload = ReturnType<typeof useFileUpload>;
+
+/** Uploads a form's file with progress. Leaving the form cancels it. */
+export function useFileUpload() {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const [isUploading, setIsUploading] = useState(false);
+  const [progress, setProgress] = useState(0);
+  const abortController = useRef<AbortController>(undefined);
+
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  /** Resolves a staged name or a file id to a file id, or to undefined if it was cancelled. */
+  async function uploadFile(parkId: string, name: string): Promise<string | undefined> {
+    if (!isStagedName(name)) {
+      return name;
+    }
+    if (!isOnline) {
+      throw new DeviceError(t('documents.file.notUploaded'));
+    }
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    setProgress(0);
+    setIsUploading(true);
+    try {
+      return await dispatch(uploadStagedFile({ parkId, name, signal, onProgress: setProgress }));
+    } catch (error) {
+      if (signal.aborted) {
+        return undefined;
+      }
+      throw error;
+    } finally {
+      setIsUploading(false);
+    }
+  }
+
+  return {
+    uploadFile,
+    cancelUpload: () => abortController.current?.abort(),
+    isUploading,
+    progress,
+  };
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../../api/generatedApi';
+import { SearchableScreen } from '../../components/documents/SearchableScreen';
+import { TrainingList } from '../../components/training/TrainingList';
+import { useAllPages } from '../../hooks/useAllPages';
+import { useMembership, usePark } from '../../hooks/useMembership';
+import { useSelectedPark } from '../../hooks/useSelectedPark';
+import type { ScreenProps } from '../../navigation/types';
+
+export function TrainingScreen({ route }: ScreenProps<'Training'>) {
+  const { t } = useTranslation();
+  const { member, isManager } = useMembership();
+  const routePark = usePark(route.params?.parkId);
+  const selectedPark = useSelectedPark();
+  const memberId = isManager ? route.params?.memberId : member.id;
+  const parkId = memberId ? undefined : (routePark ?? selectedPark)?.id;
+  const trainees = useAllPages(api.endpoints.listTrainees, { parkId }).data?.items;
+  const holderName = trainees?.find(trainee => trainee.id === memberId)?.displayName ?? '';
+  return (
+    <SearchableScreen
+      title={t(memberId === member.id ? 'training.ownTitle' : 'training.title')}
+      subtitle={memberId ? holderName : routePark?.name}
+      searchLabel={t('training.search')}
+    >
+      {search => <TrainingList scope={{ parkId, memberId }} search={search} />}
+    </SearchableScreen>
+  );
+}
