@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { type Park, useDeleteParkMutation } from '../../api/generatedApi';
 import type { SheetController } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showSuccessToast } from '../../utils/toast';
-import { parkSchema } from '../../utils/validation';
 import { AppText } from '../common/AppText';
 import { ConnectionNotice } from '../common/ConnectionNotice';
 import { IconTile } from '../common/IconTile';
@@ -12,14 +12,24 @@ import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 
-const confirmationSchema = parkSchema.pick({ name: true });
+/** Drops case, accents, spaces and punctuation, which phone keyboards change while typing. */
+function normalizeName(name: string): string {
+  return name.normalize('NFD').replace(/\W/g, '').toLowerCase();
+}
 
 export function DeleteParkSheet({ sheet, park }: { sheet: SheetController; park: Park }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [deletePark] = useDeleteParkMutation();
   const form = useZodForm({
-    schema: confirmationSchema,
+    schema: z.object({
+      name: z
+        .string()
+        .refine(
+          name => normalizeName(name) === normalizeName(park.name),
+          t('parks.delete.mismatch'),
+        ),
+    }),
     defaultValues: { name: '' },
     async onSubmit({ name }) {
       await deletePark({ id: park.id, name }).unwrap();

@@ -29,9 +29,11 @@ export function ApproveButton({ assessment }: { assessment: RiskAssessment }) {
     schema: z.object({ reviewOn: createReviewDateSchema(getNow) }),
     defaultValues: {},
     async onSubmit({ reviewOn }) {
+      // The content is sent too, so that the approval covers exactly what is on screen.
+      const { id, title, hazards } = assessment;
       await updateAssessment({
-        id: assessment.id,
-        body: { status: 'approved', reviewOn },
+        id,
+        body: { title, hazards, reviewOn, status: 'approved' },
       }).unwrap();
       sheet.closeThen(() => showSuccessToast(t('risk.approval.done')));
     },

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useParkMembers } from '../../hooks/useParkMembers';
 import { useAppSelector } from '../../store/hooks';
 import { selectParkWork } from '../../sync/parkWork/selectors';
-import { IconTile } from '../common/IconTile';
 import type { BoundFieldProps } from '../form/Field';
 import { SelectField } from '../form/SelectField';
-import { toMemberOption } from './memberOptions';
+import { toAssigneeOptions } from './memberOptions';
 
 interface AssigneeFieldProps<Values extends FieldValues> extends Omit<
   BoundFieldProps<Values>,
@@ -26,16 +25,10 @@ export function AssigneeField<Values extends FieldValues>({
   const loadedMembers = useParkMembers(parkId);
   const prefetchedMembers = useAppSelector(state => selectParkWork(state, parkId)?.members);
   const members = loadedMembers.length > 0 ? loadedMembers : (prefetchedMembers ?? []);
-  const unassignedOption = {
-    value: null,
-    label: t('team.assignee.unassigned'),
-    description: t('team.assignee.unassignedHint'),
-    leading: <IconTile icon="account-group-outline" />,
-  };
   return (
     <SelectField
       label={label ?? t('team.assignee.label')}
-      options={[unassignedOption, ...members.map(toMemberOption)]}
+      options={toAssigneeOptions(members)}
       {...props}
     />
   );

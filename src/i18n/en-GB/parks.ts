@@ -14,7 +14,7 @@ export const parks = {
   },
   add: { action: 'Add park', title: 'Add a park', done: '{{name}} added' },
   edit: { title: 'Edit park', action: 'Save changes', done: '{{name}} saved' },
-  sections: { details: 'Details', checks: 'Checks and modules', team: 'Who works here' },
+  sections: { checks: 'Checks and modules', team: 'Who works here' },
   links: {
     modules: 'Modules',
     closedPeriods: 'Closed periods',
@@ -28,6 +28,7 @@ export const parks = {
     message:
       'Its checks and reminders stop, and nobody will see its records, jobs or documents. Closed incidents are kept for admins. This can’t be undone.',
     label: 'Type the park’s name to confirm',
+    mismatch: 'That doesn’t match the park’s name.',
     confirm: 'Delete this park',
     done: '{{name}} deleted',
   },

@@ -31,9 +31,9 @@ export const team = {
     message: 'People who leave appear here, ready to be invited back next season.',
   },
   roleDescriptions: {
-    staff: 'Completes checks, and reports incidents and faults',
-    manager: 'Schedules checks, reviews incidents and keeps documents',
-    admin: 'Runs every park, the team and the organisation',
+    staff: 'Signs off checks and reports incidents',
+    manager: 'Schedules checks and reviews incidents',
+    admin: 'Manages every park and the team',
   },
   fields: {
     email: 'E-mail address',

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { api, type Park } from '../../api/generatedApi';
 import { ActionMenu } from '../../components/common/ActionMenu';
-import { DetailRow } from '../../components/common/DetailRow';
 import { DetailSkeleton } from '../../components/common/DetailSkeleton';
 import { GroupedList } from '../../components/common/GroupedList';
 import { QueryView } from '../../components/common/QueryView';
-import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { DeleteParkSheet } from '../../components/parks/DeleteParkSheet';
+import { ParkProfileCard } from '../../components/parks/ParkProfileCard';
 import { ParkSettingsLinks } from '../../components/parks/ParkSettingsLinks';
 import { MemberRow } from '../../components/team/MemberRow';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -46,14 +45,7 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
   function renderDetails(park: Park) {
     return (
       <>
-        <SectionHeading
-          title={t('parks.sections.details')}
-          action={isAdmin ? { label: t('common.actions.edit'), onPress: openEditor } : undefined}
-        />
-        <RowGroup>
-          <DetailRow label={t('common.parkName')} value={park.name} />
-          <DetailRow label={t('common.postcode')} value={park.postcode} />
-        </RowGroup>
+        <ParkProfileCard park={park} onEdit={isAdmin ? openEditor : undefined} />
         <SectionHeading title={t('parks.sections.checks')} />
         <ParkSettingsLinks park={park} />
       </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, type ListRiskAssessmentsApiResponse } from '../../api/generatedApi';
 import { Card } from '../../components/common/Card';
@@ -16,7 +15,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { StatStrip } from '../../components/common/StatStrip';
 import { ParkSwitcher } from '../../components/parks/ParkSwitcher';
 import { AssessmentRow } from '../../components/risk/AssessmentRow';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useListFilters } from '../../hooks/useListFilters';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -33,6 +32,8 @@ const FILTER_ARGS = {
 
 const FILTERS = ['all', 'overdue', 'dueSoon', 'draft', 'approved'] as const;
 
+type Filter = (typeof FILTERS)[number];
+
 const COUNTED_FILTERS = [
   { value: 'overdue', tone: 'danger' },
   { value: 'dueSoon', tone: 'warning' },
@@ -47,20 +48,18 @@ export function RiskAssessmentsScreen({ navigation, route }: ScreenProps<'RiskAs
   const parkId = route.params?.parkId ?? selectedPark?.id;
   const park = usePark(parkId);
   const canSwitchPark = !route.params?.parkId && parks.length > 1;
-  const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<keyof typeof FILTER_ARGS>('all');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { filters, isFiltered, searchText, setSearchText, changeFilters, clearFilters } =
+    useListFilters<{ search?: string; chip?: Filter }>();
+  const { search, chip: filter = 'all' } = filters;
   const query = usePagedQuery(api.endpoints.listRiskAssessments, {
     parkId,
     search,
     ...FILTER_ARGS[filter],
   });
-  const isFiltered = filter !== 'all' || search !== undefined;
   const isEmpty = !isFiltered && query.data?.items.length === 0;
 
-  function clearFilters() {
-    setFilter('all');
-    setSearchText('');
+  function setFilter(value: Filter) {
+    changeFilters({ chip: value === 'all' ? undefined : value });
   }
 
   function renderCounts(counts: ListRiskAssessmentsApiResponse['counts']) {

@@ -16,6 +16,7 @@ import { useDraftAutosave } from '../../hooks/useDraftAutosave';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
+import { pickChangedFields } from '../../utils/changes';
 import { getNextReviewDate } from '../../utils/risk';
 import { showSuccessToast } from '../../utils/toast';
 
@@ -46,15 +47,27 @@ export function useAssessmentEditor({ navigation, route: { params } }: EditorScr
     ['riskAssessment', assessment?.id, copySource?.id, params.parkId].join(':'),
   );
 
+  function sendValues(
+    { parkId, ...content }: AssessmentFormValues,
+    status: RiskAssessment['status'],
+  ) {
+    if (!assessment) {
+      return createAssessment({ body: { ...content, parkId, status } });
+    }
+    // An approval sends every field, so that it never signs off a colleague's concurrent edit.
+    const changes =
+      status === 'approved'
+        ? content
+        : pickChangedFields<Partial<RiskAssessment>>(assessment, content);
+    return updateAssessment({ id: assessment.id, body: { ...changes, status } });
+  }
+
   const form = useZodForm({
     schema: createAssessmentFormSchema(getNow),
     defaultValues: localDraft.initialValues ?? getInitialValues(params, getNow()),
-    async onSubmit({ parkId, ...content }) {
+    async onSubmit(values) {
       const status = requestedStatus.current;
-      const request = assessment
-        ? updateAssessment({ id: assessment.id, body: { ...content, status } })
-        : createAssessment({ body: { ...content, parkId, status } });
-      const { id } = await request.unwrap();
+      const { id } = await sendValues(values, status).unwrap();
       await localDraft.discard();
       showSuccessToast(t(status === 'draft' ? 'risk.editor.draftSaved' : 'risk.approval.done'));
       if (assessment) {
