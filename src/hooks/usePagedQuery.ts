@@ -4,6 +4,7 @@ import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { useSavedResponse } from './useSavedResponse';
 
 export interface PagedQueryResult<Data> extends QueryResult<Data> {
+  hasNextPage: boolean;
   isFetchingNextPage: boolean;
   /** Does nothing on the last page or while a request is running. */
   fetchNextPage(): void;
@@ -25,6 +26,7 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   return {
     ...result,
     data,
+    hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     refetch: query.refetch,
     fetchNextPage() {
