@@ -7,7 +7,7 @@ export const tasks = {
   search: 'Search by asset or check',
   due: 'Due {{time}}',
   doneAt: 'Done {{time}}',
-  assignedToYou: 'You',
+  assignedToYou: 'Yours',
   progress: {
     done_one: '{{doneCount, number}} of {{count}} check done',
     done_other: '{{doneCount, number}} of {{count, number}} checks done',

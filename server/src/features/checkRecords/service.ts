@@ -5,6 +5,8 @@ import type { ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
 import { insertNotifications } from '../notifications/queries.js';
 import { listParkManagers } from '../notifications/recipients.js';
+import { lockParkSchedule } from '../scheduling/queries.js';
+import { reconcileTasks } from '../scheduling/service.js';
 import { formatCheckLabel, formatDateAtTime } from '../tasks/messages.js';
 import { reopenTask } from '../tasks/queries.js';
 import { findCheckRecord, findCheckRecordByClientId, markCheckRecordDeleted } from './queries.js';
@@ -87,6 +89,19 @@ export async function submitCheckRecord(context: ActorContext, body: CreateCheck
     : { record: requireVisible(actor, await findEarlierRecord(), 'record'), isCreated: false };
 }
 
+/** Reconciling removes the task again if it is a future one that its schedule no longer has. */
+async function reopenRecordTask({ db, now }: ActorContext, record: CheckRecord) {
+  const { parkId, taskId, templateId } = record;
+  if (!taskId) {
+    return;
+  }
+  await lockParkSchedule(db, parkId);
+  await reopenTask(db, taskId);
+  if (templateId) {
+    await reconcileTasks(db, parkId, now, [templateId]);
+  }
+}
+
 export async function deleteCheckRecord(context: ActorContext, recordId: string): Promise<void> {
   const { db, actor } = context;
   const record = requireVisible(actor, await findCheckRecord(db, recordId), 'record');
@@ -94,9 +109,7 @@ export async function deleteCheckRecord(context: ActorContext, recordId: string)
   if (!(await markCheckRecordDeleted(context, recordId))) {
     return;
   }
-  if (record.taskId) {
-    await reopenTask(db, record.taskId);
-  }
+  await reopenRecordTask(context, record);
   await recordCheckEvent(context, record, {
     action: 'deleted',
     detail: `Signed off by ${record.completedByName} on ${formatDateAtTime(record.completedAt)}.`,

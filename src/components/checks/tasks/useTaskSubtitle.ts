@@ -40,7 +40,7 @@ export function useTaskSubtitle(task: LocalTask, options: TaskRowOptions): strin
   }
   return joinDetails(
     location,
-    dueTime || (itemCount > 0 && t('tasks.itemCount', { count: itemCount })),
+    dueTime || (itemCount > 0 && !task.assigneeId && t('tasks.itemCount', { count: itemCount })),
     !task.templateId && t('tasks.oneOff'),
     task.assigneeId === member.id ? t('tasks.assignedToYou') : task.assigneeName,
   );

@@ -19,7 +19,7 @@ export function TodayEmptyState({
   const navigation = useNavigation();
   const { isManager } = useMembership();
   if (filter.searchText) {
-    return <NoResults />;
+    return <NoResults onClear={() => onFilterChange({})} />;
   }
   if (filter.isMineOnly) {
     return (

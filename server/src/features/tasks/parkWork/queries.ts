@@ -9,6 +9,7 @@ import type { MemberSummary, ParkProgress, TemplateSummary, TemplateVersion } fr
 /** Today and the seven days after it. */
 const WINDOW_DAY_COUNT = 8;
 const MAX_OVERDUE_TASK_COUNT = 500;
+const MAX_PENDING_XID_COUNT = 32;
 
 // The reference data of the park in $1.
 const SELECT_TEMPLATES = `
@@ -32,18 +33,24 @@ const IS_HELD_BY_PHONES = `
     WHERE id = tasks.template_id AND park_id = $2
       AND recurrence = 'daily' AND recurrence_interval = 1))`;
 
-/** Every change that a later statement cannot see has a transaction id of `oldestXid` or more. */
+/**
+ * `pendingXids` lists the transactions that have not committed yet, in ascending order. The last
+ * one also stands for every later transaction.
+ */
 export function getSyncState(db: Database, parkId: string, now: Date) {
   const referenceTexts = [SELECT_TEMPLATES, SELECT_ASSETS, SELECT_MEMBERS].map(
     select => `ARRAY(SELECT entity::text FROM (${select}) AS entity)`,
   );
-  return queryRow<{ referenceHash: string; oldestXid: string; overdueCount: number }>(
+  return queryRow<{ referenceHash: string; pendingXids: string[]; overdueCount: number }>(
     db,
-    `SELECT md5(concat($1::uuid, $3::text, ${referenceTexts.join(', ')})) AS reference_hash,
-       pg_snapshot_xmin(pg_current_snapshot())::text AS oldest_xid,
+    `SELECT md5(concat($1::uuid, $3::text, pg_postmaster_start_time(), ${referenceTexts.join()}))
+         AS reference_hash,
+       ARRAY(SELECT pg_snapshot_xip(pg_current_snapshot())
+             UNION ALL SELECT pg_snapshot_xmax(pg_current_snapshot())
+             ORDER BY 1 LIMIT $4)::text[] AS pending_xids,
        (SELECT count(*) FROM tasks WHERE park_id = $1 AND status = 'open' AND due_at < $2)
          AS overdue_count`,
-    [parkId, now, getParkDate(now)],
+    [parkId, now, getParkDate(now), MAX_PENDING_XID_COUNT],
   );
 }
 
@@ -76,16 +83,18 @@ export function listSnapshotTasks(db: Database, parkId: string, now: Date) {
   );
 }
 
+/** Returns the tasks changed by `xids`, which are the `pendingXids` of an earlier sync. */
 export function listChangedTasks(
   db: Database,
-  { parkId, sinceXid, limit }: { parkId: string; sinceXid: string; limit: number },
+  { parkId, xids, limit }: { parkId: string; xids: string[]; limit: number },
   now: Date,
 ) {
   return queryRows<Task>(
     db,
     `SELECT ${TASK_COLUMNS} FROM tasks
-     WHERE park_id = $2 AND changed_xid >= $4 AND ${IS_HELD_BY_PHONES} LIMIT $5`,
-    [now, parkId, getStartOfDay(now, WINDOW_DAY_COUNT), sinceXid, limit],
+     WHERE park_id = $2 AND (changed_xid = ANY ($4) OR changed_xid >= $5) AND ${IS_HELD_BY_PHONES}
+     LIMIT $6`,
+    [now, parkId, getStartOfDay(now, WINDOW_DAY_COUNT), xids, xids.at(-1), limit],
   );
 }
 

@@ -5,8 +5,8 @@ import { checkItemSchema, checkTemplateSchema } from '../../checkTemplates/schem
 import { memberSchema } from '../../members/schemas.js';
 import { taskSchema } from '../schemas.js';
 
-/** "<hash of the park date and reference data>.<transaction id>" */
-const SYNC_TOKEN_PATTERN = /^[\da-f]{32}\.[1-9]\d{0,18}$/;
+/** A hash of the park date and reference data, then transaction ids, joined by full stops. */
+const SYNC_TOKEN_PATTERN = /^[\da-f]{32}(\.[1-9]\d{0,18}){1,100}$/;
 
 export const parkWorkQuerySchema = z.object({
   parkId: idSchema,

@@ -22,21 +22,21 @@ async function listUsedVersions(db: Database, tasks: Task[], templates: Template
 
 /**
  * Returns the tasks changed since `syncToken`. Returns a snapshot instead without a token, on a
- * new park day, and after a change to the park's templates, assets or members.
+ * new park day, after a change to the park's templates, assets or members, and after a database
+ * restart, because a restored database reuses transaction ids.
  */
 export async function getParkWorkUpdate(
   db: Database,
   { parkId, syncToken = '' }: ParkWorkQuery,
   now: Date,
 ): Promise<ParkWorkUpdate> {
-  const { referenceHash, oldestXid, overdueCount } = await getSyncState(db, parkId, now);
-  const state = { syncToken: `${referenceHash}.${oldestXid}`, syncedAt: now, overdueCount };
+  const { referenceHash, pendingXids, overdueCount } = await getSyncState(db, parkId, now);
+  const state = { syncToken: [referenceHash, ...pendingXids].join('.'), syncedAt: now, overdueCount };
 
-  const [previousHash, sinceXid = '0'] = syncToken.split('.');
-  // Transaction ids run backwards only if the database was restored from a dump.
-  if (previousHash === referenceHash && BigInt(sinceXid) <= BigInt(oldestXid)) {
+  const [previousHash, ...xids] = syncToken.split('.');
+  if (previousHash === referenceHash) {
     const limit = MAX_CHANGED_TASK_COUNT;
-    const tasks = await listChangedTasks(db, { parkId, sinceXid, limit }, now);
+    const tasks = await listChangedTasks(db, { parkId, xids, limit }, now);
     if (tasks.length < limit) {
       const unfinishedTasks = tasks.filter(task => task.status !== 'done');
       return { ...state, tasks, versions: await listUsedVersions(db, unfinishedTasks) };
