@@ -6,7 +6,10 @@ import { filterByKind, isNewerThan, selectOutboxItems } from '../sync/selectors'
 import type { ItemKind, OutboxItem } from '../sync/types';
 import type { QueryResult } from './useApiQuery';
 
-type ListQuery = Pick<QueryResult<{ items: { clientId: string }[] }>, 'data' | 'fetchedAt'>;
+type ListQuery = Pick<
+  QueryResult<{ items: { clientId: string }[] }>,
+  'data' | 'fetchedAt' | 'isFetching'
+>;
 
 /** Returns the items of `kind` that data requested at `fetchedAt` may lack, newest first. */
 export function useOutboxItems<Kind extends ItemKind>(kind: Kind, fetchedAt: number | undefined) {
@@ -19,13 +22,18 @@ export function useOutboxItems<Kind extends ItemKind>(kind: Kind, fetchedAt: num
 /** Returns the items of `kind` to show in addition to a list's `data.items`, newest first. */
 export function useUnlistedItems<Kind extends ItemKind>(
   kind: Kind,
-  { data, fetchedAt }: ListQuery,
+  { data, fetchedAt, isFetching }: ListQuery,
 ) {
   const items = useOutboxItems(kind, fetchedAt);
+  const isFirstLoad = !data && isFetching;
   return useMemo(() => {
+    if (isFirstLoad) {
+      // The response will hold the sent items, in their current state.
+      return items.filter(item => item.status !== 'sent');
+    }
     const listedIds = new Set(data?.items.map(listedItem => listedItem.clientId));
     return items.filter(item => !listedIds.has(item.clientId));
-  }, [items, data]);
+  }, [items, data, isFirstLoad]);
 }
 
 /** Returns one item, which gains its `result` when it is sent. */

@@ -42,6 +42,10 @@ function getEndpointArgs(
   }
 }
 
+export function requestHealth() {
+  return api.endpoints.getHealth.initiate(undefined, { forceRefetch: true, subscribe: false });
+}
+
 export function getInvalidatedTags(kind: ItemKind): CacheTag[] {
   return getEndpointDefinition(ENDPOINT_NAMES[kind]).invalidatesTags;
 }

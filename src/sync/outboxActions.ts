@@ -19,6 +19,7 @@ export function submitItem(submission: Submission, draft?: Draft): AppThunk<Prom
       clientId,
       status: 'waiting',
       submittedAt: getServerNow(getState()).getTime(),
+      clockOffsetMs: getState().device.clockOffsetMs,
       fileIds: {},
       isOutcomeUnknown: false,
     };

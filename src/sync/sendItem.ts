@@ -1,6 +1,7 @@
 import { type ApiError, isApiError } from '../api/errors';
 import { uploadProgressed } from '../store/slices/outboxSlice';
 import type { AppThunk } from '../store/store';
+import { correctFutureTime } from './clockCorrection';
 import { updateEntry } from './entryStorage';
 import { postItem } from './itemRequests';
 import { acknowledgeItem } from './sentItems';
@@ -63,6 +64,20 @@ function deliverItem(item: OutboxItem): AppThunk<Promise<void>> {
   };
 }
 
+/** Resolves to an amended item to send at once, or to undefined if only the user can act. */
+function amendRefusedItem(
+  item: OutboxItem,
+  refusal: ApiError,
+): AppThunk<Promise<OutboxItem | undefined>> {
+  return async dispatch => {
+    if (refusal.code === 'file_missing' && Object.keys(item.fileIds).length > 0) {
+      // The server deletes uploads that stay unattached, and the staged copies are still here.
+      return { ...item, fileIds: {} };
+    }
+    return dispatch(correctFutureTime(item, refusal));
+  };
+}
+
 /** Resolves when `item` is acknowledged or refused. Rejects if it must be tried again. */
 export function sendItem(item: OutboxItem): AppThunk<Promise<void>> {
   return async dispatch => {
@@ -70,22 +85,23 @@ export function sendItem(item: OutboxItem): AppThunk<Promise<void>> {
     try {
       await dispatch(deliverItem(item));
     } catch (error) {
+      if (isApiError(error) && error.code !== 'unreachable') {
+        // The server rolled this attempt back; only an earlier one can have been stored.
+        await dispatch(updateDelivery(clientId, { isOutcomeUnknown }));
+      }
       if (!isRefusal(error)) {
-        if (isApiError(error) && error.code !== 'unreachable') {
-          // The server rolled this attempt back; only an earlier one can have been stored.
-          await dispatch(updateDelivery(clientId, { isOutcomeUnknown }));
-        }
         throw error;
       }
-      if (error.code === 'file_missing' && Object.keys(item.fileIds).length > 0) {
-        // The server deletes uploads that stay unattached, and the staged copies are still here.
-        await dispatch(updateDelivery(clientId, { fileIds: {} }));
-        await dispatch(sendItem({ ...item, fileIds: {} }));
-      } else {
-        await dispatch(
-          updateDelivery(clientId, { status: 'refused', refusal: error, isOutcomeUnknown: false }),
-        );
-      }
+      const amendedItem = await dispatch(amendRefusedItem(item, error));
+      await dispatch(
+        amendedItem
+          ? sendItem(amendedItem)
+          : updateDelivery(clientId, {
+              status: 'refused',
+              refusal: error,
+              isOutcomeUnknown: false,
+            }),
+      );
     }
   };
 }

@@ -1,8 +1,8 @@
-import { api } from '../api/generatedApi';
 import { selectIsForeground, selectIsOnline } from '../store/selectors';
 import { backoffsReset, probeFinished } from '../store/slices/outboxSlice';
 import type { AppStore, AppThunk } from '../store/store';
 import { restoreEntries } from './entryStorage';
+import { requestHealth } from './itemRequests';
 import { observeStore } from './observeStore';
 import { selectHasWaitingItems } from './selectors';
 import { evictSentItems } from './sentItems';
@@ -19,9 +19,7 @@ function probeStorageAndServer(): AppThunk<Promise<boolean>> {
       return true;
     }
     // Probing with an item would make its outcome unknown, and so read-only.
-    const { isSuccess } = await dispatch(
-      api.endpoints.getHealth.initiate(undefined, { forceRefetch: true, subscribe: false }),
-    );
+    const { isSuccess } = await dispatch(requestHealth());
     dispatch(probeFinished(isSuccess));
     return isSuccess;
   };

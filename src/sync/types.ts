@@ -55,6 +55,8 @@ export interface DeliveryState {
   status: 'waiting' | 'refused' | 'sent';
   /** Epoch milliseconds on the server's clock. */
   submittedAt: number;
+  /** The offset from the server's clock that the form's times were based on. */
+  clockOffsetMs: number;
   /** The file id of each photo uploaded so far, by staged name. */
   fileIds: Record<string, string>;
   /** True once a request may have reached the server unanswered. The item is then read-only. */

@@ -30,6 +30,8 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
         photoIds={photoIds}
         onRemove={removedId => onChange(photoIds.filter(photoId => photoId !== removedId))}
       />
+      {/* Above the buttons, because a form's footer can hide whatever is below them. */}
+      <PickerNotice picker={picker} />
       {remainingCount > 0 && (
         <View className="flex-row flex-wrap gap-2">
           <Button
@@ -53,7 +55,6 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
           {t('photos.limitReached', { maxCount })}
         </AppText>
       )}
-      <PickerNotice picker={picker} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
 import { RefusalActions } from './RefusalActions';
 import { SendProgress } from './SendProgress';
+import { useOpenItem } from './useOpenItem';
 
 interface OutboxRowProps {
   item: OutboxItem;
@@ -20,12 +21,14 @@ interface OutboxRowProps {
 
 export function OutboxRow({ item, now, onDiscard }: OutboxRowProps) {
   const { t } = useTranslation();
+  const openItem = useOpenItem(item);
   const photoCount = findStagedNames(item.body).length;
   return (
     <View>
       <ListRow
         title={item.title}
         subtitle={item.subtitle}
+        onPress={openItem}
         leading={<ModuleIllustration moduleKey={item.moduleKey} size={44} />}
         badge={
           item.status === 'sent' && (

@@ -16,7 +16,7 @@ export const sync = {
     title_one: '{{count}} item is safe on this phone',
     title_other: '{{count}} items are safe on this phone',
     waiting: 'Work is sent automatically while the app is open and you have signal.',
-    refused: 'Nothing is removed until you choose what to do.',
+    refused: 'Nothing is removed unless you say so.',
   },
   kinds: { checkRecord: 'Check', skip: 'Skipped check', incident: 'Incident', job: 'Job' },
   states: {
