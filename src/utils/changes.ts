@@ -1,6 +1,6 @@
 /** Returns the fields of `after` whose JSON differs from that in `before`, as a PATCH body. */
 export function pickChangedFields<Fields extends object>(
-  before: Fields,
+  before: NoInfer<Fields>,
   after: Fields,
 ): Partial<Fields> {
   const changes: Partial<Fields> = {};

@@ -33,3 +33,19 @@ export async function createTemplateFixture(client, overrides) {
     .expect(201);
   return { template, tasks: await listTemplateTasks(template.id) };
 }
+
+/** Creates "Hot tub 1" to "Hot tub `count`" and returns their ids. */
+export async function createHotTubs(client, parkId, count) {
+  const { body } = await client
+    .post('/assets/batch')
+    .send({
+      parkId,
+      moduleKey: 'pool_hottub',
+      type: 'Hot tub',
+      namePrefix: 'Hot tub',
+      firstNumber: 1,
+      lastNumber: count,
+    })
+    .expect(201);
+  return body.items.map(asset => asset.id);
+}

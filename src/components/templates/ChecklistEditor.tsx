@@ -6,18 +6,16 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
-import { ItemFields } from './ItemFields';
+import { ItemFields, type ItemFieldsProps } from './ItemFields';
 import { ItemRow } from './ItemRow';
 import { ReorderRow } from './ReorderRow';
-import {
-  createBlankItem,
-  MAX_ITEM_COUNT,
-  type TemplateControl,
-  toCheckItem,
-} from './templateFormSchema';
+import { createBlankItem, MAX_ITEM_COUNT, toCheckItem } from './templateFormSchema';
 
 /** Shows each item as a row that expands into its fields. Blank and invalid items stay expanded. */
-export function ChecklistEditor({ control }: { control: TemplateControl }) {
+export function ChecklistEditor({
+  control,
+  trigger,
+}: Pick<ItemFieldsProps, 'control' | 'trigger'>) {
   const { t } = useTranslation();
   const { fields, append, remove, move } = useFieldArray({ control, name: 'items' });
   const itemValues = useWatch({ control, name: 'items' });
@@ -58,6 +56,7 @@ export function ChecklistEditor({ control }: { control: TemplateControl }) {
           key={key}
           control={control}
           index={index}
+          trigger={trigger}
           autoFocus={index > 0 && item.label === ''}
           onRemove={rows.length > 1 ? () => remove(index) : undefined}
         />

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFormState, type UseFormTrigger, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { IconButton } from '../common/IconButton';
@@ -7,13 +7,14 @@ import { TextLink } from '../common/TextLink';
 import { TextField } from '../form/TextField';
 import { ItemKindField } from './ItemKindField';
 import { ItemOptionFields } from './ItemOptionFields';
-import type { TemplateControl } from './templateFormSchema';
+import type { TemplateControl, TemplateValues } from './templateFormSchema';
 
 /** A limit can be negative, and the decimal keypad has no minus sign. */
 const LIMIT_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface ItemFieldsProps {
+export interface ItemFieldsProps {
   control: TemplateControl;
+  trigger: UseFormTrigger<TemplateValues>;
   index: number;
   autoFocus: boolean;
   /** Omitted for the only item of a checklist. */
@@ -21,12 +22,21 @@ interface ItemFieldsProps {
 }
 
 /** The expanded editor of the checklist item at `index`. */
-export function ItemFields({ control, index, autoFocus, onRemove }: ItemFieldsProps) {
+export function ItemFields({ control, trigger, index, autoFocus, onRemove }: ItemFieldsProps) {
   const { t } = useTranslation();
   const item = useWatch({ control, name: `items.${index}` });
+  const { errors } = useFormState({ control, name: `items.${index}.max` });
+  const hasMaxError = errors.items?.[index]?.max !== undefined;
   const [areOptionsVisible, setAreOptionsVisible] = useState(
     item.unit !== '' || item.guidance !== '' || item.allowNotApplicable || !item.expectedValue,
   );
+
+  // The order error is shown on the maximum, but changing the minimum can also correct it.
+  useEffect(() => {
+    if (hasMaxError) {
+      trigger(`items.${index}.max`);
+    }
+  }, [trigger, index, hasMaxError, item.min]);
 
   return (
     <View className="gap-3 p-4 pb-1">

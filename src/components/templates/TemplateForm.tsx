@@ -104,7 +104,7 @@ export function TemplateForm({
         placeholder={t('templates.editor.titlePlaceholder')}
         enterKeyHint="next"
       />
-      <ChecklistEditor control={form.control} />
+      <ChecklistEditor control={form.control} trigger={form.trigger} />
       <ScheduleFields control={form.control} assets={assets} editedTemplate={editedTemplate} />
       <TemplateOptions
         control={form.control}

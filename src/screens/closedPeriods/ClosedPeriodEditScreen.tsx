@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateClosedPeriodMutation,
@@ -47,6 +48,15 @@ export function ClosedPeriodEditScreen({ navigation, route }: ScreenProps<'Close
     },
   });
   const { startsOn, endsOn } = form.watch();
+  const { trigger } = form;
+
+  // The order error is shown on the last day, so changing the first day revalidates it.
+  useEffect(() => {
+    if (endsOn !== '') {
+      trigger('endsOn');
+    }
+  }, [trigger, startsOn, endsOn]);
+
   const summary =
     startsOn !== '' && startsOn <= endsOn
       ? t('closedPeriods.summary', {

@@ -120,8 +120,8 @@ export function getFirstDueAtAfter(schedule: Schedule, date: string): Date {
   return occurrence?.dueAt ?? getFirstDueAtAfter(schedule, lastDate);
 }
 
-/** True if a check scheduled on or before `today` is waiting for the park to reopen. */
+/** True if a check scheduled on or before `today` has been deferred to `today` or later. */
 export function hasDeferredCheck(schedule: Schedule, today: string): boolean {
   const dates = listScheduledDates(schedule, getPreviousScheduledDate(schedule, today), today);
-  return listDeferredDates(schedule, dates).some(date => date > today);
+  return listDeferredDates(schedule, dates).some(date => date >= today);
 }
