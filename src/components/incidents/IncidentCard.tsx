@@ -5,6 +5,7 @@ import { formatDateTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { Notice } from '../common/Notice';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { IncidentBadges } from './IncidentBadges';
 import { SEVERITY_TONES, TYPE_ICONS } from './incidentOptions';
@@ -33,6 +34,9 @@ export function IncidentCard({
         {incident.description}
       </AppText>
       <PhotoGallery photoIds={incident.photoIds} />
+      {incident.status === 'closed' && incident.closureNote !== null && (
+        <Notice tone="success" title={t('incidents.close.label')} message={incident.closureNote} />
+      )}
       {children}
     </Card>
   );

@@ -1,0 +1,75 @@
+export function buildIncident(overrides = {}) {
+  return {
+    id: 'incident-1',
+    parkId: 'park-1',
+    parkName: 'Birch Park',
+    type: 'injury',
+    occurredAt: '2027-07-15T10:30:00.000Z',
+    location: 'Pool steps',
+    description: 'A guest slipped on the wet steps.',
+    people: 'Mrs Whitlock',
+    severity: 'medium',
+    riddor: false,
+    isOverSevenDayInjury: false,
+    riddorDueOn: null,
+    riddorReportedOn: null,
+    riddorReference: null,
+    actions: 'Cut dressed.',
+    photoIds: [],
+    isRedacted: false,
+    status: 'open',
+    closureNote: null,
+    wasEverClosed: false,
+    reportedBy: 'user-1',
+    reportedByName: 'Lena Górska',
+    clientId: 'incident-client-1',
+    createdAt: '2027-07-15T10:45:00.000Z',
+    events: [],
+    ...overrides,
+  };
+}
+
+export function buildJob(overrides = {}) {
+  return {
+    id: 'job-1',
+    parkId: 'park-1',
+    moduleKey: 'maintenance',
+    title: 'Leaking tap',
+    description: 'End basin in shower block B.',
+    priority: 'normal',
+    status: 'open',
+    assigneeId: null,
+    assigneeName: null,
+    dueAt: null,
+    assetId: null,
+    assetName: null,
+    sourceRecordId: null,
+    sourceRecordTitle: null,
+    sourceIncidentId: null,
+    sourceIncidentType: null,
+    photoIds: [],
+    createdBy: 'user-2',
+    createdByName: 'Dylan Morgan',
+    createdAt: '2027-07-15T10:45:00.000Z',
+    completedByName: null,
+    completedAt: null,
+    clientId: 'job-client-1',
+    ...overrides,
+  };
+}
+
+export function buildComment(overrides = {}) {
+  return {
+    id: 'comment-1',
+    parentType: 'job',
+    parentId: 'job-1',
+    authorId: 'user-2',
+    authorName: 'Dylan Morgan',
+    body: 'Part ordered.',
+    mentions: [],
+    clientId: 'comment-client-1',
+    createdAt: '2027-07-15T11:00:00.000Z',
+    editedAt: null,
+    ...overrides,
+  };
+}
