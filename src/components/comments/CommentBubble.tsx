@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Comment } from '../../api/generatedApi';
@@ -9,7 +8,7 @@ import { formatRelativeDateTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
-import { FormScrollContext } from '../form/FormScrollContext';
+import { useRevealOnLayout } from '../form/useRevealOnLayout';
 
 interface CommentBubbleProps {
   comment: Comment;
@@ -22,22 +21,10 @@ interface CommentBubbleProps {
 
 export function CommentBubble({ comment, isOwn, now, onPress, onRevealed }: CommentBubbleProps) {
   const { t } = useTranslation();
-  const viewRef = useRef<View>(null);
-  const scrollToView = useContext(FormScrollContext);
-
-  function revealBubble() {
-    if (onRevealed && viewRef.current) {
-      scrollToView?.(viewRef.current);
-      onRevealed();
-    }
-  }
+  const revealProps = useRevealOnLayout(onRevealed);
 
   return (
-    <View
-      ref={viewRef}
-      onLayout={revealBubble}
-      className={clsx('flex-row gap-2', isOwn ? 'justify-end pl-12' : 'pr-6')}
-    >
+    <View {...revealProps} className={clsx('flex-row gap-2', isOwn ? 'justify-end pl-12' : 'pr-6')}>
       {!isOwn && <Avatar name={comment.authorName} size={36} />}
       <Pressable
         role={onPress ? 'button' : 'group'}

@@ -1,13 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type CommentParentType,
-  type UpdateCommentApiArg,
-  useCreateCommentMutation,
-} from '../../api/generatedApi';
-import { createClientId } from '../../sync/clientId';
+import { type CommentParentType, useCreateCommentMutation } from '../../api/generatedApi';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { DiscardGuard } from '../form/DiscardGuard';
-import { CommentInput } from './CommentInput';
+import { type CommentContent, CommentInput } from './CommentInput';
 import { useMentionInput } from './useMentionInput';
 
 export interface CommentParent {
@@ -24,19 +19,14 @@ export function CommentComposer({ parkId, onSent, ...parent }: CommentComposerPr
   const { t } = useTranslation();
   const [createComment] = useCreateCommentMutation();
   const input = useMentionInput(parkId);
-  // A retry of the same text reuses its clientId, so a lost response cannot duplicate a comment.
-  const lastAttempt = useRef<{ body: string; clientId: string }>(undefined);
+  const sendRequest = useIdempotentRequest((content: CommentContent, clientId) =>
+    createComment({ body: { ...parent, ...content, clientId } }).unwrap(),
+  );
 
-  async function sendComment({ body, mentionIds }: UpdateCommentApiArg['body']) {
-    if (lastAttempt.current?.body !== body) {
-      lastAttempt.current = { body, clientId: createClientId() };
-    }
-    const comment = await createComment({
-      body: { ...parent, ...lastAttempt.current, mentionIds },
-    }).unwrap();
-    lastAttempt.current = undefined;
+  async function sendComment(content: CommentContent) {
+    const comment = await sendRequest(content);
     // Keeps whatever was typed while the request was running.
-    input.setText(text => (text.startsWith(body) ? text.slice(body.length).trimStart() : text));
+    input.setText(text => text.replace(content.body, '').trimStart());
     onSent(comment.id);
   }
 
