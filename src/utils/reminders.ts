@@ -34,9 +34,10 @@ function buildReminder(task: Task, tasks: Task[], options: ReminderOptions): Rem
   const titles = [...new Set(tasks.map(groupTask => groupTask.title))].sort();
   return {
     id: getReminderId(task),
-    title: t('notifications.alerts.dueTitle', { count, title, time: formatTime(dueAt) }),
+    title: t('notifications.alerts.dueTitle', { count, title }),
     body: joinDetails(
       options.parks.find(park => park.id === parkId)?.name,
+      t('notifications.alerts.dueTime', { time: formatTime(dueAt) }),
       count === 1 ? task.assetName : titles.join(', '),
     ),
     triggerAt: Date.parse(dueAt) - REMINDER_LEAD_MS - options.clockOffsetMs,

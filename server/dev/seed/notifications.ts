@@ -44,11 +44,14 @@ async function replayTaskAlerts({ db, now }: SeedContext): Promise<void> {
   }
 }
 
-/** Keeps every expiry reminder, because its row stops the worker from sending it again. */
+/** Keeps a record's latest expiry reminder, whose row stops the worker from sending it again. */
 async function trimHistory({ db, now }: SeedContext): Promise<void> {
-  await db.query("DELETE FROM notifications WHERE created_at < $1 AND kind <> 'expiry'", [
-    subDays(now, HISTORY_DAYS),
-  ]);
+  await db.query(
+    `DELETE FROM notifications
+     WHERE created_at < $1 AND (target_id, created_at) NOT IN (
+       SELECT target_id, max(created_at) FROM notifications WHERE kind = 'expiry' GROUP BY target_id)`,
+    [subDays(now, HISTORY_DAYS)],
+  );
   await db.query(
     `UPDATE notifications SET read = ranked.row_number > $1
      FROM (

@@ -56,7 +56,7 @@ export function TicketHistory({ revealedId, onRevealed }: TicketHistoryProps) {
           </RowGroup>
         </>
       )}
-      {Boolean(query.data?.nextCursor) && (
+      {query.hasNextPage && (
         <Button
           variant="text"
           label={t('support.showMore')}

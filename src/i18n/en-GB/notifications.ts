@@ -21,8 +21,9 @@ export const notifications = {
   },
   alerts: {
     summaryTitle: '{{count}} new notifications',
-    dueTitle_one: '{{title}} is due at {{time}}',
-    dueTitle_other: '{{count}} checks are due at {{time}}',
+    dueTitle_one: 'Due soon: {{title}}',
+    dueTitle_other: '{{count}} checks are due soon',
+    dueTime: 'Due {{time}}',
   },
   prompt: {
     title: 'Never miss a check',

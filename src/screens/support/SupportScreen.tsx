@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { useCreateSupportTicketMutation } from '../../api/generatedApi';
-import { FormScreen } from '../../components/form/FormScreen';
+import { ConnectionNotice } from '../../components/common/ConnectionNotice';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormBody } from '../../components/form/FormBody';
+import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { AvailabilityCard } from '../../components/support/AvailabilityCard';
 import { DeviceDetails } from '../../components/support/DeviceDetails';
@@ -21,6 +27,7 @@ const schema = z.object({
 
 export function SupportScreen() {
   const { deviceInfo } = useServices();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [createTicket] = useCreateSupportTicketMutation();
   const [sentTicketId, setSentTicketId] = useState<string>();
   const sendRequest = useIdempotentRequest((values: z.output<typeof schema>, clientId) =>
@@ -38,32 +45,33 @@ export function SupportScreen() {
     },
   });
 
+  const submitButton = <SubmitButton form={form} icon="send" label={t('support.form.send')} />;
+
   return (
-    <FormScreen
-      form={form}
-      title={t('support.title')}
-      exit="back"
-      background="background"
-      submitLabel={t('support.form.send')}
-      offlineMessage={t('support.form.offline')}
-    >
-      <AvailabilityCard />
-      <TextField
-        control={form.control}
-        name="subject"
-        label={t('support.form.subject')}
-        placeholder={t('support.form.subjectPlaceholder')}
-        enterKeyHint="next"
-      />
-      <TextField
-        control={form.control}
-        name="message"
-        label={t('support.form.message')}
-        placeholder={t('support.form.messagePlaceholder')}
-        multiline
-      />
-      <DeviceDetails device={deviceInfo} state="toAttach" />
-      <TicketHistory revealedId={sentTicketId} onRevealed={() => setSentTicketId(undefined)} />
-    </FormScreen>
+    <Screen header={<ScreenHeader title={t('support.title')} />}>
+      {/* A permanent footer would appear to belong to the thread under the form. */}
+      <FormBody footer={isKeyboardVisible && submitButton}>
+        <AvailabilityCard />
+        <ConnectionNotice message={t('support.form.offline')} />
+        <TextField
+          control={form.control}
+          name="subject"
+          label={t('support.form.subject')}
+          placeholder={t('support.form.subjectPlaceholder')}
+          enterKeyHint="next"
+        />
+        <TextField
+          control={form.control}
+          name="message"
+          label={t('support.form.message')}
+          placeholder={t('support.form.messagePlaceholder')}
+          multiline
+        />
+        <DeviceDetails device={deviceInfo} state="toAttach" />
+        {!isKeyboardVisible && submitButton}
+        <TicketHistory revealedId={sentTicketId} onRevealed={() => setSentTicketId(undefined)} />
+      </FormBody>
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+    </Screen>
   );
 }

@@ -12,17 +12,17 @@ function describeRemainingDays(dayCount: number): string {
   return ['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`;
 }
 
-/** "Gas record expires in 25 days" */
+/** "Expires in 25 days: Gas record" */
 export function describeExpiry({ targetType, title, remainingDayCount }: ExpiringRecord): string {
   const isReview = targetType === 'risk_assessment';
   if (remainingDayCount < 0) {
-    return `${title} ${isReview ? 'is overdue for review' : 'has expired'}`;
+    return `${isReview ? 'Review overdue' : 'Expired'}: ${title}`;
   }
-  const verb = isReview ? 'is due for review' : 'expires';
-  return `${title} ${verb} ${describeRemainingDays(remainingDayCount)}`;
+  const state = isReview ? 'Review due' : 'Expires';
+  return `${state} ${describeRemainingDays(remainingDayCount)}: ${title}`;
 }
 
-export function describeRecordType({ targetType, holderName }: ExpiringRecord): string {
+function describeRecordType({ targetType, holderName }: ExpiringRecord): string {
   return {
     document: 'Document',
     risk_assessment: 'Risk assessment',

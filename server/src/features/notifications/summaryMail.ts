@@ -3,7 +3,7 @@ import type { MailBlock, MailMessage } from '../../mail/message.js';
 import { enqueueMail } from '../../mail/queue.js';
 import { formatCalendarDate, formatParkTime, getParkDate } from '../../utils/time.js';
 import { listExpiringRecords } from './expiryQueries.js';
-import { describeExpiry, describeRecordType, FIRST_REMINDER_DAYS } from './expiryReminders.js';
+import { describeExpiry, FIRST_REMINDER_DAYS } from './expiryReminders.js';
 import {
   claimSummaryRun,
   countOverdueTasksByTitle,
@@ -30,7 +30,7 @@ async function listExpiryLines(db: Database, today: string): Promise<SummaryLine
   const records = await listExpiringRecords(db, { today, maxDayCount: FIRST_REMINDER_DAYS });
   return records.map(record => ({
     parkId: record.parkId,
-    text: `${describeRecordType(record)}: ${describeExpiry(record)}`,
+    text: describeExpiry(record) + (record.holderName ? ` (${record.holderName})` : ''),
   }));
 }
 

@@ -11,6 +11,11 @@ import {
 const BATCH_SIZE = 2000;
 const MAX_LISTED_TITLE_COUNT = 2;
 
+const TEXT_BY_KIND = {
+  due: { state: 'Due soon', duePattern: 'HH:mm' },
+  overdue: { state: 'Overdue', duePattern: 'd MMM, HH:mm' },
+};
+
 /** "Pool water test, Play area walk-round and 3 more" */
 function describeTitles(titles: string[]): string {
   const listedTitles = titles.slice(0, MAX_LISTED_TITLE_COUNT).join(', ');
@@ -21,11 +26,10 @@ function describeTitles(titles: string[]): string {
 function buildAlert(kind: TaskAlertKind, group: RecipientTaskGroup): AddressedNotification {
   const { userId, parkId, moduleKey, dueAt, titles, taskCount } = group;
   const isSingleTask = taskCount === 1;
-  const subject = isSingleTask ? `${titles[0]} is` : `${taskCount} checks are`;
-  const state = kind === 'due' ? `due at ${formatParkTime(dueAt, 'HH:mm')}` : 'overdue';
+  const { state, duePattern } = TEXT_BY_KIND[kind];
   const details = [
     group.parkName,
-    kind === 'overdue' && formatParkTime(dueAt, "'Due' d MMM, HH:mm"),
+    `Due ${formatParkTime(dueAt, duePattern)}`,
     isSingleTask ? group.assetName : describeTitles(titles),
   ];
   return {
@@ -35,7 +39,9 @@ function buildAlert(kind: TaskAlertKind, group: RecipientTaskGroup): AddressedNo
     targetId: isSingleTask ? group.taskId : parkId,
     parkId,
     moduleKey,
-    title: `${subject} ${state}`,
+    title: isSingleTask
+      ? `${state}: ${titles[0]}`
+      : `${taskCount} checks are ${state.toLowerCase()}`,
     body: details.filter(Boolean).join(' · '),
     dueAt,
     deduplicationKey: `${kind}:${parkId}:${dueAt.toISOString()}`,
