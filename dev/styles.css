@@ -62,3 +62,8 @@ textarea {
 html[data-framed] body > [style*='safe-area-inset-top'] {
   padding: 50px 0 26px !important;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

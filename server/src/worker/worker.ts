@@ -11,6 +11,8 @@ export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
     pgPool: pool,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
+    // Only with batching does shutdown wait until each job's outcome has been written.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       logger[level === 'error' ? 'error' : 'debug'](message);
     }),
