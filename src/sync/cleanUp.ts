@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { getServerNow } from '../store/selectors';
 import type { AppThunk } from '../store/store';
 import { updateDraft } from './drafts';
+import { listStoredIds, updateEntry } from './entryStorage';
 import { listStagedFiles, removeStagedFiles } from './stagedFiles';
 import { findStagedNames } from './stagedNames';
 
@@ -36,5 +37,16 @@ export function removeOrphanedFiles(): AppThunk<Promise<void>> {
       context,
       names.filter(name => !referencedNames.has(name)),
     );
+  };
+}
+
+/** Deletes all of the user's drafts, items and staged files, for a deleted account. Never rejects. */
+export function eraseOutbox(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    const clientIds = await listStoredIds(context).catch(() => []);
+    await Promise.allSettled(
+      clientIds.map(clientId => dispatch(updateEntry(clientId, () => ({})))),
+    );
+    await removeStagedFiles(context, await listStagedFiles(context));
   };
 }

@@ -36,6 +36,12 @@ async function readEntry(context: StoreContext, clientId: string): Promise<Outbo
   return storedEntrySchema.parse(JSON.parse(value ?? ''));
 }
 
+export async function listStoredIds(context: StoreContext): Promise<string[]> {
+  const prefix = getKeyPrefix(context);
+  const keys = await context.services.outboxStorage.getAllKeys();
+  return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+}
+
 /** A draft and its item share one key, so submitting is a single atomic write. */
 export function writeEntry(context: StoreContext, clientId: string, entry: OutboxEntry) {
   const { outboxStorage } = context.services;
@@ -81,19 +87,17 @@ export function updateEntry(
 export function restoreEntries(): AppThunk<Promise<void>> {
   return (dispatch, getState, context) =>
     enqueueOperation(context.services.outboxStorage, async () => {
-      const prefix = getKeyPrefix(context);
-      const keys = await context.services.outboxStorage.getAllKeys().catch(() => undefined);
+      const clientIds = await listStoredIds(context).catch(() => undefined);
       const entries: Record<string, OutboxEntry> = {};
       const results = await Promise.allSettled(
-        (keys ?? [])
-          .filter(key => key.startsWith(prefix))
-          .map(key => key.slice(prefix.length))
+        (clientIds ?? [])
           .filter(clientId => isEmptyEntry(getEntry(getState(), clientId)))
           .map(async clientId => {
             entries[clientId] = await readEntry(context, clientId);
           }),
       );
-      const hasUnreadableEntries = !keys || results.some(result => result.status === 'rejected');
+      const hasUnreadableEntries =
+        !clientIds || results.some(result => result.status === 'rejected');
       dispatch(entriesChanged(entries));
       dispatch(storageRead({ hasUnreadableEntries }));
     });

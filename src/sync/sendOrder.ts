@@ -5,6 +5,8 @@ import type { OutboxItem } from './types';
 
 const BASE_RETRY_DELAY_MS = 2000;
 export const MAX_RETRY_DELAY_MS = 120_000;
+/** An incident keeps its priority over untried items for this many failures. */
+const INCIDENT_FAILURE_ALLOWANCE = 2;
 /** After this many failures of its source record, a job is sent without the link. */
 const MAX_SOURCE_FAILURE_COUNT = 6;
 
@@ -22,18 +24,26 @@ export const selectSendQueue = createSelector(selectWaitingItems, waitingItems =
   ];
 });
 
-/** The first queued item that is neither backing off nor waiting for its source record. */
+/** The due item with the fewest failures, so that items that keep stalling cannot starve the rest. */
 export const selectNextItem = createSelector(
   selectSendQueue,
   (state: RootState) => state.outbox.retries,
-  (queue, retries) => {
+  (queue, retries): OutboxItem | undefined => {
+    const getFailureCount = (clientId: string) => retries[clientId]?.failureCount ?? 0;
+    const getRank = ({ clientId, kind }: OutboxItem) =>
+      getFailureCount(clientId) - (kind === 'incident' ? INCIDENT_FAILURE_ALLOWANCE : 0);
+
     function isWaitingForSource(item: OutboxItem): boolean {
       const sourceId = item.kind === 'job' && item.body.sourceRecordClientId;
-      if (!sourceId || (retries[sourceId]?.failureCount ?? 0) >= MAX_SOURCE_FAILURE_COUNT) {
+      if (!sourceId || !queue.some(({ clientId }) => clientId === sourceId)) {
         return false;
       }
-      return queue.some(({ clientId }) => clientId === sourceId);
+      // The job gets one attempt after each further failure, so the source is first after an outage.
+      return getFailureCount(sourceId) - getFailureCount(item.clientId) < MAX_SOURCE_FAILURE_COUNT;
     }
-    return queue.find(item => !retries[item.clientId]?.isBackingOff && !isWaitingForSource(item));
+
+    return queue
+      .filter(item => !retries[item.clientId]?.isBackingOff && !isWaitingForSource(item))
+      .sort((first, second) => getRank(first) - getRank(second))[0];
   },
 );

@@ -1,9 +1,11 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { advanceTime, createSyncFixture } from '../../jest/sync/FakePhone';
-import { RECORD_ROUTES } from '../../jest/sync/FakeServer';
+import { RECORD_ROUTES, UPLOAD_ROUTE } from '../../jest/sync/FakeServer';
 import * as faults from '../../jest/sync/faults';
+import { STALL_TIMEOUT_MS } from '../api/fileTransfer';
 import { api } from '../api/generatedApi';
 import { parkWorkReceived } from '../store/slices/parkWorkSlice';
+import { eraseOutbox } from './cleanUp';
 import { discardItem } from './outboxActions';
 import { selectSentItems } from './selectors';
 import { MAX_RETRY_DELAY_MS } from './sendOrder';
@@ -45,6 +47,19 @@ describe('photos', () => {
     expect(phone.getUnsentItems()).toMatchObject([{ status: 'refused' }]);
   });
 
+  it('sends a plain record behind ten uploads that always stall', async () => {
+    const { phone, server } = await createSyncFixture();
+    server.selectFault = ({ route }) => route === UPLOAD_ROUTE && faults.stallRequest;
+    for (const name of await phone.attachPhotos(10)) {
+      await phone.submit('checkRecord', { photoIds: [name] });
+    }
+    await phone.submit('checkRecord');
+
+    await advanceTime(10 * STALL_TIMEOUT_MS);
+
+    expect(server.records).toHaveLength(1);
+  });
+
   it('removes the entry and its photos after the acknowledgement', async () => {
     const { phone } = await createSyncFixture();
 
@@ -68,6 +83,8 @@ describe('photos', () => {
 });
 
 describe('a job raised from a check', () => {
+  const getRoutes = server => server.records.map(record => record.route);
+
   async function createFailingSourceFixture() {
     const { phone, server } = await createSyncFixture();
     server.selectFault = ({ route }) =>
@@ -82,10 +99,18 @@ describe('a job raised from a check', () => {
     server.clearFaults();
     await advanceTime(MAX_RETRY_DELAY_MS);
 
-    expect(server.records).toMatchObject([
-      { route: RECORD_ROUTES.checkRecord },
-      { route: RECORD_ROUTES.job },
-    ]);
+    expect(getRoutes(server)).toEqual([RECORD_ROUTES.checkRecord, RECORD_ROUTES.job]);
+  });
+
+  it.each([70, 100, 130, 300])('follows its source after an outage of %i s', async seconds => {
+    const server = await createFailingSourceFixture();
+    server.selectFault = () => faults.dropRequest;
+    await advanceTime(seconds * 1000);
+
+    server.clearFaults();
+    await advanceTime(2 * MAX_RETRY_DELAY_MS);
+
+    expect(getRoutes(server)).toEqual([RECORD_ROUTES.checkRecord, RECORD_ROUTES.job]);
   });
 
   it('is sent alone when its source record keeps failing', async () => {
@@ -93,7 +118,7 @@ describe('a job raised from a check', () => {
 
     await advanceTime(MAX_RETRY_DELAY_MS);
 
-    expect(server.records).toMatchObject([{ route: RECORD_ROUTES.job }]);
+    expect(getRoutes(server)).toEqual([RECORD_ROUTES.job]);
   });
 });
 
@@ -151,6 +176,19 @@ describe('storage', () => {
       expect(phone.select(selectSentItems)).toHaveLength(count);
     },
   );
+
+  it('erases a deleted account’s work and keeps another user’s', async () => {
+    const { phone } = await createSyncFixture({ isOnline: false });
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(1) });
+    await phone.signIn('user-2');
+    await phone.submit('incident', { photoIds: await phone.attachPhotos(1) });
+
+    await phone.store.dispatch(eraseOutbox());
+
+    const { outboxStorage, fileStore } = phone.services;
+    expect([...outboxStorage.values.keys()]).toEqual([expect.stringContaining('user-1')]);
+    expect([...fileStore.files.keys()]).toEqual([expect.stringContaining('user-1')]);
+  });
 
   it('never sends a discarded item', async () => {
     const { phone, server } = await createSyncFixture({ isOnline: false });

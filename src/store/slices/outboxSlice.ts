@@ -94,7 +94,9 @@ export const outboxSlice = createSlice({
       }
     },
     backoffsReset(state) {
-      state.retries = {};
+      for (const retry of Object.values(state.retries)) {
+        retry.isBackingOff = false;
+      }
     },
     probeFinished(state, action: PayloadAction<boolean>) {
       state.hasProbeSucceeded = action.payload;

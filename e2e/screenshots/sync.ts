@@ -1,0 +1,103 @@
+import type { Page } from '@playwright/test';
+import { samplePhoto } from '../support/sampleFiles';
+import { defineScenes, type SceneContext } from '../support/scenes';
+
+const REFUSAL = {
+  code: 'unsupported_file_type',
+  message: 'One of the photos is damaged. Remove it and try again.',
+};
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function openIncidentForm({ page, phone }: SceneContext, photoCount = 0) {
+  await getButton(page, 'Report').click();
+  if (photoCount > 0) {
+    await phone.attachFiles(getButton(page, 'Choose'), ...Array(photoCount).fill(samplePhoto));
+    await getButton(page, `Remove photo ${photoCount}`).waitFor();
+    await getButton(page, 'Take photo').scrollIntoViewIfNeeded();
+  }
+}
+
+async function reportIncident(context: SceneContext, type: string, photoCount = 0) {
+  const { page } = context;
+  await openIncidentForm(context, photoCount);
+  await page.getByRole('radio', { name: type }).click();
+  await page.getByLabel('Where').fill('Steps by shower block B');
+  await page.getByLabel('What happened?').fill('A guest slipped on the wet bottom step.');
+  await getButton(page, 'Submit report').click();
+}
+
+async function reportOffline(context: SceneContext) {
+  await context.phone.waitUntilIdle();
+  await context.phone.setAirplaneMode(true);
+  await reportIncident(context, 'Injury', 2);
+  await reportIncident(context, 'Near miss');
+}
+
+async function reportRefusedIncident(context: SceneContext) {
+  await reportIncident(context, 'Near miss');
+  await context.phone.waitUntilIdle();
+  await context.page.route('**/api/incidents', route =>
+    route.fulfill({ status: 422, json: REFUSAL }),
+  );
+  await reportIncident(context, 'Injury', 1);
+  await getButton(context.page, '1 item needs attention').waitFor();
+}
+
+async function openSyncScreen({ page }: SceneContext) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, /^Sync/).click();
+}
+
+const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> = {
+  empty: openSyncScreen,
+  'banner-offline': reportOffline,
+  'banner-attention': reportRefusedIncident,
+  async waiting(context) {
+    await reportOffline(context);
+    await openSyncScreen(context);
+  },
+  async sending(context) {
+    await context.phone.failRequests('/incidents');
+    await context.phone.stallRequests('/files');
+    await reportIncident(context, 'Near miss');
+    await reportIncident(context, 'Injury', 3);
+    await openSyncScreen(context);
+  },
+  async refused(context) {
+    await reportRefusedIncident(context);
+    await openSyncScreen(context);
+  },
+  async discard(context) {
+    await reportRefusedIncident(context);
+    await openSyncScreen(context);
+    await getButton(context.page, 'Discard').click();
+  },
+  async 'sign-out'(context) {
+    await reportOffline(context);
+    await context.page.getByRole('tab', { name: 'More' }).click();
+    await getButton(context.page, /^Settings/).click();
+    await getButton(context.page, 'Sign out').click();
+  },
+  photos: context => openIncidentForm(context, 3),
+  async 'photo-viewer'(context) {
+    await openIncidentForm(context, 3);
+    await getButton(context.page, 'Photo 2 of 3').click();
+  },
+  async 'camera-denied'(context) {
+    await context.phone.denyPermission('camera');
+    await openIncidentForm(context);
+    await getButton(context.page, 'Take photo').click();
+    await getButton(context.page, 'Open settings').scrollIntoViewIfNeeded();
+  },
+};
+
+defineScenes(
+  'sync',
+  Object.entries(NAVIGATIONS).map(([name, navigate]) => ({
+    name,
+    role: 'emptyOrganisation',
+    navigate,
+  })),
+);
