@@ -3,7 +3,6 @@ import { type FieldErrors, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CheckItem } from '../../../api/generatedApi';
-import { getFailure } from '../../../utils/answers';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Chip } from '../../common/Chip';
@@ -12,7 +11,8 @@ import { FieldError } from '../../form/FieldError';
 import { Input } from '../../form/Input';
 import { AnswerBadge } from '../AnswerBadge';
 import { AnswerInput } from './AnswerInput';
-import { type AnswerValues, type CheckControl, toAnswer } from './checkValues';
+import type { AnswerValues, CheckControl } from './checkValues';
+import { useLiveAnswer } from './useLiveAnswer';
 
 interface CheckItemCardProps {
   control: CheckControl;
@@ -25,8 +25,7 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: `answers.${index}` });
   const values = field.value;
-  const answer = toAnswer(item, values);
-  const failure = getFailure(item, answer?.value);
+  const { answer, failure } = useLiveAnswer(item, values);
   const errors = fieldState.error as FieldErrors<AnswerValues> | undefined;
   const errorMessage = fieldState.error?.message ?? errors?.text?.message;
   const hasError = Boolean(failure ?? errorMessage);

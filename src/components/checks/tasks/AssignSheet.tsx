@@ -9,7 +9,7 @@ import { showSuccessToast } from '../../../utils/toast';
 import { ConnectionNotice } from '../../common/ConnectionNotice';
 import { OptionList } from '../../common/OptionList';
 import { Sheet } from '../../common/Sheet';
-import { toMemberOption } from '../../team/memberOptions';
+import { toAssigneeOptions } from '../../team/memberOptions';
 
 export function AssignSheet({ sheet, task }: { sheet: SheetController; task: Task }) {
   const { t } = useTranslation();
@@ -27,10 +27,7 @@ export function AssignSheet({ sheet, task }: { sheet: SheetController; task: Tas
       {isOnline ? (
         <OptionList
           role="radio"
-          options={[
-            { value: null, label: t('team.assignee.unassigned') },
-            ...members.map(toMemberOption),
-          ]}
+          options={toAssigneeOptions(members)}
           selectedValues={[task.assigneeId]}
           onPress={assignment.run}
         />
