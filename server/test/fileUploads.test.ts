@@ -53,6 +53,7 @@ const largePng = await createImage(1600, 1200).png().toBuffer();
 describe('accepted uploads', async () => {
   it.each([
     ['a PDF', 'application/pdf', PDF_CONTENT],
+    ['a PDF after blank lines', 'application/pdf', Buffer.from(`\r\n\r\n${PDF_CONTENT}`)],
     ['a PDF after a byte order mark', 'application/pdf', Buffer.from(`\uFEFF${PDF_CONTENT}`)],
     [
       'a progressive JPEG',

@@ -4,6 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/store';
 import { joinDetails, matchesSearch } from '../utils/text';
 import { useExpiryList } from './useExpiryList';
+import { useMembership } from './useMembership';
 
 const SCOPE_FIELDS = ['parkId', 'moduleKey', 'assetId'] as const;
 
@@ -23,11 +24,13 @@ function selectOpenedDocuments(state: RootState, scope: DocumentScope): Document
 
 export function useDocumentList(scope: DocumentScope, filters: DocumentFilters, today: string) {
   const { category, search = '' } = filters;
+  const { parks } = useMembership();
+  const opened = useAppSelector(state => selectOpenedDocuments(state, scope), shallowEqual);
   return useExpiryList(api.endpoints.listDocuments, {
     scope,
     filters,
     today,
-    savedItems: useAppSelector(state => selectOpenedDocuments(state, scope), shallowEqual),
+    savedItems: opened.filter(document => parks.some(park => park.id === document.parkId)),
     matchesFilters: document =>
       (!category || document.category === category) &&
       matchesSearch(joinDetails(document.title, document.assetName), search),

@@ -19,7 +19,6 @@ import { showSuccessToast } from '../../utils/toast';
 import { AssetField } from '../assets/AssetField';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateTimeField } from '../form/DateTimeField';
-import { FormScreen } from '../form/FormScreen';
 import { ModuleField } from '../form/ModuleField';
 import { ParkField } from '../form/ParkField';
 import { TextField } from '../form/TextField';
@@ -27,7 +26,7 @@ import { CATEGORY_ICONS, DOCUMENT_CATEGORIES, getUsualCategory } from './categor
 import { documentSchema, toFileValue } from './documentSchemas';
 import { ExpiryField } from './ExpiryField';
 import { FileField } from './FileField';
-import { UploadProgress } from './UploadProgress';
+import { UploadFormScreen } from './UploadFormScreen';
 
 interface DocumentFormProps {
   /** Fills in a new document. */
@@ -94,13 +93,13 @@ export function DocumentForm({ scope = {}, document, onSaved }: DocumentFormProp
   }
 
   return (
-    <FormScreen
+    <UploadFormScreen
       form={form}
       title={t(original ? 'documents.form.editTitle' : 'documents.form.uploadTitle')}
       subtitle={park?.name}
       submitLabel={t('documents.form.save')}
       offlineMessage={original ? undefined : t('documents.file.offline')}
-      footer={upload.isUploading && <UploadProgress upload={upload} />}
+      upload={upload}
     >
       <FileField
         control={control}
@@ -138,6 +137,6 @@ export function DocumentForm({ scope = {}, document, onSaved }: DocumentFormProp
         label={t('documents.form.issuedOn')}
       />
       <ExpiryField control={control} name="expiresOn" startName="issuedOn" isOptional />
-    </FormScreen>
+    </UploadFormScreen>
   );
 }

@@ -9,12 +9,11 @@ import { getParkDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { Notice } from '../common/Notice';
 import { DateTimeField } from '../form/DateTimeField';
-import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
 import { createRenewalSchema } from './documentSchemas';
 import { ExpiryField } from './ExpiryField';
 import { FileField } from './FileField';
-import { UploadProgress } from './UploadProgress';
+import { UploadFormScreen } from './UploadFormScreen';
 
 interface RenewalFormProps {
   document: Document;
@@ -43,13 +42,13 @@ export function RenewalForm({ document, onRenewed }: RenewalFormProps) {
   const { control } = form;
 
   return (
-    <FormScreen
+    <UploadFormScreen
       form={form}
       title={t('documents.form.renewTitle')}
       subtitle={title}
       submitLabel={t('documents.form.saveRenewal')}
       offlineMessage={t('documents.file.offline')}
-      footer={upload.isUploading && <UploadProgress upload={upload} />}
+      upload={upload}
     >
       <Notice
         icon="history"
@@ -78,6 +77,6 @@ export function RenewalForm({ document, onRenewed }: RenewalFormProps) {
         label={t('documents.form.title')}
         enterKeyHint="done"
       />
-    </FormScreen>
+    </UploadFormScreen>
   );
 }

@@ -13,9 +13,8 @@ import { Notice } from '../common/Notice';
 import { toFileValue } from '../documents/documentSchemas';
 import { ExpiryField } from '../documents/ExpiryField';
 import { FileField } from '../documents/FileField';
-import { UploadProgress } from '../documents/UploadProgress';
+import { UploadFormScreen } from '../documents/UploadFormScreen';
 import { DateTimeField } from '../form/DateTimeField';
-import { FormScreen } from '../form/FormScreen';
 import { MultiSelectField } from '../form/MultiSelectField';
 import { TextField } from '../form/TextField';
 import { toMemberOption } from '../team/memberOptions';
@@ -27,6 +26,8 @@ export interface TrainingPrefill {
   parkId?: string;
   memberId?: string;
   course?: string;
+  /** Set for a refresher of a course that expires, whose reminders would otherwise stop. */
+  needsExpiry?: boolean;
 }
 
 interface TrainingFormProps {
@@ -43,7 +44,7 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
   const { saveTraining, upload, canUpload } = useSaveTraining(record, onSaved);
   const initialMemberId = record?.memberId ?? prefill.memberId;
   const form = useZodForm({
-    schema: createTrainingSchema(today),
+    schema: createTrainingSchema(today, prefill.needsExpiry ?? false),
     defaultValues: {
       memberIds: initialMemberId ? [initialMemberId] : [],
       course: record?.course ?? prefill.course ?? '',
@@ -58,12 +59,12 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
   const isGroup = memberIds.length > 1 && !file;
 
   return (
-    <FormScreen
+    <UploadFormScreen
       form={form}
       title={t(record ? 'training.form.editTitle' : 'training.add')}
       subtitle={record?.memberName}
       submitLabel={t('training.form.save')}
-      footer={upload.isUploading && <UploadProgress upload={upload} />}
+      upload={upload}
     >
       {!record && (
         <MultiSelectField
@@ -101,7 +102,12 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
         mode="date"
         label={t('training.form.completedOn')}
       />
-      <ExpiryField control={control} name="expiresOn" startName="completedOn" isOptional />
+      <ExpiryField
+        control={control}
+        name="expiresOn"
+        startName="completedOn"
+        isOptional={!prefill.needsExpiry}
+      />
       {isGroup && <Notice icon="lock-outline" message={t('training.form.certificatesLater')} />}
       {!isGroup && canUpload && (
         <FileField
@@ -112,6 +118,6 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
           isOptional
         />
       )}
-    </FormScreen>
+    </UploadFormScreen>
   );
 }

@@ -28,6 +28,7 @@ export function TrainingRecordDetailScreen({
 
   function renderRecord(record: TrainingRecord) {
     const { memberId, memberName, course, isSuperseded } = record;
+    const refresher = { memberId, course, needsExpiry: record.expiresOn !== null };
     return (
       <>
         <ScrollContent onRefresh={query.refetch}>
@@ -50,7 +51,7 @@ export function TrainingRecordDetailScreen({
             <Button
               icon="autorenew"
               label={t('training.detail.addRefresher')}
-              onPress={() => navigation.navigate('TrainingRecordAdd', { memberId, course })}
+              onPress={() => navigation.navigate('TrainingRecordAdd', refresher)}
             />
           </ScreenFooter>
         )}

@@ -6,6 +6,7 @@ import { type MimeType, mimeTypeSchema } from './schemas.js';
 /** A progressive JPEG or interlaced PNG is decoded whole, so this bounds the decoder's memory. */
 const MAX_IMAGE_MEGAPIXELS = 65;
 const THUMBNAIL_SIZE_PX = 480;
+const PDF_HEADER_BYTE_COUNT = 1024;
 
 // Each image is decoded once, so libvips' cache would only retain memory.
 sharp.cache(false);
@@ -20,6 +21,10 @@ function throwDamagedImageError(): never {
 export async function detectMimeType(content: Buffer): Promise<MimeType> {
   if (content.length === 0) {
     throw createRefusal('This file is empty. Choose another one.');
+  }
+  // Some web portals emit blank lines or a byte order mark before the header, and readers allow it.
+  if (content.toString('utf8', 0, PDF_HEADER_BYTE_COUNT).trimStart().startsWith('%PDF-')) {
+    return 'application/pdf';
   }
   // Detection rejects on some malformed archives, which are unsupported in any case.
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
