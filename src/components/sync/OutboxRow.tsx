@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findStagedNames } from '../../sync/stagedNames';
@@ -16,12 +17,14 @@ import { useOpenItem } from './useOpenItem';
 interface OutboxRowProps {
   item: OutboxItem;
   now: Date;
-  onDiscard(): void;
+  onDiscard(item: OutboxItem): void;
 }
 
-export function OutboxRow({ item, now, onDiscard }: OutboxRowProps) {
+/** Memoised, so that sending one item of a backlog renders only its row. */
+export const OutboxRow = memo(function OutboxItemRow({ item, now, onDiscard }: OutboxRowProps) {
   const { t } = useTranslation();
   const openItem = useOpenItem(item);
+  const discardItem = () => onDiscard(item);
   const photoCount = findStagedNames(item.body).length;
   return (
     <View>
@@ -44,9 +47,9 @@ export function OutboxRow({ item, now, onDiscard }: OutboxRowProps) {
           )}
         </AppText>
       </ListRow>
-      {item.status === 'waiting' && <SendProgress item={item} onDiscard={onDiscard} />}
-      {item.status === 'refused' && <RefusalActions item={item} onDiscard={onDiscard} />}
+      {item.status === 'waiting' && <SendProgress item={item} onDiscard={discardItem} />}
+      {item.status === 'refused' && <RefusalActions item={item} onDiscard={discardItem} />}
       {item.status === 'sent' && <MissingPhotosNotice item={item} />}
     </View>
   );
-}
+});

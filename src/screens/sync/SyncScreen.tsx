@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
@@ -50,10 +50,14 @@ export function SyncScreen() {
     ];
   }, [t, attentionItems, waitingItems, sentItems]);
 
-  function confirmDiscard(item: OutboxItem) {
-    setItemToDiscard(item);
-    discardSheet.open();
-  }
+  const { open: openDiscardSheet } = discardSheet;
+  const confirmDiscard = useCallback(
+    (item: OutboxItem) => {
+      setItemToDiscard(item);
+      openDiscardSheet();
+    },
+    [openDiscardSheet],
+  );
 
   return (
     <Screen
@@ -66,9 +70,7 @@ export function SyncScreen() {
     >
       <GroupedList
         sections={sections}
-        renderItem={({ item }) => (
-          <OutboxRow item={item} now={now} onDiscard={() => confirmDiscard(item)} />
-        )}
+        renderItem={({ item }) => <OutboxRow item={item} now={now} onDiscard={confirmDiscard} />}
         header={<SyncSummary />}
         empty={null}
       />
