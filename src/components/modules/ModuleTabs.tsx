@@ -11,6 +11,7 @@ import { getSuggestedAssetTypes } from '../../utils/assets';
 import { ModuleAssetsTab } from '../assets/ModuleAssetsTab';
 import { ModuleRecordsTab } from '../checks/ModuleRecordsTab';
 import { ModuleTasksTab } from '../checks/ModuleTasksTab';
+import { ModuleDocumentsTab } from '../documents/ModuleDocumentsTab';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ModuleTabLabel } from './ModuleTabLabel';
 
@@ -56,7 +57,7 @@ export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeade
         {() => <ModuleRecordsTab {...scope} />}
       </Tabs.Screen>
       <Tabs.Screen name="ModuleDocuments" options={{ title: t('modules.tabs.documents') }}>
-        {() => null}
+        {() => <ModuleDocumentsTab {...scope} />}
       </Tabs.Screen>
       {getSuggestedAssetTypes(scope.moduleKey).length > 0 && (
         <Tabs.Screen name="ModuleAssets" options={{ title: t('modules.tabs.assets') }}>

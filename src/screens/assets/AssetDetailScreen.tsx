@@ -10,6 +10,7 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { AssetDocumentsSection } from '../../components/documents/AssetDocumentsSection';
 import { AssetJobsSection } from '../../components/jobs/AssetJobsSection';
 import { useAsset } from '../../hooks/useAssets';
 import { useMembership } from '../../hooks/useMembership';
@@ -41,6 +42,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
             <AssetReadingsSection asset={asset} />
             <AssetRecordsSection asset={asset} />
             <AssetJobsSection asset={asset} />
+            <AssetDocumentsSection asset={asset} />
           </ScrollContent>
         )}
       </QueryView>
