@@ -48,12 +48,22 @@ describe('replying', () => {
 
   it('saves a form that is submitted twice once', async () => {
     const { user, ticketPath, linkPath } = await createTicketFixture();
-    const fields = { body: 'Add a closed period.', clientId: randomUUID() };
+    const fields = { body: 'Add a closed period.', formId: randomUUID() };
 
     await Promise.all([submitForm(linkPath, fields), submitForm(linkPath, fields)]);
 
     expect((await user.client.get(ticketPath)).body.messages).toHaveLength(2);
     expect(await listNotifications(user)).toHaveLength(1);
+  });
+
+  it('saves new text from a form that was already submitted', async () => {
+    const { user, ticketPath, linkPath } = await createTicketFixture();
+    const formId = randomUUID();
+    await submitForm(linkPath, { formId, body: 'Add a closed period.' });
+
+    await submitForm(linkPath, { formId, body: 'Fire checks can keep running.' });
+
+    expect((await user.client.get(ticketPath)).body.messages).toHaveLength(3);
   });
 
   it.each([

@@ -40,7 +40,7 @@ describe('POST /support-tickets', () => {
 
     mailer.isDown = false;
 
-    await expect.poll(() => listSupportMail(ticket), { timeout: 10_000 }).toHaveLength(1);
+    expect(await listSupportMail(ticket)).toHaveLength(1);
   });
 
   it('creates and e-mails one ticket when clientId is repeated', async () => {

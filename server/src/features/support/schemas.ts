@@ -68,7 +68,7 @@ export const replyFormSchema = z.object({
   // Validated by the handler, so that a refusal is a page that still holds the text.
   body: z.string().default(''),
   action: z.enum(['reply', 'close']).default('reply'),
-  clientId: idSchema.optional(),
+  formId: idSchema.optional(),
 });
 
 export type SupportTicket = z.output<typeof ticketSchema>;

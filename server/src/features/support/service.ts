@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { insertNotifications } from '../notifications/queries.js';
 import type { RequesterContext, SupportContext } from './context.js';
@@ -14,6 +14,7 @@ import {
 import type { CreateMessageBody, CreateTicketBody, ReplyForm, SupportTicket } from './schemas.js';
 
 const MAX_MESSAGE_COUNT = 200;
+const UUID_HEX_LENGTH = 32;
 
 /** A ticket is visible to its own user only, whatever their role. */
 export async function getOwnTicket({ db, session }: RequesterContext, ticketId: string) {
@@ -93,13 +94,20 @@ async function notifyRequester(context: SupportContext, ticket: SupportTicket, r
   }
 }
 
+/** Depends on `body`, because the back button restores a form that can then be given new text. */
+function deriveClientId({ formId = randomUUID(), body }: ReplyForm): string {
+  return createHash('sha256').update(`${formId}:${body}`).digest('hex').slice(0, UUID_HEX_LENGTH);
+}
+
 /** Saves support's reply, closes the ticket, or both. A repeated form changes nothing. */
 export async function answerTicket(
   context: SupportContext,
   ticket: SupportTicket,
-  { action, body, clientId }: ReplyForm,
+  form: ReplyForm,
 ): Promise<void> {
   const { db, now } = context;
+  const { action, body } = form;
+  const clientId = deriveClientId(form);
   const hasChange = body
     ? await insertMessage(db, ticket.id, { author: 'support', body, clientId }, now)
     : ticket.status === 'open';

@@ -29,7 +29,7 @@ function renderReplyForm(isOpen: boolean, refusedReply?: RefusedReply): string {
 <label for="reply">Your reply</label>
 <textarea id="reply" name="body" rows="6">${escapeHtml(refusedReply?.text ?? '')}</textarea>
 ${refusedReply ? `<p class="error" role="alert">${escapeHtml(refusedReply.errorMessage)}</p>` : ''}
-<input type="hidden" name="clientId" value="${randomUUID()}">
+<input type="hidden" name="formId" value="${randomUUID()}">
 <div class="actions">
 <button name="action" value="reply">Send reply</button>
 ${isOpen ? '<button class="secondary" name="action" value="close">Close request</button>' : ''}
