@@ -1,4 +1,4 @@
-import { copyFile } from 'node:fs/promises';
+import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { purgeUnattachedFilesJob } from '../src/features/files/backgroundJobs.js';
@@ -64,6 +64,33 @@ describe('GET /files/:id', () => {
 });
 
 describe('file storage', () => {
+  const LARGE_PDF = Buffer.concat([PDF_CONTENT], 1024 * 1024);
+
+  async function uploadThenAlter(content) {
+    const fileId = await uploadFileFixture(staff, park.id, content);
+    const storedPath = path.join(environment.FILE_STORAGE_DIRECTORY, fileId.slice(0, 2), fileId);
+    await writeFile(storedPath, 'altered', { flag: 'r+' });
+    return fileId;
+  }
+
+  it('returns a file of several chunks unchanged', async () => {
+    const fileId = await uploadFileFixture(staff, park.id, LARGE_PDF);
+
+    await staff.client.get(`/files/${fileId}`).expect(200, LARGE_PDF);
+  });
+
+  it('answers 500 for a small file that was altered on disk', async () => {
+    const fileId = await uploadThenAlter(PDF_CONTENT);
+
+    await staff.client.get(`/files/${fileId}`).expect(500);
+  });
+
+  it('never completes the download of a large file that was altered on disk', async () => {
+    const fileId = await uploadThenAlter(LARGE_PDF);
+
+    await expect(staff.client.get(`/files/${fileId}`)).rejects.toThrow('aborted');
+  });
+
   it('rejects a stored file that was substituted for another', async () => {
     const directory = path.join(environment.FILE_STORAGE_DIRECTORY, 'xx');
     await fileStorage.writeFile('xx-private', PDF_CONTENT);

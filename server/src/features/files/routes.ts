@@ -1,7 +1,7 @@
-import { ApiError } from '../../http/errors.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { requireReadableFile } from './access.js';
+import { sendOriginal, sendThumbnail } from './download.js';
 import { parseUpload } from './multipart.js';
 import {
   downloadQuerySchema,
@@ -10,7 +10,7 @@ import {
   uploadBodySchema,
   uploadedFileSchema,
 } from './schemas.js';
-import { getThumbnailName, uploadFile } from './service.js';
+import { uploadFile } from './service.js';
 
 export const fileRoutes = [
   defineRoute({
@@ -47,16 +47,8 @@ export const fileRoutes = [
     async handler(context) {
       const { params, query, dependencies, response } = context;
       const file = await requireReadableFile(context, params.id);
-      const isThumbnail = query.size === 'thumbnail';
-      if (isThumbnail && file.mimeType === 'application/pdf') {
-        throw new ApiError('not_found', 'A PDF has no thumbnail.');
-      }
-      const name = isThumbnail ? getThumbnailName(file.id) : file.id;
-      const content = await dependencies.fileStorage.readFile(name);
-      response
-        .attachment()
-        .type(isThumbnail ? 'image/jpeg' : file.mimeType)
-        .send(content);
+      const sendContent = query.size === 'thumbnail' ? sendThumbnail : sendOriginal;
+      await sendContent(response, dependencies.fileStorage, file);
     },
   }),
 ];
