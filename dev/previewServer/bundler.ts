@@ -63,13 +63,13 @@ function getLatestChangeTime(): number {
   );
 }
 
-/** Returns a bundle getter. Outside production mode, it rebuilds when a source file has changed. */
+/** Returns a bundle getter that rebuilds when a source file has changed. */
 export function createBundler(isProduction: boolean): () => Promise<Bundle> {
   let builtChangeTime = getLatestChangeTime();
   let bundle: Promise<Bundle> | undefined;
 
   return function getBundle() {
-    const changeTime = isProduction ? builtChangeTime : getLatestChangeTime();
+    const changeTime = getLatestChangeTime();
     if (!bundle || changeTime !== builtChangeTime) {
       builtChangeTime = changeTime;
       bundle = buildBundle(isProduction);
