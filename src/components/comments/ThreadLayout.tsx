@@ -59,6 +59,7 @@ export function ThreadLayout({
             query={query}
             icon="comment-text-outline"
             emptyMessage={t('comments.empty')}
+            offlineMessage={t('comments.notSaved')}
             errorMessage={t('comments.unavailable')}
           />
         )}

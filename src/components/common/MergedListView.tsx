@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import type { Page } from '../../api/pagedApi';
 import type { QueryResult } from '../../hooks/useApiQuery';
@@ -15,12 +16,14 @@ interface MergedListViewProps<Item> {
 
 /** A QueryView for a list that must show `localItems` even if `query` has never loaded. */
 export function MergedListView<Item>({ query, localItems, children }: MergedListViewProps<Item>) {
+  const { t } = useTranslation();
   if (query.data === undefined && localItems.length > 0) {
     return children(
       localItems,
       <SectionPlaceholder
         query={query}
         icon="cloud-off-outline"
+        offlineMessage={t('common.offline.partialList')}
         errorMessage={getErrorMessage(query.error)}
       />,
     );

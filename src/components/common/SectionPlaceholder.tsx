@@ -12,6 +12,7 @@ interface SectionPlaceholderProps {
   icon: IconName;
   emptyMessage?: string;
   errorMessage: string;
+  offlineMessage?: string;
 }
 
 /** Stands in for a section of a screen whose own `query` is loading, has failed or is empty. */
@@ -20,6 +21,7 @@ export function SectionPlaceholder({
   icon,
   emptyMessage,
   errorMessage,
+  offlineMessage,
 }: SectionPlaceholderProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -31,7 +33,9 @@ export function SectionPlaceholder({
       </Card>
     );
   }
-  const unavailableMessage = isOnline ? errorMessage : t('common.offline.notSaved');
+  const unavailableMessage = isOnline
+    ? errorMessage
+    : (offlineMessage ?? t('common.offline.notSaved'));
   return (
     <Card className="flex-row items-center gap-3 p-4">
       <Icon name={icon} />

@@ -39,7 +39,12 @@ export function RiddorGuideLink() {
                 {t(`incidents.guide.${key}.title`)}
               </AppText>
               {t(`incidents.guide.${key}.points`, { returnObjects: true }).map(point => (
-                <AppText key={point}>{point}</AppText>
+                <View key={point} className="flex-row gap-2">
+                  <AppText aria-hidden color="foreground-muted">
+                    •
+                  </AppText>
+                  <AppText className="flex-1">{point}</AppText>
+                </View>
               ))}
             </View>
           </View>

@@ -38,6 +38,7 @@ export function LinkedJobs({ parkId, filter, onRaise, onSeeAll }: LinkedJobsProp
           query={query}
           icon="wrench-outline"
           emptyMessage={t('jobs.linked.none')}
+          offlineMessage={t('jobs.linked.notSaved')}
           errorMessage={t('jobs.linked.unavailable')}
         />
       ) : (

@@ -2,6 +2,7 @@ export const comments = {
   title: 'Comments',
   empty: 'No comments yet. Type @ to bring in a colleague.',
   unavailable: 'Comments couldn’t be loaded.',
+  notSaved: 'Comments will load when you have signal.',
   offline: 'You need a connection to comment.',
   write: 'Write a comment',
   send: 'Send comment',

@@ -58,6 +58,7 @@ export const common = {
   offline: {
     title: 'You’re offline',
     notSaved: 'This isn’t saved on your phone yet. It will load when you have signal.',
+    partialList: 'The rest of this list will load when you have signal.',
     needsConnection: 'You’re offline. This needs a connection.',
     lastUpdated: 'Last updated {{age}} ago',
     refreshFailed: 'Couldn’t refresh. Last updated {{age}} ago.',

@@ -24,6 +24,7 @@ export const jobs = {
     raise: 'Raise a job',
     none: 'No jobs raised.',
     unavailable: 'Jobs couldn’t be loaded.',
+    notSaved: 'Jobs will load when you have signal.',
     seeAll: 'See all jobs',
   },
   fields: {
