@@ -50,7 +50,9 @@ export function FormulaCard({ breakdown }: { breakdown: ComplianceBreakdown }) {
             {denominator}
           </AppText>
         </View>
-        <AppText variant="row">= {percent}</AppText>
+        <AppText variant="row" maxFontSizeMultiplier={1.4} className="shrink-0">
+          =&nbsp;{percent}
+        </AppText>
       </View>
       <AppText variant="caption" color="foreground-muted">
         {t('dashboard.breakdown.formula.note')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ParkSummary } from '../../api/generatedApi';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getScoreLabel } from '../../utils/compliance';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -9,6 +10,7 @@ import { ComplianceRing } from '../compliance/ComplianceRing';
 
 export function ParkCardHeader({ park, onPress }: { park: ParkSummary; onPress(): void }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
 
   function describeToday() {
     if (park.dueTodayCount > 0) {
@@ -33,7 +35,7 @@ export function ParkCardHeader({ park, onPress }: { park: ParkSummary; onPress()
           {park.name}
         </AppText>
         <AppText variant="caption" color="foreground-muted">
-          {joinDetails(park.postcode, describeToday())}
+          {joinDetails(!isCompact && park.postcode, describeToday())}
         </AppText>
       </View>
       <Icon name="chevron-right" />

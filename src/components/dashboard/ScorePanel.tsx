@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import type { Dashboard } from '../../api/generatedApi';
 import type { QueryResult } from '../../hooks/useApiQuery';
@@ -6,16 +7,23 @@ import { StaleDataNote } from '../common/StaleDataNote';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ScoreSummary } from './ScoreSummary';
 
+interface ScorePanelProps {
+  query: QueryResult<Dashboard>;
+  /** Hides the score, which leaves room for search results above the keyboard. */
+  isCollapsed: boolean;
+}
+
 /** The part of the navy header that scrolls, and the rounded edge of the sheet that overlaps it. */
-export function ScorePanel({ query }: { query: QueryResult<Dashboard> }) {
+export function ScorePanel({ query, isCollapsed }: ScorePanelProps) {
   const parkId = useSelectedPark()?.id;
   const score = parkId ? query.data?.parks.find(park => park.id === parkId) : query.data;
   return (
     <View className="bg-brand">
-      <View className="w-full max-w-content self-center px-4 pb-5 pt-2">
-        {score ? (
-          <ScoreSummary score={score} parkId={parkId} />
-        ) : (
+      <View
+        className={clsx('w-full max-w-content self-center px-4 pb-5 pt-2', isCollapsed && 'hidden')}
+      >
+        {score && <ScoreSummary score={score} parkId={parkId} />}
+        {!score && !query.error && (
           <View className="flex-row items-center gap-4">
             <View className="h-24 w-24 rounded-full border-[10px] border-brand-raised" />
             <View className="flex-1 gap-2">

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Park } from '../../api/generatedApi';
@@ -8,16 +9,17 @@ import {
   type ModuleFilter,
 } from '../../utils/moduleFilters';
 import type { ModuleCounts } from '../../utils/taskCounts';
-import type { ButtonProps } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeading } from '../common/SectionHeading';
 import { ModuleTiles } from './ModuleTiles';
 
-/** The filter chips and the tiles of each module group. */
+/** The filter chips and the module tiles. Filtered tiles are few, so they are not grouped. */
 export function ModuleGrid({ park, summaries }: { park: Park; summaries: ModuleCounts[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [selectedFilter, setSelectedFilter] = useState<ModuleFilter>('all');
   const getMatches = (filter: ModuleFilter) =>
     filterModules(summaries, filter, park.enabledModules);
@@ -40,12 +42,26 @@ export function ModuleGrid({ park, summaries }: { park: Park; summaries: ModuleC
           />
         ))}
       </ChipBar>
-      {groups.map(group => (
-        <Fragment key={group.key}>
-          <SectionHeading title={t(`modules.groups.${group.key}`)} />
-          <ModuleTiles park={park} summaries={group.summaries} />
-        </Fragment>
-      ))}
+      {selectedFilter === 'all' &&
+        groups.map(group => (
+          <Fragment key={group.key}>
+            <SectionHeading title={t(`modules.groups.${group.key}`)} />
+            <ModuleTiles park={park} summaries={group.summaries} />
+          </Fragment>
+        ))}
+      {groups.length > 0 && selectedFilter !== 'all' && (
+        <>
+          <ModuleTiles park={park} summaries={groups.flatMap(group => group.summaries)} />
+          <Button
+            variant="secondary"
+            icon="format-list-checks"
+            label={t(`modules.openList.${selectedFilter}`)}
+            onPress={() =>
+              navigation.navigate('TaskList', { parkId: park.id, filter: selectedFilter })
+            }
+          />
+        </>
+      )}
       {groups.length === 0 && (
         <EmptyState
           illustration={selectedFilter === 'all' ? 'closedSeason' : 'allDone'}

@@ -7,6 +7,7 @@ export const modules = {
     working: 'Safe working',
   },
   filters: { all: 'All {{count}}', overdue: 'Needs attention', dueToday: 'Due today' },
+  openList: { overdue: 'List overdue checks', dueToday: 'List checks due today' },
   status: {
     overdue: '{{count, number}} overdue',
     dueToday: '{{count, number}} due today',

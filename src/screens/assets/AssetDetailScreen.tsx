@@ -15,12 +15,14 @@ import { AssetJobsSection } from '../../components/jobs/AssetJobsSection';
 import { useAsset } from '../../hooks/useAssets';
 import { useMembership } from '../../hooks/useMembership';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
+import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
   const { isManager } = useMembership();
   const query = useAsset(route.params.assetId);
+  const refreshSections = useTagRefresh(query, ['Tasks', 'CheckRecords', 'Jobs', 'Documents']);
   const subtitle = useModuleSubtitle(query.data);
 
   return (
@@ -35,7 +37,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
     >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {asset => (
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent onRefresh={refreshSections}>
             <AssetSummaryCard asset={asset} />
             {!asset.active && <OutOfServiceNotice asset={asset} />}
             <AssetTasksSection asset={asset} />

@@ -21,6 +21,7 @@ import { useDashboard } from '../../hooks/useDashboard';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
+import { useTagRefresh } from '../../hooks/useTagRefresh';
 import type { DashboardScreenProps } from '../../navigation/DashboardNavigator';
 import { useColors } from '../../theme/colors';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/layout';
@@ -40,7 +41,7 @@ export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'
   const { parks, isManager } = useMembership();
   const selectedPark = useSelectedPark();
   const query = useDashboard();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(useTagRefresh(query, ['Tasks', 'Me']));
   const [searchText, setSearchText] = useState('');
 
   const parkCount = selectedPark ? 1 : parks.length;
@@ -94,7 +95,7 @@ export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'
         keyExtractor={park => park.id}
         ListHeaderComponent={
           <>
-            <ScorePanel query={query} />
+            <ScorePanel query={query} isCollapsed={isSearchable && searchText !== ''} />
             <View className={clsx(SECTION_CLASSES, '-mt-2')}>
               <WelcomeCard />
               {parkCount > 0 && <ParkListHeading parkCount={parkCount} />}
