@@ -23,6 +23,7 @@ import { ReviewStep } from './ReviewStep';
 import {
   createSetupSchema,
   getDefaultSetupValues,
+  getSetupPlan,
   listSelectedFacilities,
   toSetupBody,
 } from './setupPlan';
@@ -78,7 +79,11 @@ export function SetupWizard({ parkId, parkName, facilities, onComplete }: SetupW
 
   const footer =
     step === 'review' ? (
-      <SubmitButton form={form} label={t('library.setup.review.submit')} />
+      <SubmitButton
+        form={form}
+        label={t('library.setup.review.submit')}
+        isDisabled={getSetupPlan(facilities, values).checks.length === 0}
+      />
     ) : (
       <>
         {selectedFacilities.length === 0 && (

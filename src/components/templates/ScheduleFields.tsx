@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,17 +11,19 @@ import { DateTimeField } from '../form/DateTimeField';
 import { ScheduleSummary } from './ScheduleSummary';
 import { parseInterval, RECURRENCES, type TemplateControl } from './templateFormSchema';
 
-interface ScheduleFieldsProps {
+interface ScheduleFieldsProps extends PropsWithChildren {
   control: TemplateControl;
   assets: Asset[];
   editedTemplate: CheckTemplate | undefined;
 }
 
+/** True if no future open task remains on the template's first day. */
 function hasStarted({ startsOn, nextDueAt }: CheckTemplate): boolean {
   return nextDueAt === null || getParkDate(nextDueAt) > startsOn;
 }
 
-export function ScheduleFields({ control, assets, editedTemplate }: ScheduleFieldsProps) {
+/** `children` appear between the basic fields and the summary. */
+export function ScheduleFields({ control, assets, editedTemplate, children }: ScheduleFieldsProps) {
   const { t } = useTranslation();
   const [recurrence, intervalText, dueTime, otherDueTimes, startsOn, assetIds] = useWatch({
     control,
@@ -48,18 +51,19 @@ export function ScheduleFields({ control, assets, editedTemplate }: ScheduleFiel
             label={t('templates.editor.dueTime')}
           />
         )}
-        <ScheduleSummary
-          schedule={{
-            recurrence,
-            recurrenceInterval: parseInterval(intervalText) ?? 1,
-            dueTimes: [dueTime, ...otherDueTimes],
-            startsOn,
-          }}
-          assetIds={assetIds}
-          assets={assets}
-          hasStarted={editedTemplate?.startsOn === startsOn && hasStarted(editedTemplate)}
-        />
       </Card>
+      {children}
+      <ScheduleSummary
+        schedule={{
+          recurrence,
+          recurrenceInterval: parseInterval(intervalText) ?? 1,
+          dueTimes: [dueTime, ...otherDueTimes],
+          startsOn,
+        }}
+        assetIds={assetIds}
+        assets={assets}
+        hasStarted={editedTemplate?.startsOn === startsOn && hasStarted(editedTemplate)}
+      />
     </View>
   );
 }

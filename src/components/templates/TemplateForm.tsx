@@ -105,13 +105,16 @@ export function TemplateForm({
         enterKeyHint="next"
       />
       <ChecklistEditor control={form.control} trigger={form.trigger} />
-      <ScheduleFields control={form.control} assets={assets} editedTemplate={editedTemplate} />
-      <TemplateOptions
-        control={form.control}
-        parkId={parkId}
-        assets={assets}
-        isInitiallyExpanded={copiedTemplate !== undefined || defaultValues.otherDueTimes.length > 0}
-      />
+      <ScheduleFields control={form.control} assets={assets} editedTemplate={editedTemplate}>
+        <TemplateOptions
+          control={form.control}
+          parkId={parkId}
+          assets={assets}
+          isInitiallyExpanded={
+            copiedTemplate !== undefined || defaultValues.otherDueTimes.length > 0
+          }
+        />
+      </ScheduleFields>
       {editedTemplate && <Notice tone="neutral" message={t('templates.editor.editNote')} />}
     </FormScreen>
   );

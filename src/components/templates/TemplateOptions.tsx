@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import type { Asset } from '../../api/generatedApi';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
 import { DateTimeField } from '../form/DateTimeField';
+import { MoreOptions } from '../form/MoreOptions';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { AssigneeField } from '../team/AssigneeField';
@@ -45,60 +42,48 @@ export function TemplateOptions({
   }
 
   return (
-    <Card>
-      <Pressable
-        role="button"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        className="active:bg-surface-muted"
-      >
-        <ListRow
-          title={t('templates.editor.moreOptions')}
-          subtitle={t('templates.editor.moreOptionsHint')}
-          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
-        />
-      </Pressable>
-      {isExpanded && (
-        <View className="gap-4 px-4 pb-4 pt-1">
-          <AssetsField control={control} name="assetIds" assets={assets} />
-          {recurrence !== 'on_demand' && (
-            <>
-              <OtherDueTimesField control={control} />
-              <TextField
-                control={control}
-                name="recurrenceInterval"
-                label={t('templates.editor.interval')}
-                inputMode="numeric"
-                selectTextOnFocus
-                trailing={
-                  <AppText color="foreground-muted" className="pr-4">
-                    {t(`templates.editor.intervalUnits.${recurrence}`)}
-                  </AppText>
-                }
-              />
-              <DateTimeField
-                control={control}
-                name="startsOn"
-                mode="date"
-                label={t('templates.editor.startsOn')}
-                hint={t('templates.editor.startsOnHint')}
-              />
-              <AssigneeField
-                control={control}
-                name="defaultAssigneeId"
-                parkId={parkId}
-                label={t('templates.editor.assignee')}
-              />
-              <SwitchField
-                control={control}
-                name="runsDuringClosedPeriod"
-                label={t('templates.editor.runsDuringClosedPeriod')}
-                hint={t('templates.editor.runsDuringClosedPeriodHint')}
-              />
-            </>
-          )}
-        </View>
+    <MoreOptions
+      hint={t('templates.editor.moreOptionsHint')}
+      isExpanded={isExpanded}
+      onToggle={setIsExpanded}
+    >
+      <AssetsField control={control} name="assetIds" assets={assets} />
+      {recurrence !== 'on_demand' && (
+        <>
+          <OtherDueTimesField control={control} />
+          <TextField
+            control={control}
+            name="recurrenceInterval"
+            label={t('templates.editor.interval')}
+            inputMode="numeric"
+            selectTextOnFocus
+            trailing={
+              <AppText color="foreground-muted" className="pr-4">
+                {t(`templates.editor.intervalUnits.${recurrence}`)}
+              </AppText>
+            }
+          />
+          <DateTimeField
+            control={control}
+            name="startsOn"
+            mode="date"
+            label={t('templates.editor.startsOn')}
+            hint={t('templates.editor.startsOnHint')}
+          />
+          <AssigneeField
+            control={control}
+            name="defaultAssigneeId"
+            parkId={parkId}
+            label={t('templates.editor.assignee')}
+          />
+          <SwitchField
+            control={control}
+            name="runsDuringClosedPeriod"
+            label={t('templates.editor.runsDuringClosedPeriod')}
+            hint={t('templates.editor.runsDuringClosedPeriodHint')}
+          />
+        </>
       )}
-    </Card>
+    </MoreOptions>
   );
 }

@@ -76,7 +76,6 @@ export const templates = {
     schedule: 'Schedule',
     recurrence: 'Repeats',
     dueTime: 'Due time',
-    moreOptions: 'More options',
     moreOptionsHint: 'Assets, more times, start date, assignee',
     otherDueTimes: 'Other due times',
     numberedDueTime: 'Due time {{number}}',

@@ -80,8 +80,11 @@ export async function applyDefaultAssignee(
 ): Promise<void> {
   await db.query(
     `UPDATE tasks SET assignee_id = (SELECT default_assignee_id FROM check_templates WHERE id = $1)
-     WHERE template_id = $1 AND due_at > $3 AND status = 'open'
-       AND assignee_id IS NOT DISTINCT FROM $2`,
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM tasks
+       WHERE template_id = $1 AND due_at > $3 AND status = 'open'
+       ORDER BY id FOR NO KEY UPDATE
+     )) AND assignee_id IS NOT DISTINCT FROM $2`,
     [templateId, previousAssigneeId, now],
   );
 }

@@ -9,7 +9,7 @@ import type { StarterTemplate } from './types.js';
 
 const MAX_START_OFFSET_DAYS = 90;
 
-/** A prime, so that neighbouring library entries get distant offsets in a range of any size. */
+/** Coprime with each range of offsets, so that consecutive library entries get different ones. */
 const START_OFFSET_STRIDE = 11;
 
 export function getStarterTemplate(key: string): StarterTemplate {
