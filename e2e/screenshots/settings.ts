@@ -16,7 +16,7 @@ defineScenes('settings', [
     role: 'newUser',
     navigate: ({ page }) => pressButtons(page, 'Settings'),
   },
-  { name: 'name', role: 'staff', navigate: openSettings(/Your name$/) },
+  { name: 'name', role: 'staff', navigate: openSettings(/^Your name/) },
   { name: 'leave', role: 'emptyOrganisation', navigate: openSettings(/^Leave organisation/) },
   { name: 'delete-account', role: 'staff', navigate: openSettings(/^Delete my account/) },
 ]);

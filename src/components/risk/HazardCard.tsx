@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Hazard } from '../../api/generatedApi';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { TONES } from '../../theme/tones';
 import { formatRiskScore, getRiskLevel, RISK_TONES } from '../../utils/risk';
 import { AppText } from '../common/AppText';
@@ -10,6 +11,7 @@ import { getHazardRatings, type RiskRating } from './hazardForm';
 
 export function HazardCard({ hazard }: { hazard: Hazard }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { initial, residual } = getHazardRatings(hazard);
 
   function renderRating(label: string, { likelihood, severity, score }: RiskRating) {
@@ -19,7 +21,7 @@ export function HazardCard({ hazard }: { hazard: Hazard }) {
         <AppText variant="caption" color={color}>
           {label}
         </AppText>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <View className={clsx(!isCompact && 'flex-row flex-wrap items-baseline justify-between gap-x-2')}>
           <AppText variant="row" color={color} className="shrink">
             {formatRiskScore(score)}
           </AppText>

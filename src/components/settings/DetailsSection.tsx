@@ -33,8 +33,8 @@ export function DetailsSection({ me: { email, member, organisation } }: { me: Me
           />
         )}
         <ListRow
-          title={email}
-          subtitle={t('settings.email')}
+          title={t('settings.email')}
+          subtitle={email}
           leading={<IconTile icon="email-outline" tone="primary" />}
         />
         {organisation && isAdmin && (
@@ -48,8 +48,8 @@ export function DetailsSection({ me: { email, member, organisation } }: { me: Me
         )}
         {organisation && !isAdmin && (
           <ListRow
-            title={organisation.name}
-            subtitle={t('settings.organisation')}
+            title={t('settings.organisation')}
+            subtitle={organisation.name}
             leading={organisationIcon}
           />
         )}

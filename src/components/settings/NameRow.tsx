@@ -42,8 +42,8 @@ export function NameRow({ label, name, hint, requiredMessage, leading, onSave }:
   return (
     <>
       <ListRow
-        title={name}
-        subtitle={label}
+        title={label}
+        subtitle={name}
         leading={leading}
         trailing={<Icon name="pencil-outline" />}
         onPress={openSheet}

@@ -1,7 +1,7 @@
 export const parks = {
   title: 'Parks',
   search: 'Search name or postcode',
-  moduleCount: '{{enabledCount}} of {{totalCount}} modules on',
+  moduleCount: '{{enabledCount}} of {{totalCount}} modules',
   empty: {
     adminTitle: 'Add your first park',
     adminMessage: 'Each park has its own checks, incidents and documents.',
@@ -18,9 +18,9 @@ export const parks = {
   links: {
     modules: 'Modules',
     closedPeriods: 'Closed periods',
-    closedPeriodsHint: 'Pause checks while the park is shut',
+    closedPeriodsHint: 'Pause checks while shut',
     setup: 'Set up checks',
-    setupHint: 'Start from the facilities this park has',
+    setupHint: 'Based on its facilities',
   },
   delete: {
     action: 'Delete park',

@@ -55,7 +55,7 @@ export function RiskAssessmentDetailScreen({
                 <View className="flex-row gap-2">
                   <Button
                     variant="secondary"
-                    className="flex-1"
+                    className="min-w-28"
                     icon="pencil-outline"
                     label={t('common.actions.edit')}
                     onPress={() => navigation.navigate('RiskAssessmentEdit', { assessment })}
