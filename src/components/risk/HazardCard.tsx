@@ -21,7 +21,11 @@ export function HazardCard({ hazard }: { hazard: Hazard }) {
         <AppText variant="caption" color={color}>
           {label}
         </AppText>
-        <View className={clsx(!isCompact && 'flex-row flex-wrap items-baseline justify-between gap-x-2')}>
+        <View
+          className={clsx(
+            !isCompact && 'flex-row flex-wrap items-baseline justify-between gap-x-2',
+          )}
+        >
           <AppText variant="row" color={color} className="shrink">
             {formatRiskScore(score)}
           </AppText>
@@ -36,7 +40,8 @@ export function HazardCard({ hazard }: { hazard: Hazard }) {
   }
 
   return (
-    <Card className="gap-3 p-4">
+    // Focusable, so that a hardware keyboard can scroll through a read-only assessment.
+    <Card tabIndex={0} className="gap-3 p-4">
       <View>
         <AppText role="heading" variant="row">
           {hazard.hazard}

@@ -7,6 +7,8 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { MembershipContext } from '../../hooks/useMembership';
 import { useSession } from '../../hooks/useSession';
 import { useSheet } from '../../hooks/useSheet';
+import { useAppDispatch } from '../../store/hooks';
+import { eraseOutbox } from '../../sync/cleanUp';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -17,6 +19,7 @@ import { LeaveOrganisationSheet } from '../team/LeaveOrganisationSheet';
 
 export function AccountSection() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { session } = useSession();
   const membership = useContext(MembershipContext);
   const [deleteAccount] = useDeleteAccountMutation();
@@ -26,6 +29,11 @@ export function AccountSection() {
   const hasColleagues = teamQuery.data?.items.some(
     ({ id, status }) => status === 'active' && id !== membership?.member.id,
   );
+
+  async function eraseAccount() {
+    await deleteAccount().unwrap();
+    await dispatch(eraseOutbox());
+  }
 
   function addClosureWarning(message: string): string {
     return membership?.isAdmin && !hasColleagues
@@ -64,7 +72,7 @@ export function AccountSection() {
           title={t('settings.deleteAccount.title')}
           message={addClosureWarning(t('settings.deleteAccount.message'))}
           confirmLabel={t('settings.deleteAccount.confirm')}
-          onConfirm={() => deleteAccount().unwrap()}
+          onConfirm={eraseAccount}
           onConfirmed={() => session?.end('signedOut')}
         />
       </View>
