@@ -106,8 +106,10 @@ defineScenes('checks', [
   }),
   {
     name: 'choose-asset',
-    role: 'manager',
-    navigate: chainSteps(/^Gull Point/, /^Pools/, /On demand/),
+    role: 'emptyOrganisation',
+    prepare: ({ user }) =>
+      scheduleWaterTest(user, ['Indoor pool', 'Outdoor pool'], { recurrence: 'on_demand' }),
+    navigate: chainSteps(openPoolModule, /On demand/),
   },
   { name: 'one-off', role: 'manager', navigate: chainSteps(openPoolModule, 'Add a one-off task') },
   { name: 'overdue', role: 'manager', navigate: openOverdueList },

@@ -1,4 +1,5 @@
 import type { Task } from '../api/generatedApi';
+import { groupBy } from './collections';
 import { addCalendarDays, getParkDate, getParkInstant } from './time';
 
 /** True until `task` is done, skipped or removed. */
@@ -41,6 +42,13 @@ export function sortTasks<Item extends Task>(tasks: Item[]): Item[] {
     })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ task }) => task);
+}
+
+/** Reverses the order of due times in a sorted list, and keeps the order within each. */
+export function reverseDueTimes<Item>(items: Item[], getDueAt: (item: Item) => string): Item[] {
+  return groupBy(items, getDueAt)
+    .reverse()
+    .flatMap(([, group]) => group);
 }
 
 export interface TaskCounts {

@@ -24,13 +24,14 @@ function getTypicalRange({ min, max, unit }: CheckItem): [number, number] {
   return unit === 'mg/l' ? [100, 180] : [2, 3];
 }
 
-/** Each asset's reading follows a slow wave with a little noise, and leaves its range to fail. */
+/** Each asset's reading follows two slow waves with a little noise, and leaves its range to fail. */
 function createReading(task: SeedTask, item: CheckItem, isFailure: boolean): number {
   const [low, high] = getTypicalRange(item);
   const phase = getRandomFraction(task.assetName, item.id);
   const cycleCount = task.dueAt.getTime() / millisecondsInDay / DRIFT_PERIOD_DAYS + phase;
   const noise = getRandomFraction(task.assetName, item.id, task.dueAt) - 0.5;
-  const passingPosition = 0.5 + 0.26 * Math.sin(2 * Math.PI * cycleCount) + 0.2 * noise;
+  const drift = Math.sin(2 * Math.PI * cycleCount) + Math.sin(2.3 * cycleCount);
+  const passingPosition = 0.5 + 0.17 * drift + 0.2 * noise;
   const failingPosition = item.max === undefined ? -0.5 : 1.5;
   const value = low + (high - low) * (isFailure ? failingPosition : passingPosition);
   return Number(value.toFixed(high - low >= 10 ? 0 : 1));

@@ -19,6 +19,7 @@ import {
   type Skip,
 } from './checkQueries.js';
 import type { SeedContext } from './context.js';
+import { storeSeedPhoto } from './files.js';
 
 /** Rates are fractions of the park's tasks. */
 interface ParkProfile {
@@ -81,7 +82,8 @@ function planOutcome(
   return { taskId: task.id, actor, closedAt, answers } satisfies Completion;
 }
 
-async function seedParkChecks({ db, now }: SeedContext, profile: ParkProfile) {
+async function seedParkChecks(context: SeedContext, profile: ParkProfile) {
+  const { db, now } = context;
   const tasks = await listSeedTasks(db, profile.park.id, now);
   const pastTasks = tasks.filter(task => task.dueAt < now);
   const unassignedTasks = tasks.filter(task => task.dueAt >= now && !task.assigneeId);
@@ -103,7 +105,11 @@ async function seedParkChecks({ db, now }: SeedContext, profile: ParkProfile) {
   await insertSkips(db, skips);
   await insertCompletions(db, history);
   for (const { taskId, actor, closedAt, answers } of submissions) {
-    const body = { taskId, answers, clientId: randomUUID(), note: '', photoIds: [] };
+    const photoIds =
+      taskId === latestPoolTest?.id
+        ? [await storeSeedPhoto(context, actor, profile.park.id, 'waterTest')]
+        : [];
+    const body = { taskId, answers, clientId: randomUUID(), note: '', photoIds };
     await submitCheckRecord({ db, actor, now: closedAt }, body);
   }
 }

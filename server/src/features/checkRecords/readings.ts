@@ -5,6 +5,8 @@ import type { ListReadingsQuery, ReadingSeries } from './schemas.js';
 
 /** More points than this cannot be told apart on a phone's chart. */
 const MAX_CHARTED_RECORD_COUNT = 300;
+/** The length of each series when the query names no period. */
+const DEFAULT_READING_COUNT = 30;
 
 interface ReadingRow {
   templateId: string;
@@ -48,7 +50,9 @@ export async function listReadingSeries(db: Database, query: ListReadingsQuery, 
     // Readings in different units cannot share an axis.
     const id = [templateId, item.id, item.unit].join(':');
     const series = seriesById.get(id) ?? { id, checkTitle, item, readings: [] };
-    series.readings.unshift(reading);
+    if (query.dayCount || series.readings.length < DEFAULT_READING_COUNT) {
+      series.readings.unshift(reading);
+    }
     seriesById.set(id, series);
   }
   return [...seriesById.values()];

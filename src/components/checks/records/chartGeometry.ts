@@ -18,7 +18,14 @@ export function getChartGeometry({ item: { min, max }, readings }: ReadingSeries
   const limits = [max, min].filter(limit => limit !== undefined);
   const times = readings.map(reading => Date.parse(reading.completedAt));
   const getX = createScale(times, CHART_PADDING, width - CHART_PADDING);
-  const getY = createScale([...values, ...limits], CHART_HEIGHT - CHART_PADDING, CHART_PADDING);
+  // The margin keeps the edges of the band visible when every reading is in range.
+  const margin = (Math.max(...values, ...limits) - Math.min(...values, ...limits)) / 4;
+  const paddedLimits = limits.flatMap(limit => [limit - margin, limit + margin]);
+  const getY = createScale(
+    [...values, ...paddedLimits],
+    CHART_HEIGHT - CHART_PADDING,
+    CHART_PADDING,
+  );
 
   // A limit takes precedence over the extreme reading whose label it would overlap.
   const ticks = [...limits, Math.max(...values), Math.min(...values)]

@@ -2,7 +2,13 @@ import type { TemplateSummary } from '../../../api/generatedApi';
 import { t } from '../../../i18n';
 import type { LocalParkWork, LocalTask } from '../../../sync/parkWork/localTasks';
 import { groupBy } from '../../../utils/collections';
-import { getDayBounds, getRoundKey, isTaskOpen, sortTasks } from '../../../utils/tasks';
+import {
+  getDayBounds,
+  getRoundKey,
+  isTaskOpen,
+  reverseDueTimes,
+  sortTasks,
+} from '../../../utils/tasks';
 import { formatTime } from '../../../utils/time';
 import type { ListSection } from '../../common/GroupedList';
 
@@ -38,13 +44,6 @@ function toEntries(tasks: LocalTask[], shouldFoldRounds: boolean): TaskEntry[] {
   );
 }
 
-/** Reverses the order of due times, and keeps the order within each. */
-function sortMostRecentFirst(entries: TaskEntry[]): TaskEntry[] {
-  return groupBy(entries, entry => entry.task.dueAt)
-    .reverse()
-    .flatMap(([, group]) => group);
-}
-
 /** Arranges the tasks that are due by the end of the park day of `now`. */
 export function buildDayPlan(tasks: LocalTask[], now: Date, shouldFoldRounds = true): DayPlan {
   const { startsAt, endsAt } = getDayBounds(now);
@@ -65,15 +64,16 @@ export function buildDayPlan(tasks: LocalTask[], now: Date, shouldFoldRounds = t
 
   const currentTasks = tasks.filter(task => task.dueAt < endsAt && isCurrent(task));
   const entriesByState = new Map(groupBy(toEntries(currentTasks, shouldFoldRounds), getState));
-  const dueGroups = groupBy(entriesByState.get('due') ?? [], entry => entry.task.dueAt);
+  const getDueAt = (entry: TaskEntry) => entry.task.dueAt;
+  const dueGroups = groupBy(entriesByState.get('due') ?? [], getDueAt);
   return {
-    overdue: sortMostRecentFirst(entriesByState.get('overdue') ?? []),
+    overdue: reverseDueTimes(entriesByState.get('overdue') ?? [], getDueAt),
     dueSections: dueGroups.map(([dueAt, items]) => ({
       key: dueAt,
       heading: { title: t('tasks.sections.dueBy', { time: formatTime(dueAt) }) },
       items,
     })),
-    finished: sortMostRecentFirst(entriesByState.get('finished') ?? []),
+    finished: reverseDueTimes(entriesByState.get('finished') ?? [], getDueAt),
   };
 }
 

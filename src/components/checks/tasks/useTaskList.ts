@@ -5,7 +5,13 @@ import { type PagedQueryResult, usePagedQuery } from '../../../hooks/usePagedQue
 import { useAppSelector } from '../../../store/hooks';
 import { applyOutboxItems, type LocalTask } from '../../../sync/parkWork/localTasks';
 import { selectOutboxItems } from '../../../sync/selectors';
-import { getDayBounds, isTaskOpen, isTaskOverdue, sortTasks } from '../../../utils/tasks';
+import {
+  getDayBounds,
+  isTaskOpen,
+  isTaskOverdue,
+  reverseDueTimes,
+  sortTasks,
+} from '../../../utils/tasks';
 
 interface TaskListData {
   tasks: LocalTask[];
@@ -16,6 +22,14 @@ interface TaskListData {
 /** True for the filters whose tasks are still to be done. */
 export function isOpenFilter(filter: ListTasksApiArg['filter']): boolean {
   return filter === 'overdue' || filter === 'dueToday' || filter === 'missed';
+}
+
+/** Keeps the server's order of due times, and sorts by title and asset within each. */
+function sortForFilter(tasks: LocalTask[], filter: ListTasksApiArg['filter']): LocalTask[] {
+  const sortedTasks = sortTasks(tasks);
+  return filter === 'today' || filter === 'dueToday'
+    ? sortedTasks
+    : reverseDueTimes(sortedTasks, task => task.dueAt);
 }
 
 /** Returns the overdue or due tasks that the phone holds, or undefined if it holds no such list. */
@@ -32,15 +46,13 @@ function useHeldTasks(
       return undefined;
     }
     const { endsAt } = getDayBounds(now);
-    const tasks = sortTasks(
-      workList
-        .flatMap(work => applyOutboxItems(work.tasks, items, work.fetchedAt))
-        .filter(task => isTaskOpen(task) && task.dueAt < endsAt)
-        .filter(task => !moduleKey || task.moduleKey === moduleKey)
-        .filter(task => isTaskOverdue(task, now) === (filter === 'overdue')),
-    );
+    const tasks = workList
+      .flatMap(work => applyOutboxItems(work.tasks, items, work.fetchedAt))
+      .filter(task => isTaskOpen(task) && task.dueAt < endsAt)
+      .filter(task => !moduleKey || task.moduleKey === moduleKey)
+      .filter(task => isTaskOverdue(task, now) === (filter === 'overdue'));
     return {
-      data: { tasks: filter === 'overdue' ? tasks.reverse() : tasks },
+      data: { tasks: sortForFilter(tasks, filter) },
       fetchedAt: Math.min(...workList.map(work => work.fetchedAt)),
     };
   }, [workByParkId, items, parkId, moduleKey, filter, now, isNeeded]);
@@ -52,18 +64,21 @@ export function useTaskList(args: ListTasksApiArg, now: Date): PagedQueryResult<
   const { data: page, error, fetchedAt } = query;
   const items = useAppSelector(selectOutboxItems);
   const heldResult = useHeldTasks(args, now, Boolean(error) && !isAccessError(error));
-  const isOpenOnly = isOpenFilter(args.filter);
+  const { filter } = args;
 
   const data = useMemo(() => {
     if (!page) {
       return undefined;
     }
     const tasks = applyOutboxItems(page.items, items, fetchedAt).filter(
-      task => !isOpenOnly || isTaskOpen(task),
+      task => !isOpenFilter(filter) || isTaskOpen(task),
     );
     const closedCount = page.items.length - tasks.length;
-    return { tasks, totalCount: page.totalCount && page.totalCount - closedCount };
-  }, [page, items, fetchedAt, isOpenOnly]);
+    return {
+      tasks: sortForFilter(tasks, filter),
+      totalCount: page.totalCount && page.totalCount - closedCount,
+    };
+  }, [page, items, fetchedAt, filter]);
 
   return { ...query, data, ...heldResult };
 }
