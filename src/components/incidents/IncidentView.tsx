@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IncidentDetail } from '../../api/generatedApi';
 import { useSheet } from '../../hooks/useSheet';
 import { ThreadLayout } from '../comments/ThreadLayout';
+import { Notice } from '../common/Notice';
 import { LinkedJobs } from '../jobs/LinkedJobs';
 import { RaiseJobSheet } from '../jobs/RaiseJobSheet';
 import { IncidentCard } from './IncidentCard';
@@ -21,18 +22,16 @@ export function IncidentView({ incident, onRefresh }: IncidentViewProps) {
   const { isManager, isParkDeleted, isReadOnly } = useIncidentAccess(incident);
   const jobSheet = useSheet();
   const { id, parkId, parkName } = incident;
-  const readOnlyMessage = isParkDeleted
-    ? t('incidents.detail.parkDeleted', { parkName })
-    : t('incidents.detail.readOnly');
 
   return (
     <ThreadLayout
       parentType="incident"
       parentId={id}
       parkId={parkId}
-      readOnlyMessage={isReadOnly ? readOnlyMessage : undefined}
+      readOnlyMessage={isReadOnly ? t('incidents.detail.readOnly') : undefined}
       onRefresh={onRefresh}
     >
+      {isParkDeleted && <Notice message={t('incidents.detail.parkDeleted', { parkName })} />}
       <IncidentCard incident={incident}>
         {isManager && !isParkDeleted && <IncidentStatusActions incident={incident} />}
       </IncidentCard>

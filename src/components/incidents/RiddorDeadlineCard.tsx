@@ -13,6 +13,7 @@ import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
 import { RiddorDeadlineBadge } from './RiddorDeadlineBadge';
 import { RiddorGuideLink } from './RiddorGuideLink';
+import { useIncidentAccess } from './useIncidentAccess';
 import { useUpdateIncident } from './useUpdateIncident';
 
 interface RiddorDeadlineCardProps {
@@ -26,6 +27,7 @@ export function RiddorDeadlineCard({ incident, dueOn, onRecord }: RiddorDeadline
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useIsOnline();
+  const { isParkDeleted } = useIncidentAccess(incident);
   const update = useAsyncAction(useUpdateIncident(incident.id));
   const { isOverSevenDayInjury } = incident;
   return (
@@ -55,9 +57,8 @@ export function RiddorDeadlineCard({ incident, dueOn, onRecord }: RiddorDeadline
             onChange={value => update.run({ isOverSevenDayInjury: value })}
           />
         )}
-        {onRecord ? (
-          <Button label={t('incidents.riddor.record')} onPress={onRecord} />
-        ) : (
+        {onRecord && <Button label={t('incidents.riddor.record')} onPress={onRecord} />}
+        {!onRecord && !isParkDeleted && (
           <AppText color="foreground-muted">{t('incidents.riddor.reopenToRecord')}</AppText>
         )}
       </View>

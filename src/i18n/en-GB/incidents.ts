@@ -67,7 +67,7 @@ export const incidents = {
     export: 'Export as PDF',
     raiseJobSubtitle: 'It will be linked to this incident.',
     jobTitle: '{{location}}: make safe',
-    readOnly: 'This incident is closed, so it takes no new comments.',
+    readOnly: 'This incident is read-only, so it takes no new comments.',
   },
   timeline: {
     title: 'Timeline',
