@@ -1,12 +1,12 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addMonths } from 'date-fns/addMonths';
 import { t } from '../i18n';
+import { addCalendarMonths, getExpiryStatus } from './expiry';
 import { joinDetails } from './text';
-import { countDaysBetween, getParkDate } from './time';
+import { getParkDate } from './time';
 
 const MAX_LOW_SCORE = 6;
 const MAX_MEDIUM_SCORE = 12;
-const DUE_SOON_DAY_COUNT = 30;
+
+const REVIEW_STATUSES = { expired: 'overdue', expiring: 'dueSoon', valid: undefined } as const;
 
 export const RISK_TONES = { low: 'success', medium: 'warning', high: 'danger' } as const;
 
@@ -22,19 +22,11 @@ export function formatRiskScore(score: number): string {
   return joinDetails(String(score), t(`risk.levels.${getRiskLevel(score)}`));
 }
 
-/** Returns undefined while the review is more than DUE_SOON_DAY_COUNT days away. */
-export function getReviewStatus(
-  reviewOn: string | null,
-  now: Date,
-): 'overdue' | 'dueSoon' | undefined {
-  const dayCount = reviewOn ? countDaysBetween(now, reviewOn) : Infinity;
-  if (dayCount < 0) {
-    return 'overdue';
-  }
-  return dayCount <= DUE_SOON_DAY_COUNT ? 'dueSoon' : undefined;
+/** A review date has the same thresholds as an expiry date. */
+export function getReviewStatus(reviewOn: string | null, now: Date) {
+  return REVIEW_STATUSES[getExpiryStatus(reviewOn, getParkDate(now))];
 }
 
-/** Returns the calendar date `monthCount` months after the park date at `now`. */
 export function getNextReviewDate(now: Date, monthCount = 12): string {
-  return getParkDate(addMonths(new UTCDateMini(getParkDate(now)), monthCount));
+  return addCalendarMonths(getParkDate(now), monthCount);
 }
