@@ -43,7 +43,7 @@ export function TrendCard({ days }: { days: DayCompliance[] }) {
     >
       <AppText variant="label">{summary}</AppText>
       <View className="mb-2 mt-5 flex-row">
-        <View className="-my-2 w-11 justify-between">
+        <View className="-my-2 min-w-11 justify-between">
           {AXIS_PERCENTS.map(percent => (
             <AppText key={percent} {...AXIS_LABEL_PROPS}>
               {formatScore(percent)}

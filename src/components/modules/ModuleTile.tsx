@@ -23,7 +23,11 @@ export function ModuleTile({ summary, isEnabled, onPress }: ModuleTileProps) {
         className="min-h-[132px] grow items-center gap-1 px-0.5 py-2.5 active:bg-surface-muted"
       >
         <ModuleIllustration moduleKey={summary.key} size={58} />
-        <AppText variant="captionStrong" maxFontSizeMultiplier={1.6} className="text-center">
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={1.6}
+          className="max-w-full text-center"
+        >
           {t(`moduleNames.${summary.key}`)}
         </AppText>
         <ModuleStatus summary={summary} />

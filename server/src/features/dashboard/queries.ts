@@ -2,6 +2,7 @@ import { type Database, queryRows } from '../../db/query.js';
 import { getStartOfParkDate } from '../../utils/time.js';
 import { getComplianceWindow } from '../compliance/window.js';
 
+/** The threshold of the SQL function get_expiry_status, which cannot bound an index scan. */
 const EXPIRING_SOON_DAYS = 30;
 
 /** `dayIndex` counts from the first day of the compliance window, and can repeat. */
