@@ -31,8 +31,8 @@ it.each([
 
 it.each([
   [{ kind: 'number', min: -22, max: -18, unit: '°C' }, 'Number · −22 to −18 °C'],
-  [{ kind: 'number', max: 0 }, 'Number · Up to 0'],
-  [{ kind: 'number', min: 0 }, 'Number · At least 0'],
+  [{ kind: 'number', max: 0 }, 'Number · no more than 0'],
+  [{ kind: 'number', min: 0 }, 'Number · at least 0'],
   [{ kind: 'number' }, 'Number'],
   [{ kind: 'bool', expectedValue: false }, 'Yes/no · “No” passes'],
 ])('describes the item %j', (item, expectedText) => {

@@ -1,6 +1,6 @@
 import type { CheckItem, CheckTemplate } from '../api/generatedApi';
 import { t } from '../i18n';
-import { formatNumber } from './numbers';
+import { formatRange } from './answers';
 import { joinDetails } from './text';
 import { formatParkTime, getParkDate, getParkInstant } from './time';
 
@@ -82,21 +82,12 @@ export function isDueAtEndOfDay(startsOn: string, dueTimes: string[], now: Date)
   return startsOn === getParkDate(now) && findFirstDueAt(startsOn, dueTimes, now) === undefined;
 }
 
-function describeLimits({ min, max }: CheckItem): string | undefined {
-  if (min === undefined) {
-    return max === undefined ? undefined : t('templates.items.atMost', { max: formatNumber(max) });
-  }
-  return max === undefined
-    ? t('templates.items.atLeast', { min: formatNumber(min) })
-    : t('templates.items.range', { min: formatNumber(min), max: formatNumber(max) });
-}
-
 /** "Number · 3 to 5 mg/l". */
 export function describeItem(item: CheckItem): string {
   const answer = t(item.expectedValue === false ? 'templates.items.no' : 'templates.items.yes');
   return joinDetails(
     t(`templates.items.kinds.${item.kind}`),
     item.kind === 'bool' && t('templates.items.passesOn', { answer }),
-    item.kind === 'number' && [describeLimits(item), item.unit].filter(Boolean).join(' '),
+    item.kind === 'number' && (formatRange(item) ?? item.unit),
   );
 }

@@ -129,9 +129,6 @@ export const templates = {
     options: 'Item options',
     remove: 'Remove item {{number}}',
     passesOn: '“{{answer}}” passes',
-    range: '{{min}} to {{max}}',
-    atLeast: 'At least {{min}}',
-    atMost: 'Up to {{max}}',
   },
   validation: {
     title: 'Give the check a title.',
