@@ -8,6 +8,7 @@ import type { PagedQueryResult } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useColors } from '../../theme/colors';
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { SectionHeading, type SectionHeadingProps } from './SectionHeading';
 
 export interface ListSection<Item> {
@@ -91,6 +92,7 @@ export function GroupedList<Item extends { id: string }>({
     <FlashList
       data={cells}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.type}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}

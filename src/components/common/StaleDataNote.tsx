@@ -16,7 +16,7 @@ export function StaleDataNote({ query }: { query: QueryResult<unknown> }) {
   }
   const age = formatDuration(Date.now() - query.fetchedAt);
   return (
-    <View className="flex-row items-center gap-2 bg-surface-muted px-4 py-2">
+    <View className="w-full max-w-content flex-row items-center gap-2 self-center px-4 pb-1 pt-3">
       <Icon name="history" size={16} />
       <AppText variant="caption" color="foreground-muted" className="flex-1">
         {t(isOnline ? 'common.offline.refreshFailed' : 'common.offline.lastUpdated', { age })}
