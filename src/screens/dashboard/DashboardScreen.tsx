@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ParkSummary } from '../../api/generatedApi';
 import { ErrorState } from '../../components/common/ErrorState';
+import { ListCell } from '../../components/common/ListCell';
 import { NoResults } from '../../components/common/NoResults';
 import { SearchField } from '../../components/common/SearchField';
 import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
@@ -92,6 +93,7 @@ export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'
       <FlashList
         data={summaries}
         renderItem={renderPark}
+        CellRendererComponent={ListCell}
         keyExtractor={park => park.id}
         ListHeaderComponent={
           <>
