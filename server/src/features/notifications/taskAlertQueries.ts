@@ -28,14 +28,14 @@ const SQL_BY_KIND = {
   due: {
     sentColumn: 'is_reminder_sent',
     isReady: "NOT is_reminder_sent AND due_at BETWEEN $1 AND $1::timestamptz + interval '1 hour'",
-    recipients: `park_recipients AS recipients ON recipients.park_id = tasks.park_id
-      AND coalesce(member_id = assignee_id, is_assigned)`,
+    recipientView: 'park_recipients',
+    isRecipient: 'coalesce(member_id = assignee_id, is_assigned)',
   },
   overdue: {
     sentColumn: 'is_overdue_alert_sent',
     isReady: 'due_at < $1',
-    recipients: `LATERAL (SELECT user_id FROM park_managers WHERE park_id = groups."parkId")
-      AS recipients ON true`,
+    recipientView: 'park_managers',
+    isRecipient: 'true',
   },
 };
 
@@ -61,9 +61,12 @@ export function claimTaskGroups(db: Database, kind: TaskAlertKind, now: Date, li
 
 /** Covers every open task of `groups`, including those claimed by another batch. */
 export function listRecipientTaskGroups(db: Database, kind: TaskAlertKind, groups: TaskGroup[]) {
+  const { recipientView, isRecipient } = SQL_BY_KIND[kind];
+  // Without MATERIALIZED, each task is joined to every member of its organisation before filtering.
   return queryRows<RecipientTaskGroup>(
     db,
-    `SELECT user_id, parks.id AS park_id, parks.name AS park_name, due_at,
+    `WITH recipients AS MATERIALIZED (SELECT * FROM ${recipientView} WHERE park_id = ANY ($2))
+     SELECT user_id, parks.id AS park_id, parks.name AS park_name, due_at,
        count(*) AS task_count,
        array_agg(DISTINCT title ORDER BY title) AS titles,
        CASE WHEN count(DISTINCT tasks.module_key) = 1 THEN min(tasks.module_key) END AS module_key,
@@ -72,11 +75,11 @@ export function listRecipientTaskGroups(db: Database, kind: TaskAlertKind, group
      FROM json_to_recordset($1) AS groups ("parkId" uuid, "dueAt" timestamptz)
      JOIN tasks ON (tasks.park_id, due_at) = ("parkId", "dueAt") AND tasks.status = 'open'
      JOIN parks ON parks.id = tasks.park_id
-     JOIN ${SQL_BY_KIND[kind].recipients}
+     JOIN recipients ON recipients.park_id = tasks.park_id AND ${isRecipient}
      LEFT JOIN assets ON assets.id = tasks.asset_id
      GROUP BY user_id, parks.id, due_at
      -- A fixed order keeps the upserts of two processes from deadlocking.
      ORDER BY user_id, parks.id, due_at`,
-    [JSON.stringify(groups)],
+    [JSON.stringify(groups), groups.map(group => group.parkId)],
   );
 }
