@@ -30,5 +30,13 @@ defineScenes('notifications', [
     prepare: ({ phone }) => phone.failRequests('/notifications'),
     navigate: openList,
   },
-  { name: 'offline', role: 'admin', navigate: allowAlerts, isOffline: true },
+  {
+    name: 'offline',
+    role: 'admin',
+    async navigate(context) {
+      await context.phone.waitUntilIdle();
+      await context.phone.setAirplaneMode(true);
+      await allowAlerts(context);
+    },
+  },
 ]);

@@ -12,6 +12,7 @@ import { useOpenNotification } from '../../components/notifications/useOpenNotif
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { NOTIFICATION_LIST_ARGS } from '../../hooks/useLatestNotifications';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAppSelector } from '../../store/hooks';
@@ -28,7 +29,7 @@ export function NotificationsScreen() {
   const hasEnabledAlerts = useAppSelector(
     ({ preferences }) => preferences.hasReminderAlerts || preferences.hasActivityAlerts,
   );
-  const query = usePagedQuery(api.endpoints.listNotifications, {});
+  const query = usePagedQuery(api.endpoints.listNotifications, NOTIFICATION_LIST_ARGS);
   const [markRead] = useMarkNotificationsReadMutation();
   const { run: markAllRead } = useAsyncAction(() =>
     isOnline
