@@ -63,18 +63,15 @@ CREATE TABLE training_records (
   completed_on date NOT NULL,
   expires_on date CHECK (expires_on >= completed_on),
   document_id uuid REFERENCES documents,
+  -- True while the member has a later record of the same course.
+  is_superseded boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
   deleted_at timestamptz(3)
 );
-CREATE INDEX ON training_records (member_id, course_key);
+CREATE INDEX ON training_records (member_id);
+CREATE INDEX training_records_by_expiry ON training_records
+  (is_superseded, coalesce(expires_on, 'infinity')) WHERE deleted_at IS NULL;
 
--- Each member's latest record of each course. A refresher stops the earlier record's reminders.
+-- The records that appear in counts and reminders.
 CREATE VIEW current_training_records AS
-  SELECT * FROM training_records AS record
-  WHERE deleted_at IS NULL AND NOT EXISTS (
-    SELECT FROM training_records AS later
-    WHERE later.member_id = record.member_id AND later.course_key = record.course_key
-      AND later.deleted_at IS NULL
-      AND (later.completed_on, later.created_at, later.id)
-        > (record.completed_on, record.created_at, record.id)
-  );
+  SELECT * FROM training_records WHERE deleted_at IS NULL AND NOT is_superseded;

@@ -53,6 +53,12 @@ describe('recording training', () => {
     await postRecord(manager, fields).expect(200, record);
   });
 
+  it('stores one record for concurrent repeats', async () => {
+    await Promise.all(Array.from({ length: 5 }, () => postRecord(manager, {})));
+
+    expect(await listRecords(manager)).toHaveLength(1);
+  });
+
   it('records one course for several people', async () => {
     await postBatch([staff, colleague, staff]).expect(201);
 
@@ -107,6 +113,15 @@ describe('listing training', () => {
     const response = await manager.client.get('/training-records?expiryStatus=expired');
 
     expect(response.body).toMatchObject({ items: [], counts: { expired: 0, valid: 1 } });
+  });
+
+  it('counts the earlier course again when its refresher is deleted', async () => {
+    const record = await createTrainingFixture(manager, staff, { expiresOn: '2027-03-01' });
+    const refresher = await createTrainingFixture(manager, staff, { completedOn: '2027-07-01' });
+
+    await manager.client.delete(`/training-records/${refresher.id}`).expect(204);
+
+    expect(await listRecords(manager, { expiryStatus: 'expired' })).toEqual([record]);
   });
 
   it('finds a holder by a name typed without accents', async () => {

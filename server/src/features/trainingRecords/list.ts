@@ -20,11 +20,11 @@ const SELECT_COUNTS = `
   WHERE ${MATCHES_FILTERS}
   GROUP BY 1`;
 
-const SORT_KEY = `latest.id IS NULL, coalesce(record.expires_on, 'infinity'), display_name, record.id`;
+const SORT_KEY = `is_superseded, coalesce(record.expires_on, 'infinity'), display_name, record.id`;
 
 const SELECT_PAGE = `
   ${SELECT_TRAINING_RECORDS} AND ${MATCHES_FILTERS}
-    AND ($9::text IS NULL OR (latest.id IS NOT NULL AND get_expiry_status(record.expires_on, $6) = $9))
+    AND ($9::text IS NULL OR (NOT is_superseded AND get_expiry_status(record.expires_on, $6) = $9))
     AND ($13::uuid IS NULL OR (${SORT_KEY}) > ($10, coalesce($11::date, 'infinity'), $12, $13))
   ORDER BY ${SORT_KEY} LIMIT $14`;
 

@@ -3,7 +3,6 @@ import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listTrainingRecords } from './list.js';
-import { findTrainingRecord } from './queries.js';
 import {
   createTrainingBodySchema,
   traineeListQuerySchema,
@@ -57,10 +56,7 @@ export const trainingRecordRoutes = [
     access: 'member',
     params: idParamsSchema,
     response: trainingRecordSchema,
-    async handler(context) {
-      const record = await findTrainingRecord(context.db, context.params.id);
-      return (await requireVisibleRecord(context, record)).record;
-    },
+    handler: async context => (await requireVisibleRecord(context, context.params.id)).record,
   }),
 
   defineRoute({

@@ -10,7 +10,8 @@ import { sendExpiryReminders } from '../notifications/expiryReminders.js';
 import { saveCertificate } from './certificates.js';
 import {
   findIdenticalTrainingRecord,
-  lockTrainingRecord,
+  findTrainingRecord,
+  lockMemberTraining,
   markTrainingRecordDeleted,
   type TrainingRecordFields,
   upsertTrainingRecord,
@@ -52,8 +53,9 @@ async function recordTrainingEvent(
 
 export async function requireVisibleRecord(
   context: ActorContext,
-  record: TrainingRecord | undefined,
+  recordId: string,
 ): Promise<HeldRecord> {
+  const record = await findTrainingRecord(context.db, recordId);
   const holder = record && (await findVisibleTrainee(context, record.memberId));
   if (!record || !holder) {
     throw createNotFoundError('training record');
@@ -62,9 +64,11 @@ export async function requireVisibleRecord(
 }
 
 async function lockEditableRecord(context: ActorContext, recordId: string): Promise<HeldRecord> {
-  const held = await requireVisibleRecord(context, await lockTrainingRecord(context.db, recordId));
+  const { holder } = await requireVisibleRecord(context, recordId);
   requireManager(context.actor);
-  return held;
+  await lockMemberTraining(context.db, holder.id);
+  // The record may have changed while this transaction waited for the lock.
+  return requireVisibleRecord(context, recordId);
 }
 
 async function applyChanges(
@@ -121,6 +125,7 @@ export async function createTrainingRecord(
     certificateFileId: certificateFileId ?? undefined,
     documentId: documentId ?? undefined,
   };
+  await lockMemberTraining(context.db, memberId);
   const repeated = await findIdenticalTrainingRecord(context.db, fields);
   if (repeated) {
     return { record: await updateTrainingRecord(context, repeated.id, certificate), isNew: false };
@@ -135,7 +140,8 @@ export async function createTrainingBatch(
   { memberIds, ...details }: TrainingBatchBody,
 ): Promise<TrainingRecord[]> {
   const records = [];
-  for (const memberId of new Set(memberIds)) {
+  // A fixed order keeps two overlapping batches from deadlocking.
+  for (const memberId of new Set(memberIds.toSorted())) {
     const { record } = await createTrainingRecord(context, { ...details, memberId }, 'memberIds');
     records.push(record);
   }
@@ -145,6 +151,6 @@ export async function createTrainingBatch(
 export async function deleteTrainingRecord(context: ActorContext, recordId: string): Promise<void> {
   const held = await lockEditableRecord(context, recordId);
   await saveCertificate(context, held.record, { documentId: null });
-  await markTrainingRecordDeleted(context.db, recordId, context.now);
+  await markTrainingRecordDeleted(context.db, held.record, context.now);
   await recordTrainingEvent(context, held, { action: 'deleted' });
 }
