@@ -46,7 +46,7 @@ export function SearchableScreen({
           accessory={!isCompact && switcher}
           actions={
             <IconButton
-              icon={isSearching ? 'magnify-close' : 'magnify'}
+              icon={isSearching ? 'close' : 'magnify'}
               label={t(isSearching ? 'documents.closeSearch' : 'common.actions.search')}
               onPress={() => setSearchText(isSearching ? undefined : '')}
             />

@@ -81,7 +81,7 @@ export const documents = {
     renew: 'Renew',
     uploaded: 'Uploaded',
     uploadedBy: 'Uploaded by',
-    savedOffline: 'Saved on this phone for offline use.',
+    savedOffline: 'Saved for offline use.',
     history: 'Version history',
     version: 'Version {{version}}',
     issuedOn: 'Issued {{date}}',
