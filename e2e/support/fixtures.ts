@@ -1,9 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { Accounts, type TestMember, type TestOrganisation } from './Accounts';
 import { Inbox } from './Inbox';
+import { waitPastImminentMidnight } from './midnight';
 import { Phone } from './Phone';
 
 interface Fixtures extends TestOrganisation {
+  midnightGuard: void;
   phone: Phone;
   inbox: Inbox;
   accounts: Accounts;
@@ -14,6 +16,10 @@ interface Fixtures extends TestOrganisation {
 
 /** `admin`, `manager`, `staff` and `park` belong to one organisation that is new in each test. */
 export const test = baseTest.extend<Fixtures>({
+  midnightGuard: [
+    async ({}, provide, { timeout }) => provide(await waitPastImminentMidnight(timeout)),
+    { auto: true, timeout: 0 },
+  ],
   phone: async ({ page }, provide) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
