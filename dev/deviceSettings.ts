@@ -6,6 +6,7 @@ export interface DeviceSettings {
   isCameraDenied: boolean;
   isPhotoLibraryDenied: boolean;
   areNotificationsDenied: boolean;
+  fontScale: number;
 }
 
 export const deviceSettings = createStoredState<DeviceSettings>(storageKeys.deviceSettings, {
@@ -13,4 +14,5 @@ export const deviceSettings = createStoredState<DeviceSettings>(storageKeys.devi
   isCameraDenied: false,
   isPhotoLibraryDenied: false,
   areNotificationsDenied: false,
+  fontScale: 1,
 });

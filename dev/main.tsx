@@ -2,11 +2,13 @@ import { colorScheme } from 'nativewind';
 import { createRoot } from 'react-dom/client';
 import { deviceSettings } from './deviceSettings';
 import { Preview } from './Preview';
+import { trackFontScale } from './services/fontScale';
 import { enforceAirplaneMode } from './services/network';
 
 // NativeWind defaults to 'system' on a phone and to 'light' in a browser.
 colorScheme.set('system');
 enforceAirplaneMode();
+trackFontScale();
 // Returning from a phone's settings emits an AppState change, on which the app rereads permissions.
 deviceSettings.subscribe(() => document.dispatchEvent(new Event('visibilitychange')));
 

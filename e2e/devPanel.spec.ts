@@ -31,3 +31,12 @@ test('airplane mode fails API requests after a reload', async ({ page, phone }) 
 
   await expect(page.evaluate(() => fetch('/api/health'))).rejects.toThrow('Network request failed');
 });
+
+test('the text size setting scales each text up to its own limit', async ({ page, phone }) => {
+  await phone.openApp();
+
+  await phone.setTextScale(2);
+
+  await expect(page.getByRole('textbox')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Pitchwarden', { exact: true })).toHaveCSS('font-size', '39.2px');
+});

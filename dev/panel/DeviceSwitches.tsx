@@ -2,8 +2,11 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { Glyph, type GlyphName } from '../components/Glyph';
 import { deviceSettings, type DeviceSettings } from '../deviceSettings';
 import { subscribeToOpenPanel } from './openPanelEvent';
+import { TextSizeSlider } from './TextSizeSlider';
 
-const SWITCHES: { key: keyof DeviceSettings; label: string; glyphName: GlyphName }[] = [
+type SwitchKey = Exclude<keyof DeviceSettings, 'fontScale'>;
+
+const SWITCHES: { key: SwitchKey; label: string; glyphName: GlyphName }[] = [
   { key: 'isAirplaneMode', label: 'Airplane mode', glyphName: 'airplane' },
   { key: 'isCameraDenied', label: 'Deny camera', glyphName: 'camera-off-outline' },
   { key: 'isPhotoLibraryDenied', label: 'Deny photos', glyphName: 'image-off-outline' },
@@ -45,6 +48,7 @@ export function DeviceSwitches() {
           </span>
         </button>
       ))}
+      <TextSizeSlider fontScale={settings.fontScale} />
     </div>
   );
 }

@@ -36,7 +36,7 @@ async function buildBundle(isProduction: boolean): Promise<Bundle> {
     mainFields: ['browser', 'module', 'main'],
     tsconfigRaw: {},
     jsx: 'automatic',
-    jsxImportSource: 'nativewind',
+    jsxImportSource: path.resolve('dev/jsx'),
     loader: { '.js': 'jsx', '.html': 'copy', '.png': 'file', '.ttf': 'file' },
     define: {
       __DEV__: String(!isProduction),

@@ -57,9 +57,8 @@ export class Phone {
     await expect.poll(isStillIdle, { intervals: [IDLE_INTERVAL_MS] }).toBe(true);
   }
 
-  /** Multiplies the theme's text sizes by `scale` until the next page load. */
-  async setTextScale(scale: number): Promise<void> {
-    await this.page.addStyleTag({ content: `:root { --text-scale: ${scale}; }` });
+  setTextScale(fontScale: number): Promise<void> {
+    return this.updateStoredState(storageKeys.deviceSettings, { fontScale });
   }
 
   setAirplaneMode(isAirplaneMode: boolean): Promise<void> {
