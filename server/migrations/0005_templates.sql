@@ -17,7 +17,7 @@ CREATE TABLE check_templates (
   active boolean NOT NULL DEFAULT true,
   -- The starter library entry that this template was copied from.
   starter_key text,
-  -- The last date on which a closed period changed while it was deferring this check.
+  -- The last date on which a closed period or due time changed while this check was pending.
   carried_over_on date,
   -- The first occurrence that is too far ahead to have a task.
   due_after_horizon_at timestamptz(3),

@@ -1,11 +1,12 @@
 import { createFieldError } from '../../http/errors.js';
+import { getParkDate } from '../../utils/time.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireManager, requirePark, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { MODULE_NAMES } from '../modules/moduleKeys.js';
 import { getPark } from '../parks/queries.js';
-import { lockParkSchedule } from '../scheduling/queries.js';
+import { lockParkSchedule, updateCarriedOverOn } from '../scheduling/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
 import { applyDefaultAssignee } from '../scheduling/taskQueries.js';
 import {
@@ -20,7 +21,7 @@ import type {
   TemplateSettings,
   UpdateCheckTemplateBody,
 } from './schemas.js';
-import { getDefaultSettings, resolveSettings } from './settings.js';
+import { getDefaultSettings, isTaskMovedIntoPast, resolveSettings } from './settings.js';
 
 const SETTING_LABELS: Record<Exclude<keyof TemplateSettings, 'active'>, string> = {
   title: 'title',
@@ -96,6 +97,9 @@ export async function saveTemplateChanges(
     return;
   }
   await insertNextVersion(db, template.id, settings, now);
+  if (isTaskMovedIntoPast(template, settings, now)) {
+    await updateCarriedOverOn(db, [template.id], getParkDate(now));
+  }
   if (settings.defaultAssigneeId !== template.defaultAssigneeId) {
     await applyDefaultAssignee(db, template.id, template.defaultAssigneeId, now);
   }

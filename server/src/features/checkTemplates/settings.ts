@@ -3,13 +3,16 @@ import { createFieldError } from '../../http/errors.js';
 import { getParkDate } from '../../utils/time.js';
 import { requireAssets } from '../assets/requireAssets.js';
 import { requireAssignee } from '../members/assignees.js';
+import { getDueAt } from '../scheduling/recurrence.js';
 import type {
+  CheckTemplate,
   CreateCheckTemplateBody,
   TemplateSettings,
   UpdateCheckTemplateBody,
 } from './schemas.js';
 
 const MAX_TASKS_PER_DAY = 2000;
+const DATE_SETTING_NAMES = ['recurrence', 'recurrenceInterval', 'startsOn'] as const;
 
 export function getDefaultSettings(body: CreateCheckTemplateBody, now: Date): TemplateSettings {
   return {
@@ -41,6 +44,21 @@ function mergeSettings(
     assetIds: [...new Set(settings.assetIds)],
     dueTimes: settings.recurrence === 'on_demand' ? [] : [...new Set(settings.dueTimes)].sort(),
   };
+}
+
+/** True if `settings` keep the date of a task still open today but leave it no future due time. */
+export function isTaskMovedIntoPast(
+  template: CheckTemplate,
+  settings: TemplateSettings,
+  now: Date,
+): boolean {
+  const today = getParkDate(now);
+  return (
+    template.nextDueAt !== null &&
+    getParkDate(template.nextDueAt) === today &&
+    DATE_SETTING_NAMES.every(name => settings[name] === template[name]) &&
+    settings.dueTimes.every(time => getDueAt(today, time) <= now)
+  );
 }
 
 /** Returns `current` with `changes` applied, or throws a 422 if the result is not valid. */

@@ -15,7 +15,7 @@ export interface Schedule extends RecurrenceRule {
   /** Ascending "HH:mm" park times. */
   dueTimes: string[];
   createdAt: Date;
-  /** A date on which a deferred check was still pending. See `carryOverDeferredChecks`. */
+  /** The last date on which a closed period or due time changed while a check was pending. */
   carriedOverOn: string | null;
   /** The closed periods that apply to this schedule. Both bounds are inclusive. */
   closedPeriods: { startsOn: string; endsOn: string }[];
@@ -81,7 +81,7 @@ function getAvailableAt(schedule: Schedule, slot: Slot, previousSlot: Slot | und
     : schedule.createdAt;
 }
 
-/** A first day, or a day of early reopening, whose due times have all passed is due at 23:59. */
+/** On `startsOn` or `carriedOverOn`, a check whose due times have all passed is due at 23:59. */
 function listEndOfDayOccurrences(schedule: Schedule, slots: Slot[], now: Date): Occurrence[] {
   const today = getParkDate(now);
   const lastSlot = slots.findLast(slot => slot.dueOn === today);

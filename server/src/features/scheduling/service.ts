@@ -29,15 +29,22 @@ function getActiveSchedule(template: TemplateSchedule): Schedule | null {
 
 function planTasks(template: TemplateSchedule, now: Date, horizonDate: string) {
   const { id: templateId, version: templateVersion, taskAssetIds } = template;
+  const dueTimeCount = template.dueTimes.length;
   const schedule = getActiveSchedule(template);
   const occurrences = schedule ? listOccurrences(schedule, now, horizonDate) : [];
   const replacedDates = occurrences.flatMap(occurrence => occurrence.replacedDate ?? []);
   return {
     templateId,
     tasks: occurrences.flatMap(occurrence =>
-      taskAssetIds.map(assetId => ({ templateId, templateVersion, assetId, ...occurrence })),
+      taskAssetIds.map(assetId => ({
+        templateId,
+        templateVersion,
+        assetId,
+        dueTimeCount,
+        ...occurrence,
+      })),
     ),
-    minDueAt: min([now, ...replacedDates.map(getStartOfParkDate)]),
+    minDueAt: min([getParkDate(now), ...replacedDates].map(getStartOfParkDate)),
     dueAfterHorizonAt: schedule && getFirstDueAtAfter(schedule, horizonDate),
   };
 }

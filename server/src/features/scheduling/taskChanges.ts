@@ -1,3 +1,4 @@
+import { groupBy } from '../../utils/collections.js';
 import type { Occurrence } from './occurrences.js';
 
 export interface ExistingTask {
@@ -15,6 +16,8 @@ export interface PlannedTask extends Occurrence {
   templateId: string;
   templateVersion: number;
   assetId: string | null;
+  /** The number of due times that the template has on each scheduled date. */
+  dueTimeCount: number;
 }
 
 export interface TaskChanges {
@@ -32,6 +35,10 @@ function getOccurrenceKey(task: ExistingTask | PlannedTask): string {
   return `${getSeriesKey(task)}/${task.dueAt.getTime()}`;
 }
 
+function getDayKey(task: ExistingTask | PlannedTask): string {
+  return `${getSeriesKey(task)}/${task.dueOn}`;
+}
+
 /** Done, skipped and overdue tasks are history, which generation never changes. */
 function isHistory(task: ExistingTask, now: Date): boolean {
   return task.status === 'open' ? task.dueAt <= now : task.status !== 'removed';
@@ -39,18 +46,38 @@ function isHistory(task: ExistingTask, now: Date): boolean {
 
 /** Drops each substitute occurrence whose check already has a task in `history`. */
 function omitRedundantTasks(plannedTasks: PlannedTask[], history: ExistingTask[]): PlannedTask[] {
-  const datesBySeries = new Map<string, string[]>();
-  for (const task of history) {
-    const seriesKey = getSeriesKey(task);
-    datesBySeries.set(seriesKey, [...(datesBySeries.get(seriesKey) ?? []), task.dueOn]);
-  }
+  const historyBySeries = groupBy(history, getSeriesKey);
   return plannedTasks.filter(task => {
     const { replacedDate, dueOn } = task;
     return (
       replacedDate === undefined ||
-      !datesBySeries.get(getSeriesKey(task))?.some(date => replacedDate <= date && date <= dueOn)
+      !historyBySeries
+        .get(getSeriesKey(task))
+        ?.some(pastTask => replacedDate <= pastTask.dueOn && pastTask.dueOn <= dueOn)
     );
   });
+}
+
+/**
+ * Drops the earliest new occurrences of a date that would otherwise exceed `dueTimeCount`, so that
+ * changing a due time does not repeat a check that is already done, skipped or overdue.
+ */
+function omitSurplusTasks(plannedTasks: PlannedTask[], existingTasks: ExistingTask[], now: Date) {
+  const plannedKeys = new Set(plannedTasks.map(getOccurrenceKey));
+  const retainedTasks = existingTasks.filter(
+    task =>
+      isHistory(task, now) || (task.status === 'open' && plannedKeys.has(getOccurrenceKey(task))),
+  );
+  const retainedKeys = new Set(retainedTasks.map(getOccurrenceKey));
+  const retainedByDay = groupBy(retainedTasks, getDayKey);
+  const newTasks = plannedTasks.filter(task => !retainedKeys.has(getOccurrenceKey(task)));
+  const surplusTasks = new Set(
+    [...groupBy(newTasks, getDayKey)].flatMap(([dayKey, dayTasks]) => {
+      const taskCount = dayTasks.length + (retainedByDay.get(dayKey)?.length ?? 0);
+      return dayTasks.filter((task, index) => index < taskCount - task.dueTimeCount);
+    }),
+  );
+  return plannedTasks.filter(task => !surplusTasks.has(task));
 }
 
 function isUpToDate(task: ExistingTask, plannedTask: PlannedTask): boolean {
@@ -68,11 +95,16 @@ export function computeTaskChanges(
   now: Date,
 ): TaskChanges {
   const history = existingTasks.filter(task => isHistory(task, now));
+  const requiredTasks = omitSurplusTasks(
+    omitRedundantTasks(plannedTasks, history),
+    existingTasks,
+    now,
+  );
   const unmatchedTasks = new Map(existingTasks.map(task => [getOccurrenceKey(task), task]));
   const insertions: TaskChanges['insertions'] = [];
   const updates: TaskChanges['updates'] = [];
 
-  for (const plannedTask of omitRedundantTasks(plannedTasks, history)) {
+  for (const plannedTask of requiredTasks) {
     const key = getOccurrenceKey(plannedTask);
     const task = unmatchedTasks.get(key);
     unmatchedTasks.delete(key);
