@@ -37,6 +37,15 @@ defineScenes('assets', [
     navigate: createButtonPath(openList, 'Add asset', 'Save asset'),
   },
   {
+    name: 'add-with-checks',
+    role: 'manager',
+    async navigate({ page }) {
+      await createButtonPath(openList, 'Add asset')({ page });
+      await page.getByRole('checkbox', { name: 'Hot tub', exact: true }).click();
+      await page.getByRole('checkbox', { name: 'Hot tub water test' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'add-several',
     role: 'manager',
     async navigate({ page }) {

@@ -1,4 +1,4 @@
-import type { Asset, ModuleKey } from '../api/generatedApi';
+import type { Asset, CheckTemplate, ModuleKey } from '../api/generatedApi';
 import { t } from '../i18n';
 import { joinDetails } from './text';
 
@@ -13,4 +13,29 @@ export function getSuggestedAssetTypes(moduleKey: ModuleKey): readonly string[] 
 /** "Hot tub · Lodge 14" */
 export function describeAsset(asset: Asset): string {
   return joinDetails(asset.type, asset.locationNote);
+}
+
+export function toAssetOption(asset: Asset) {
+  return {
+    value: asset.id,
+    label: asset.name,
+    description: joinDetails(!asset.active && t('assets.outOfService'), describeAsset(asset)),
+  };
+}
+
+/** Compares types without letter case or surrounding whitespace. */
+export function listAssetIdsOfType(assets: Asset[], type: string): string[] {
+  return assets
+    .filter(asset => asset.type.toLowerCase() === type.trim().toLowerCase())
+    .map(asset => asset.id);
+}
+
+/** Returns the ids of the templates that list more than half of `assetIds`. */
+export function listCommonTemplateIds(templates: CheckTemplate[], assetIds: string[]): string[] {
+  return templates
+    .filter(
+      template =>
+        assetIds.filter(id => template.assetIds.includes(id)).length > assetIds.length / 2,
+    )
+    .map(template => template.id);
 }

@@ -9,3 +9,8 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   }
   return [...groups];
 }
+
+/** Returns `items` without `item` if it is present, and otherwise with it appended. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(otherItem => otherItem !== item) : [...items, item];
+}

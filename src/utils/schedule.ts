@@ -69,17 +69,31 @@ export function describeSchedule(schedule: Schedule): string {
     : t('templates.summary.atTimes', { days, times: describeTimes(schedule.dueTimes) });
 }
 
-/** Returns the first due time on `startsOn` that is after `now`, if there is one. */
-export function findFirstDueAt(startsOn: string, dueTimes: string[], now: Date): Date | undefined {
+/** Returns undefined if saving `schedule` leads to a date that only the server can compute. */
+export function findNextTaskDate(
+  schedule: Schedule,
+  editedTemplate?: CheckTemplate,
+): string | undefined {
+  if (editedTemplate?.startsOn !== schedule.startsOn) {
+    return schedule.startsOn;
+  }
+  const { recurrence, recurrenceInterval, nextDueAt } = editedTemplate;
+  const hasSameDates =
+    recurrence === schedule.recurrence && recurrenceInterval === schedule.recurrenceInterval;
+  return hasSameDates && nextDueAt ? getParkDate(nextDueAt) : undefined;
+}
+
+/** Returns the first due time on `date` that is after `now`, if there is one. */
+export function findFirstDueAt(date: string, dueTimes: string[], now: Date): Date | undefined {
   return [...dueTimes]
     .sort()
-    .map(time => getParkInstant(startsOn, time))
+    .map(time => getParkInstant(date, time))
     .find(dueAt => dueAt > now);
 }
 
-/** True if the schedule starts today and all its times have passed, so today's task is due at 23:59. */
-export function isDueAtEndOfDay(startsOn: string, dueTimes: string[], now: Date): boolean {
-  return startsOn === getParkDate(now) && findFirstDueAt(startsOn, dueTimes, now) === undefined;
+/** True if `date` is today and all of `dueTimes` have passed, so its task is due at 23:59. */
+export function isDueAtEndOfDay(date: string, dueTimes: string[], now: Date): boolean {
+  return date === getParkDate(now) && findFirstDueAt(date, dueTimes, now) === undefined;
 }
 
 /** "Number · 3 to 5 mg/l". */

@@ -2,8 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ModuleKey } from '../../api/generatedApi';
 import { useAssets } from '../../hooks/useAssets';
-import { describeAsset } from '../../utils/assets';
-import { joinDetails } from '../../utils/text';
+import { toAssetOption } from '../../utils/assets';
 import type { BoundFieldProps } from '../form/Field';
 import { SelectField } from '../form/SelectField';
 
@@ -23,11 +22,7 @@ export function AssetField<Values extends FieldValues>({
   ...props
 }: AssetFieldProps<Values>) {
   const { t } = useTranslation();
-  const options = (useAssets(parkId, moduleKey).data ?? []).map(asset => ({
-    value: asset.id,
-    label: asset.name,
-    description: joinDetails(describeAsset(asset), !asset.active && t('assets.outOfService')),
-  }));
+  const options = (useAssets(parkId, moduleKey).data ?? []).map(toAssetOption);
   if (options.length === 0) {
     return null;
   }

@@ -13,7 +13,9 @@ import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { PhotoField } from '../photos/PhotoField';
 import { assetSchema } from './assetSchemas';
+import { AssetTemplatesField } from './AssetTemplatesField';
 import { AssetTypeField } from './AssetTypeField';
+import { useAssetTemplates } from './useAssetTemplates';
 
 const NEW_ASSET_FIELDS = { name: '', type: '', locationNote: '', photoId: null, active: true };
 
@@ -29,6 +31,7 @@ export function AssetForm({ parkId, moduleKey, asset, onSaved }: AssetFormProps)
   const subtitle = useModuleSubtitle({ parkId, moduleKey });
   const [createAsset] = useCreateAssetMutation();
   const [updateAsset] = useUpdateAssetMutation();
+  const { templates, getDefaultTemplateIds } = useAssetTemplates({ parkId, moduleKey }, asset);
   // A refetch of `asset` must not make an untouched field look edited.
   const [initialFields] = useState(asset ?? NEW_ASSET_FIELDS);
   const form = useZodForm({
@@ -36,16 +39,27 @@ export function AssetForm({ parkId, moduleKey, asset, onSaved }: AssetFormProps)
     defaultValues: {
       ...initialFields,
       photoIds: initialFields.photoId ? [initialFields.photoId] : [],
+      templateIds: null,
     },
-    async onSubmit({ photoIds, ...values }) {
+    async onSubmit({ photoIds, templateIds, ...values }) {
       const [photoId = null] = await dispatch(uploadPhotos(parkId, photoIds));
       const fields = { ...values, photoId };
       const request = asset
         ? updateAsset({
             id: asset.id,
-            body: pickChangedFields<typeof fields>(initialFields, fields),
+            body: {
+              ...pickChangedFields<typeof fields>(initialFields, fields),
+              templateIds: templateIds ?? undefined,
+            },
           })
-        : createAsset({ body: { parkId, moduleKey, ...fields } });
+        : createAsset({
+            body: {
+              parkId,
+              moduleKey,
+              ...fields,
+              templateIds: templateIds ?? getDefaultTemplateIds(fields.type),
+            },
+          });
       const { name } = await request.unwrap();
       showSuccessToast(t('assets.form.saved', { name }));
       onSaved();
@@ -85,6 +99,12 @@ export function AssetForm({ parkId, moduleKey, asset, onSaved }: AssetFormProps)
           hint={t('assets.form.inServiceHint')}
         />
       )}
+      <AssetTemplatesField
+        control={control}
+        name="templateIds"
+        templates={templates}
+        defaultIds={getDefaultTemplateIds(form.watch('type'))}
+      />
     </FormScreen>
   );
 }

@@ -14,6 +14,7 @@ const NUMBER_MESSAGE = t('assets.batch.numberInvalid', { maxNumber: MAX_ASSET_NU
 const sharedFields = {
   type: createRequiredTextSchema(t('assets.form.typeRequired')),
   locationNote: createTextSchema(MAX_LOCATION_NOTE_LENGTH),
+  templateIds: z.array(z.string()).nullable(),
 };
 
 export const assetSchema = z.object({

@@ -2,6 +2,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
+import { toggleItem } from '../../utils/collections';
 import { Button } from '../common/Button';
 import { OptionList } from '../common/OptionList';
 import { Sheet } from '../common/Sheet';
@@ -28,12 +29,6 @@ export function MultiSelectField<Values extends FieldValues>({
     .map(option => option.label);
   const countText = t('common.selectedCount', { count: selectedLabels.length });
   const isAllSelected = selectedLabels.length === options.length;
-
-  function toggleValue(value: unknown) {
-    field.onChange(
-      values.includes(value) ? values.filter(other => other !== value) : [...values, value],
-    );
-  }
 
   return (
     <Field ref={field.ref} error={fieldState.error?.message} {...labelProps}>
@@ -69,7 +64,7 @@ export function MultiSelectField<Values extends FieldValues>({
           role="checkbox"
           options={options}
           selectedValues={values}
-          onPress={toggleValue}
+          onPress={value => field.onChange(toggleItem(values, value))}
         />
       </Sheet>
     </Field>

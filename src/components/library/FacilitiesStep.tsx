@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { toggleItem } from '../../utils/collections';
+import { TileGrid } from '../common/TileGrid';
 import { FacilityTile } from './FacilityTile';
-import { type SetupStepProps, toggleKey } from './setupPlan';
+import type { SetupStepProps } from './setupPlan';
 import { StepHeading } from './StepHeading';
 
-const MIN_TILE_WIDTH = 160;
-const MAX_COLUMN_COUNT = 4;
+const GRID_LAYOUT = { columnCounts: [4, 3, 2, 1], minColumnWidth: 144 };
 
 export function FacilitiesStep({
   control,
@@ -14,12 +14,7 @@ export function FacilitiesStep({
   parkName,
 }: SetupStepProps & { parkName: string }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const { field } = useController({ control, name: 'facilityKeys' });
-  const columnCount = Math.min(
-    Math.floor(width / fontScale / MIN_TILE_WIDTH) || 1,
-    MAX_COLUMN_COUNT,
-  );
 
   return (
     <>
@@ -27,17 +22,16 @@ export function FacilitiesStep({
         title={t('library.setup.facilities.heading', { parkName })}
         message={t('library.setup.facilities.message')}
       />
-      <View className="-m-1 flex-row flex-wrap">
+      <TileGrid {...GRID_LAYOUT}>
         {facilities.map(facility => (
-          <View key={facility.key} className="p-1" style={{ width: `${100 / columnCount}%` }}>
-            <FacilityTile
-              facility={facility}
-              isSelected={field.value.includes(facility.key)}
-              onPress={() => field.onChange(toggleKey(field.value, facility.key))}
-            />
-          </View>
+          <FacilityTile
+            key={facility.key}
+            facility={facility}
+            isSelected={field.value.includes(facility.key)}
+            onPress={() => field.onChange(toggleItem(field.value, facility.key))}
+          />
         ))}
-      </View>
+      </TileGrid>
     </>
   );
 }

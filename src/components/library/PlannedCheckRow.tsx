@@ -24,7 +24,7 @@ export function PlannedCheckRow({ check, startsOn, isIncluded, onPress }: Planne
         check.recurrence === 'daily' && check.dueTimes.join(', '),
         getFrequencyGroup(check) === 'rarer' && describeFrequency(check),
         startOffsetDays > 0 && t('library.setup.review.from', { day }),
-        count > 1 && t('templates.assetCount', { count }),
+        count > 1 && t('assets.count', { count }),
       );
 
   return (

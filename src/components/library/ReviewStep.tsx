@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { toggleItem } from '../../utils/collections';
 import { isDueAtEndOfDay } from '../../utils/schedule';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -15,7 +16,6 @@ import {
   getSetupPlan,
   type SetupStepProps,
   type SetupValues,
-  toggleKey,
 } from './setupPlan';
 import { StepHeading } from './StepHeading';
 
@@ -77,7 +77,7 @@ export function ReviewStep({
                 check={check}
                 startsOn={values.startsOn}
                 isIncluded={!exclusions.value.includes(check.key)}
-                onPress={() => exclusions.onChange(toggleKey(exclusions.value, check.key))}
+                onPress={() => exclusions.onChange(toggleItem(exclusions.value, check.key))}
               />
             ))}
           </RowGroup>

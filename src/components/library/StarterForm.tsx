@@ -11,6 +11,7 @@ import { usePark } from '../../hooks/useMembership';
 import { useModuleTemplates } from '../../hooks/useModuleTemplates';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
+import { listAssetIdsOfType } from '../../utils/assets';
 import { getParkDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { AppText } from '../common/AppText';
@@ -42,9 +43,7 @@ export function StarterForm({ parkId, starter, assets }: StarterFormProps) {
   const templates = useModuleTemplates(parkId, starter.moduleKey).data?.items;
   const [createTemplate] = useCreateCheckTemplateMutation();
   const { moduleKey, assetType } = starter;
-  const matchingAssetIds = assets
-    .filter(asset => asset.type.toLowerCase() === assetType?.toLowerCase())
-    .map(asset => asset.id);
+  const matchingAssetIds = assetType === null ? [] : listAssetIdsOfType(assets, assetType);
 
   const form = useZodForm({
     schema: starterFormSchema,

@@ -117,10 +117,6 @@ export function toSetupBody(values: SetupValues): ApplyParkSetupApiArg['body'] {
   };
 }
 
-export function toggleKey(keys: string[], key: string): string[] {
-  return keys.includes(key) ? keys.filter(otherKey => otherKey !== key) : [...keys, key];
-}
-
 export function getFrequencyGroup({ recurrence, recurrenceInterval }: SetupCheck) {
   return recurrence === 'quarterly' || recurrence === 'yearly' || recurrenceInterval > 1
     ? 'rarer'

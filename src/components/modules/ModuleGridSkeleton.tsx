@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
 import { SkeletonBlock } from '../common/SkeletonBlock';
-import { TileGrid } from './TileGrid';
+import { TileGrid } from '../common/TileGrid';
 
 const TILE_COUNT = 12;
 

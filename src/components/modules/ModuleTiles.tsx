@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Park } from '../../api/generatedApi';
 import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
 import type { ModuleCounts } from '../../utils/taskCounts';
+import { TileGrid } from '../common/TileGrid';
 import { ModuleTile } from './ModuleTile';
-import { TileGrid } from './TileGrid';
 
 export function ModuleTiles({ park, summaries }: { park: Park; summaries: ModuleCounts[] }) {
   const navigation = useNavigation<DashboardNavigation>();

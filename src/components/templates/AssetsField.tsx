@@ -2,8 +2,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset } from '../../api/generatedApi';
-import { describeAsset } from '../../utils/assets';
-import { joinDetails } from '../../utils/text';
+import { toAssetOption } from '../../utils/assets';
 import { type BoundFieldProps, Field } from '../form/Field';
 import { MultiSelectField } from '../form/MultiSelectField';
 import { AssetTypeChips } from './AssetTypeChips';
@@ -35,14 +34,7 @@ export function AssetsField<Values extends FieldValues>({
         placeholder={t(
           isWholePark ? 'templates.editor.wholePark' : 'templates.editor.deletedAssets',
         )}
-        options={assets.map(asset => ({
-          value: asset.id,
-          label: asset.name,
-          description: joinDetails(
-            !asset.active && t('templates.editor.outOfService'),
-            describeAsset(asset),
-          ),
-        }))}
+        options={assets.map(toAssetOption)}
         {...bindingProps}
       />
       <AssetTypeChips assets={assets} selectedIds={assetIds} onChange={field.onChange} />

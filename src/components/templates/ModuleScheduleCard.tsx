@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ModuleKey } from '../../api/generatedApi';
-import { useMembership } from '../../hooks/useMembership';
 import { useModuleTemplates } from '../../hooks/useModuleTemplates';
+import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -11,20 +10,11 @@ import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
-interface ModuleScheduleCardProps {
-  parkId: string;
-  moduleKey: ModuleKey;
-}
-
-/** Links a module to its templates, a new check and the library. Renders nothing for staff. */
-export function ModuleScheduleCard({ parkId, moduleKey }: ModuleScheduleCardProps) {
+/** Links a module to its templates, a new check and the library. */
+export function ModuleScheduleCard({ parkId, moduleKey }: ModuleScope) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager } = useMembership();
   const templates = useModuleTemplates(parkId, moduleKey).data?.items;
-  if (!isManager) {
-    return null;
-  }
 
   const icon = <IconTile icon="calendar-sync-outline" tone="primary" />;
   const openEditor = () => navigation.navigate('TemplateEdit', { parkId, moduleKey });

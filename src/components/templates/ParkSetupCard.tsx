@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { api, type ModuleKey } from '../../api/generatedApi';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useMembership } from '../../hooks/useMembership';
+import type { ModuleKey } from '../../api/generatedApi';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -18,18 +15,10 @@ const ILLUSTRATED_MODULE_KEYS: ModuleKey[] = [
   'food_hygiene',
 ];
 
-/** Offers park set-up to a manager while the park has no checks. Otherwise renders nothing. */
+/** Offers park set-up to a manager whose park has no checks. */
 export function ParkSetupCard({ parkId }: { parkId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager } = useMembership();
-  const query = useApiQuery(
-    api.endpoints.listCheckTemplates,
-    isManager ? { parkId, limit: 1 } : skipToken,
-  );
-  if (query.data?.items.length !== 0) {
-    return null;
-  }
 
   return (
     <Card className="gap-3 p-4">

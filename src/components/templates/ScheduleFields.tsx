@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset, CheckTemplate } from '../../api/generatedApi';
-import { getParkDate } from '../../utils/time';
 import { Card } from '../common/Card';
 import { SectionHeading } from '../common/SectionHeading';
 import { ChoiceField } from '../form/ChoiceField';
@@ -17,11 +16,6 @@ interface ScheduleFieldsProps extends PropsWithChildren {
   editedTemplate: CheckTemplate | undefined;
 }
 
-/** True if no future open task remains on the template's first day. */
-function hasStarted({ startsOn, nextDueAt }: CheckTemplate): boolean {
-  return nextDueAt === null || getParkDate(nextDueAt) > startsOn;
-}
-
 /** `children` appear between the basic fields and the summary. */
 export function ScheduleFields({ control, assets, editedTemplate, children }: ScheduleFieldsProps) {
   const { t } = useTranslation();
@@ -29,6 +23,12 @@ export function ScheduleFields({ control, assets, editedTemplate, children }: Sc
     control,
     name: ['recurrence', 'recurrenceInterval', 'dueTime', 'otherDueTimes', 'startsOn', 'assetIds'],
   });
+  const schedule = {
+    recurrence,
+    recurrenceInterval: parseInterval(intervalText) ?? 1,
+    dueTimes: [dueTime, ...otherDueTimes],
+    startsOn,
+  };
 
   return (
     <View className="gap-3">
@@ -54,15 +54,10 @@ export function ScheduleFields({ control, assets, editedTemplate, children }: Sc
       </Card>
       {children}
       <ScheduleSummary
-        schedule={{
-          recurrence,
-          recurrenceInterval: parseInterval(intervalText) ?? 1,
-          dueTimes: [dueTime, ...otherDueTimes],
-          startsOn,
-        }}
+        schedule={schedule}
         assetIds={assetIds}
         assets={assets}
-        hasStarted={editedTemplate?.startsOn === startsOn && hasStarted(editedTemplate)}
+        editedTemplate={editedTemplate}
       />
     </View>
   );

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { Asset } from '../../api/generatedApi';
+import type { Asset, CheckTemplate } from '../../api/generatedApi';
 import { useNow } from '../../hooks/useNow';
 import {
   describeSchedule,
   findFirstDueAt,
+  findNextTaskDate,
   isDueAtEndOfDay,
   type Schedule,
 } from '../../utils/schedule';
@@ -14,15 +15,20 @@ interface ScheduleSummaryProps {
   schedule: Schedule;
   assetIds: string[];
   assets: Asset[];
-  /** Set when the first day already has its tasks, so that the summary does not predict them. */
-  hasStarted?: boolean;
+  editedTemplate?: CheckTemplate;
 }
 
 /** Says in plain words which tasks a schedule will create. */
-export function ScheduleSummary({ schedule, assetIds, assets, hasStarted }: ScheduleSummaryProps) {
+export function ScheduleSummary({
+  schedule,
+  assetIds,
+  assets,
+  editedTemplate,
+}: ScheduleSummaryProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const { recurrence, startsOn, dueTimes } = schedule;
+  const { recurrence, dueTimes } = schedule;
+  const nextDate = findNextTaskDate(schedule, editedTemplate);
 
   function describeAssets() {
     const count = assets.filter(asset => asset.active && assetIds.includes(asset.id)).length;
@@ -32,12 +38,12 @@ export function ScheduleSummary({ schedule, assetIds, assets, hasStarted }: Sche
     return t(assetIds.length === 0 ? 'templates.summary.wholePark' : 'templates.summary.noAssets');
   }
 
-  function describeFirstTask() {
-    if (isDueAtEndOfDay(startsOn, dueTimes, now)) {
+  function describeNextTask(date: string) {
+    if (isDueAtEndOfDay(date, dueTimes, now)) {
       return t('templates.summary.endOfDay', { count: dueTimes.length });
     }
-    const dueAt = findFirstDueAt(startsOn, dueTimes, now);
-    return dueAt && t('templates.summary.firstDue', { time: formatRelativeDateTime(dueAt, now) });
+    const dueAt = findFirstDueAt(date, dueTimes, now);
+    return dueAt && t('templates.summary.nextDue', { time: formatRelativeDateTime(dueAt, now) });
   }
 
   return (
@@ -47,7 +53,7 @@ export function ScheduleSummary({ schedule, assetIds, assets, hasStarted }: Sche
       message={
         recurrence === 'on_demand'
           ? t('templates.summary.onDemand')
-          : [describeAssets(), !hasStarted && describeFirstTask()].filter(Boolean).join(' ')
+          : [describeAssets(), nextDate && describeNextTask(nextDate)].filter(Boolean).join(' ')
       }
     />
   );

@@ -36,9 +36,7 @@ export function TemplateRow({ template, now, onPress }: TemplateRowProps) {
               label={t('templates.list.nextDue', { time: formatRelativeDateTime(nextDueAt, now) })}
             />
           )}
-          {activeAssetCount > 0 && (
-            <Badge label={t('templates.assetCount', { count: activeAssetCount })} />
-          )}
+          {activeAssetCount > 0 && <Badge label={t('assets.count', { count: activeAssetCount })} />}
           {activeAssetCount === 0 && assetIds.length > 0 && (
             <Badge tone="warning" icon="alert-outline" label={t('templates.list.noAssets')} />
           )}

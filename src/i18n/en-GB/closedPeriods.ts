@@ -10,6 +10,8 @@ export const closedPeriods = {
   current: 'Now and coming up',
   past: 'Past',
   closedNow: 'Closed now',
+  closedUntil: 'Closed until the end of {{date}}',
+  closedMessage: 'Only checks that keep going when closed are due.',
   range: '{{startsOn}} to {{endsOn}}',
   startsOn: 'First closed day',
   endsOn: 'Last closed day',

@@ -7,7 +7,9 @@ import {
   getRangeSize,
   nameRangeSchema,
 } from '../../components/assets/assetSchemas';
+import { AssetTemplatesField } from '../../components/assets/AssetTemplatesField';
 import { AssetTypeField } from '../../components/assets/AssetTypeField';
+import { useAssetTemplates } from '../../components/assets/useAssetTemplates';
 import { Notice } from '../../components/common/Notice';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -24,12 +26,21 @@ export function AssetBatchScreen({ navigation, route }: ScreenProps<'AssetBatch'
   const { t } = useTranslation();
   const subtitle = useModuleSubtitle(route.params);
   const [createAssetBatch] = useCreateAssetBatchMutation();
+  const { templates, getDefaultTemplateIds } = useAssetTemplates(route.params);
   const [type = ''] = getSuggestedAssetTypes(moduleKey);
   const form = useZodForm({
     schema: assetBatchSchema,
-    defaultValues: { namePrefix: type, firstNumber: '1', lastNumber: '', type, locationNote: '' },
+    defaultValues: {
+      namePrefix: type,
+      firstNumber: '1',
+      lastNumber: '',
+      type,
+      locationNote: '',
+      templateIds: null,
+    },
     async onSubmit(values) {
-      const body = { parkId, moduleKey, ...values };
+      const templateIds = values.templateIds ?? getDefaultTemplateIds(values.type);
+      const body = { parkId, moduleKey, ...values, templateIds };
       const { createdCount } = await createAssetBatch({ body }).unwrap();
       showSuccessToast(t('assets.batch.added', { count: createdCount }));
       navigation.goBack();
@@ -79,6 +90,12 @@ export function AssetBatchScreen({ navigation, route }: ScreenProps<'AssetBatch'
         label={t('assets.form.locationNote')}
         isOptional
         enterKeyHint="done"
+      />
+      <AssetTemplatesField
+        control={control}
+        name="templateIds"
+        templates={templates}
+        defaultIds={getDefaultTemplateIds(form.watch('type'))}
       />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AssetActions } from '../../components/assets/AssetActions';
 import { AssetSummaryCard } from '../../components/assets/AssetSummaryCard';
+import { NoChecksNotice } from '../../components/assets/NoChecksNotice';
 import { OutOfServiceNotice } from '../../components/assets/OutOfServiceNotice';
 import { AssetReadingsSection } from '../../components/checks/AssetReadingsSection';
 import { AssetRecordsSection } from '../../components/checks/AssetRecordsSection';
@@ -40,6 +41,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
           <ScrollContent onRefresh={refreshSections}>
             <AssetSummaryCard asset={asset} />
             {!asset.active && <OutOfServiceNotice asset={asset} />}
+            {asset.active && isManager && <NoChecksNotice asset={asset} />}
             <AssetTasksSection asset={asset} />
             <AssetReadingsSection asset={asset} />
             <AssetRecordsSection asset={asset} />

@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
-import { groupBy } from '../../utils/collections';
+import { groupBy, toggleItem } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 import { formatRelativeDay, getParkDate } from '../../utils/time';
 
@@ -49,9 +49,7 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   );
 
   function toggleTask(taskId: string) {
-    setSelectedIds((ids = []) =>
-      ids.includes(taskId) ? ids.filter(id => id !== taskId) : [...ids, taskId],
-    );
+    setSelectedIds((ids = []) => toggleItem(ids, taskId));
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ParkClosedNotice } from '../../components/closedPeriods/ParkClosedNotice';
 import { AppText } from '../../components/common/AppText';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
@@ -32,6 +33,7 @@ export function ModuleGridScreen({ route }: DashboardScreenProps<'ModuleGrid'>) 
         {summaries => (
           <ScrollContent onRefresh={query.refetch}>
             {needsSetup && <ParkSetupCard parkId={parkId} />}
+            <ParkClosedNotice parkId={parkId} />
             <ModuleGrid park={park} summaries={summaries} />
             {switchedOffCount > 0 && (
               <AppText variant="caption" color="foreground-muted" className="pt-2 text-center">

@@ -7,6 +7,7 @@ import { ModuleListLink } from '../../components/modules/ModuleListLink';
 import { ModuleTabs } from '../../components/modules/ModuleTabs';
 import { ParkUnavailable } from '../../components/modules/ParkUnavailable';
 import { ModuleScheduleCard } from '../../components/templates/ModuleScheduleCard';
+import { useMembership } from '../../hooks/useMembership';
 import { useModuleSummaries } from '../../hooks/useModuleSummaries';
 import { useOpenedPark } from '../../hooks/useOpenedPark';
 import type { DashboardScreenProps } from '../../navigation/DashboardNavigator';
@@ -15,12 +16,14 @@ import { joinDetails } from '../../utils/text';
 export function ModuleScreen({ route }: DashboardScreenProps<'Module'>) {
   const { parkId, moduleKey } = route.params;
   const { t } = useTranslation();
+  const { isManager } = useMembership();
   const park = useOpenedPark(parkId);
   const summary = useModuleSummaries(parkId).data?.find(({ key }) => key === moduleKey);
   const overdueCount = summary?.overdueCount ?? 0;
   if (!park) {
     return <ParkUnavailable />;
   }
+  const isEnabled = park.enabledModules.includes(moduleKey);
 
   return (
     <View className="flex-1 bg-background">
@@ -38,11 +41,9 @@ export function ModuleScreen({ route }: DashboardScreenProps<'Module'>) {
         moduleKey={moduleKey}
         tasksHeader={
           <>
-            {!park.enabledModules.includes(moduleKey) && (
-              <Notice tone="warning" message={t('modules.switchedOffNotice')} />
-            )}
+            {!isEnabled && <Notice tone="warning" message={t('modules.switchedOffNotice')} />}
             <ModuleListLink parkId={parkId} moduleKey={moduleKey} />
-            <ModuleScheduleCard parkId={parkId} moduleKey={moduleKey} />
+            {isManager && isEnabled && <ModuleScheduleCard parkId={parkId} moduleKey={moduleKey} />}
           </>
         }
       />

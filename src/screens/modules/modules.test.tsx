@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAsset, buildModulePage } from '../../../jest/dashboardFactories';
 import { buildMe, buildPage, buildPark } from '../../../jest/factories';
 import { renderScreen } from '../../../jest/render';
+import { buildCheckTemplate } from '../../../jest/scheduleFactories';
 import { MODULE_KEYS } from '../../utils/modules';
 import { AssetBatchScreen } from '../assets/AssetBatchScreen';
 import { AssetDetailScreen } from '../assets/AssetDetailScreen';
@@ -20,6 +21,14 @@ const onlineHandlers = {
   }),
   'GET /assets': buildPage([asset]),
   'GET /assets/asset-1': asset,
+  'GET /assets/asset-2': buildAsset({ id: 'asset-2' }),
+  'GET /check-templates': buildPage([
+    buildCheckTemplate({ id: 'tub-test', title: 'Hot tub test', assetIds: [asset.id] }),
+    buildCheckTemplate({ id: 'pool-test', assetIds: ['pool-1'] }),
+  ]),
+  'GET /closed-periods': buildPage([
+    { id: 'period-1', startsOn: '2027-07-10', endsOn: '2027-07-16' },
+  ]),
   'POST /assets': asset,
   'POST /assets/batch': { items: [], createdCount: 60 },
   'PATCH /assets/asset-1': asset,
@@ -81,6 +90,12 @@ describe('ModuleGridScreen', () => {
 
     expect(await findButton('Pools & hot tubs')).toHaveTextContent(/Switched off/);
     expect(screen.queryByText('Fire safety')).toBeNull();
+  });
+
+  it('shows the end of the current closed period', async () => {
+    await renderWithData(ModuleGridScreen);
+
+    expect(await screen.findByText('Closed until the end of 16 Jul 2027')).toBeVisible();
   });
 
   it('counts the held tasks when it has no response', async () => {
@@ -148,6 +163,28 @@ describe('AssetEditScreen', () => {
     });
   });
 
+  it('gives a new asset the templates of the others of its type', async () => {
+    const { user, api } = await renderWithData(AssetEditScreen);
+
+    await user.paste(screen.getByLabelText('Name'), 'Hot tub 61');
+    await user.paste(screen.getByLabelText('Type'), 'hot tub ');
+    await screen.findByRole('checkbox', { name: /Hot tub test/, checked: true });
+    await user.press(await findButton('Save asset'));
+
+    expect((await findSubmittedBody(api, 'POST /assets')).templateIds).toEqual(['tub-test']);
+  });
+
+  it('adds a selected template to those of an edited asset', async () => {
+    const { user, api } = await renderWithData(AssetEditScreen, { params: { assetId: asset.id } });
+
+    await user.press(await screen.findByRole('checkbox', { name: /Pool water test/ }));
+    await user.press(await findButton('Save asset'));
+
+    expect(await findSubmittedBody(api, 'PATCH /assets/asset-1')).toEqual({
+      templateIds: ['tub-test', 'pool-test'],
+    });
+  });
+
   it('sends only the changed fields of an edit', async () => {
     const { user, api } = await renderWithData(AssetEditScreen, { params: { assetId: asset.id } });
 
@@ -162,6 +199,7 @@ describe('AssetBatchScreen', () => {
   it('creates a numbered range in one request', async () => {
     const { user, api } = await renderWithData(AssetBatchScreen);
 
+    await screen.findByRole('checkbox', { name: /Hot tub test/, checked: true });
     await user.paste(screen.getByLabelText('Last number'), '60');
     await user.press(await findButton('Add 60 assets'));
 
@@ -169,6 +207,7 @@ describe('AssetBatchScreen', () => {
       namePrefix: 'Hot tub',
       firstNumber: 1,
       lastNumber: 60,
+      templateIds: ['tub-test'],
     });
   });
 
@@ -186,6 +225,12 @@ describe('AssetBatchScreen', () => {
 });
 
 describe('AssetDetailScreen', () => {
+  it('warns when no template lists the asset', async () => {
+    await renderWithData(AssetDetailScreen, { params: { assetId: 'asset-2' } });
+
+    expect(await screen.findByText(/isn’t part of any check/)).toBeVisible();
+  });
+
   it.each([
     ['manager', 1],
     ['staff', 0],

@@ -102,9 +102,12 @@ describe('TemplateEditScreen', () => {
     await waitFor(() => expect(error).not.toBeOnTheScreen());
   });
 
-  it('says when today’s task will be due at 23:59', async () => {
-    const { pressControl } = await openScreen(TemplateEditScreen);
-    await pressControl('Due time: 17:00');
+  it.each([
+    ['a new', undefined],
+    ['an edited', TEMPLATE.id],
+  ])('says when %s check will be due today at 23:59', async (_, templateId) => {
+    const { pressControl } = await openScreen(TemplateEditScreen, { templateId });
+    await pressControl(/^Due time: /);
 
     confirmPicker('2027-07-16T06:00Z');
 

@@ -13,6 +13,7 @@ export const MAX_ASSET_BATCH_SIZE = 500;
 const MAX_ASSET_NUMBER = 9999;
 const MAX_NAME_PREFIX_LENGTH = 100;
 const MAX_LOCATION_NOTE_LENGTH = 300;
+const MAX_TEMPLATE_COUNT = 100;
 
 const NUMBER_MESSAGE = `Enter a whole number from 1 to ${MAX_ASSET_NUMBER}.`;
 
@@ -42,13 +43,17 @@ const editableFields = {
   locationNote: createTextSchema('location note', MAX_LOCATION_NOTE_LENGTH),
   photoId: idSchema.nullable(),
   active: z.boolean(),
+  templateIds: z
+    .array(idSchema)
+    .max(MAX_TEMPLATE_COUNT, `Choose up to ${MAX_TEMPLATE_COUNT} checks.`)
+    .describe('The check templates of its module that should list the asset in `assetIds`.'),
 };
 
 export const updateAssetBodySchema = z.object(editableFields).partial();
 
 export const createAssetBodySchema = z
   .object({ parkId: idSchema, moduleKey: moduleKeySchema, ...editableFields })
-  .partial({ locationNote: true, photoId: true, active: true });
+  .partial({ locationNote: true, photoId: true, active: true, templateIds: true });
 
 const assetNumberSchema = z
   .int(NUMBER_MESSAGE)
@@ -56,7 +61,7 @@ const assetNumberSchema = z
   .max(MAX_ASSET_NUMBER, NUMBER_MESSAGE);
 
 export const assetBatchBodySchema = createAssetBodySchema
-  .pick({ parkId: true, moduleKey: true, type: true, locationNote: true })
+  .pick({ parkId: true, moduleKey: true, type: true, locationNote: true, templateIds: true })
   .extend({
     namePrefix: createRequiredTextSchema('name', MAX_NAME_PREFIX_LENGTH),
     firstNumber: assetNumberSchema,

@@ -20,6 +20,7 @@ import type {
   CreateAssetBody,
   UpdateAssetBody,
 } from './schemas.js';
+import { setAssetTemplates } from './templateLinks.js';
 
 const FIELD_LABELS = {
   name: 'name',
@@ -63,13 +64,19 @@ async function lockEditableAsset({ db, actor }: ActorContext, assetId: string): 
   return asset;
 }
 
-export async function createAsset(context: ActorContext, body: CreateAssetBody): Promise<Asset> {
+export async function createAsset(
+  context: ActorContext,
+  { templateIds, ...body }: CreateAssetBody,
+): Promise<Asset> {
   requirePark(context.actor, body.parkId);
   requireManager(context.actor);
   const asset = { id: randomUUID(), locationNote: '', photoId: null, active: true, ...body };
   await attachPhoto(context, asset);
   await insertAsset(context.db, asset, context.now);
   await recordAssetEvent(context, asset, { action: 'created' });
+  if (templateIds) {
+    await setAssetTemplates(context, asset, [asset.id], templateIds);
+  }
   return asset;
 }
 
@@ -83,7 +90,8 @@ export async function createAssetBatch(
   // Without the lock, two concurrent requests would both find a name missing.
   await lockParkSchedule(context.db, body.parkId);
   const items = await insertMissingAssets(context.db, body, context.now);
-  const [firstAsset, ...otherAssets] = items.filter(asset => asset.isNew);
+  const newAssets = items.filter(asset => asset.isNew);
+  const [firstAsset, ...otherAssets] = newAssets;
   if (!firstAsset) {
     return { items, createdCount: 0 };
   }
@@ -92,13 +100,17 @@ export async function createAssetBatch(
     action: 'created',
     entityLabel: lastAsset ? `${firstAsset.name} to ${lastAsset.name}` : firstAsset.name,
   });
-  return { items, createdCount: otherAssets.length + 1 };
+  if (body.templateIds) {
+    const newAssetIds = newAssets.map(asset => asset.id);
+    await setAssetTemplates(context, body, newAssetIds, body.templateIds);
+  }
+  return { items, createdCount: newAssets.length };
 }
 
 export async function updateAsset(
   context: ActorContext,
   assetId: string,
-  changes: UpdateAssetBody,
+  { templateIds, ...changes }: UpdateAssetBody,
 ): Promise<Asset> {
   const before = await lockEditableAsset(context, assetId);
   const asset = { ...before, ...changes };
@@ -107,6 +119,9 @@ export async function updateAsset(
     await attachPhoto(context, asset);
     await saveAsset(context.db, asset);
     await recordAssetEvent(context, asset, { action: 'updated', detail });
+  }
+  if (templateIds) {
+    await setAssetTemplates(context, asset, [asset.id], templateIds);
   }
   if (asset.active !== before.active) {
     await reconcileTasks(context.db, asset.parkId, context.now);

@@ -50,6 +50,19 @@ export function listStarterCopies(db: Database, parkId: string, now: Date) {
   );
 }
 
+/** Returns a module's templates, except those that check the whole park. */
+export function listPerAssetTemplates(
+  db: Database,
+  { parkId, moduleKey }: Pick<CheckTemplate, 'parkId' | 'moduleKey'>,
+  now: Date,
+) {
+  return queryRows<CheckTemplate>(
+    db,
+    `${SELECT_TEMPLATES} AND park_id = $2 AND module_key = $3 AND asset_ids <> '{}'`,
+    [now, parkId, moduleKey],
+  );
+}
+
 /** Values $1 to $11 of the insert and update statements. */
 function getWriteValues(settings: TemplateSettings, now: Date): unknown[] {
   return [

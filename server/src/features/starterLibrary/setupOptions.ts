@@ -1,9 +1,10 @@
+import { listParkAssets } from '../assets/queries.js';
+import type { Asset } from '../assets/schemas.js';
 import type { ActorContext } from '../auth/actor.js';
 import { listStarterCopies } from '../checkTemplates/queries.js';
 import type { CheckTemplate } from '../checkTemplates/schemas.js';
 import { getPark } from '../parks/queries.js';
 import { STARTER_FACILITIES } from './facilities.js';
-import { listParkAssets, type ParkAsset } from './queries.js';
 import type { SetupFacility } from './schemas.js';
 import { getStarterTemplate, getStartOffsetDays } from './starterCopies.js';
 import type { FacilityAssetDefinition, StarterFacility, StarterTemplate } from './types.js';
@@ -11,7 +12,7 @@ import type { FacilityAssetDefinition, StarterFacility, StarterTemplate } from '
 /** A facility together with what one park already has of it. */
 export interface ParkFacility extends StarterFacility {
   starters: { starter: StarterTemplate; existingCopy: CheckTemplate | undefined }[];
-  existingAssets: ParkAsset[];
+  existingAssets: Asset[];
 }
 
 /** Returns 7 for "Hot tub 7", or 0 if `name` is not `namePrefix` followed by a number. */
@@ -20,7 +21,7 @@ export function parseAssetNumber(name: string, namePrefix: string): number {
   return prefix?.toLowerCase() === namePrefix.toLowerCase() ? Number(digits) : 0;
 }
 
-function isFacilityAsset(asset: ParkAsset, definition: FacilityAssetDefinition | null): boolean {
+function isFacilityAsset(asset: Asset, definition: FacilityAssetDefinition | null): boolean {
   return (
     asset.moduleKey === definition?.moduleKey &&
     (asset.type.toLowerCase() === definition.type.toLowerCase() ||

@@ -3,17 +3,26 @@ import { useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme/layout';
 
 /** Each divides a group of six modules into full rows. */
-const COLUMN_COUNTS = [6, 3];
-const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 96;
+const DEFAULT_COLUMN_COUNTS = [6, 3, 2];
+const DEFAULT_MIN_COLUMN_WIDTH = 96;
+
+interface TileGridProps extends PropsWithChildren {
+  /** The allowed numbers of columns, in descending order. */
+  columnCounts?: number[];
+  minColumnWidth?: number;
+}
 
 /** Lays out `children` in as many equal columns as the screen width and text size allow. */
-export function TileGrid({ children }: PropsWithChildren) {
+export function TileGrid({
+  columnCounts = DEFAULT_COLUMN_COUNTS,
+  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
+  children,
+}: TileGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
   const columnCount =
-    COLUMN_COUNTS.find(count => contentWidth / count >= MIN_COLUMN_WIDTH * fontScale) ??
-    MIN_COLUMN_COUNT;
+    columnCounts.find(count => contentWidth / count >= minColumnWidth * fontScale) ??
+    Math.min(...columnCounts);
   // Rounded down so that floating-point error cannot wrap the last column.
   const columnPercent = Math.floor(10_000 / columnCount) / 100;
 
