@@ -13,7 +13,7 @@ export function listAssets(db: Database, parkIds: string[], query: AssetListQuer
        WHERE park_id = listed_park_id AND deleted_at IS NULL
          AND ($2::text IS NULL OR module_key = $2)
          AND ($3::boolean IS NULL OR active = $3)
-         AND ($4::text IS NULL OR name ILIKE $4 OR type ILIKE $4 OR location_note ILIKE $4)
+         AND ($4::text IS NULL OR matches_search(concat_ws(' ', name, type, location_note), $4))
          AND ($5::text IS NULL OR (sort_name, id) > (to_natural_sort_key($5), $6))
        ORDER BY sort_name, id LIMIT $7
      ) AS park_assets
