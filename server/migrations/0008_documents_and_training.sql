@@ -8,13 +8,16 @@ CREATE FUNCTION get_expiry_status(expires_on date, today date) RETURNS text LANG
     ELSE 'valid'
   END;
 
+-- Removes accents, quotation marks and hyphens. The letters in `translate` have no decomposition.
 CREATE FUNCTION to_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
-  RETURN regexp_replace(normalize(source, NFD), '[\u0300-\u036f''’]', '', 'g');
+  RETURN translate(
+    regexp_replace(normalize(source, NFD), '[\u0300-\u036f''‘’"“”–-]', '', 'g'),
+    'łŁøØđĐ', 'lLoOdD');
 
--- True if `source` holds every word of the "%…%" `pattern`, ignoring case, accents and apostrophes.
+-- True if `source` holds every word of the "%…%" `pattern`, in any order and letter case.
 CREATE FUNCTION matches_search(source text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
   RETURN to_search_text(source)
-    ILIKE ALL (string_to_array(regexp_replace(to_search_text(pattern), '\s+', '% %', 'g'), ' '));
+    ILIKE ALL (string_to_array(to_search_text(regexp_replace(pattern, '[\s–-]+', '% %', 'g')), ' '));
 
 CREATE TABLE documents (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

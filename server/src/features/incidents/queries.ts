@@ -36,9 +36,10 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
          AND ($8::text IS NULL OR type = $8)
          AND ($9::text IS NULL OR severity = $9)
          AND ($10::boolean IS NULL OR riddor = $10)
-         AND ($11::text IS NULL OR concat_ws(E'\\n', replace(type, '_', ' '), location, description,
-           actions, reported_by_name, riddor_reference, parks.name,
-           CASE WHEN $15 OR reported_by = $16 THEN people END) ILIKE $11)
+         AND ($11::text IS NULL OR matches_search(
+           concat_ws(' ', replace(type, '_', ' '), location, description, actions, reported_by_name,
+             riddor_reference, parks.name, CASE WHEN $15 OR reported_by = $16 THEN people END),
+           $11))
          AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))
        ORDER BY occurred_at DESC, id DESC
        LIMIT $14

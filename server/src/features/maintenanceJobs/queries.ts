@@ -25,8 +25,8 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
          AND ($7::uuid IS NULL OR asset_id = $7)
          AND ($8::uuid IS NULL OR source_record_id = $8)
          AND ($9::uuid IS NULL OR source_incident_id = $9)
-         AND ($10::text IS NULL OR title ILIKE $10 OR description ILIKE $10
-           OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($1) AND name ILIKE $10))
+         AND ($10::text IS NULL OR matches_search(
+           concat_ws(' ', title, description, (SELECT name FROM assets WHERE id = asset_id)), $10))
          AND ($11::integer IS NULL
            OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))
        ORDER BY ${LIST_ORDER}

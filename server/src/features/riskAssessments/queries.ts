@@ -50,8 +50,10 @@ export function listRiskAssessments(
          WHEN 'overdue' THEN approved.review_on < $3
          WHEN 'due_soon' THEN approved.review_on BETWEEN $3 AND $4
          ELSE true END
-       AND ($7::text IS NULL OR selected.title ILIKE $7 OR EXISTS (
-         SELECT FROM jsonb_array_elements(selected.hazards) item WHERE item ->> 'hazard' ILIKE $7))
+       AND ($7::text IS NULL OR matches_search(
+         selected.title || ' ' || array_to_string(
+           ARRAY(SELECT item ->> 'hazard' FROM jsonb_array_elements(selected.hazards) item), ' '),
+         $7))
        AND ($8::date IS NULL OR (coalesce(approved.review_on, $3), id) > ($8, $9::uuid))
      ORDER BY coalesce(approved.review_on, $3), id
      LIMIT $10`,

@@ -49,8 +49,8 @@ function buildTaskSource(parkIds: string[], query: ListTasksQuery, now: Date) {
         AND ($6::uuid IS NULL OR template_id = $6)
         AND ($7::uuid IS NULL OR asset_id = $7)
         AND ($8::uuid IS NULL OR assignee_id = $8)
-        AND ($9::text IS NULL OR title ILIKE $9
-          OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($2) AND name ILIKE $9))`,
+        AND ($9::text IS NULL OR matches_search(
+          concat_ws(' ', title, (SELECT name FROM assets WHERE id = asset_id)), $9))`,
     values: [
       now,
       parkIds,

@@ -1,0 +1,50 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createAssetFixture } from './support/assetFixtures.js';
+import { postOneOffTask } from './support/checkFixtures.js';
+import { createDocumentFixture, createTrainingFixture } from './support/documentFixtures.js';
+import { createOrganisationFixture } from './support/fixtures.js';
+import { listItems, postIncident, postJob } from './support/incidentFixtures.js';
+import { createRiskAssessmentFixture } from './support/riskFixtures.js';
+
+const TEXT = 'Łukasz Górski’s café Wi-Fi mast';
+let manager;
+
+beforeAll(async () => {
+  const fixture = await createOrganisationFixture();
+  const parkId = fixture.park.id;
+  ({ manager } = fixture);
+  await createAssetFixture(manager.client, { parkId, name: TEXT });
+  await postOneOffTask(manager, { parkId, title: TEXT }).expect(201);
+  await postIncident(manager, { description: TEXT });
+  await postJob(manager, { title: TEXT });
+  await createDocumentFixture(manager, parkId, { title: TEXT });
+  await createRiskAssessmentFixture(manager, { parkId, title: TEXT });
+  await createTrainingFixture(manager, manager, { course: TEXT });
+});
+
+describe.each([
+  '/tasks',
+  '/incidents',
+  '/maintenance-jobs',
+  '/documents',
+  '/risk-assessments',
+  '/training-records',
+])('search of %s', path => {
+  it.each([
+    ['case and accents', 'LUKASZ GORSKI'],
+    ['the kind of apostrophe', "Górski's"],
+    ['a missing apostrophe or hyphen', 'gorskis wifi'],
+    ['an added hyphen', 'cafe-mast'],
+    ['word order and spacing', ' mast   café '],
+  ])('ignores %s', async (_, search) => {
+    expect(await listItems(manager, path, { search })).toHaveLength(1);
+  });
+
+  it('requires every word', async () => {
+    expect(await listItems(manager, path, { search: 'café kiosk' })).toEqual([]);
+  });
+
+  it.each(['%', 'm_st', '\\'])('takes %s literally', async search => {
+    expect(await listItems(manager, path, { search })).toEqual([]);
+  });
+});
