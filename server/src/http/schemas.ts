@@ -32,7 +32,8 @@ export function createTextSchema(label: string, maxLength = MAX_NAME_LENGTH) {
     z
       .string(`Enter the ${label}.`)
       .trim()
-      .normalize()
+      // Normalisation is quadratic in a run of combining marks, so oversized text must skip it.
+      .overwrite(text => (text.length > 2 * maxLength ? text : text.normalize()))
       .max(maxLength, `Keep the ${label} to ${maxLength.toLocaleString('en-GB')} characters.`)
       // PostgreSQL stores neither NUL nor an unpaired surrogate.
       .refine(
@@ -46,7 +47,7 @@ export function createRequiredTextSchema(label: string, maxLength = MAX_NAME_LEN
   return createTextSchema(label, maxLength).min(1, `Enter the ${label}.`);
 }
 
-/** A search query, parsed to an ILIKE pattern in which the user's % and _ are literal. */
+/** A search query, parsed to a pattern for the SQL function matches_search. % and _ are literal. */
 export const searchPatternSchema = createTextSchema('search')
   .transform(text => `%${text.replace(/[\\%_]/g, '\\$&')}%`)
   .optional();
