@@ -29,11 +29,16 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-/** Throws an error that names every missing or invalid variable in `environment`. */
+/** Throws an error that names every missing or invalid variable. An empty one counts as missing. */
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = configSchema.safeParse(environment);
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables);
   if (!result.success) {
-    throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+    const lines = result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `  ${name}: ${name in variables ? message : 'Not set'}`;
+    });
+    throw new Error(['Invalid environment variables:', ...lines].join('\n'));
   }
   return result.data;
 }

@@ -2,10 +2,12 @@ import { fileBackgroundJobs } from '../features/files/backgroundJobs.js';
 import { notificationBackgroundJobs } from '../features/notifications/backgroundJobs.js';
 import { schedulingBackgroundJobs } from '../features/scheduling/backgroundJobs.js';
 import { sendMailJob } from '../mail/queue.js';
+import { unlockAbandonedJobsJob } from './abandonedJobs.js';
 import type { BackgroundJob } from './backgroundJob.js';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   sendMailJob,
+  unlockAbandonedJobsJob,
   ...fileBackgroundJobs,
   ...notificationBackgroundJobs,
   ...schedulingBackgroundJobs,

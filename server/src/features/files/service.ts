@@ -32,24 +32,24 @@ export async function storeFile(
   const { parkId, clientId = randomUUID(), content } = upload;
   const mimeType = await detectMimeType(content);
   const id = randomUUID();
-  let isNew = false;
-  try {
-    if (mimeType !== 'application/pdf') {
-      await fileStorage.writeFile(getThumbnailName(id), await createThumbnail(content));
-    }
-    await fileStorage.writeFile(id, content);
-    const file = await insertFile(
-      db,
-      { id, parkId, clientId, mimeType, uploadedBy: actor.userId, byteCount: content.length },
-      now,
-    );
-    isNew = file.id === id;
-    return { file, isNew };
-  } finally {
-    if (!isNew) {
-      await removeFileContent(fileStorage, id);
-    }
+  if (mimeType !== 'application/pdf') {
+    await fileStorage.writeFile(getThumbnailName(id), await createThumbnail(content));
   }
+  await fileStorage.writeFile(id, content).catch(async (error: unknown) => {
+    await removeFileContent(fileStorage, id);
+    throw error;
+  });
+  // If this rejects, the content stays: a connection can be lost after the row has been committed.
+  const file = await insertFile(
+    db,
+    { id, parkId, clientId, mimeType, uploadedBy: actor.userId, byteCount: content.length },
+    now,
+  );
+  const isNew = file.id === id;
+  if (!isNew) {
+    await removeFileContent(fileStorage, id);
+  }
+  return { file, isNew };
 }
 
 export async function uploadFile(
