@@ -62,6 +62,7 @@ describe('accepted uploads', async () => {
     ],
     ['a CMYK JPEG', 'image/jpeg', await createImage().toColourspace('cmyk').jpeg().toBuffer()],
     ['a JPEG with trailing bytes', 'image/jpeg', Buffer.concat([JPEG_CONTENT], 5000)],
+    ['a JPEG with no end marker', 'image/jpeg', largeJpeg.subarray(0, -2)],
     ['a JPEG with a decoder warning', 'image/jpeg', clearSpectralSelection(JPEG_CONTENT)],
     ['an interlaced PNG', 'image/png', await createImage().png({ progressive: true }).toBuffer()],
     ['a palette PNG', 'image/png', await createImage().png({ palette: true }).toBuffer()],

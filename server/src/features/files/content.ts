@@ -7,6 +7,7 @@ import { type MimeType, mimeTypeSchema } from './schemas.js';
 const MAX_IMAGE_MEGAPIXELS = 65;
 const THUMBNAIL_SIZE_PX = 480;
 const PDF_HEADER_BYTE_COUNT = 1024;
+const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 
 // Each image is decoded once, so libvips' cache would only retain memory.
 sharp.cache(false);
@@ -35,6 +36,14 @@ export async function detectMimeType(content: Buffer): Promise<MimeType> {
   return result.data;
 }
 
+function resizeImage(image: Buffer, failOn: 'error' | 'warning'): Promise<Buffer> {
+  return sharp(image, { autoOrient: true, failOn })
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
 /** Returns an upright JPEG with no metadata. Decoding also proves that `image` can be opened. */
 export async function createThumbnail(image: Buffer): Promise<Buffer> {
   // Some phone cameras write JPEGs that raise decoder warnings and display correctly.
@@ -45,10 +54,8 @@ export async function createThumbnail(image: Buffer): Promise<Buffer> {
       `This image is larger than ${MAX_IMAGE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
     );
   }
-  return decoder
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
+  // Given an end marker, a JPEG that lacked only that decodes cleanly; a truncated one still warns.
+  return resizeImage(image, 'error')
+    .catch(() => resizeImage(Buffer.concat([image, JPEG_END_MARKER]), 'warning'))
     .catch(throwDamagedImageError);
 }
