@@ -125,6 +125,15 @@ describe('training', () => {
     expect(await listTitles(admin)).toEqual(['Expires in 25 days: First aid at work']);
   });
 
+  it('deletes the reminders of a holder who leaves the organisation', async () => {
+    const { manager, staff } = await createOrganisationFixture();
+    await createTrainingFixture(manager, staff, { expiresOn: IN_25_DAYS });
+
+    await staff.client.delete('/me/membership');
+
+    expect(await listTitles(staff)).toEqual([]);
+  });
+
   it('stops once the holder is removed', async () => {
     const { admin, manager, staff } = await createOrganisationFixture();
     await createTrainingFixture(manager, staff, { expiresOn: IN_31_DAYS });

@@ -1,5 +1,6 @@
 import type { ActorContext } from '../auth/actor.js';
 import { deleteUserSessions } from '../auth/queries.js';
+import { deleteOwnTrainingReminders } from '../notifications/expiryQueries.js';
 import { markOrganisationClosed } from '../organisations/queries.js';
 import { deactivatePark } from '../parks/service.js';
 import { unassignOpenWork } from './assignees.js';
@@ -26,6 +27,7 @@ async function endActiveMembership(context: ActorContext, member: Member) {
   }
   await updateMember(db, { ...member, status: 'removed' });
   await unassignOpenWork(db, member.id, actor.parkIds);
+  await deleteOwnTrainingReminders(db, member.userId);
   if (memberCount === 0) {
     await closeOrganisation(context);
   }

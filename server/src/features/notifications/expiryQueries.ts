@@ -64,3 +64,12 @@ export function listExpiringRecords(
     [today, minDayCount, maxDayCount, recordIds],
   );
 }
+
+/** A holder's own training reminders have no park, so losing park access does not hide them. */
+export async function deleteOwnTrainingReminders(db: Database, userId: string): Promise<void> {
+  await db.query(
+    `DELETE FROM notifications
+     WHERE user_id = $1 AND target_type = 'training_record' AND park_id IS NULL`,
+    [userId],
+  );
+}
