@@ -9,6 +9,7 @@ import { complianceScreens } from './groups/complianceScreens';
 import { documentScreens } from './groups/documentScreens';
 import { incidentScreens } from './groups/incidentScreens';
 import { jobScreens } from './groups/jobScreens';
+import { listScreens } from './groups/listScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { parkScreens } from './groups/parkScreens';
 import { reportScreens } from './groups/reportScreens';
@@ -38,6 +39,7 @@ export function MainNavigator() {
             {documentScreens}
             {incidentScreens}
             {jobScreens}
+            {listScreens}
             {notificationScreens}
             {parkScreens}
             {reportScreens}

@@ -9,9 +9,9 @@ import { useIsCompact } from '../hooks/useIsCompact';
 import { TodayScreen } from '../screens/checks/TodayScreen';
 import { IncidentsScreen } from '../screens/incidents/IncidentsScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
 import { useColors } from '../theme/colors';
 import { DashboardNavigator } from './DashboardNavigator';
+import { MoreNavigator } from './MoreNavigator';
 import { TabIcon } from './TabIcon';
 import type { TabParamList } from './types';
 
@@ -84,8 +84,8 @@ export function TabNavigator() {
         options={createTabOptions(t('common.tabs.jobs'), 'wrench-outline', 'wrench')}
       />
       <Tabs.Screen
-        name="More"
-        component={MoreScreen}
+        name="MoreTab"
+        component={MoreNavigator}
         options={createTabOptions(
           t('common.tabs.more'),
           'dots-horizontal-circle-outline',

@@ -28,12 +28,13 @@ export type TabParamList = {
   Today: undefined;
   Incidents: undefined;
   Jobs: undefined;
-  More: undefined;
+  MoreTab: undefined;
 };
 
 export type MainStackParamList = {
   CreateOrganisation: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  More: undefined;
 } & AssetRoutes &
   CheckRoutes &
   ComplianceRoutes &

@@ -3,7 +3,6 @@ import type { DocumentScope } from '../../hooks/useDocumentList';
 import { DocumentCoverageScreen } from '../../screens/documents/DocumentCoverageScreen';
 import { DocumentDetailScreen } from '../../screens/documents/DocumentDetailScreen';
 import { DocumentEditScreen } from '../../screens/documents/DocumentEditScreen';
-import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
 import { DocumentUploadScreen } from '../../screens/documents/DocumentUploadScreen';
 import type { ModuleScope } from '../DashboardNavigator';
 import { Stack } from '../stack';
@@ -18,7 +17,6 @@ export type DocumentRoutes = {
 
 export const documentScreens = (
   <>
-    <Stack.Screen name="Documents" component={DocumentsScreen} />
     <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
     <Stack.Screen name="DocumentUpload" component={DocumentUploadScreen} />
     <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />

@@ -1,6 +1,5 @@
 import { ParkDetailScreen } from '../../screens/parks/ParkDetailScreen';
 import { ParkEditScreen } from '../../screens/parks/ParkEditScreen';
-import { ParksScreen } from '../../screens/parks/ParksScreen';
 import { Stack } from '../stack';
 
 export type ParkRoutes = {
@@ -11,7 +10,6 @@ export type ParkRoutes = {
 
 export const parkScreens = (
   <>
-    <Stack.Screen name="Parks" component={ParksScreen} />
     <Stack.Screen name="ParkDetail" component={ParkDetailScreen} />
     <Stack.Screen name="ParkEdit" component={ParkEditScreen} />
   </>

@@ -1,7 +1,6 @@
 import type { RiskAssessment } from '../../api/generatedApi';
 import { RiskAssessmentDetailScreen } from '../../screens/risk/RiskAssessmentDetailScreen';
 import { RiskAssessmentEditScreen } from '../../screens/risk/RiskAssessmentEditScreen';
-import { RiskAssessmentsScreen } from '../../screens/risk/RiskAssessmentsScreen';
 import { Stack } from '../stack';
 
 export type RiskRoutes = {
@@ -13,7 +12,6 @@ export type RiskRoutes = {
 
 export const riskScreens = (
   <>
-    <Stack.Screen name="RiskAssessments" component={RiskAssessmentsScreen} />
     <Stack.Screen name="RiskAssessmentDetail" component={RiskAssessmentDetailScreen} />
     <Stack.Screen name="RiskAssessmentEdit" component={RiskAssessmentEditScreen} />
   </>

@@ -2,7 +2,6 @@ import type { Member } from '../../api/generatedApi';
 import { MemberDetailScreen } from '../../screens/team/MemberDetailScreen';
 import { MemberEditScreen } from '../../screens/team/MemberEditScreen';
 import { MemberInviteScreen } from '../../screens/team/MemberInviteScreen';
-import { TeamScreen } from '../../screens/team/TeamScreen';
 import { Stack } from '../stack';
 
 export type TeamRoutes = {
@@ -14,7 +13,6 @@ export type TeamRoutes = {
 
 export const teamScreens = (
   <>
-    <Stack.Screen name="Team" component={TeamScreen} />
     <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
     <Stack.Screen name="MemberEdit" component={MemberEditScreen} />
     <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />

@@ -3,7 +3,6 @@ import { TraineesScreen } from '../../screens/training/TraineesScreen';
 import { TrainingRecordAddScreen } from '../../screens/training/TrainingRecordAddScreen';
 import { TrainingRecordDetailScreen } from '../../screens/training/TrainingRecordDetailScreen';
 import { TrainingRecordEditScreen } from '../../screens/training/TrainingRecordEditScreen';
-import { TrainingScreen } from '../../screens/training/TrainingScreen';
 import { Stack } from '../stack';
 
 export type TrainingRoutes = {
@@ -16,7 +15,6 @@ export type TrainingRoutes = {
 
 export const trainingScreens = (
   <>
-    <Stack.Screen name="Training" component={TrainingScreen} />
     <Stack.Screen name="Trainees" component={TraineesScreen} />
     <Stack.Screen name="TrainingRecordDetail" component={TrainingRecordDetailScreen} />
     <Stack.Screen name="TrainingRecordAdd" component={TrainingRecordAddScreen} />
