@@ -2,27 +2,36 @@ import { useEffect, useRef, useState } from 'react';
 import { t } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
 import { DeviceError } from '../sync/DeviceError';
+import { removeStagedFiles } from '../sync/stagedFiles';
 import { isStagedName } from '../sync/stagedNames';
 import { uploadStagedFile } from '../sync/uploads';
 import { useIsOnline } from './useIsOnline';
 
 export type FileUpload = ReturnType<typeof useFileUpload>;
 
-/** Uploads a form's file with progress. Leaving the form cancels it. */
+/** Uploads a form's file with progress. Leaving the form cancels it and removes the staged copy. */
 export function useFileUpload() {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const [isUploading, setIsUploading] = useState(false);
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(undefined);
+  const [stagedNames] = useState(() => new Set<string>());
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  useEffect(
+    () => () => {
+      abortController.current?.abort();
+      dispatch((_dispatch, _getState, context) => removeStagedFiles(context, [...stagedNames]));
+    },
+    [dispatch, stagedNames],
+  );
 
   /** Resolves a staged name or a file id to a file id, or to undefined if it was cancelled. */
   async function uploadFile(parkId: string, name: string): Promise<string | undefined> {
     if (!isStagedName(name)) {
       return name;
     }
+    stagedNames.add(name);
     if (!isOnline) {
       throw new DeviceError(t('documents.file.notUploaded'));
     }

@@ -124,6 +124,15 @@ describe('the upload form', () => {
     ]);
   });
 
+  it('leaves no staged copy on the phone after saving', async () => {
+    const { services, user } = await renderFormWithFile();
+
+    await user.press(await findButton('Save document'));
+
+    await screen.findByText('Previous screen');
+    expect([...services.fileStore.files.keys()]).toEqual([]);
+  });
+
   it('clears the asset when the module changes', async () => {
     const { api, user } = await renderFormWithFile({ ...GAS_SCOPE, assetId: 'asset-1' });
 
