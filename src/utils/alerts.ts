@@ -7,7 +7,10 @@ import type { NotifierItem, NotifierMessage } from '../services/Notifier';
 const MAX_ALERT_AGE_MS = millisecondsInHour;
 const MAX_SEPARATE_ALERT_COUNT = 3;
 
-export type NotificationTarget = Pick<Notification, 'kind' | 'targetType' | 'targetId' | 'parkId'>;
+export type NotificationTarget = Pick<
+  Notification,
+  'kind' | 'targetType' | 'targetId' | 'parkId' | 'dueAt'
+>;
 
 export function getReminderId({ parkId, dueAt }: Pick<Notification, 'parkId' | 'dueAt'>): string {
   return `reminder:${parkId}:${dueAt}`;
@@ -18,8 +21,14 @@ export function getAlertId(notification: Notification): string {
   return notification.kind === 'due' ? getReminderId(notification) : notification.id;
 }
 
-export function encodeAlertTarget({ kind, targetType, targetId, parkId }: NotificationTarget) {
-  return { target: JSON.stringify({ kind, targetType, targetId, parkId }) };
+export function encodeAlertTarget({
+  kind,
+  targetType,
+  targetId,
+  parkId,
+  dueAt,
+}: NotificationTarget) {
+  return { target: JSON.stringify({ kind, targetType, targetId, parkId, dueAt }) };
 }
 
 /** Returns undefined for a summary alert. */

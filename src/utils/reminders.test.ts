@@ -33,7 +33,10 @@ it('groups the tasks of one park and due time into a reminder that opens the lis
   const reminders = planWithDefaults([buildTask(), buildTask({ id: 'task-2' })]);
 
   expect(reminders).toMatchObject([{ title: '2 checks are due soon' }]);
-  expect(decodeAlertTarget(reminders[0])).toMatchObject({ targetType: 'task_list' });
+  expect(decodeAlertTarget(reminders[0])).toMatchObject({
+    targetType: 'task_list',
+    dueAt: buildTask().dueAt,
+  });
 });
 
 it.each([

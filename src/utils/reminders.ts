@@ -46,6 +46,7 @@ function buildReminder(task: Task, tasks: Task[], options: ReminderOptions): Rem
       targetType: count === 1 ? 'task' : 'task_list',
       targetId: count === 1 ? task.id : parkId,
       parkId,
+      dueAt,
     }),
   };
 }

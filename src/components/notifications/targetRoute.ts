@@ -7,15 +7,14 @@ type TargetRoute = {
 
 /** Returns the route that shows `target`, or undefined for a type that this version lacks. */
 export function getTargetRoute(target: NotificationTarget): TargetRoute | undefined {
-  const { kind, targetType, targetId, parkId } = target;
+  const { kind, targetType, targetId, parkId, dueAt } = target;
   switch (targetType) {
     case 'task':
       return parkId ? { name: 'CompleteCheck', params: { parkId, taskId: targetId } } : undefined;
     case 'task_list':
-      return {
-        name: 'TaskList',
-        params: { parkId: targetId, filter: kind === 'overdue' ? 'overdue' : 'dueToday' },
-      };
+      return kind === 'due' && dueAt
+        ? { name: 'CheckRound', params: { parkId: targetId, dueAt } }
+        : { name: 'TaskList', params: { parkId: targetId, filter: 'overdue' } };
     case 'check_record':
       return { name: 'CheckRecordDetail', params: { recordId: targetId } };
     case 'incident':

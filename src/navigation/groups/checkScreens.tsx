@@ -11,7 +11,8 @@ export type CheckRoutes = {
   /** Opens a task, or starts an on-demand check. */
   CompleteCheck:
     { parkId: string; taskId: string } | { parkId: string; templateId: string; assetId?: string };
-  CheckRound: { parkId: string; roundKey: string };
+  /** `dueAt` opens every task of the park with that due time, which is what a reminder covers. */
+  CheckRound: { parkId: string; roundKey: string } | { parkId: string; dueAt: string };
   /** `clientId` opens a record that is in the outbox. */
   CheckRecordDetail: { recordId: string } | { clientId: string };
   CheckRecords: { parkId: string; moduleKey: ModuleKey; assetId?: string };

@@ -25,8 +25,8 @@ import { joinDetails, matchesSearch } from '../../utils/text';
 
 const MIN_SEARCHABLE_TASK_COUNT = 10;
 
-export function CheckRoundScreen({ route }: ScreenProps<'CheckRound'>) {
-  const { parkId, roundKey } = route.params;
+export function CheckRoundScreen({ route: { params } }: ScreenProps<'CheckRound'>) {
+  const { parkId } = params;
   const { t } = useTranslation();
   const { isManager } = useMembership();
   const park = usePark(parkId);
@@ -35,11 +35,14 @@ export function CheckRoundScreen({ route }: ScreenProps<'CheckRound'>) {
   const [searchText, setSearchText] = useState('');
   const query = useParkWork(parkId);
   const { data: work, now } = query;
-  const tasks = useMemo(
-    () => sortTasks(work?.tasks.filter(task => getRoundKey(task) === roundKey) ?? []),
-    [work, roundKey],
-  );
+  const tasks = useMemo(() => {
+    const roundTasks = work?.tasks.filter(task =>
+      'dueAt' in params ? task.dueAt === params.dueAt : getRoundKey(task) === params.roundKey,
+    );
+    return sortTasks(roundTasks ?? []);
+  }, [work, params]);
   const [firstTask] = tasks;
+  const hasOneTitle = tasks.every(task => task.title === firstTask?.title);
   const openTasks = tasks.filter(isTaskOpen);
   const nextTask = openTasks.find(task => isTaskAvailable(task, now));
   const matches = tasks.filter(task => matchesSearch(task.assetName ?? '', searchText));
@@ -48,7 +51,9 @@ export function CheckRoundScreen({ route }: ScreenProps<'CheckRound'>) {
     heading: { title: t(`tasks.sections.${key}`) },
     items: matches.filter(task => isTaskOpen(task) === (key === 'toDo')),
   }));
-  const title = firstTask?.title ?? t('tasks.round.title');
+  const title = hasOneTitle
+    ? (firstTask?.title ?? t('tasks.round.title'))
+    : t('tasks.checkCount', { count: tasks.length });
 
   return (
     <Screen
@@ -88,9 +93,13 @@ export function CheckRoundScreen({ route }: ScreenProps<'CheckRound'>) {
           <GroupedList
             query={query}
             sections={sections}
-            renderItem={task => (
-              <TaskRow task={task} title={task.assetName ?? undefined} now={now} hidesAsset />
-            )}
+            renderItem={task =>
+              hasOneTitle && task.assetName ? (
+                <TaskRow task={task} title={task.assetName} now={now} hidesAsset />
+              ) : (
+                <TaskRow task={task} now={now} />
+              )
+            }
             empty={
               firstTask ? (
                 <NoResults />

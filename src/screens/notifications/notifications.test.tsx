@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { buildParkWork, buildTask } from '../../../jest/checkFactories';
 import { buildNotification, buildNotificationPage } from '../../../jest/notificationFactories';
 import { renderScreen } from '../../../jest/render';
 import { AlertSettings } from '../../components/notifications/AlertSettings';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { getTargetRoute } from '../../components/notifications/targetRoute';
+import { CheckRoundScreen } from '../checks/CheckRoundScreen';
 import { NotificationsScreen } from './NotificationsScreen';
 
 function renderWithUnreadItem(component) {
@@ -54,6 +57,26 @@ describe('NotificationsScreen', () => {
 
     expect(await screen.findByText('You’re up to date')).toBeOnTheScreen();
   });
+});
+
+it('opens exactly the checks of a grouped reminder that is due after midnight', async () => {
+  const dueAt = '2027-07-16T23:15:00.000Z';
+  const tasks = [
+    buildTask({ id: 'task-1', title: 'Lock the gates', dueAt }),
+    buildTask({ id: 'task-2', title: 'Night patrol', templateId: null, dueAt }),
+    buildTask({ id: 'task-3', title: 'Pool water test' }),
+  ];
+  const { params } = getTargetRoute(
+    buildNotification({ kind: 'due', targetType: 'task_list', targetId: 'park-1', dueAt }),
+  );
+
+  await renderScreen(CheckRoundScreen, {
+    params,
+    handlers: { 'GET /park-work': buildParkWork({ tasks }) },
+  });
+
+  expect(await screen.findAllByText(/Lock the gates|Night patrol/)).toHaveLength(2);
+  expect(screen.queryByText('Pool water test')).toBeNull();
 });
 
 describe('AlertSettings', () => {
