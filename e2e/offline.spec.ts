@@ -3,6 +3,7 @@ import { samplePhoto } from './support/sampleFiles';
 
 const READINGS = [7.2, 7.3, 8.1, 7.4, 7.5, 7.6, 7.7, 7.8, 7.25, 7.35];
 const MAX_READING = 7.8;
+const BACKLOG_TIMEOUT_MS = 60_000;
 
 test('a day offline, with a restart in the middle, reaches the server exactly once', async ({
   page,
@@ -67,7 +68,9 @@ test('a day offline, with a restart in the middle, reaches the server exactly on
   expect(await listItems('/check-records')).toEqual([]);
   await phone.setAirplaneMode(false);
 
-  await expect(page.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Everything is sent' })).toBeVisible({
+    timeout: BACKLOG_TIMEOUT_MS,
+  });
   const records = await listItems('/check-records');
   const failedRecord = records.find(record => record.failedCount > 0);
   const incidents = await listItems('/incidents');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { samplePhoto } from '../support/sampleFiles';
 import { defineScenes, type SceneContext } from '../support/scenes';
@@ -45,6 +46,28 @@ async function reportRefusedIncident(context: SceneContext) {
   await getButton(context.page, '1 item needs attention').waitFor();
 }
 
+/** Signs a task off in airplane mode after it has been completed on another phone. */
+async function completeTaskTwice({ page, phone, user }: SceneContext) {
+  const { parks } = await user?.api.get('/me');
+  const task = await user?.api.post('/tasks', {
+    parkId: parks[0].id,
+    moduleKey: 'playground',
+    title: 'Inspect the pirate ship, rope bridge and toddler swings after last night’s storm',
+    dueAt: new Date().toISOString(),
+  });
+  await page.reload();
+  await phone.waitUntilIdle();
+  await phone.setAirplaneMode(true);
+  await user?.api.post('/check-records', { clientId: randomUUID(), taskId: task.id });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await getButton(page, /^Inspect the pirate ship/).click();
+  await getButton(page, 'Review and sign off').click();
+  await getButton(page, 'Sign off').click();
+  await getButton(page, 'Done').click();
+  await phone.setAirplaneMode(false);
+  await getButton(page, '1 item needs attention').click();
+}
+
 async function openSyncScreen({ page }: SceneContext) {
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Sync/).click();
@@ -69,6 +92,7 @@ const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> =
     await reportRefusedIncident(context);
     await openSyncScreen(context);
   },
+  'already-completed': completeTaskTwice,
   async discard(context) {
     await reportRefusedIncident(context);
     await openSyncScreen(context);

@@ -63,7 +63,7 @@ async function runSequence(steps, requestFaults) {
   server.selectFault = ({ userId, body }) => {
     const fault = requestFaults[server.requests.length - 1];
     // The server acknowledges a stored clientId before it applies any rule that could refuse it.
-    const isStored = findByClientId(server.records, userId, body.clientId);
+    const isStored = findByClientId([...server.records, ...server.files], userId, body.clientId);
     return fault === refuseRequest && isStored ? undefined : fault;
   };
 
