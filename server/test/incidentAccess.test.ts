@@ -55,6 +55,14 @@ describe('people involved and photos', () => {
     await colleague.client.get(`/files/${photoId}`).expect(404);
   });
 
+  it('cannot be downloaded once a photo is removed from the incident', async () => {
+    const { staff, manager, path, photoId } = await createSensitiveIncident();
+
+    await staff.client.patch(path).send({ photoIds: [] }).expect(200);
+
+    await manager.client.get(`/files/${photoId}`).expect(404);
+  });
+
   it('cannot be exposed by attaching a photo to a job', async () => {
     const { staff, park, photoId } = await createSensitiveIncident();
 

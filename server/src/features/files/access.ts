@@ -3,7 +3,7 @@ import { createNotFoundError } from '../../http/errors.js';
 import type { ActorContext } from '../auth/actor.js';
 import { canReadDocument } from '../documents/access.js';
 import { findDocumentByFile } from '../documents/queries.js';
-import { canReadIncidentPhotos } from '../incidents/access.js';
+import { canReadIncidentPhoto } from '../incidents/access.js';
 import { findFile, type StoredFile } from './queries.js';
 
 /** Each matches while the record $1 exists and still holds the file $2. */
@@ -17,7 +17,7 @@ const HOLDER_QUERIES = {
 async function canReadFile(context: ActorContext, file: StoredFile): Promise<boolean> {
   const { db, actor } = context;
   if (file.ownerType === 'incident') {
-    return canReadIncidentPhotos(context, file.ownerId);
+    return canReadIncidentPhoto(context, file.ownerId, file.id);
   }
   if (file.ownerType === 'document') {
     const document = await findDocumentByFile(db, file.id);

@@ -18,12 +18,13 @@ export function toIncident(actor: Actor, row: IncidentRow): Incident {
 }
 
 /** Includes the park check, under which an admin can read a deleted park's closed incidents. */
-export async function canReadIncidentPhotos(
+export async function canReadIncidentPhoto(
   context: ActorContext,
   incidentId: string,
+  fileId: string,
 ): Promise<boolean> {
   const incident = await findVisibleIncident(context, incidentId);
-  return incident !== undefined && canReadPersonalDetails(context.actor, incident);
+  return incident !== undefined && toIncident(context.actor, incident).photoIds.includes(fileId);
 }
 
 export async function requireIncident(
