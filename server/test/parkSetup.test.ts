@@ -149,6 +149,21 @@ describe('park set-up', () => {
     await client.post(path).send(selectHotTubs(2)).expect(422);
   });
 
+  it('names the limit when the park has more assets than one check can cover', async () => {
+    const { park, client, path } = await createSetupFixture();
+    const batch = { parkId: park.id, moduleKey: 'pool_hottub', type: 'Hot tub', firstNumber: 1 };
+    for (const namePrefix of ['Lodge', 'Cabin', 'Pod']) {
+      await client
+        .post('/assets/batch')
+        .send({ ...batch, namePrefix, lastNumber: 334 })
+        .expect(201);
+    }
+
+    const { body } = await client.post(path).send(selectHotTubs(undefined)).expect(422);
+
+    expect(body.message).toBe('Choose up to 1,000 assets.');
+  });
+
   it('is limited to the park’s managers', async () => {
     const { staff, otherPark, client, path } = await createSetupFixture();
 

@@ -1,3 +1,4 @@
+import { parseInput } from '../../http/validation.js';
 import { addCalendarDays } from '../../utils/time.js';
 import {
   type CreateCheckTemplateBody,
@@ -41,7 +42,7 @@ export function buildStarterCopy(
   assetIds: string[],
   scheduleStartsOn: string,
 ): CreateCheckTemplateBody {
-  return createCheckTemplateBodySchema.parse({
+  return parseInput(createCheckTemplateBodySchema, {
     ...starter,
     parkId,
     assetIds,
