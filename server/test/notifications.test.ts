@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { purgeExpiredRowsJob } from '../src/features/notifications/backgroundJobs.js';
 import { insertNotifications } from '../src/features/notifications/queries.js';
+import { purgeExpiredRowsJob } from '../src/worker/expiredRows.js';
 import {
   createEmailAddress,
   createOrganisationFixture,

@@ -23,6 +23,7 @@ beforeAll(async () => {
 });
 
 describe.each([
+  '/assets',
   '/tasks',
   '/incidents',
   '/maintenance-jobs',

@@ -4,10 +4,12 @@ import { schedulingBackgroundJobs } from '../features/scheduling/backgroundJobs.
 import { sendMailJob } from '../mail/queue.js';
 import { unlockAbandonedJobsJob } from './abandonedJobs.js';
 import type { BackgroundJob } from './backgroundJob.js';
+import { purgeExpiredRowsJob } from './expiredRows.js';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   sendMailJob,
   unlockAbandonedJobsJob,
+  purgeExpiredRowsJob,
   ...fileBackgroundJobs,
   ...notificationBackgroundJobs,
   ...schedulingBackgroundJobs,

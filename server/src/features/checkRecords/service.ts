@@ -3,8 +3,8 @@ import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireCreatorOrManager, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
-import { insertNotifications } from '../notifications/queries.js';
 import { listParkManagers } from '../notifications/recipients.js';
+import { notifyOtherUsers } from '../notifications/service.js';
 import { lockParkSchedule } from '../scheduling/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
 import { formatCheckLabel, formatDateAtTime } from '../tasks/messages.js';
@@ -32,23 +32,18 @@ function recordCheckEvent(
   });
 }
 
-async function notifyManagersOfFailure({ db, actor, now }: ActorContext, record: CheckRecord) {
-  const managers = await listParkManagers(db, record.parkId);
-  await insertNotifications(
-    db,
-    managers.map(manager => manager.userId).filter(userId => userId !== actor.userId),
-    {
-      kind: 'failed_check',
-      targetType: 'check_record',
-      targetId: record.id,
-      parkId: record.parkId,
-      moduleKey: record.moduleKey,
-      title: `Check failed: ${formatCheckLabel(record)}`,
-      body: `${describeFailures(record)} Signed off by ${actor.displayName}.`,
-      deduplicationKey: `failed_check:${record.id}`,
-    },
-    now,
-  );
+async function notifyManagersOfFailure(context: ActorContext, record: CheckRecord) {
+  const managers = await listParkManagers(context.db, record.parkId);
+  await notifyOtherUsers(context, managers, {
+    kind: 'failed_check',
+    targetType: 'check_record',
+    targetId: record.id,
+    parkId: record.parkId,
+    moduleKey: record.moduleKey,
+    title: `Check failed: ${formatCheckLabel(record)}`,
+    body: `${describeFailures(record)} Signed off by ${record.completedByName}.`,
+    deduplicationKey: `failed_check:${record.id}`,
+  });
 }
 
 /** Returns undefined if `clientId` is a repeat. */

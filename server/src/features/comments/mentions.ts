@@ -3,7 +3,7 @@ import { createFieldError } from '../../http/errors.js';
 import type { ActorContext } from '../auth/actor.js';
 import { listMembersWithParkAccess } from '../members/queries.js';
 import type { Member } from '../members/schemas.js';
-import { insertNotifications } from '../notifications/queries.js';
+import { notifyOtherUsers } from '../notifications/service.js';
 import type { CommentParent } from './parents.js';
 import type { Comment, Mention } from './schemas.js';
 
@@ -29,28 +29,19 @@ export function toMention({ id, displayName }: Member): Mention {
 
 /** Omits the comment's text, which would outlive an edit or deletion and show on a lock screen. */
 export async function notifyMentionedMembers(
-  { db, actor, now }: ActorContext,
+  context: ActorContext,
   comment: Comment,
   parent: CommentParent,
   members: Member[],
 ): Promise<void> {
-  const userIds = members.map(member => member.userId).filter(userId => userId !== actor.userId);
-  if (userIds.length === 0) {
-    return;
-  }
-  await insertNotifications(
-    db,
-    userIds,
-    {
-      kind: 'mention',
-      targetType: comment.parentType,
-      targetId: comment.parentId,
-      parkId: parent.parkId,
-      moduleKey: parent.moduleKey,
-      title: `${actor.displayName} mentioned you`,
-      body: parent.label,
-      deduplicationKey: `mention:${comment.id}`,
-    },
-    now,
-  );
+  await notifyOtherUsers(context, members, {
+    kind: 'mention',
+    targetType: comment.parentType,
+    targetId: comment.parentId,
+    parkId: parent.parkId,
+    moduleKey: parent.moduleKey,
+    title: `${context.actor.displayName} mentioned you`,
+    body: parent.label,
+    deduplicationKey: `mention:${comment.id}`,
+  });
 }

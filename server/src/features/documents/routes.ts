@@ -68,8 +68,8 @@ export const documentRoutes = [
     response: documentSchema,
     statuses: [201, 200],
     async handler(context) {
-      const { document, isNew } = await createDocument(context, context.body);
-      context.response.status(isNew ? 201 : 200);
+      const { document, isCreated } = await createDocument(context, context.body);
+      context.response.status(isCreated ? 201 : 200);
       return document;
     },
   }),
@@ -86,8 +86,8 @@ export const documentRoutes = [
     response: documentSchema,
     statuses: [201, 200],
     async handler(context) {
-      const { document, isNew } = await renewDocument(context, context.params.id, context.body);
-      context.response.status(isNew ? 201 : 200);
+      const { document, isCreated } = await renewDocument(context, context.params.id, context.body);
+      context.response.status(isCreated ? 201 : 200);
       return document;
     },
   }),

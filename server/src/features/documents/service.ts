@@ -41,7 +41,7 @@ const FIELD_LABELS = {
 
 interface SaveResult {
   document: Document;
-  isNew: boolean;
+  isCreated: boolean;
 }
 
 async function recordDocumentEvent(
@@ -94,7 +94,7 @@ export async function createDocument(
   requireManager(context.actor);
   const repeatedDocument = await findRepeatedDocument(context, body);
   if (repeatedDocument) {
-    return { document: repeatedDocument, isNew: false };
+    return { document: repeatedDocument, isCreated: false };
   }
   if (body.assetId) {
     await requireAssets(context.db, body.parkId, [body.assetId], 'assetId');
@@ -102,7 +102,7 @@ export async function createDocument(
   const document = await addDocument(context, body);
   await recordDocumentEvent(context, document, { action: 'created' });
   await sendExpiryReminders(context, [document.id]);
-  return { document, isNew: true };
+  return { document, isCreated: true };
 }
 
 export async function renewDocument(
@@ -116,7 +116,7 @@ export async function renewDocument(
     if (repeatedDocument?.id !== previous.supersededBy) {
       throw new ApiError('conflict', 'This has already been renewed. Open its latest version.');
     }
-    return { document: repeatedDocument, isNew: false };
+    return { document: repeatedDocument, isCreated: false };
   }
   const version = previous.version + 1;
   const document = await addDocument(context, { ...previous, expiresOn: null, ...body, version });
@@ -126,7 +126,7 @@ export async function renewDocument(
     detail: `Added version ${version}.`,
   });
   await sendExpiryReminders(context, [document.id]);
-  return { document, isNew: true };
+  return { document, isCreated: true };
 }
 
 export async function updateDocument(

@@ -28,8 +28,8 @@ export const fileRoutes = [
     isTransactional: false,
     async handler(context) {
       const { dependencies, body, response } = context;
-      const { file, isNew } = await uploadFile(context, dependencies.fileStorage, body);
-      response.status(isNew ? 201 : 200);
+      const { file, isCreated } = await uploadFile(context, dependencies.fileStorage, body);
+      response.status(isCreated ? 201 : 200);
       return { ...file, fileId: file.id };
     },
   }),

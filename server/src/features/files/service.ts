@@ -13,7 +13,7 @@ const limitConcurrency = pLimit(2);
 
 interface StoreResult {
   file: StoredFile;
-  isNew: boolean;
+  isCreated: boolean;
 }
 
 export const getThumbnailName = (fileId: string) => `${fileId}.thumbnail`;
@@ -45,11 +45,11 @@ export async function storeFile(
     { id, parkId, clientId, mimeType, uploadedBy: actor.userId, byteCount: content.length },
     now,
   );
-  const isNew = file.id === id;
-  if (!isNew) {
+  const isCreated = file.id === id;
+  if (!isCreated) {
     await removeFileContent(fileStorage, id);
   }
-  return { file, isNew };
+  return { file, isCreated };
 }
 
 export async function uploadFile(

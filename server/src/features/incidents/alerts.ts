@@ -2,8 +2,8 @@ import type { MailMessage } from '../../mail/message.js';
 import { enqueueMail } from '../../mail/queue.js';
 import { formatCalendarDate, formatParkTime } from '../../utils/time.js';
 import type { ActorContext } from '../auth/actor.js';
-import { insertNotifications } from '../notifications/queries.js';
 import { listParkManagers } from '../notifications/recipients.js';
+import { notifyOtherUsers } from '../notifications/service.js';
 import { INCIDENT_TYPE_NAMES, SEVERITY_NAMES } from './labels.js';
 import { getRiddorDueDate } from './riddor.js';
 import type { IncidentRow } from './schemas.js';
@@ -43,26 +43,22 @@ export function isEscalation(before: IncidentRow, after: IncidentRow): boolean {
 }
 
 /** Notifies the park's managers, and e-mails them about a high-severity or RIDDOR incident. */
-export async function alertManagers({ db, actor, now }: ActorContext, incident: IncidentRow) {
+export async function alertManagers(context: ActorContext, incident: IncidentRow) {
+  const { db } = context;
   const { id, parkId, severity, riddor } = incident;
   const managers = await listParkManagers(db, parkId);
-  await insertNotifications(
-    db,
-    managers.map(manager => manager.userId).filter(userId => userId !== actor.userId),
-    {
-      kind: 'incident',
-      targetType: 'incident',
-      targetId: id,
-      parkId,
-      moduleKey: 'incidents',
-      title: `${INCIDENT_TYPE_NAMES[incident.type]} reported at ${incident.parkName}`,
-      body: [`${SEVERITY_NAMES[severity]} severity`, riddor && 'RIDDOR', incident.location]
-        .filter(Boolean)
-        .join(' · '),
-      deduplicationKey: `incident:${id}:${severity}:${riddor}`,
-    },
-    now,
-  );
+  await notifyOtherUsers(context, managers, {
+    kind: 'incident',
+    targetType: 'incident',
+    targetId: id,
+    parkId,
+    moduleKey: 'incidents',
+    title: `${INCIDENT_TYPE_NAMES[incident.type]} reported at ${incident.parkName}`,
+    body: [`${SEVERITY_NAMES[severity]} severity`, riddor && 'RIDDOR', incident.location]
+      .filter(Boolean)
+      .join(' · '),
+    deduplicationKey: `incident:${id}:${severity}:${riddor}`,
+  });
   if (severity === 'high' || riddor) {
     const mail = buildIncidentMail(incident);
     for (const manager of managers) {

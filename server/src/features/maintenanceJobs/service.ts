@@ -4,7 +4,7 @@ import type { Actor, ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
 import { requireAssignee } from '../members/assignees.js';
 import type { Member } from '../members/schemas.js';
-import { insertNotifications } from '../notifications/queries.js';
+import { notifyOtherUsers } from '../notifications/service.js';
 import { auditJob, auditJobChanges } from './history.js';
 import { findJob, findJobByClientId, insertJob, markJobDeleted, saveJob } from './queries.js';
 import { validateReferences } from './references.js';
@@ -18,25 +18,21 @@ export async function requireJob(
   return requireVisible(actor, await findJob(db, jobId, shouldLock), 'job');
 }
 
-async function notifyAssignee({ db, actor, now }: ActorContext, job: Job, assignee?: Member) {
-  if (!assignee || assignee.userId === actor.userId) {
+async function notifyAssignee(context: ActorContext, job: Job, assignee?: Member) {
+  const { actor, now } = context;
+  if (!assignee) {
     return;
   }
-  await insertNotifications(
-    db,
-    [assignee.userId],
-    {
-      kind: 'assignment',
-      targetType: 'job',
-      targetId: job.id,
-      parkId: job.parkId,
-      moduleKey: job.moduleKey,
-      title: `${actor.displayName} assigned you ${job.priority === 'urgent' ? 'an urgent' : 'a'} job`,
-      body: job.title,
-      deduplicationKey: `assignment:${job.id}:${now.toISOString()}`,
-    },
-    now,
-  );
+  await notifyOtherUsers(context, [assignee], {
+    kind: 'assignment',
+    targetType: 'job',
+    targetId: job.id,
+    parkId: job.parkId,
+    moduleKey: job.moduleKey,
+    title: `${actor.displayName} assigned you ${job.priority === 'urgent' ? 'an urgent' : 'a'} job`,
+    body: job.title,
+    deduplicationKey: `assignment:${job.id}:${now.toISOString()}`,
+  });
 }
 
 /** Returns undefined if a concurrent request with the same `clientId` committed first. */

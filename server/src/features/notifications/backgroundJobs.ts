@@ -1,7 +1,6 @@
 import { runInTransaction } from '../../db/transaction.js';
 import type { BackgroundJob } from '../../worker/backgroundJob.js';
 import { sendExpiryReminders } from './expiryReminders.js';
-import { purgeExpiredRows } from './purge.js';
 import { enqueueSummaryMails } from './summaryMail.js';
 import { sendTaskAlertBatch } from './taskAlerts.js';
 
@@ -34,15 +33,8 @@ export const sendSummaryMailsJob: BackgroundJob = {
   run: ({ pool, clock }) => runInTransaction(pool, db => enqueueSummaryMails(db, clock.getNow())),
 };
 
-export const purgeExpiredRowsJob: BackgroundJob = {
-  name: 'purge_expired_rows',
-  schedule: '40 3 * * *',
-  run: ({ pool, clock }) => purgeExpiredRows(pool, clock.getNow()),
-};
-
 export const notificationBackgroundJobs = [
   sendTaskAlertsJob,
   sendExpiryRemindersJob,
   sendSummaryMailsJob,
-  purgeExpiredRowsJob,
 ];

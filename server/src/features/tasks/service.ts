@@ -6,7 +6,7 @@ import { requireManager, requireVisible } from '../auth/access.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
 import { requireAssignee } from '../members/assignees.js';
 import type { Member } from '../members/schemas.js';
-import { insertNotifications } from '../notifications/queries.js';
+import { notifyOtherUsers } from '../notifications/service.js';
 import { formatCheckLabel, formatDateAtTime, requireNotCompleted } from './messages.js';
 import { insertOneOffTask, lockTasks, markTaskRemoved, saveTask } from './queries.js';
 import type { CreateTaskBody, Task, UpdateTaskBody } from './schemas.js';
@@ -70,27 +70,22 @@ function recordTaskEvent(
 }
 
 async function recordAssignment(context: ActorContext, task: Task, assignee: Member | undefined) {
-  const { db, actor, now } = context;
+  const { actor, now } = context;
   const detail = assignee ? `Assigned to ${assignee.displayName}.` : 'Removed the assignee.';
   await recordTaskEvent(context, task, 'assigned', detail);
-  if (!assignee || assignee.userId === actor.userId) {
+  if (!assignee) {
     return;
   }
-  await insertNotifications(
-    db,
-    [assignee.userId],
-    {
-      kind: 'assignment',
-      targetType: 'task',
-      targetId: task.id,
-      parkId: task.parkId,
-      moduleKey: task.moduleKey,
-      title: `${actor.displayName} assigned you a task`,
-      body: `${formatCheckLabel(task)}, due ${formatDateAtTime(task.dueAt)}`,
-      deduplicationKey: `assignment:${task.id}:${now.getTime()}`,
-    },
-    now,
-  );
+  await notifyOtherUsers(context, [assignee], {
+    kind: 'assignment',
+    targetType: 'task',
+    targetId: task.id,
+    parkId: task.parkId,
+    moduleKey: task.moduleKey,
+    title: `${actor.displayName} assigned you a task`,
+    body: `${formatCheckLabel(task)}, due ${formatDateAtTime(task.dueAt)}`,
+    deduplicationKey: `assignment:${task.id}:${now.getTime()}`,
+  });
 }
 
 export async function createOneOffTask(context: ActorContext, body: CreateTaskBody): Promise<Task> {

@@ -70,8 +70,8 @@ export const trainingRecordRoutes = [
     response: trainingRecordSchema,
     statuses: [201, 200],
     async handler(context) {
-      const { record, isNew } = await createTrainingRecord(context, context.body);
-      context.response.status(isNew ? 201 : 200);
+      const { record, isCreated } = await createTrainingRecord(context, context.body);
+      context.response.status(isCreated ? 201 : 200);
       return record;
     },
   }),

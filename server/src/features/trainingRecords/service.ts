@@ -106,7 +106,7 @@ export async function createTrainingRecord(
   context: ActorContext,
   { memberId, certificateFileId, documentId, ...details }: CreateTrainingBody,
   memberFieldName = 'memberId',
-): Promise<{ record: TrainingRecord; isNew: boolean }> {
+): Promise<{ record: TrainingRecord; isCreated: boolean }> {
   requireManager(context.actor);
   const holder = await findVisibleTrainee(context, memberId);
   if (!holder || holder.status === 'removed') {
@@ -128,11 +128,14 @@ export async function createTrainingRecord(
   await lockMemberTraining(context.db, memberId);
   const repeated = await findIdenticalTrainingRecord(context.db, fields);
   if (repeated) {
-    return { record: await updateTrainingRecord(context, repeated.id, certificate), isNew: false };
+    return {
+      record: await updateTrainingRecord(context, repeated.id, certificate),
+      isCreated: false,
+    };
   }
   const record = await applyChanges(context, fields, certificate);
   await recordTrainingEvent(context, { record, holder }, { action: 'created' });
-  return { record, isNew: true };
+  return { record, isCreated: true };
 }
 
 export async function createTrainingBatch(

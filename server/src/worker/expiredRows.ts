@@ -1,11 +1,12 @@
 import { subDays, subMilliseconds } from 'date-fns';
-import type { Database } from '../../db/query.js';
-import { IDLE_TIMEOUT_MS } from '../auth/sessions.js';
+import type { Database } from '../db/query.js';
+import { IDLE_TIMEOUT_MS } from '../features/auth/sessions.js';
+import type { BackgroundJob } from './backgroundJob.js';
 
 const RETENTION_DAYS = 90;
 
 /** Deletes expired credentials and counters, and notifications older than RETENTION_DAYS. */
-export async function purgeExpiredRows(db: Database, now: Date): Promise<void> {
+async function purgeExpiredRows(db: Database, now: Date): Promise<void> {
   const retentionCutoff = subDays(now, RETENTION_DAYS);
   const idleCutoff = subMilliseconds(now, IDLE_TIMEOUT_MS);
   await db.query('DELETE FROM sessions WHERE last_used_at < $1', [idleCutoff]);
@@ -20,3 +21,9 @@ export async function purgeExpiredRows(db: Database, now: Date): Promise<void> {
   await db.query('DELETE FROM notifications WHERE created_at < $1', [retentionCutoff]);
   await db.query('DELETE FROM support_links WHERE expires_at < $1', [retentionCutoff]);
 }
+
+export const purgeExpiredRowsJob: BackgroundJob = {
+  name: 'purge_expired_rows',
+  schedule: '40 3 * * *',
+  run: ({ pool, clock }) => purgeExpiredRows(pool, clock.getNow()),
+};
