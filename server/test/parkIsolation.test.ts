@@ -1,0 +1,112 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createMemberFixture } from './support/fixtures.js';
+import { getAllowedCaller } from './support/operations/accessRules.js';
+import { OPERATIONS, sendRequest } from './support/operations/openApi.js';
+import {
+  createEveryRecord,
+  createScenario,
+  ids,
+  resolvePlaceholders,
+} from './support/operations/placeholders.js';
+import { VALID_REQUESTS } from './support/operations/validRequests.js';
+
+/** Returns a scenario for the other park of the same organisation, with a team of its own. */
+async function createOtherParkScenario(scenario) {
+  const scope = { orgId: scenario.organisation.id, parkIds: [scenario.otherPark.id] };
+  return {
+    ...scenario,
+    park: scenario.otherPark,
+    manager: await createMemberFixture({ ...scope, role: 'manager' }),
+    staff: await createMemberFixture({ ...scope, role: 'staff' }),
+    records: new Map(),
+  };
+}
+
+describe('lists and counts', () => {
+  const listOperations = OPERATIONS.filter(
+    ({ method, path }) => method === 'get' && !path.includes('{'),
+  );
+
+  /** Reads every list as `caller`, for the scenario's park and then for all accessible parks. */
+  async function readEveryList(scenario, caller) {
+    const contents = {};
+    for (const operation of listOperations) {
+      const validRequest = VALID_REQUESTS[operation.operationId];
+      const { query } = await resolvePlaceholders(validRequest, scenario, caller);
+      for (const parkId of [scenario.park.id, undefined]) {
+        const { text } = await sendRequest(caller.client, operation, {
+          query: { ...query, parkId },
+        });
+        // A sync token holds transaction ids, which any write advances.
+        contents[`${operation.operationId} ${parkId}`] = text?.replace(/"syncToken":"[^"]*"/, '');
+      }
+    }
+    return contents;
+  }
+
+  it.each([
+    ['a manager of another park', createOtherParkScenario, 'manager'],
+    ['an admin of another organisation', createScenario, 'admin'],
+  ])('do not change for %s when a park gains records', async (_, createReaderScenario, role) => {
+    const scenario = await createScenario();
+    const readerScenario = await createReaderScenario(scenario);
+    await createEveryRecord(readerScenario);
+    const expectedContents = await readEveryList(readerScenario, readerScenario[role]);
+
+    await createEveryRecord(scenario);
+
+    const contents = await readEveryList(readerScenario, readerScenario[role]);
+    expect(contents).toEqual(expectedContents);
+    expect(JSON.stringify(contents)).not.toContain(scenario.park.id);
+    expect(JSON.stringify(contents)).not.toContain(scenario.staff.memberId);
+  });
+});
+
+describe('ids in a request body', () => {
+  const isRecordId = value => Object.values(ids).includes([value].flat()[0]);
+  const idFields = OPERATIONS.flatMap(operation =>
+    Object.entries(VALID_REQUESTS[operation.operationId]?.body ?? {})
+      .filter(([, value]) => isRecordId(value))
+      .map(([fieldName]) => ({ ...operation, fieldName })),
+  );
+
+  // These fields choose the park. Training belongs to a member, who may work at several.
+  const parkSelectingFieldNames = ['parkId', 'parkIds', 'taskId', 'taskIds', 'parentId'];
+  const parkBoundIdFields = idFields.filter(
+    ({ path, fieldName }) =>
+      !parkSelectingFieldNames.includes(fieldName) && !path.startsWith('/training-records'),
+  );
+
+  /** Sends a valid request, except that `fieldName` comes from `otherScenario`. */
+  async function sendForeignId({ fieldName, ...operation }, scenario, otherScenario) {
+    const validRequest = VALID_REQUESTS[operation.operationId];
+    const caller = await getAllowedCaller(scenario, operation.operationId);
+    const input = await resolvePlaceholders(validRequest, scenario, caller);
+    input.body[fieldName] = await resolvePlaceholders(
+      validRequest.body[fieldName],
+      otherScenario,
+      otherScenario.admin,
+    );
+    return sendRequest(caller.client, operation, input);
+  }
+
+  let scenario, otherParkScenario, otherOrganisationScenario;
+
+  beforeAll(async () => {
+    scenario = await createScenario();
+    otherParkScenario = await createOtherParkScenario(scenario);
+    otherOrganisationScenario = await createScenario();
+  });
+
+  it.each(idFields)('$operationId refuses $fieldName of another organisation', async field => {
+    const response = await sendForeignId(field, scenario, otherOrganisationScenario);
+
+    expect(response.status).toBeOneOf([404, 422]);
+  });
+
+  it.each(parkBoundIdFields)('$operationId refuses $fieldName of another park', async field => {
+    const response = await sendForeignId(field, scenario, otherParkScenario);
+
+    expect(response.status).toBe(422);
+  });
+});
