@@ -58,6 +58,8 @@ CREATE TABLE maintenance_jobs (
   due_at timestamptz(3),
   asset_id uuid REFERENCES assets,
   source_record_id uuid REFERENCES check_records,
+  -- Sets source_record_id if the creator's check record arrives after the job.
+  source_record_client_id uuid,
   source_incident_id uuid REFERENCES incidents,
   photo_ids uuid[] NOT NULL DEFAULT '{}',
   created_by uuid NOT NULL REFERENCES users,
@@ -74,6 +76,7 @@ CREATE INDEX ON maintenance_jobs (park_id, sort_rank, created_at, id) WHERE dele
 CREATE INDEX ON maintenance_jobs (asset_id) WHERE asset_id IS NOT NULL;
 CREATE INDEX ON maintenance_jobs (source_incident_id) WHERE source_incident_id IS NOT NULL;
 CREATE INDEX ON maintenance_jobs (source_record_id) WHERE source_record_id IS NOT NULL;
+CREATE INDEX ON maintenance_jobs (source_record_client_id) WHERE source_record_client_id IS NOT NULL;
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
