@@ -1,7 +1,9 @@
+import { min } from 'date-fns';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { queryRows } from '../src/db/query.js';
 import { runInTransaction } from '../src/db/transaction.js';
+import { claimTaskGroups } from '../src/features/notifications/taskAlertQueries.js';
 import { insertTaskRows } from './support/complianceFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { clock, pool } from './support/testServer.js';
@@ -9,6 +11,17 @@ import { clock, pool } from './support/testServer.js';
 const HALF_HOUR_MS = 1_800_000;
 const DAY_MS = 86_400_000;
 const MODULE_KEYS = ['fire', 'gas', 'pool_hottub'];
+const TASK_FILTERS = [
+  undefined,
+  'overdue',
+  'dueToday',
+  'today',
+  'onTime',
+  'late',
+  'missed',
+  'skipped',
+  'failed',
+];
 const londonDateFormat = new Intl.DateTimeFormat('en-CA', { timeZone: 'Europe/London' });
 
 const getDayNumber = instant => Date.parse(londonDateFormat.format(instant)) / DAY_MS;
@@ -73,7 +86,7 @@ const nowArbitrary = fc
   .map(([date, offset]) => Date.parse(date) + offset * HALF_HOUR_MS);
 
 const statementArbitrary = fc.record({
-  kind: fc.constantFrom('insert', 'update', 'reschedule', 'delete'),
+  kind: fc.constantFrom('insert', 'update', 'reschedule', 'alert', 'delete'),
   target: taskArbitrary,
   values: taskArbitrary,
 });
@@ -106,10 +119,12 @@ function runStatement(kind, target, values) {
         values.hasFailed,
       ]);
     case 'reschedule':
-      return runOnTarget('UPDATE tasks SET due_at = $4, module_key = $5', [
-        values.dueAt,
-        values.moduleKey,
-      ]);
+      return runOnTarget(
+        'UPDATE tasks SET due_at = $4, module_key = $5, is_overdue_alert_sent = false',
+        [values.dueAt, values.moduleKey],
+      );
+    case 'alert':
+      return claimTaskGroups(pool, 'overdue', min([values.dueAt, clock.now]), 10_000);
     default:
       return runOnTarget('DELETE FROM tasks');
   }
@@ -139,6 +154,15 @@ async function expectCountsToMatch(client, tasks) {
   }
 }
 
+async function expectTotalsToMatchLists(client, moduleKey) {
+  for (const filter of TASK_FILTERS) {
+    const query = { filter, moduleKey, includeCount: true };
+    const firstPage = await client.get('/tasks').query({ ...query, limit: 1 });
+    const wholeList = await client.get('/tasks').query({ ...query, limit: 500 });
+    expect(firstPage.body.totalCount).toBe(wholeList.body.items.length);
+  }
+}
+
 it('matches an independent count after any sequence of writes', async () => {
   const property = fc.asyncProperty(
     nowArbitrary,
@@ -163,6 +187,17 @@ it('matches an independent count after any sequence of writes', async () => {
   );
 
   await fc.assert(property, { seed: 2027, numRuns: 40 });
+});
+
+it.each([undefined, 'fire'])('totals each task list, for moduleKey %s', async moduleKey => {
+  const { admin, park, otherPark } = await createOrganisationFixture();
+  const tasks = fc.sample(taskArbitrary, { seed: 2027, numRuns: 500 });
+  await insertTaskRows(
+    null,
+    tasks.map(task => toTaskRow(task, [park, otherPark])),
+  );
+
+  await expectTotalsToMatchLists(admin.client, moduleKey);
 });
 
 it('counts concurrent completions on one day without either waiting for the other', async () => {

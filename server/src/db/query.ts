@@ -3,6 +3,24 @@ import type pg from 'pg';
 /** The pool, or the client of an open transaction. */
 export type Database = pg.Pool | pg.PoolClient;
 
+type Statement = string | { name: string; text: string };
+
+const statementNames = new Map<string, string>();
+
+/**
+ * Lets each connection reuse its plan for `text`. Use it only where one plan suits all values, so
+ * never with an optional filter. `text` must name its result columns: a migration can change `*`.
+ */
+export function prepareStatement(text: string): Statement {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return { name, text };
+}
+
+function toQueryConfig(sql: Statement): pg.QueryConfig {
+  return typeof sql === 'string' ? { text: sql } : sql;
+}
+
 function toCamelCase(columnName: string): string {
   return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
 }
@@ -10,13 +28,15 @@ function toCamelCase(columnName: string): string {
 /** Runs `sql` and returns its rows with camelCase keys. */
 export async function queryRows<Row>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const result = await db.query<unknown[]>({ text: sql, values, rowMode: 'array' });
+  const result = await db.query<unknown[]>({ ...toQueryConfig(sql), values, rowMode: 'array' });
   const keys = result.fields.map(field => toCamelCase(field.name));
+  // Copying a complete object is faster than adding its keys one at a time.
+  const emptyRow = Object.fromEntries(keys.map(key => [key, null]));
   return result.rows.map(columns => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => {
       row[key] = columns[index];
     });
@@ -26,7 +46,7 @@ export async function queryRows<Row>(
 
 export async function queryOptionalRow<Row>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row | undefined> {
   const [row] = await queryRows<Row>(db, sql, values);
@@ -36,12 +56,12 @@ export async function queryOptionalRow<Row>(
 /** For statements that always return a row, such as an aggregate or INSERT … RETURNING. */
 export async function queryRow<Row>(
   db: Database,
-  sql: string,
+  sql: Statement,
   values: unknown[] = [],
 ): Promise<Row> {
   const row = await queryOptionalRow<Row>(db, sql, values);
   if (row === undefined) {
-    throw new Error(`Expected one row, received none: ${sql}`);
+    throw new Error(`Expected one row, received none: ${toQueryConfig(sql).text}`);
   }
   return row;
 }

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import express, { type Request, type Response, Router } from 'express';
+import { z } from 'zod';
 import { runInTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateRequest } from '../features/auth/sessions.js';
@@ -58,8 +59,9 @@ async function handleRequest(
 export function createRouter(routes: Route[], dependencies: Dependencies): Router {
   const router = Router();
   for (const route of routes) {
+    const compiledRoute = { ...route, response: route.response && z.compile(route.response) };
     router[route.method](route.path, (request, response) =>
-      handleRequest(route, dependencies, request, response),
+      handleRequest(compiledRoute, dependencies, request, response),
     );
   }
   return router;

@@ -1,12 +1,20 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 export const PARK_TIME_ZONE = 'Europe/London';
 
 /** The furthest that a time reported by a phone may be ahead of the server's clock. */
 export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
-const ISO_DATE_FORMAT = 'yyyy-MM-dd';
+// Calendar arithmetic uses plain timestamps, because each TZDate operation calls Intl many times.
+function toUtcDate(timestamp: number): string {
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+function getParkOffsetMs(instant: Date): number {
+  return tzOffset(PARK_TIME_ZONE, instant) * millisecondsInMinute;
+}
 
 /** Formats `instant` as park time with a date-fns `pattern`. */
 export function formatParkTime(instant: Date, pattern: string): string {
@@ -15,17 +23,18 @@ export function formatParkTime(instant: Date, pattern: string): string {
 
 /** Returns the calendar date, "YYYY-MM-DD", at the parks at `instant`. */
 export function getParkDate(instant: Date): string {
-  return formatParkTime(instant, ISO_DATE_FORMAT);
+  return toUtcDate(instant.getTime() + getParkOffsetMs(instant));
 }
 
 /** Returns the instant at which the calendar date `date` begins at the parks. */
 export function getStartOfParkDate(date: string): Date {
-  // London is never behind UTC, so midnight UTC falls on the same calendar date.
-  return new Date(new TZDate(`${date}T00:00:00Z`, PARK_TIME_ZONE).setHours(0));
+  // The clocks change at 01:00 UTC, so midnight UTC has the same offset as the park's midnight.
+  const utcMidnight = new Date(date);
+  return new Date(utcMidnight.getTime() - getParkOffsetMs(utcMidnight));
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return format(addDays(new TZDate(date, 'UTC'), dayCount), ISO_DATE_FORMAT);
+  return toUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 /** Formats the calendar date `date` as "16 Jul 2027". */

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useLatestNotifications } from '../../hooks/useLatestNotifications';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { formatUnreadCount } from './unreadCount';
 
-const MAX_DISPLAYED_COUNT = 99;
 const MAX_COUNT_FONT_SCALE = 1.2;
 
 export function NotificationBell({ color = 'foreground' }: { color?: 'foreground' | 'on-brand' }) {
@@ -17,7 +17,11 @@ export function NotificationBell({ color = 'foreground' }: { color?: 'foreground
       <IconButton
         icon="bell-outline"
         color={color}
-        label={count > 0 ? t('notifications.bellWithUnread', { count }) : t('notifications.title')}
+        label={
+          count > 0
+            ? t('notifications.bellWithUnread', { countText: formatUnreadCount(count) })
+            : t('notifications.title')
+        }
         onPress={() => navigation.navigate('Notifications')}
       />
       {count > 0 && (
@@ -26,7 +30,7 @@ export function NotificationBell({ color = 'foreground' }: { color?: 'foreground
           className="pointer-events-none absolute right-1 top-1 min-w-[18px] items-center rounded-full bg-action-danger px-1 py-px"
         >
           <AppText variant="badge" color="on-brand" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
-            {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+            {formatUnreadCount(count)}
           </AppText>
         </View>
       )}

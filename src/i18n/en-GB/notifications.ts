@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'Notifications',
-  bellWithUnread: 'Notifications, {{count, number}} unread',
-  unreadCount: '{{count, number}} unread',
+  bellWithUnread: 'Notifications, {{countText}} unread',
+  unreadCount: '{{countText}} unread',
   unread: 'Unread',
   allRead: 'You’re up to date',
   markAllRead: 'Mark all read',

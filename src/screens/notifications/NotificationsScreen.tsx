@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { AlertPermissionNotice } from '../../components/notifications/AlertPermissionNotice';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
+import { formatUnreadCount } from '../../components/notifications/unreadCount';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -50,7 +51,7 @@ export function NotificationsScreen() {
   }));
   const subtitle =
     unreadCount > 0
-      ? t('notifications.unreadCount', { count: unreadCount })
+      ? t('notifications.unreadCount', { countText: formatUnreadCount(unreadCount) })
       : items && t('notifications.allRead');
 
   return (

@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow, queryRow } from '../../db/query.js';
+import { type Database, prepareStatement, queryOptionalRow, queryRow } from '../../db/query.js';
 import type { Session } from './actor.js';
 
 export interface SignInState {
@@ -51,7 +51,7 @@ export async function insertSession(db: Database, tokenHash: Buffer, userId: str
 export function findSession(db: Database, tokenHash: Buffer) {
   return queryOptionalRow<Session & { lastUsedAt: Date }>(
     db,
-    `SELECT sessions.token_hash, sessions.user_id, sessions.last_used_at, users.email,
+    prepareStatement(`SELECT sessions.token_hash, sessions.user_id, sessions.last_used_at, users.email,
        (SELECT json_build_object(
           'userId', members.user_id,
           'memberId', members.id,
@@ -66,7 +66,7 @@ export function findSession(db: Database, tokenHash: Buffer) {
         WHERE members.user_id = sessions.user_id AND members.status = 'active') AS actor
      FROM sessions
      JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1`,
+     WHERE sessions.token_hash = $1`),
     [tokenHash],
   );
 }

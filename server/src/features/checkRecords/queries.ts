@@ -1,3 +1,4 @@
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
 import { toPage } from '../../http/pagination.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -7,9 +8,13 @@ import type { CheckRecord, ListCheckRecordsQuery } from './schemas.js';
 
 /** Selects a CheckRecord from a relation named `records`. */
 export const RECORD_COLUMNS = `
-  records.*, (SELECT name FROM assets WHERE id = records.asset_id) AS asset_name,
-  EXISTS (SELECT FROM maintenance_jobs
-          WHERE source_record_id = records.id AND deleted_at IS NULL) AS has_job`;
+  records.id, records.park_id, records.module_key, records.task_id, records.due_at,
+  records.is_extra, records.template_id, records.template_version, records.asset_id, records.title,
+  records.answers, records.note, records.photo_ids, records.failed_count, records.completed_by,
+  records.completed_by_name, records.completed_at, records.received_at, records.client_id,
+  (SELECT name FROM assets WHERE id = records.asset_id) AS asset_name,
+  (SELECT count(*) > 0 FROM maintenance_jobs
+   WHERE source_record_id = records.id AND deleted_at IS NULL) AS has_job`;
 
 export function findCheckRecord(db: Database, recordId: string) {
   return queryOptionalRow<CheckRecord>(
@@ -35,23 +40,23 @@ export async function listCheckRecords(
   query: ListCheckRecordsQuery,
   now: Date,
 ) {
-  const orderAndLimit = 'ORDER BY completed_at DESC, id DESC LIMIT $8';
+  const order = 'completed_at DESC, id DESC';
+  const pageSql = buildParkPageSql({
+    parks: 'unnest($1::uuid[]) AS parks (id)',
+    parkCount: parkIds.length,
+    parkRows: `
+      SELECT * FROM check_records
+      WHERE park_id = parks.id AND deleted_at IS NULL AND completed_at >= $2
+        AND ($3::text IS NULL OR module_key = $3)
+        AND ($4::uuid IS NULL OR asset_id = $4)
+        AND ($5::boolean IS NOT TRUE OR failed_count > 0)
+        AND ($6::timestamptz IS NULL OR (completed_at, id) < ($6, $7::uuid))`,
+    order,
+    rowCount: query.limit + 1,
+  });
   const rows = await queryRows<CheckRecord>(
     db,
-    `SELECT ${RECORD_COLUMNS}
-     FROM (
-       SELECT park_records.* FROM unnest($1::uuid[]) AS park (id), LATERAL (
-         SELECT * FROM check_records
-         WHERE park_id = park.id AND deleted_at IS NULL AND completed_at >= $2
-           AND ($3::text IS NULL OR module_key = $3)
-           AND ($4::uuid IS NULL OR asset_id = $4)
-           AND ($5::boolean IS NOT TRUE OR failed_count > 0)
-           AND ($6::timestamptz IS NULL OR (completed_at, id) < ($6, $7::uuid))
-         ${orderAndLimit}
-       ) AS park_records
-       ${orderAndLimit}
-     ) AS records
-     ${orderAndLimit}`,
+    `SELECT ${RECORD_COLUMNS} FROM (${pageSql}) AS records ORDER BY ${order}`,
     [
       parkIds,
       getPeriodStart(query.dayCount, now),
@@ -60,7 +65,6 @@ export async function listCheckRecords(
       query.isFailedOnly,
       query.cursor?.sortKey,
       query.cursor?.id,
-      query.limit + 1,
     ],
   );
   return toPage(rows, query.limit, record => record.completedAt);

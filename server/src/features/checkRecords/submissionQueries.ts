@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow } from '../../db/query.js';
+import { type Database, prepareStatement, queryOptionalRow } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { TASK_COLUMNS } from '../tasks/queries.js';
@@ -32,11 +32,11 @@ interface AnsweredVersion {
 export function lockTaskWithVersion({ db, now }: ActorContext, taskId: string, version?: number) {
   return queryOptionalRow<Task & AnsweredVersion>(
     db,
-    `SELECT ${TASK_COLUMNS},
+    prepareStatement(`SELECT ${TASK_COLUMNS},
        (SELECT to_json(versions) FROM check_template_versions AS versions
         WHERE template_id = tasks.template_id AND version = coalesce($3, tasks.template_version))
          AS answered_version
-     FROM tasks WHERE id = $2 FOR NO KEY UPDATE`,
+     FROM tasks WHERE id = $2 FOR NO KEY UPDATE`),
     [now, taskId, version],
   );
 }
@@ -67,7 +67,7 @@ export async function isAssetOfPark(db: Database, assetId: string, parkId: strin
 export function insertCheckRecord({ db, actor, now }: ActorContext, record: NewCheckRecord) {
   return queryOptionalRow<CheckRecord>(
     db,
-    `WITH records AS (
+    prepareStatement(`WITH records AS (
        INSERT INTO check_records (park_id, module_key, task_id, due_at, is_extra, template_id,
          template_version, asset_id, title, answers, failed_count, note, photo_ids, completed_at,
          client_id, completed_by, completed_by_name, received_at)
@@ -81,7 +81,7 @@ export function insertCheckRecord({ db, actor, now }: ActorContext, record: NewC
          skip_reason = NULL, skipped_by = NULL, skipped_by_name = NULL, skipped_at = NULL
        FROM records WHERE tasks.id = records.task_id
      )
-     SELECT ${RECORD_COLUMNS} FROM records`,
+     SELECT ${RECORD_COLUMNS} FROM records`),
     [
       record.parkId,
       record.moduleKey,

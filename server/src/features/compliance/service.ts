@@ -1,13 +1,13 @@
 import type { Database } from '../../db/query.js';
 import { addCalendarDays } from '../../utils/time.js';
 import { MODULE_KEYS } from '../modules/moduleKeys.js';
-import { listModuleDayCounts, type ModuleDayCounts } from './queries.js';
+import { type GroupedCounts, listGroupedCounts } from './queries.js';
 import type { ComplianceBreakdown, ModuleCompliance } from './schemas.js';
 import { calculateScore, compareWorstFirst, summariseCounts } from './score.js';
 import { COMPLIANCE_WINDOW_DAYS, getComplianceWindow } from './window.js';
 
 /** Returns the modules that have a scored task in `rows`, worst first. */
-export function summariseModules(rows: ModuleDayCounts[]): ModuleCompliance[] {
+function summariseModules(rows: GroupedCounts[]): ModuleCompliance[] {
   return MODULE_KEYS.map(moduleKey => ({
     moduleKey,
     ...summariseCounts(rows.filter(row => row.moduleKey === moduleKey)),
@@ -22,10 +22,11 @@ export async function getComplianceBreakdown(
   now: Date,
 ): Promise<ComplianceBreakdown> {
   const range = getComplianceWindow(now);
-  const rows = await listModuleDayCounts(db, parkIds, range, now);
+  const rows = await listGroupedCounts(db, parkIds, range, now);
   const days = Array.from({ length: COMPLIANCE_WINDOW_DAYS }, (_, dayIndex) => {
     const date = addCalendarDays(range.startsOn, dayIndex);
     return { date, ...calculateScore(rows.filter(row => row.dueOn === date)) };
   });
-  return { ...range, total: summariseCounts(rows), days, modules: summariseModules(rows) };
+  const modules = summariseModules(rows);
+  return { ...range, total: summariseCounts(modules), days, modules };
 }

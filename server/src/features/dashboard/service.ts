@@ -4,26 +4,17 @@ import { COMPLIANCE_WINDOW_DAYS } from '../compliance/window.js';
 import { listParkCounts, type ParkCounts } from './queries.js';
 import type { Dashboard, ParkSummary } from './schemas.js';
 
-const TODAY_INDEX = COMPLIANCE_WINDOW_DAYS - 1;
-
 interface DayCounts extends ScoredCounts {
   dayIndex: number;
 }
 
-function toDayCounts({ dayRows, overdueTodayCount }: ParkCounts): DayCounts[] {
-  const days = (dayRows ?? []).map(([dayIndex, doneCount, skippedCount, openCount]) => ({
+function toDayCounts({ dayRows }: ParkCounts): DayCounts[] {
+  return (dayRows ?? []).map(([dayIndex, doneCount, skippedCount, overdueCount]) => ({
     dayIndex,
     doneCount,
     skippedCount,
-    overdueCount: dayIndex < TODAY_INDEX ? openCount : 0,
+    overdueCount,
   }));
-  days.push({
-    dayIndex: TODAY_INDEX,
-    doneCount: 0,
-    skippedCount: 0,
-    overdueCount: overdueTodayCount,
-  });
-  return days;
 }
 
 function calculateScoreWithTrend(days: DayCounts[]) {
@@ -36,12 +27,7 @@ function calculateScoreWithTrend(days: DayCounts[]) {
 }
 
 function toParkSummary(park: ParkCounts): ParkSummary {
-  return {
-    overdueCount: park.overdueBeforeTodayCount + park.overdueTodayCount,
-    dueTodayCount: park.openTodayCount - park.overdueTodayCount,
-    ...park,
-    ...calculateScoreWithTrend(toDayCounts(park)),
-  };
+  return { ...park, ...calculateScoreWithTrend(toDayCounts(park)) };
 }
 
 export async function getDashboard(db: Database, parkIds: string[], now: Date): Promise<Dashboard> {

@@ -1,3 +1,4 @@
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
 import { isManager } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -24,31 +25,35 @@ function getVisibilityValues({ actor }: ActorContext) {
  * the actor may read them.
  */
 export function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
+  const pageSql = buildParkPageSql({
+    parks: `(
+      SELECT * FROM parks
+      WHERE ${IS_PARK_VISIBLE}
+        AND ($4::uuid IS NULL OR id = $4)
+        AND ($5::boolean IS NULL OR (deleted_at IS NOT NULL) = $5)
+    ) AS parks`,
+    parkCount: query.parkId ? 1 : context.actor.parkIds.length,
+    parkRows: `
+      SELECT * FROM incidents
+      WHERE park_id = parks.id AND ${IS_INCIDENT_RETAINED}
+        AND ($6::text IS NULL OR status = $6)
+        AND ($7::boolean IS NULL OR (status <> 'closed') = $7)
+        AND ($8::text IS NULL OR type = $8)
+        AND ($9::text IS NULL OR severity = $9)
+        AND ($10::boolean IS NULL OR riddor = $10)
+        AND ($11::text IS NULL OR matches_search(
+          concat_ws(' ', replace(type, '_', ' '), location, description, actions, reported_by_name,
+            riddor_reference, parks.name, CASE WHEN $14 OR reported_by = $15 THEN people END),
+          $11))
+        AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))`,
+    order: 'occurred_at DESC, id DESC',
+    rowCount: query.limit + 1,
+  });
   return queryRows<IncidentRow>(
     context.db,
     `SELECT ${INCIDENT_COLUMNS}
-     FROM parks
-     CROSS JOIN LATERAL (
-       SELECT * FROM incidents
-       WHERE park_id = parks.id AND ${IS_INCIDENT_RETAINED}
-         AND ($6::text IS NULL OR status = $6)
-         AND ($7::boolean IS NULL OR (status <> 'closed') = $7)
-         AND ($8::text IS NULL OR type = $8)
-         AND ($9::text IS NULL OR severity = $9)
-         AND ($10::boolean IS NULL OR riddor = $10)
-         AND ($11::text IS NULL OR matches_search(
-           concat_ws(' ', replace(type, '_', ' '), location, description, actions, reported_by_name,
-             riddor_reference, parks.name, CASE WHEN $15 OR reported_by = $16 THEN people END),
-           $11))
-         AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))
-       ORDER BY occurred_at DESC, id DESC
-       LIMIT $14
-     ) AS incidents
-     WHERE ${IS_PARK_VISIBLE}
-       AND ($4::uuid IS NULL OR parks.id = $4)
-       AND ($5::boolean IS NULL OR (parks.deleted_at IS NOT NULL) = $5)
-     ORDER BY occurred_at DESC, incidents.id DESC
-     LIMIT $14`,
+     FROM (${pageSql}) AS incidents JOIN parks ON parks.id = incidents.park_id
+     ORDER BY occurred_at DESC, incidents.id DESC`,
     [
       ...getVisibilityValues(context),
       query.parkId,
@@ -61,7 +66,6 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
       query.search,
       query.cursor?.sortKey,
       query.cursor?.id,
-      query.limit + 1,
       isManager(context.actor),
       context.actor.userId,
     ],

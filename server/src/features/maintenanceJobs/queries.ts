@@ -1,3 +1,4 @@
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CreateJobBody, Job, JobDetail, ListJobsQuery } from './schemas.js';
@@ -10,30 +11,30 @@ const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
 
 /** Returns up to `limit + 1` rows: unfinished jobs by priority, then done ones, newest first. */
 export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
+  const pageSql = buildParkPageSql({
+    parks: 'unnest($1::uuid[]) AS parks (id)',
+    parkCount: parkIds.length,
+    parkRows: `
+      SELECT * FROM maintenance_jobs
+      WHERE park_id = parks.id AND deleted_at IS NULL
+        AND ($2::text IS NULL OR status = $2)
+        AND ($3::boolean IS NULL OR (sort_rank > 0) = $3)
+        AND ($4::text IS NULL OR priority = $4)
+        AND ($5::text IS NULL OR module_key = $5)
+        AND ($6::uuid IS NULL OR assignee_id = $6)
+        AND ($7::uuid IS NULL OR asset_id = $7)
+        AND ($8::uuid IS NULL OR source_record_id = $8)
+        AND ($9::uuid IS NULL OR source_incident_id = $9)
+        AND ($10::text IS NULL OR matches_search(
+          concat_ws(' ', title, description, (SELECT name FROM assets WHERE id = asset_id)), $10))
+        AND ($11::integer IS NULL
+          OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))`,
+    order: LIST_ORDER,
+    rowCount: query.limit + 1,
+  });
   return queryRows<Job & { sortRank: number }>(
     db,
-    `SELECT ${JOB_COLUMNS}
-     FROM unnest($1::uuid[]) AS listed_park_id
-     CROSS JOIN LATERAL (
-       SELECT * FROM maintenance_jobs
-       WHERE park_id = listed_park_id AND deleted_at IS NULL
-         AND ($2::text IS NULL OR status = $2)
-         AND ($3::boolean IS NULL OR (sort_rank > 0) = $3)
-         AND ($4::text IS NULL OR priority = $4)
-         AND ($5::text IS NULL OR module_key = $5)
-         AND ($6::uuid IS NULL OR assignee_id = $6)
-         AND ($7::uuid IS NULL OR asset_id = $7)
-         AND ($8::uuid IS NULL OR source_record_id = $8)
-         AND ($9::uuid IS NULL OR source_incident_id = $9)
-         AND ($10::text IS NULL OR matches_search(
-           concat_ws(' ', title, description, (SELECT name FROM assets WHERE id = asset_id)), $10))
-         AND ($11::integer IS NULL
-           OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))
-       ORDER BY ${LIST_ORDER}
-       LIMIT $14
-     ) AS jobs
-     ORDER BY ${LIST_ORDER}
-     LIMIT $14`,
+    `SELECT ${JOB_COLUMNS} FROM (${pageSql}) AS jobs ORDER BY ${LIST_ORDER}`,
     [
       parkIds,
       query.status,
@@ -48,7 +49,6 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
       query.cursor?.sortKey.sortRank,
       query.cursor?.sortKey.createdAt,
       query.cursor?.id,
-      query.limit + 1,
     ],
   );
 }

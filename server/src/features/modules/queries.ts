@@ -1,21 +1,20 @@
 import { type Database, queryRows } from '../../db/query.js';
-import { addCalendarDays, getParkDate, getStartOfParkDate } from '../../utils/time.js';
+import { getParkDate } from '../../utils/time.js';
 import { MODULE_KEYS } from './moduleKeys.js';
 import type { ModuleSummary } from './schemas.js';
 
 /** Returns a row for every module, including those that are switched off. */
 export function listModuleCounts(db: Database, parkIds: string[], now: Date) {
-  const startOfTomorrow = getStartOfParkDate(addCalendarDays(getParkDate(now), 1));
   return queryRows<Omit<ModuleSummary, 'name'>>(
     db,
     `SELECT module_key AS key, coalesce(overdue_count, 0) AS overdue_count,
        coalesce(due_today_count, 0) AS due_today_count, coalesce(schedule, 'none') AS schedule
      FROM unnest($2::text[]) WITH ORDINALITY AS modules (module_key, position)
      LEFT JOIN (
-       SELECT module_key, count(*) FILTER (WHERE due_at < $3) AS overdue_count,
-         count(*) FILTER (WHERE due_at >= $3) AS due_today_count
-       FROM tasks
-       WHERE park_id = ANY ($1) AND status = 'open' AND due_at < $4
+       SELECT module_key, sum(overdue_count) FILTER (WHERE due_on = '-infinity') AS overdue_count,
+         sum(open_count - overdue_count) FILTER (WHERE due_on = $4) AS due_today_count
+       FROM list_task_counts($3)
+       WHERE park_id = ANY ($1) AND due_on IN ('-infinity', $4)
        GROUP BY module_key
      ) AS open_tasks USING (module_key)
      LEFT JOIN (
@@ -30,6 +29,6 @@ export function listModuleCounts(db: Database, parkIds: string[], now: Date) {
        GROUP BY module_key
      ) AS templates USING (module_key)
      ORDER BY position`,
-    [parkIds, MODULE_KEYS, now, startOfTomorrow],
+    [parkIds, MODULE_KEYS, now, getParkDate(now)],
   );
 }

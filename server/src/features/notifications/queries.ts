@@ -1,6 +1,6 @@
 import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
 import type { Session } from '../auth/actor.js';
-import type { ListNotificationsQuery, Notification } from './schemas.js';
+import { type ListNotificationsQuery, MAX_UNREAD_COUNT, type Notification } from './schemas.js';
 
 export interface NewNotification extends Pick<
   Notification,
@@ -74,7 +74,12 @@ export function listNotifications(
 ) {
   return queryRows<Notification & { unreadCount: number }>(
     db,
-    `SELECT *, (SELECT count(*) FROM notifications WHERE ${IS_VISIBLE} AND NOT read) AS unread_count
+    `SELECT *, (
+       SELECT count(*) FROM (
+         SELECT FROM notifications WHERE ${IS_VISIBLE} AND NOT read
+         ORDER BY park_id LIMIT ${MAX_UNREAD_COUNT}
+       ) AS unread
+     ) AS unread_count
      FROM notifications
      WHERE ${IS_VISIBLE} AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
      ORDER BY created_at DESC, id DESC

@@ -3,6 +3,8 @@ import { createPageQuerySchema, createPageSchema } from '../../http/pagination.j
 import { idSchema, timestampInputSchema } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
+export const MAX_UNREAD_COUNT = 100;
+
 const notificationKindSchema = z
   .enum([
     'due',
@@ -46,7 +48,7 @@ export const notificationSchema = z
   .meta({ id: 'Notification' });
 
 export const notificationPageSchema = createPageSchema(notificationSchema).extend({
-  unreadCount: z.int(),
+  unreadCount: z.int().describe(`Counting stops at ${MAX_UNREAD_COUNT}.`),
 });
 
 export const listNotificationsQuerySchema = createPageQuerySchema(timestampInputSchema);

@@ -1,6 +1,7 @@
-import { type Database, queryRow, queryRows } from '../../../db/query.js';
+import { type Database, prepareStatement, queryRow, queryRows } from '../../../db/query.js';
 import { getParkDate } from '../../../utils/time.js';
 import { listParkAssets } from '../../assets/queries.js';
+import { selectOverdueCount } from '../../compliance/queries.js';
 import { getStartOfDay } from '../periods.js';
 import { TASK_COLUMNS } from '../queries.js';
 import type { Task } from '../schemas.js';
@@ -19,7 +20,8 @@ const SELECT_TEMPLATES = `
     ON versions.template_id = templates.id AND versions.version = templates.version
   WHERE park_id = $1 AND active AND deleted_at IS NULL
   ORDER BY title, id`;
-const SELECT_ASSETS = 'SELECT * FROM assets WHERE park_id = $1 ORDER BY id';
+/** `xmin` changes with every write to a row, and is far cheaper to hash than its columns. */
+const SELECT_ASSET_VERSIONS = 'SELECT xmin FROM assets WHERE park_id = $1 ORDER BY id';
 const SELECT_MEMBERS = `
   SELECT id, user_id, display_name, role FROM members
   WHERE org_id = (SELECT org_id FROM parks WHERE id = $1) AND status = 'active'
@@ -38,18 +40,17 @@ const IS_HELD_BY_PHONES = `
  * one also stands for every later transaction.
  */
 export function getSyncState(db: Database, parkId: string, now: Date) {
-  const referenceTexts = [SELECT_TEMPLATES, SELECT_ASSETS, SELECT_MEMBERS].map(
+  const referenceTexts = [SELECT_TEMPLATES, SELECT_ASSET_VERSIONS, SELECT_MEMBERS].map(
     select => `ARRAY(SELECT entity::text FROM (${select}) AS entity)`,
   );
   return queryRow<{ referenceHash: string; pendingXids: string[]; overdueCount: number }>(
     db,
-    `SELECT md5(concat($1::uuid, $3::text, pg_postmaster_start_time(), ${referenceTexts.join()}))
+    prepareStatement(`SELECT md5(concat($1::uuid, $3::text, pg_postmaster_start_time(), ${referenceTexts.join()}))
          AS reference_hash,
        ARRAY(SELECT pg_snapshot_xip(pg_current_snapshot())
              UNION ALL SELECT pg_snapshot_xmax(pg_current_snapshot())
              ORDER BY 1 LIMIT $4)::text[] AS pending_xids,
-       (SELECT count(*) FROM tasks WHERE park_id = $1 AND status = 'open' AND due_at < $2)
-         AS overdue_count`,
+       (${selectOverdueCount('$1', '$2')}) AS overdue_count`),
     [parkId, now, getParkDate(now), MAX_PENDING_XID_COUNT],
   );
 }
@@ -113,14 +114,13 @@ export function listParkProgress(db: Database, parkIds: string[], now: Date) {
   return queryRows<ParkProgress>(
     db,
     `SELECT park.id AS park_id, today.*,
-       (SELECT count(*) FROM tasks WHERE park_id = park.id AND status = 'open' AND due_at < $2)
-         AS overdue_count
+       (${selectOverdueCount('park.id', '$2')}) AS overdue_count
      FROM unnest($1::uuid[]) AS park (id), LATERAL (
-       SELECT count(*) FILTER (WHERE status = 'open') AS open_count,
-         count(*) FILTER (WHERE status = 'done') AS done_count,
-         count(*) FILTER (WHERE status = 'skipped') AS skipped_count
-       FROM tasks WHERE park_id = park.id AND due_at >= $3 AND due_at < $4
+       SELECT coalesce(sum(open_count), 0) AS open_count,
+         coalesce(sum(done_count), 0) AS done_count,
+         coalesce(sum(skipped_count), 0) AS skipped_count
+       FROM list_task_counts($2) WHERE park_id = park.id AND module_key = 'all' AND due_on = $3
      ) AS today`,
-    [parkIds, now, getStartOfDay(now, 0), getStartOfDay(now, 1)],
+    [parkIds, now, getParkDate(now)],
   );
 }
