@@ -1930,6 +1930,7 @@ export type CreateTrainingBatchApiArg = {
 export type ListNotificationsApiResponse = /** status 200 Success */ {
   items: Notification[];
   nextCursor: string | null;
+  /** Counting stops at 100. */
   unreadCount: number;
 };
 export type ListNotificationsApiArg = {
