@@ -9,7 +9,9 @@ module.exports = {
   tag: true,
   useUnknown: true,
   // File transfers and the support desk's web pages are not JSON, so they get no endpoint here.
+  // Reports are the exception: the app builds their download paths from the generated endpoints.
   filterEndpoints: (_name, { operation }) =>
+    operation.tags.includes('Reports') ||
     Object.values(operation.responses).every(
       response => !response.content || 'application/json' in response.content,
     ),

@@ -2,6 +2,8 @@
 
 CREATE TABLE audit_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Orders events that share a timestamp.
+  sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   org_id uuid NOT NULL REFERENCES organisations,
   park_id uuid REFERENCES parks,
   actor_id uuid NOT NULL REFERENCES users,
@@ -13,8 +15,9 @@ CREATE TABLE audit_events (
   detail text,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX ON audit_events (org_id, created_at, id);
-CREATE INDEX ON audit_events (park_id, created_at, id);
+CREATE INDEX ON audit_events (org_id, created_at, sequence_number) WHERE park_id IS NULL;
+CREATE INDEX ON audit_events (park_id, created_at, sequence_number) INCLUDE (id);
+CREATE INDEX ON audit_events (park_id, actor_id, created_at, sequence_number) INCLUDE (id);
 
 CREATE FUNCTION reject_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

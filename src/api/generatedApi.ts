@@ -20,6 +20,8 @@ export const addTagTypes = [
   "CheckRecords",
   "Comments",
   "Support",
+  "Reports",
+  "Audit",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1058,6 +1060,74 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Support"],
       }),
+      getComplianceReport: build.query<
+        GetComplianceReportApiResponse,
+        GetComplianceReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/compliance`,
+          params: {
+            parkId: queryArg.parkId,
+            startsOn: queryArg.startsOn,
+            endsOn: queryArg.endsOn,
+            moduleKey: queryArg.moduleKey,
+            assetId: queryArg.assetId,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getIncidentReport: build.query<
+        GetIncidentReportApiResponse,
+        GetIncidentReportApiArg
+      >({
+        query: (queryArg) => ({ url: `/reports/incidents/${queryArg.id}` }),
+        providesTags: ["Reports"],
+      }),
+      getRiskAssessmentReport: build.query<
+        GetRiskAssessmentReportApiResponse,
+        GetRiskAssessmentReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/risk-assessments/${queryArg.id}`,
+        }),
+        providesTags: ["Reports"],
+      }),
+      getCsvExport: build.query<GetCsvExportApiResponse, GetCsvExportApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/${queryArg.dataset}`,
+          params: {
+            parkId: queryArg.parkId,
+            startsOn: queryArg.startsOn,
+            endsOn: queryArg.endsOn,
+            moduleKey: queryArg.moduleKey,
+            assetId: queryArg.assetId,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      listAuditEvents: build.query<
+        ListAuditEventsApiResponse,
+        ListAuditEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/audit-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            actorId: queryArg.actorId,
+            action: queryArg.action,
+          },
+        }),
+        providesTags: ["Audit"],
+      }),
+      listAuditActors: build.query<
+        ListAuditActorsApiResponse,
+        ListAuditActorsApiArg
+      >({
+        query: () => ({ url: `/audit-actors` }),
+        providesTags: ["Audit", "Members"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1994,6 +2064,65 @@ export type CreateSupportMessageApiArg = {
     clientId?: string;
   };
 };
+export type GetComplianceReportApiResponse = /** status 200 Success */ Blob;
+export type GetComplianceReportApiArg = {
+  parkId: string;
+  startsOn: string;
+  /** Inclusive. */
+  endsOn: string;
+  moduleKey?: ModuleKey;
+  /** Overrides `moduleKey`: work on an asset can be in any module. */
+  assetId?: string;
+};
+export type GetIncidentReportApiResponse = /** status 200 Success */ Blob;
+export type GetIncidentReportApiArg = {
+  id: string;
+};
+export type GetRiskAssessmentReportApiResponse = /** status 200 Success */ Blob;
+export type GetRiskAssessmentReportApiArg = {
+  id: string;
+};
+export type GetCsvExportApiResponse = /** status 200 Success */ Blob;
+export type GetCsvExportApiArg = {
+  dataset: ExportDataset;
+  parkId?: string;
+  startsOn?: string;
+  /** Inclusive. */
+  endsOn?: string;
+  moduleKey?: ModuleKey;
+  /** Overrides `moduleKey`: work on an asset can be in any module. */
+  assetId?: string;
+};
+export type ListAuditEventsApiResponse = /** status 200 Success */ {
+  items: AuditEvent[];
+  nextCursor: string | null;
+};
+export type ListAuditEventsApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+  actorId?: string;
+  action?:
+    | "created"
+    | "updated"
+    | "deleted"
+    | "completed"
+    | "skipped"
+    | "assigned"
+    | "closed"
+    | "reopened"
+    | "approved"
+    | "renewed"
+    | "invited"
+    | "removed"
+    | "left"
+    | "exported";
+};
+export type ListAuditActorsApiResponse = /** status 200 Success */ {
+  items: AuditActor[];
+  nextCursor: string | null;
+};
+export type ListAuditActorsApiArg = void;
 export type ErrorBody = {
   code:
     | "malformed_request"
@@ -2813,6 +2942,80 @@ export type SupportTicket = {
   createdAt: string;
   lastMessageAt: string;
 };
+export type ExportDataset =
+  "check-records" | "incidents" | "maintenance-jobs" | "training-records";
+export type AuditEvent = {
+  id: string;
+  parkId: string | null;
+  parkName: string | null;
+  actorId: string;
+  actorName: string;
+  action:
+    | "created"
+    | "updated"
+    | "deleted"
+    | "completed"
+    | "skipped"
+    | "assigned"
+    | "closed"
+    | "reopened"
+    | "approved"
+    | "renewed"
+    | "invited"
+    | "removed"
+    | "left"
+    | "exported";
+  /** Forms a sentence between `actorName` and `entityLabel`. */
+  actionText: string;
+  entityType:
+    | "organisation"
+    | "park"
+    | "member"
+    | "asset"
+    | "check_template"
+    | "closed_period"
+    | "task"
+    | "check_record"
+    | "incident"
+    | "job"
+    | "comment"
+    | "document"
+    | "risk_assessment"
+    | "training_record"
+    | "report"
+    | "spreadsheet";
+  entityId: string;
+  entityLabel: string;
+  detail: string | null;
+  /** The record that shows the entity. Null if it no longer exists. */
+  target: {
+    type:
+      | "organisation"
+      | "park"
+      | "member"
+      | "asset"
+      | "check_template"
+      | "closed_period"
+      | "task"
+      | "check_record"
+      | "incident"
+      | "job"
+      | "comment"
+      | "document"
+      | "risk_assessment"
+      | "training_record"
+      | "report"
+      | "spreadsheet";
+    id: string;
+    moduleKey?: ModuleKey;
+  } | null;
+  createdAt: string;
+};
+export type AuditActor = {
+  id: string;
+  displayName: string;
+  isRemoved: boolean;
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -2913,4 +3116,10 @@ export const {
   useGetSupportTicketQuery,
   useUpdateSupportTicketMutation,
   useCreateSupportMessageMutation,
+  useGetComplianceReportQuery,
+  useGetIncidentReportQuery,
+  useGetRiskAssessmentReportQuery,
+  useGetCsvExportQuery,
+  useListAuditEventsQuery,
+  useListAuditActorsQuery,
 } = injectedRtkApi;

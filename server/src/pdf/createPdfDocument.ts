@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 /** Names for `document.font(…)`. */
@@ -9,6 +10,13 @@ const FONT_FILES = Object.values(PDF_FONTS).map(name => ({
   name,
   content: readFileSync(new URL(`../../assets/fonts/${name}.ttf`, import.meta.url)),
 }));
+
+const PARSED_FONTS = FONT_FILES.map(({ content }) => parseFont(content));
+
+/** True if every one of PDF_FONTS can draw `character`. */
+export function hasGlyph(character: string): boolean {
+  return PARSED_FONTS.every(font => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+}
 
 /** Returns an A4 document with PDF_FONTS registered and the regular one selected. */
 export function createPdfDocument(options: PDFKit.PDFDocumentOptions = {}): PDFKit.PDFDocument {

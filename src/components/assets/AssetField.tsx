@@ -13,12 +13,15 @@ interface AssetFieldProps<Values extends FieldValues> extends Omit<
   parkId: string;
   /** Limits the options to this module's assets. */
   moduleKey?: ModuleKey;
+  /** The label of the null option. */
+  emptyLabel?: string;
 }
 
 /** Its value is an asset id or null. Renders nothing while there is no asset to choose. */
 export function AssetField<Values extends FieldValues>({
   parkId,
   moduleKey,
+  emptyLabel,
   ...props
 }: AssetFieldProps<Values>) {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function AssetField<Values extends FieldValues>({
     <SelectField
       isOptional
       label={t('assets.asset')}
-      options={[{ value: null, label: t('assets.noAsset') }, ...options]}
+      options={[{ value: null, label: emptyLabel ?? t('assets.noAsset') }, ...options]}
       {...props}
     />
   );

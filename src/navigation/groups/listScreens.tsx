@@ -1,3 +1,4 @@
+import { AuditLogScreen } from '../../screens/audit/AuditLogScreen';
 import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
 import { ParksScreen } from '../../screens/parks/ParksScreen';
 import { RiskAssessmentsScreen } from '../../screens/risk/RiskAssessmentsScreen';
@@ -13,5 +14,6 @@ export const listScreens = (
     <Stack.Screen name="Training" component={TrainingScreen} />
     <Stack.Screen name="Team" component={TeamScreen} />
     <Stack.Screen name="Parks" component={ParksScreen} />
+    <Stack.Screen name="AuditLog" component={AuditLogScreen} />
   </>
 );

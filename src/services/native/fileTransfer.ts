@@ -25,11 +25,9 @@ function downloadToPath(
       connectionTimeout: IDLE_TIMEOUT_MS,
       readTimeout: IDLE_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
-      progress: ({ bytesWritten, contentLength }) => {
-        if (contentLength > 0) {
-          onProgress?.(bytesWritten / contentLength);
-        }
-      },
+      // A streamed export has no Content-Length, and its progress must still reset the stall timer.
+      progress: ({ bytesWritten, contentLength }) =>
+        onProgress?.(contentLength > 0 ? bytesWritten / contentLength : 0),
       // When iOS could resume an interrupted download, it calls this and never settles `promise`.
       resumable: () => reject(new Error(`The download from ${url} was interrupted.`)),
     });

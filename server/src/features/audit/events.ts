@@ -33,6 +33,8 @@ export const auditEntityTypeSchema = z.enum([
   'document',
   'risk_assessment',
   'training_record',
+  'report',
+  'spreadsheet',
 ]);
 
 export interface AuditEventInput {

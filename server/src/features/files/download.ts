@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import { ApiError } from '../../http/errors.js';
+import { streamToResponse } from '../../http/streaming.js';
 import type { FileStorage } from '../../storage/fileStorage.js';
 import type { StoredFile } from './queries.js';
 import { getThumbnailName } from './service.js';
@@ -24,10 +24,5 @@ export async function sendOriginal(response: Response, fileStorage: FileStorage,
   // Until the first chunk is sent, a storage failure can still be answered with an error body.
   await once(content, 'readable');
   response.attachment().type(file.mimeType).set('Content-Length', String(file.byteCount));
-  await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
-    const isCancelledByClient = error.code?.startsWith('ERR_STREAM_');
-    if (!isCancelledByClient) {
-      throw error;
-    }
-  });
+  await streamToResponse(content, response);
 }

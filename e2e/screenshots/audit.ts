@@ -1,0 +1,30 @@
+import { createMoreNavigation } from '../support/buttons';
+import { defineScenes } from '../support/scenes';
+
+const openLog = createMoreNavigation(/^Audit log/);
+
+defineScenes('audit', [
+  { name: 'list', role: 'admin', navigate: openLog },
+  { name: 'people', role: 'admin', navigate: createMoreNavigation(/^Audit log/, 'Person') },
+  {
+    name: 'no-results',
+    role: 'emptyOrganisation',
+    async navigate({ page }) {
+      await openLog({ page });
+      await page.getByRole('checkbox', { name: 'Deletions' }).click();
+    },
+  },
+  {
+    name: 'loading',
+    role: 'manager',
+    prepare: ({ phone }) => phone.stallRequests('/audit-events'),
+    navigate: openLog,
+  },
+  {
+    name: 'error',
+    role: 'manager',
+    prepare: ({ phone }) => phone.failRequests('/audit-events'),
+    navigate: openLog,
+  },
+  { name: 'offline', role: 'manager', navigate: openLog, isOffline: true },
+]);

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../../http/pagination.js';
+import { idSchema, timestampInputSchema } from '../../http/schemas.js';
+import { moduleKeySchema } from '../modules/moduleKeys.js';
+import { auditActionSchema, auditEntityTypeSchema } from './events.js';
+
+export const auditEventSchema = z
+  .object({
+    id: idSchema,
+    parkId: idSchema.nullable(),
+    parkName: z.string().nullable(),
+    actorId: idSchema,
+    actorName: z.string(),
+    action: auditActionSchema,
+    actionText: z.string().describe('Forms a sentence between `actorName` and `entityLabel`.'),
+    entityType: auditEntityTypeSchema,
+    entityId: idSchema,
+    entityLabel: z.string(),
+    detail: z.string().nullable(),
+    target: z
+      .object({ type: auditEntityTypeSchema, id: idSchema, moduleKey: moduleKeySchema.optional() })
+      .nullable()
+      .describe('The record that shows the entity. Null if it no longer exists.'),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'AuditEvent' });
+
+export const auditActorSchema = z
+  .object({ id: idSchema, displayName: z.string(), isRemoved: z.boolean() })
+  .meta({ id: 'AuditActor' });
+
+export const listAuditEventsQuerySchema = createPageQuerySchema(
+  z.object({ createdAt: timestampInputSchema, sequenceNumber: z.int() }),
+).extend({
+  parkId: idSchema.optional(),
+  actorId: idSchema.optional(),
+  action: auditActionSchema.optional(),
+});
+
+export type AuditEvent = z.output<typeof auditEventSchema>;
+export type AuditActor = z.output<typeof auditActorSchema>;
+export type ListAuditEventsQuery = z.output<typeof listAuditEventsQuerySchema>;

@@ -1,0 +1,4 @@
+// fontkit ships no type declarations.
+declare module 'fontkit' {
+  export function create(content: Buffer): { hasGlyphForCodePoint(codePoint: number): boolean };
+}

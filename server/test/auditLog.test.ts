@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createJobFixture, listItems } from './support/incidentFixtures.js';
+import { listEveryPage } from './support/pagination.js';
+
+const listEvents = (member, query = {}) => listItems(member, '/audit-events', query);
+
+async function listSentences(member, query = {}) {
+  const events = await listEvents(member, query);
+  return events.map(event => `${event.actorName} ${event.actionText} ${event.entityLabel}`);
+}
+
+it('gives an admin every event as a sentence, newest first within one timestamp', async () => {
+  const { admin } = await createJobFixture();
+
+  expect(await listSentences(admin)).toEqual([
+    'Lena Górska raised the job Fix the leaking tap',
+    'Ruth Okafor added the park Gull Point',
+    'Ruth Okafor added the park Birch Park',
+    'Ruth Okafor created the organisation Westcoast Holidays',
+  ]);
+});
+
+it('gives a manager only the events of their parks', async () => {
+  const { manager } = await createJobFixture();
+
+  const events = await listEvents(manager);
+
+  expect(events.map(event => event.parkName)).toEqual(['Birch Park', 'Birch Park']);
+});
+
+it('filters by park', async () => {
+  const { admin, otherPark } = await createJobFixture();
+
+  expect(await listSentences(admin, { parkId: otherPark.id })).toEqual([
+    'Ruth Okafor added the park Gull Point',
+  ]);
+});
+
+it('filters by person', async () => {
+  const { admin, staff } = await createJobFixture();
+
+  expect(await listEvents(admin, { actorId: staff.userId })).toMatchObject([{ entityType: 'job' }]);
+});
+
+it('pages without a gap or a repeat', async () => {
+  const { admin } = await createJobFixture();
+
+  expect(await listEveryPage(admin, '/audit-events', { limit: 1 })).toEqual(
+    await listEvents(admin),
+  );
+});
+
+it('targets the parent of a comment', async () => {
+  const { manager, job } = await createJobFixture();
+  const comment = { clientId: randomUUID(), parentType: 'job', parentId: job.id, body: 'On it.' };
+  await manager.client.post('/comments').send(comment).expect(201);
+
+  const [event] = await listEvents(manager);
+
+  expect(event.target).toEqual({ type: 'job', id: job.id });
+});
+
+it('has no target once the record is deleted', async () => {
+  const { manager, path } = await createJobFixture();
+  await manager.client.delete(path).expect(204);
+
+  const events = await listEvents(manager);
+
+  expect(events.slice(0, 2)).toMatchObject([
+    { action: 'deleted', target: null },
+    { action: 'created', target: null },
+  ]);
+});
+
+it.each([
+  ['/reports/compliance', 'Dylan Morgan exported a compliance report for Birch Park'],
+  ['/exports/incidents', 'Dylan Morgan exported a spreadsheet of incidents'],
+])('records the export %s', async (path, expectedSentence) => {
+  const { manager, park } = await createJobFixture();
+  await manager.client
+    .get(path)
+    .query({ parkId: park.id, startsOn: '2027-07-01', endsOn: '2027-07-16' })
+    .expect(200);
+
+  expect(await listSentences(manager, { action: 'exported' })).toEqual([expectedSentence]);
+});
+
+it('lists the people who have events, removed ones included', async () => {
+  const { admin, manager, staff } = await createJobFixture();
+  await admin.client.delete(`/members/${staff.memberId}`).expect(204);
+
+  expect(await listItems(manager, '/audit-actors')).toMatchObject([
+    { displayName: 'Lena Górska', isRemoved: true },
+    { displayName: 'Ruth Okafor', isRemoved: false },
+  ]);
+});
+
+it.each(['/audit-events', '/audit-actors'])('refuses %s to staff', async path => {
+  const { staff } = await createJobFixture();
+
+  await staff.client.get(path).expect(403);
+});
+
+it('hides an inaccessible park', async () => {
+  const { manager, otherPark } = await createJobFixture();
+
+  await manager.client.get('/audit-events').query({ parkId: otherPark.id }).expect(404);
+});

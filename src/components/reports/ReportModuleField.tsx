@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { ModuleKey, Park } from '../../api/generatedApi';
+import { MODULE_KEYS } from '../../utils/modules';
+import { IconTile } from '../common/IconTile';
+import { SelectField } from '../form/SelectField';
+import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+import type { ReportFormControl } from './reportForm';
+
+/** Unlike ModuleField, it ends with the modules that are switched off, which keep their history. */
+export function ReportModuleField({ control, park }: { control: ReportFormControl; park?: Park }) {
+  const { t } = useTranslation();
+  const isOff = (moduleKey: ModuleKey) => park?.enabledModules.includes(moduleKey) === false;
+  const moduleOptions = [...MODULE_KEYS]
+    .sort((first, second) => Number(isOff(first)) - Number(isOff(second)))
+    .map(moduleKey => ({
+      value: moduleKey,
+      label: t(`moduleNames.${moduleKey}`),
+      description: isOff(moduleKey) ? t('reports.form.moduleOff') : undefined,
+      leading: <ModuleIllustration moduleKey={moduleKey} size={44} />,
+    }));
+  const allOption = {
+    value: null,
+    label: t('reports.form.allModules'),
+    leading: <IconTile icon="view-grid-outline" tone="primary" />,
+  };
+  return (
+    <SelectField
+      control={control}
+      name="moduleKey"
+      label={t('common.module')}
+      options={[allOption, ...moduleOptions]}
+    />
+  );
+}
