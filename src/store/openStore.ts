@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 import { api } from '../api/generatedApi';
 import { startParkWork } from '../sync/parkWork/startParkWork';
 import { startOutbox } from '../sync/startOutbox';
+import { eraseCacheOnAccessLoss } from './accessLoss';
 import type { StoreContext } from './context';
 import { restoreResponses } from './responseCache';
 import { selectIsOnline } from './selectors';
@@ -31,6 +32,7 @@ export async function openStore(context: StoreContext): Promise<AppStore> {
   trackDeviceState(store, context);
   await new Promise<void>(resolve => persistStore(store, null, resolve));
   if (context.session) {
+    eraseCacheOnAccessLoss(store, context);
     await Promise.all([
       store.dispatch(restoreResponses()),
       startOutbox(store, context),

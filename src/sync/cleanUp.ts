@@ -1,10 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getServerNow } from '../store/selectors';
+import { entriesChanged } from '../store/slices/outboxSlice';
 import type { AppThunk } from '../store/store';
 import { updateDraft } from './drafts';
-import { listStoredIds, updateEntry } from './entryStorage';
+import { listStoredIds, writeEntry } from './entryStorage';
 import { listStagedFiles, removeStagedFiles } from './stagedFiles';
 import { findStagedNames } from './stagedNames';
+import { enqueueOperation } from './storageQueue';
 
 export const MAX_DRAFT_AGE_MS = 90 * millisecondsInDay;
 
@@ -43,10 +45,12 @@ export function removeOrphanedFiles(): AppThunk<Promise<void>> {
 /** Deletes all of the user's drafts, items and staged files, for a deleted account. Never rejects. */
 export function eraseOutbox(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
-    const clientIds = await listStoredIds(context).catch(() => []);
-    await Promise.allSettled(
-      clientIds.map(clientId => dispatch(updateEntry(clientId, () => ({})))),
-    );
+    // Not `updateEntry`, which rejects if another request's 401 has already ended the session.
+    await enqueueOperation(context.services.outboxStorage, async () => {
+      const clientIds = await listStoredIds(context).catch(() => []);
+      await Promise.allSettled(clientIds.map(clientId => writeEntry(context, clientId, {})));
+      dispatch(entriesChanged(Object.fromEntries(clientIds.map(clientId => [clientId, {}]))));
+    });
     await removeStagedFiles(context, await listStagedFiles(context));
   };
 }

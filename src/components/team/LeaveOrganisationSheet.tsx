@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { api, useLeaveOrganisationMutation } from '../../api/generatedApi';
+import { useLeaveOrganisationMutation } from '../../api/generatedApi';
 import { useMembership } from '../../hooks/useMembership';
 import type { SheetController } from '../../hooks/useSheet';
-import { useAppStore } from '../../store/hooks';
-import { removeResponses } from '../../store/responseCache';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
 interface LeaveOrganisationSheetProps {
@@ -13,15 +11,8 @@ interface LeaveOrganisationSheetProps {
 
 export function LeaveOrganisationSheet({ sheet, message }: LeaveOrganisationSheetProps) {
   const { t } = useTranslation();
-  const store = useAppStore();
   const { organisation } = useMembership();
   const [leaveOrganisation] = useLeaveOrganisationMutation();
-
-  /** The session continues, so the next organisation must not show this one's saved data. */
-  function clearResponses() {
-    store.dispatch(removeResponses(Object.keys(store.getState().responses)));
-    store.dispatch(api.util.resetApiState());
-  }
 
   return (
     <ConfirmSheet
@@ -31,7 +22,6 @@ export function LeaveOrganisationSheet({ sheet, message }: LeaveOrganisationShee
       message={message}
       confirmLabel={t('team.leave.confirm')}
       onConfirm={() => leaveOrganisation().unwrap()}
-      onConfirmed={clearResponses}
     />
   );
 }

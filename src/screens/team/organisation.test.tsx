@@ -165,6 +165,16 @@ describe('settings', () => {
 
     await waitFor(() => expect(services.tokenStore.credentials).toBeNull());
   });
+
+  it('erases the outbox of a deleted account', async () => {
+    const { user, services } = await renderAsAdmin(SettingsScreen);
+    await services.outboxStorage.setItem('outbox:user-1:client-1', '{}');
+
+    await user.press(await findButton(/Delete my account/));
+    await user.press(await findButton('Delete account'));
+
+    await waitFor(() => expect(services.outboxStorage.values.size).toBe(0));
+  });
 });
 
 it('recovers from a render error with the draft intact', async () => {

@@ -1,15 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { CheckItem, Me, Task } from '../../api/generatedApi';
+import type { CheckItem, Task } from '../../api/generatedApi';
+import { selectSavedMe } from '../../store/responseCache';
 import type { ParkWork } from '../../store/slices/parkWorkSlice';
 import { MAX_RECENT_PARK_COUNT } from '../../store/slices/preferencesSlice';
-import { getResponseKey } from '../../store/slices/responsesSlice';
 import type { RootState } from '../../store/store';
-
-const ME_RESPONSE_KEY = getResponseKey('getMe', undefined);
 
 /** The parks whose work the phone keeps, sorted by id. Undefined until the user is known. */
 export const selectHeldParkIds = createSelector(
-  (state: RootState) => state.responses[ME_RESPONSE_KEY]?.data as Me | undefined,
+  selectSavedMe,
   (state: RootState) => state.preferences.selectedParkId,
   (state: RootState) => state.preferences.recentParkIds,
   (me, selectedParkId, recentParkIds) => {
