@@ -1,4 +1,5 @@
 import { createMoreNavigation, pressButtons } from '../support/buttons';
+import { corruptDashboardResponses } from '../support/crash';
 import { defineScenes } from '../support/scenes';
 
 const openSettings = (...buttonNames) => createMoreNavigation(/^Settings/, ...buttonNames);
@@ -6,6 +7,10 @@ const openSettings = (...buttonNames) => createMoreNavigation(/^Settings/, ...bu
 defineScenes('more', [
   { name: 'admin', role: 'admin', navigate: createMoreNavigation() },
   { name: 'staff', role: 'staff', navigate: createMoreNavigation() },
+]);
+
+defineScenes('crash', [
+  { name: 'screen', role: 'staff', prepare: ({ page }) => corruptDashboardResponses(page) },
 ]);
 
 defineScenes('settings', [
