@@ -9,7 +9,7 @@ import { Avatar } from '../common/Avatar';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SelectSheet } from '../common/SelectSheet';
-import { toMemberOption } from '../team/memberOptions';
+import { toAssigneeOptions } from '../team/memberOptions';
 import { useJobActions } from './useJobActions';
 
 /** Those who cannot edit the job can only take it while unassigned, or hand it back. */
@@ -23,23 +23,25 @@ export function JobAssigneeRow({ job }: { job: MaintenanceJob }) {
   const sheet = useSheet();
   const { assigneeId, assigneeName } = job;
   const canAssign = canEdit || assigneeId === null || assigneeId === currentMemberId;
-  const unassignedTile = <IconTile icon="account-outline" />;
 
   return (
     <>
       <ListRow
-        leading={assigneeName ? <Avatar name={assigneeName} size={44} /> : unassignedTile}
+        leading={
+          assigneeName ? (
+            <Avatar name={assigneeName} size={44} />
+          ) : (
+            <IconTile icon="account-group-outline" />
+          )
+        }
         title={assigneeName ?? t('jobs.unassigned')}
         subtitle={t('jobs.detail.assignee')}
         onPress={canAssign && isOnline && job.status !== 'done' ? sheet.open : undefined}
       />
-      <SelectSheet<string | null>
+      <SelectSheet
         sheet={sheet}
         title={t('jobs.detail.assign')}
-        options={[
-          { value: null, label: t('jobs.unassigned'), leading: unassignedTile },
-          ...members.map(toMemberOption),
-        ]}
+        options={toAssigneeOptions(members)}
         value={assigneeId}
         onSelect={assignment.run}
       />

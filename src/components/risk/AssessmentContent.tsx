@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { RiskAssessmentDetail } from '../../api/generatedApi';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
@@ -10,8 +11,10 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
+import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { AssessmentStatusBadge } from './AssessmentStatusBadge';
 import { HazardCard } from './HazardCard';
+import { HighestRisk } from './HighestRisk';
 import { VersionRow } from './VersionRow';
 
 interface AssessmentContentProps {
@@ -42,6 +45,15 @@ export function AssessmentContent({ assessment, onOpenVersion }: AssessmentConte
         />
       )}
       <RowGroup>
+        <View className="flex-row items-center gap-3 p-4">
+          <ModuleIllustration moduleKey="risk" size={52} />
+          <View className="flex-1">
+            <AppText role="heading" variant="heading">
+              {assessment.title}
+            </AppText>
+            <HighestRisk hazards={hazards} />
+          </View>
+        </View>
         <VersionRow summary={assessment} approvedVersion={approvedVersion} />
         {reviewOn !== null && (
           <ListRow

@@ -13,11 +13,9 @@ export const risk = {
     dueSoon: 'Due soon',
   },
   filters: {
-    all: 'All',
     overdue: 'Review overdue',
     dueSoon: 'Due soon',
     draft: 'Drafts',
-    approved: 'Approved',
   },
   reviewBy: 'Review {{date}}',
   hazardCount_one: '{{count}} hazard',

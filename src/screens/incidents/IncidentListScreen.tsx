@@ -8,7 +8,8 @@ import type { ScreenProps } from '../../navigation/types';
 export function IncidentListScreen({ route }: ScreenProps<'IncidentList'>) {
   const { t } = useTranslation();
   const { parkId, isOpenOnly, isParkDeleted } = route.params;
-  const subtitle = usePark(parkId)?.name ?? t('common.allParks');
+  const subtitle =
+    usePark(parkId)?.name ?? t(isParkDeleted ? 'incidents.deletedParks' : 'common.allParks');
   return (
     <Screen header={<ScreenHeader title={t('incidents.title')} subtitle={subtitle} />}>
       <IncidentList

@@ -14,7 +14,6 @@ import { AssessmentMenu } from '../../components/risk/AssessmentMenu';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
-import { joinDetails } from '../../utils/text';
 
 export function RiskAssessmentDetailScreen({
   navigation,
@@ -31,8 +30,8 @@ export function RiskAssessmentDetailScreen({
 
   const header = (
     <ScreenHeader
-      title={query.data?.title ?? t('risk.singular')}
-      subtitle={park && joinDetails(t('risk.singular'), park.name)}
+      title={t('risk.singular')}
+      subtitle={park?.name}
       actions={isManager && query.data && <AssessmentMenu assessment={query.data} />}
     />
   );
