@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Notification, NotificationKind } from '../../api/generatedApi';
+import { useMembership, usePark } from '../../hooks/useMembership';
 import type { TextColor } from '../../theme/tones';
+import { joinDetails } from '../../utils/text';
 import { formatTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -27,12 +29,15 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
-  const { kind, moduleKey, read: isRead } = notification;
+  const { kind, moduleKey, title, body, read: isRead } = notification;
+  const { parks } = useMembership();
+  const parkName = usePark(notification.parkId)?.name ?? '';
+  const needsParkName = parks.length > 1 && !joinDetails(title, body).includes(parkName);
   const color = isRead ? 'foreground-muted' : KIND_STYLES[kind].color;
   return (
     <ListRow
-      title={notification.title}
-      subtitle={notification.body}
+      title={title}
+      subtitle={joinDetails(needsParkName && parkName, body)}
       leading={
         moduleKey ? (
           <ModuleIllustration moduleKey={moduleKey} size={44} />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildParkWork, buildTask } from '../../../jest/checkFactories';
+import { buildMe, buildPark } from '../../../jest/factories';
 import { buildNotification, buildNotificationPage } from '../../../jest/notificationFactories';
 import { renderScreen } from '../../../jest/render';
 import { AlertSettings } from '../../components/notifications/AlertSettings';
@@ -9,7 +10,7 @@ import { getTargetRoute } from '../../components/notifications/targetRoute';
 import { CheckRoundScreen } from '../checks/CheckRoundScreen';
 import { NotificationsScreen } from './NotificationsScreen';
 
-function renderWithUnreadItem(component) {
+function renderWithUnreadItem(component, options = {}) {
   const unread = { ...buildNotification() };
   const older = buildNotification({
     id: 'older',
@@ -24,6 +25,7 @@ function renderWithUnreadItem(component) {
       'PATCH /notifications/notification-1': markRead,
       'POST /notifications/read': markRead,
     },
+    ...options,
   });
 }
 
@@ -48,6 +50,14 @@ describe('NotificationsScreen', () => {
 
     expect(navigations).toMatchObject([{ name: 'JobDetail', params: { jobId: 'job-1' } }]);
     expect(await screen.findByText('You’re up to date')).toBeOnTheScreen();
+  });
+
+  it('names the park for a member of several', async () => {
+    const parks = [buildPark(), buildPark({ id: 'park-2', name: 'Gull Point' })];
+
+    await renderWithUnreadItem(NotificationsScreen, { me: buildMe({ parks }) });
+
+    expect(await screen.findAllByText('Birch Park · Replace the swing chain')).toHaveLength(2);
   });
 
   it('marks all items read', async () => {
