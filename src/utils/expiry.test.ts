@@ -15,6 +15,7 @@ it.each([
 it.each([
   ['2027-07-12', 'Expired 12 Jul'],
   ['2027-07-16', 'Expires 16 Jul'],
+  ['2027-12-27', 'Expires 27 Dec 2027'],
   ['2028-03-02', 'Expires 2 Mar 2028'],
   [null, 'No expiry'],
 ])('describes an expiry of %s as "%s"', (expiresOn, expectedText) => {

@@ -33,8 +33,10 @@ export function describeExpiry(expiresOn: string | null, today: string): string 
   if (expiresOn === null) {
     return t('documents.expiry.none');
   }
-  const isThisYear = expiresOn.slice(0, 4) === today.slice(0, 4);
-  const date = isThisYear ? formatParkTime(expiresOn, 'd MMM') : formatDate(expiresOn);
+  // A distant date keeps its year: in January, "27 Dec" would be read as last month.
+  const omitsYear =
+    expiresOn.slice(0, 4) === today.slice(0, 4) && getExpiryStatus(expiresOn, today) !== 'valid';
+  const date = omitsYear ? formatParkTime(expiresOn, 'd MMM') : formatDate(expiresOn);
   return t(expiresOn < today ? 'documents.expiry.expiredOn' : 'documents.expiry.expiresOn', {
     date,
   });
