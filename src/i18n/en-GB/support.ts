@@ -39,5 +39,6 @@ export const support = {
     close: 'Close request',
     closed: 'This request is closed.',
     reopen: 'Reopen request',
+    reopened: 'Reopened. Send a message so we know what you need.',
   },
 } as const;
