@@ -20,7 +20,7 @@ body {
 header { background: var(--brand); color: #C7D7FE; }
 header div, main { max-width: 680px; margin: auto; padding: 16px; }
 header div { display: flex; align-items: center; gap: 10px; }
-header strong { color: #FFFFFF; font-size: 20px; }
+header strong { flex: none; color: #FFFFFF; font-size: 20px; }
 main { display: grid; gap: 20px; padding-block: 24px 48px; }
 h1 { font-size: 24px; line-height: 1.25; }
 small, dt, .muted { color: var(--muted); }
