@@ -9,6 +9,7 @@ test('a manager uploads a certificate and reads it', async ({ page, phone, manag
   await navigateFromMore(page, /^Documents/, 'Upload');
 
   await phone.attachFiles(page.getByRole('button', { name: 'Choose a file' }), samplePdf);
+  await expect(page.getByRole('button', { name: 'Remove file' })).toBeVisible();
   await page.getByLabel('Title').fill('Gas record, Lodge 14');
   await pressButtons(page, /^Module/);
   await page.getByRole('radio', { name: 'Gas safety' }).click();

@@ -27,6 +27,8 @@ export function FileField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const file: StagedFile | null = field.value;
   const picker = useFilePicker({ onPicked: files => files.forEach(selectFile) });
+  // The reason that a file was refused replaces the prompt to choose one.
+  const error = picker.errorMessage ? undefined : fieldState.error?.message;
 
   function selectFile(pickedFile: StagedFile) {
     field.onChange(pickedFile);
@@ -34,7 +36,7 @@ export function FileField<Values extends FieldValues>({
   }
 
   return (
-    <Field ref={field.ref} error={fieldState.error?.message} {...labelProps}>
+    <Field ref={field.ref} error={error} {...labelProps}>
       {file ? (
         <Card isAlert={fieldState.invalid}>
           <View className="-mr-3">
