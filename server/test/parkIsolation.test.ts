@@ -9,6 +9,7 @@ import {
   resolvePlaceholders,
 } from './support/operations/placeholders.js';
 import { VALID_REQUESTS } from './support/operations/validRequests.js';
+import { extractPdfPages } from './support/pdfText.js';
 
 /** Returns a scenario for the other park of the same organisation, with a team of its own. */
 async function createOtherParkScenario(scenario) {
@@ -22,43 +23,64 @@ async function createOtherParkScenario(scenario) {
   };
 }
 
-describe('lists and counts', () => {
+/** Reads every JSON list as `caller`, for the scenario's park and then for all accessible parks. */
+async function readEveryList(scenario, caller) {
   const listOperations = OPERATIONS.filter(
-    ({ method, path }) => method === 'get' && !path.includes('{'),
+    ({ method, path }) => method === 'get' && !path.includes('{') && !path.startsWith('/reports'),
   );
-
-  /** Reads every list as `caller`, for the scenario's park and then for all accessible parks. */
-  async function readEveryList(scenario, caller) {
-    const contents = {};
-    for (const operation of listOperations) {
-      const validRequest = VALID_REQUESTS[operation.operationId];
-      const { query } = await resolvePlaceholders(validRequest, scenario, caller);
-      for (const parkId of [scenario.park.id, undefined]) {
-        const { text } = await sendRequest(caller.client, operation, {
-          query: { ...query, parkId },
-        });
-        // A sync token holds transaction ids, which any write advances.
-        contents[`${operation.operationId} ${parkId}`] = text?.replace(/"syncToken":"[^"]*"/, '');
-      }
+  const contents = [];
+  for (const operation of listOperations) {
+    const validRequest = VALID_REQUESTS[operation.operationId];
+    const { query } = await resolvePlaceholders(validRequest, scenario, caller);
+    for (const parkId of [scenario.park.id, undefined]) {
+      const { body } = await sendRequest(caller.client, operation, { query: { ...query, parkId } });
+      // A sync token holds transaction ids, which any write advances.
+      contents.push({ path: operation.path, ...body, syncToken: undefined });
     }
-    return contents;
   }
+  return contents;
+}
 
-  it.each([
-    ['a manager of another park', createOtherParkScenario, 'manager'],
-    ['an admin of another organisation', createScenario, 'admin'],
-  ])('do not change for %s when a park gains records', async (_, createReaderScenario, role) => {
-    const scenario = await createScenario();
+async function readEveryExport(scenario, { client }) {
+  const { query } = await resolvePlaceholders(VALID_REQUESTS.getComplianceReport, scenario);
+  const report = await client.get('/reports/compliance').query(query).expect(200);
+  const contents = await extractPdfPages(report.body);
+  for (const dataset of ['check-records', 'incidents', 'maintenance-jobs', 'training-records']) {
+    contents.push((await client.get(`/exports/${dataset}`).expect(200)).text);
+  }
+  return contents;
+}
+
+describe.each([
+  ['a manager of another park', createOtherParkScenario, 'manager'],
+  ['an admin of another organisation', createScenario, 'admin'],
+])('after a park gains records of every kind, %s', (_, createReaderScenario, role) => {
+  let scenario, initialExports, initialLists, finalLists, finalExports;
+
+  // The exports are read first and last, because each adds an event to the audit list.
+  beforeAll(async () => {
+    scenario = await createScenario();
     const readerScenario = await createReaderScenario(scenario);
+    const reader = readerScenario[role];
     await createEveryRecord(readerScenario);
-    const expectedContents = await readEveryList(readerScenario, readerScenario[role]);
-
+    initialExports = await readEveryExport(readerScenario, reader);
+    initialLists = await readEveryList(readerScenario, reader);
     await createEveryRecord(scenario);
+    finalLists = await readEveryList(readerScenario, reader);
+    finalExports = await readEveryExport(readerScenario, reader);
+  });
 
-    const contents = await readEveryList(readerScenario, readerScenario[role]);
-    expect(contents).toEqual(expectedContents);
-    expect(JSON.stringify(contents)).not.toContain(scenario.park.id);
-    expect(JSON.stringify(contents)).not.toContain(scenario.staff.memberId);
+  it('gets the same lists and counts', () => {
+    expect(finalLists).toEqual(initialLists);
+  });
+
+  it('gets the same report and spreadsheets', () => {
+    expect(finalExports).toEqual(initialExports);
+  });
+
+  it('finds neither the park nor its staff in any list', () => {
+    expect(JSON.stringify(finalLists)).not.toContain(scenario.park.id);
+    expect(JSON.stringify(finalLists)).not.toContain(scenario.staff.memberId);
   });
 });
 

@@ -139,6 +139,14 @@ export const EXPECTED_STATUSES = {
   createTrainingBatch:        [401,  403,  422,  422,  403,  403,  201,  201],
   updateTrainingRecord:       [401,  403,  404,  404,  404,  403,  200,  200],
   deleteTrainingRecord:       [401,  403,  404,  404,  404,  403,  204,  204],
+
+  // Reports and the audit log are for managers. Anyone can export what they can read in the app.
+  getComplianceReport:        [401,  403,  404,  404,  403,  403,  200,  200],
+  getIncidentReport:          [401,  403,  404,  404,  403,  403,  200,  200],
+  listAuditEvents:            [401,  403,  404,  404,  403,  403,  200,  200],
+  listAuditActors:            [401,  403,  200,  200,  403,  403,  200,  200],
+  getRiskAssessmentReport:    [401,  403,  404,  404,  200,  200,  200,  200],
+  getCsvExport:               [401,  403,  404,  404,  200,  200,  200,  200],
 };
 
 /** Returns a caller who may use `operationId`, preferring the scenario's admin. */

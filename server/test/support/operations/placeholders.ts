@@ -17,7 +17,7 @@ export async function createScenario() {
 }
 
 /** Returns a copy of `value` with each placeholder replaced, for a request that `caller` sends. */
-export async function resolvePlaceholders(value, scenario, caller) {
+export async function resolvePlaceholders(value, scenario, caller?) {
   if (typeof value === 'function') {
     return value(scenario, caller);
   }

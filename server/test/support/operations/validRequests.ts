@@ -156,6 +156,13 @@ export const VALID_REQUESTS = {
   updateTrainingRecord: buildItemRequest(ids.trainingRecord, { documentId: ids.document }),
   deleteTrainingRecord: buildItemRequest(ids.trainingRecord),
 
+  getComplianceReport: { query: { parkId, startsOn: '2027-07-01', endsOn: '2027-07-31' } },
+  getIncidentReport: buildItemRequest(ids.incident),
+  getRiskAssessmentReport: buildItemRequest(ids.riskAssessment),
+  getCsvExport: { params: { dataset: 'check-records' }, query: { parkId } },
+  listAuditEvents: parkListRequest,
+  listAuditActors: {},
+
   listNotifications: {},
   updateNotification: buildItemRequest(ids.notification, { read: true }),
   markNotificationsRead: { body: {} },
