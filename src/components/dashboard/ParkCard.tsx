@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ParkSummary } from '../../api/generatedApi';
 import { Card } from '../common/Card';
@@ -10,10 +11,9 @@ import { ParkCardLink } from './ParkCardLink';
 interface ParkCardProps {
   park: ParkSummary;
   hasSetupLink: boolean;
-  onPress(): void;
 }
 
-export function ParkCard({ park, hasSetupLink, onPress }: ParkCardProps) {
+export const ParkCard = memo(function ParkCardContent({ park, hasSetupLink }: ParkCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const parkId = park.id;
@@ -40,7 +40,7 @@ export function ParkCard({ park, hasSetupLink, onPress }: ParkCardProps) {
 
   return (
     <Card role="group" aria-label={park.name}>
-      <ParkCardHeader park={park} onPress={onPress} />
+      <ParkCardHeader park={park} />
       <Divider />
       <StatStrip stats={stats} />
       {park.expiredDocumentCount > 0 && (
@@ -61,4 +61,4 @@ export function ParkCard({ park, hasSetupLink, onPress }: ParkCardProps) {
       )}
     </Card>
   );
-}
+});

@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ParkSummary } from '../../api/generatedApi';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
 import { getScoreLabel } from '../../utils/compliance';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ComplianceRing } from '../compliance/ComplianceRing';
 
-export function ParkCardHeader({ park, onPress }: { park: ParkSummary; onPress(): void }) {
+export function ParkCardHeader({ park }: { park: ParkSummary }) {
   const { t } = useTranslation();
+  const navigation = useNavigation<DashboardNavigation>();
   const isCompact = useIsCompact();
 
   function describeToday() {
@@ -26,7 +29,7 @@ export function ParkCardHeader({ park, onPress }: { park: ParkSummary; onPress()
     <Pressable
       role="button"
       aria-label={[park.name, getScoreLabel(park.compliancePercent), describeToday()].join(', ')}
-      onPress={() => onPress()}
+      onPress={() => navigation.navigate('ModuleGrid', { parkId: park.id })}
       className="flex-row items-center gap-3 px-4 pb-3 pt-4 active:bg-surface-muted"
     >
       <ComplianceRing percent={park.compliancePercent} size={56} />

@@ -5,6 +5,7 @@ import {
   useDeleteCheckTemplateMutation,
   useUpdateCheckTemplateMutation,
 } from '../../api/generatedApi';
+import { useAssets } from '../../hooks/useAssets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembership } from '../../hooks/useMembership';
@@ -31,6 +32,7 @@ export function TemplateActions({ sheet, template }: TemplateActionsProps) {
   const [updateTemplate] = useUpdateCheckTemplateMutation();
   const [deleteTemplate] = useDeleteCheckTemplateMutation();
   const { id, parkId, moduleKey, title, active } = template;
+  const assets = useAssets(parkId, moduleKey).data ?? [];
   const otherParks = parks.filter(
     park => park.id !== parkId && park.enabledModules.includes(moduleKey),
   );
@@ -42,7 +44,13 @@ export function TemplateActions({ sheet, template }: TemplateActionsProps) {
   });
 
   function openCopy(targetParkId: string) {
-    navigation.navigate('TemplateEdit', { parkId: targetParkId, moduleKey, copiedTemplateId: id });
+    const checkedAssets = assets.filter(asset => template.assetIds.includes(asset.id));
+    navigation.navigate('TemplateEdit', {
+      parkId: targetParkId,
+      moduleKey,
+      copiedTemplateId: id,
+      assetTypes: [...new Set(checkedAssets.map(asset => asset.type))],
+    });
   }
 
   return (

@@ -36,6 +36,8 @@ interface TemplateFormProps {
   editedTemplate?: CheckTemplate;
   /** Fills in a new template. It may belong to another park. */
   copiedTemplate?: CheckTemplate;
+  /** The types of the assets of `copiedTemplate`. */
+  assetTypes?: string[];
 }
 
 export function TemplateForm({
@@ -44,6 +46,7 @@ export function TemplateForm({
   assets,
   editedTemplate,
   copiedTemplate,
+  assetTypes = [],
   ...headerProps
 }: TemplateFormProps) {
   const { t } = useTranslation();
@@ -55,11 +58,7 @@ export function TemplateForm({
 
   const [defaultValues] = useState(() => {
     if (copiedTemplate) {
-      return toCopyValues(
-        copiedTemplate,
-        parkId,
-        assets.map(asset => asset.id),
-      );
+      return toCopyValues(copiedTemplate, parkId, assets, assetTypes);
     }
     return editedTemplate
       ? toTemplateValues(editedTemplate)

@@ -1,8 +1,9 @@
 import type { Control } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import type { CheckItem, CheckTemplate } from '../../api/generatedApi';
+import type { Asset, CheckItem, CheckTemplate } from '../../api/generatedApi';
 import { t } from '../../i18n';
+import { listAssetIdsOfType } from '../../utils/assets';
 import { parseNumber } from '../../utils/numbers';
 import { createRequiredTextSchema, createTextSchema } from '../../utils/validation';
 
@@ -152,17 +153,20 @@ export function toTemplateValues(template: CheckTemplate): TemplateValues {
   };
 }
 
-/** Returns a copy of `template` for `parkId`, keeping only the assets in `availableAssetIds`. */
+/** Returns a copy of `template` for `parkId`. In another park it checks the `assets` of `assetTypes`. */
 export function toCopyValues(
   template: CheckTemplate,
   parkId: string,
-  availableAssetIds: string[],
+  assets: Asset[],
+  assetTypes: string[],
 ): TemplateValues {
   const isSamePark = template.parkId === parkId;
   return {
     ...toTemplateValues(template),
     title: isSamePark ? t('templates.editor.copyTitle', { title: template.title }) : template.title,
-    assetIds: template.assetIds.filter(id => availableAssetIds.includes(id)),
+    assetIds: isSamePark
+      ? template.assetIds.filter(id => assets.some(asset => asset.id === id))
+      : [...new Set(assetTypes.flatMap(type => listAssetIdsOfType(assets, type)))],
     defaultAssigneeId: isSamePark ? template.defaultAssigneeId : null,
   };
 }

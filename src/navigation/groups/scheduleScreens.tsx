@@ -16,6 +16,8 @@ export type ScheduleRoutes = {
     moduleKey: ModuleKey;
     templateId?: string;
     copiedTemplateId?: string;
+    /** For a copy from another park: selects this park's assets of these types. */
+    assetTypes?: string[];
   };
   StarterLibrary: { parkId: string; moduleKey?: ModuleKey };
   StarterPreview: { parkId: string; moduleKey: ModuleKey; starterKey: string };

@@ -23,7 +23,6 @@ import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
-import type { DashboardScreenProps } from '../../navigation/DashboardNavigator';
 import { useColors } from '../../theme/colors';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/layout';
 import { matchesSearch } from '../../utils/text';
@@ -36,7 +35,7 @@ function matchesPark({ name, postcode }: ParkSummary, searchText: string): boole
   return matchesSearch(`${name} ${postcode.replace(' ', '')}`, searchText);
 }
 
-export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'>) {
+export function DashboardScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const { parks, isManager } = useMembership();
@@ -55,11 +54,7 @@ export function DashboardScreen({ navigation }: DashboardScreenProps<'Dashboard'
     const needsSetup = isManager && !park.hasTemplates;
     return (
       <View className={SECTION_CLASSES}>
-        <ParkCard
-          park={park}
-          hasSetupLink={needsSetup && !selectedPark}
-          onPress={() => navigation.navigate('ModuleGrid', { parkId: park.id })}
-        />
+        <ParkCard park={park} hasSetupLink={needsSetup && !selectedPark} />
         {selectedPark && needsSetup && <ParkSetupCard parkId={park.id} />}
         {selectedPark && !needsSetup && <OutstandingModules park={selectedPark} />}
       </View>

@@ -4,12 +4,12 @@ import { api } from '../../api/generatedApi';
 import { FormLoader } from '../../components/form/FormLoader';
 import { TemplateForm } from '../../components/templates/TemplateForm';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
 import { useAssets } from '../../hooks/useAssets';
+import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'>) {
-  const { parkId, moduleKey, templateId, copiedTemplateId } = route.params;
+  const { parkId, moduleKey, templateId, copiedTemplateId, assetTypes } = route.params;
   const { t } = useTranslation();
   const subtitle = useModuleSubtitle(route.params);
   const sourceId = templateId ?? copiedTemplateId;
@@ -34,6 +34,7 @@ export function TemplateEditScreen({ route }: ScreenProps<'TemplateEdit'>) {
                 assets={assets}
                 editedTemplate={templateId ? template : undefined}
                 copiedTemplate={templateId ? undefined : template}
+                assetTypes={assetTypes}
                 {...formProps}
               />
             )}

@@ -23,6 +23,7 @@ const ASSETS = [
   { id: 'tub-1', name: 'Hot tub 1', type: 'hot tub', active: true },
   { id: 'pool-1', name: 'Indoor pool', type: 'Pool', active: true },
 ];
+const OTHER_PARK_ASSETS = ASSETS.map(asset => ({ ...asset, id: `other-${asset.id}` }));
 const CLOSED_PERIOD = {
   id: 'period-1',
   parkId: 'park-1',
@@ -32,7 +33,7 @@ const CLOSED_PERIOD = {
 };
 
 const HANDLERS = {
-  'GET /assets': ({ query }) => buildPage(query.parkId === 'park-1' ? ASSETS : []),
+  'GET /assets': ({ query }) => buildPage(query.parkId === 'park-1' ? ASSETS : OTHER_PARK_ASSETS),
   'GET /members': buildPage(),
   'GET /check-templates': buildPage([TEMPLATE]),
   'GET /check-templates/template-1': TEMPLATE,
@@ -147,10 +148,11 @@ describe('TemplateEditScreen', () => {
     });
   });
 
-  it('copies a check to another park without its assets or assignee', async () => {
+  it('copies a check to another park’s assets of the same type, without its assignee', async () => {
     const { pressControl, waitForBody } = await openScreen(TemplateEditScreen, {
       parkId: 'park-2',
       copiedTemplateId: TEMPLATE.id,
+      assetTypes: ['Pool'],
     });
 
     await pressControl('Save check');
@@ -158,7 +160,7 @@ describe('TemplateEditScreen', () => {
     expect(await waitForBody('POST /check-templates')).toMatchObject({
       parkId: 'park-2',
       items: TEMPLATE.items,
-      assetIds: [],
+      assetIds: ['other-pool-1'],
       defaultAssigneeId: null,
     });
   });
