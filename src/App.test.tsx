@@ -1,4 +1,5 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { buildMe } from '../jest/factories';
 import { createErrorResponse, mockApi } from '../jest/mockApi';
@@ -41,6 +42,25 @@ describe('sign-in', () => {
     await user.paste(await screen.findByLabelText('Six-digit code'), '123456');
 
     expect(await screen.findByText('That code has expired.')).toBeVisible();
+  });
+
+  it('counts time in the background towards the resend delay', async () => {
+    await requestCode({ 'POST /auth/code': null });
+    await screen.findByRole('button', { name: /^Send a new code in/, disabled: true });
+
+    jest.setSystemTime(Date.now() + 60_000);
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
+
+  it('reads a failure to VoiceOver', async () => {
+    await requestCode({ 'POST /auth/code': createErrorResponse(429, 'rate_limited', 'Too many.') });
+
+    await screen.findByText('Too many.');
+
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+    expect(announce).toHaveBeenLastCalledWith('Too many.', { queue: true });
   });
 
   it('shows a retry note when the server is unreachable', async () => {

@@ -42,6 +42,8 @@ it.each([
   ['turns off backup', 'android:allowBackup="false"'],
   ['turns off device transfer', 'android:dataExtractionRules="@xml/data_extraction_rules"'],
   ['resizes for the keyboard', 'android:windowSoftInputMode="adjustResize"'],
+  ['keeps a phone in portrait', 'android:screenOrientation="portrait"'],
+  ['keeps English text left to right', 'android:supportsRtl="false"'],
   ['launches with the launch theme', 'android:theme="@style/LaunchTheme"'],
 ])('%s in the manifest', (_behaviour, expectedAttribute) => {
   expect(manifest).toContain(expectedAttribute);

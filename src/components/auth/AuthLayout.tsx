@@ -11,7 +11,7 @@ import { ParkLandscape } from '../illustrations/ParkLandscape';
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 /** On a shorter window the landscape would push the form off the screen. */
-const MIN_LANDSCAPE_WINDOW_HEIGHT = 700;
+const MIN_LANDSCAPE_WINDOW_HEIGHT = 640;
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -31,7 +31,7 @@ export function AuthLayout({ title, introduction, children }: AuthLayoutProps) {
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
-        <View className={hasLandscape ? 'items-center px-4 pb-8 pt-14' : 'items-center px-4 py-6'}>
+        <View className="grow items-center justify-center p-4">
           <BrandMark size={64} />
           <AppText variant="title" color="on-brand" maxFontSizeMultiplier={1.4} className="mt-2">
             {t('common.appName')}

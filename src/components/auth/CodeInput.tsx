@@ -38,7 +38,8 @@ export function CodeInput({ label, value, onChange, hasError }: CodeInputProps) 
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
+        // With `caretHidden`, Android would not offer its Paste menu.
+        selectionColor="transparent"
         inputMode="numeric"
         autoComplete="one-time-code"
         // iOS sends no touches to a view whose opacity is below 0.01.

@@ -11,30 +11,35 @@ const RESEND_DELAY_SECONDS = 20;
 export function ResendCodeButton({ email }: { email: string }) {
   const { t } = useTranslation();
   const [requestCode] = useRequestCodeMutation();
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  // Read from the clock, because timers stop while the user is in their mail app.
+  const elapsedSeconds = Math.max(0, Math.round((now - sentAt) / 1000));
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+  const isDelayed = remainingSeconds > 0;
   const resend = useAsyncAction(async () => {
     await requestCode({ body: { email } }).unwrap();
-    setRemainingSeconds(RESEND_DELAY_SECONDS);
+    setSentAt(Date.now());
     showSuccessToast(t('auth.verify.resent'));
   });
 
   useEffect(() => {
-    if (remainingSeconds === 0) {
+    if (!isDelayed) {
       return;
     }
-    const timeoutId = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
-    return () => clearTimeout(timeoutId);
-  }, [remainingSeconds]);
+    const intervalId = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(intervalId);
+  }, [isDelayed]);
 
   return (
     <Button
       variant="text"
       label={
-        remainingSeconds > 0
+        isDelayed
           ? t('auth.verify.resendCountdown', { seconds: remainingSeconds })
           : t('auth.verify.resend')
       }
-      isDisabled={remainingSeconds > 0}
+      isDisabled={isDelayed}
       isBusy={resend.isBusy}
       onPress={resend.run}
     />

@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { type Tone, TONES } from '../../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,6 +24,7 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'primary', icon, action }: NoticeProps) {
   const { background, color } = TONES[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

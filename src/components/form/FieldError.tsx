@@ -1,8 +1,10 @@
 import { View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useIosAnnouncement(message);
   if (!message) {
     return null;
   }
