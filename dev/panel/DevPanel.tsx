@@ -19,11 +19,11 @@ export function DevPanel({ onSignedIn }: { onSignedIn(): void }) {
       <PanelSection title="Test logins">
         <TestLoginButtons onSignedIn={onSignedIn} />
       </PanelSection>
-      <PanelSection title="Phone settings">
-        <DeviceSwitches />
-      </PanelSection>
       <PanelSection title="Mail inbox">
         <MailInbox />
+      </PanelSection>
+      <PanelSection title="Phone settings">
+        <DeviceSwitches />
       </PanelSection>
     </div>
   );

@@ -1,26 +1,13 @@
-import { useEffect, useState } from 'react';
-import type { InboxMessage } from '../../server/dev/InboxMessage';
 import { Glyph } from '../components/Glyph';
-import { listMessages } from '../inboxClient';
 import { MessageRow } from './MessageRow';
-
-const POLL_INTERVAL_MS = 1000;
+import { useInboxMessages } from './useInboxMessages';
 
 export function MailInbox() {
-  // null when the inbox is unreachable.
-  const [messages, setMessages] = useState<InboxMessage[] | null>([]);
-
-  useEffect(() => {
-    const loadMessages = () =>
-      listMessages(location.origin).then(setMessages, () => setMessages(null));
-    loadMessages();
-    const intervalId = setInterval(loadMessages, POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, []);
+  const messages = useInboxMessages();
 
   if (!messages?.length) {
     return (
-      <div className="flex flex-col items-center gap-2 rounded-card border border-border bg-surface p-6 text-center text-label text-foreground-muted">
+      <div className="flex h-36 flex-col items-center justify-center gap-2 rounded-card border border-border bg-surface px-6 text-center text-label text-foreground-muted">
         <Glyph name={messages ? 'email-outline' : 'email-off-outline'} size={28} />
         {messages
           ? 'Sign-in codes and every other e-mail arrive here, whatever the address.'
@@ -29,7 +16,7 @@ export function MailInbox() {
     );
   }
   return (
-    <ul className="divide-y divide-border overflow-hidden rounded-card border border-border bg-surface">
+    <ul className="h-36 divide-y divide-border overflow-y-auto rounded-card border border-border bg-surface [scrollbar-width:thin] has-[iframe]:h-[480px]">
       {messages.map(message => (
         <MessageRow key={message.id} message={message} />
       ))}

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { Glyph } from '../components/Glyph';
 import { DevPanel } from './DevPanel';
 import { subscribeToOpenPanel } from './openPanelEvent';
+import { PanelHandle } from './PanelHandle';
 
 /** The dev panel of a narrow window, where it covers the app. */
 export function PanelDrawer({ hasHandle }: { hasHandle: boolean }) {
@@ -27,16 +28,5 @@ export function PanelDrawer({ hasHandle }: { hasHandle: boolean }) {
       </Modal>
     );
   }
-  return (
-    hasHandle && (
-      <button
-        type="button"
-        aria-label="Open dev panel: test logins and mail inbox"
-        onClick={() => setIsOpen(true)}
-        className="fixed right-0 top-1/3 z-[10000] w-4 rounded-l-lg bg-banner py-2.5 font-bold text-[10px] leading-4 tracking-widest text-on-brand opacity-80 [writing-mode:vertical-rl] hover:opacity-100"
-      >
-        DEV
-      </button>
-    )
-  );
+  return hasHandle && <PanelHandle onOpen={() => setIsOpen(true)} />;
 }

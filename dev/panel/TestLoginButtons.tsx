@@ -41,8 +41,8 @@ export function TestLoginButtons({ onSignedIn }: { onSignedIn(): void }) {
               <span className="block font-semibold text-body">{displayName}</span>
               <span className="block truncate text-caption text-foreground-muted">{email}</span>
             </span>
-            <span className="rounded-full bg-primary-subtle px-3 py-1 font-semibold text-caption text-primary first-letter:uppercase">
-              {email === pendingEmail ? 'Signing in…' : role}
+            <span className="rounded-full bg-primary-subtle px-3 py-1 font-semibold text-caption text-primary">
+              {email === pendingEmail ? 'Signing in…' : `Sign in as ${role}`}
             </span>
           </button>
         ))}
