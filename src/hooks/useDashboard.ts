@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { api, type Dashboard, type ParkSummary } from '../api/generatedApi';
 import { useAppSelector } from '../store/hooks';
 import { selectOpenTasks } from '../sync/parkWork/localTasks';
@@ -24,11 +25,13 @@ export function useDashboard(): QueryResult<Dashboard> {
   function applyLocalCounts(park: ParkSummary): ParkSummary {
     const outboxCounts = getOutboxCounts({ parkId: park.id });
     const heldCounts = isOutdated ? countHeldTasks(park.id) : undefined;
-    return {
+    const localPark = {
       ...park,
       ...(heldCounts ?? subtractClosedTasks(park, outboxCounts)),
       openIncidentCount: park.openIncidentCount + outboxCounts.incidentCount,
     };
+    // An unchanged park keeps its identity, so that its card does not re-render.
+    return shallowEqual(park, localPark) ? park : localPark;
   }
 
   const { data } = query;

@@ -1,3 +1,11 @@
+// `toLocaleString` builds a new formatter on every call.
+const COUNT_FORMAT = new Intl.NumberFormat('en-GB');
+
+/** 1562 gives "1,562". */
+export function formatCount(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
+
 /** Joins the non-empty `parts` with a middle dot: "Indoor pool · Weekly". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -18,15 +18,20 @@ export function getParkInstant(date: string, time = '00:00'): Date {
   return new Date(wallClockMs - getLondonOffsetMs(wallClockMs - millisecondsInHour));
 }
 
+/** Returns a date whose fields are those that park clocks show at `input`. */
+function toParkWallClock(input: DateInput): Date {
+  const epochMs = new Date(input).getTime();
+  return new UTCDateMini(epochMs + getLondonOffsetMs(epochMs));
+}
+
 /** Formats `input` as park time with a date-fns `pattern`. */
 export function formatParkTime(input: DateInput, pattern: string): string {
-  const epochMs = new Date(input).getTime();
-  return format(new UTCDateMini(epochMs + getLondonOffsetMs(epochMs)), pattern);
+  return format(toParkWallClock(input), pattern);
 }
 
 /** Returns the calendar date at the parks: "2027-07-16". */
 export function getParkDate(input: DateInput): string {
-  return formatParkTime(input, 'yyyy-MM-dd');
+  return toParkWallClock(input).toISOString().slice(0, 10);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme/colors';
-import { MAX_NAME_LENGTH } from '../../utils/validation';
 import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+
+const MAX_SEARCH_LENGTH = 120;
 
 interface SearchFieldProps {
   /** The placeholder, also read by screen readers. */
@@ -31,7 +32,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="min-h-touch min-w-0 flex-1 px-2 font-regular text-[16px] text-foreground"
       />

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Tone, TONES } from '../../theme/tones';
+import { formatCount } from '../../utils/text';
 import { AppText } from './AppText';
 
 export interface Stat {
@@ -44,7 +45,7 @@ export function StatStrip({ stats }: { stats: Stat[] }) {
               maxFontSizeMultiplier={1.5}
               className="text-center"
             >
-              {value.toLocaleString('en-GB')}
+              {formatCount(value)}
             </AppText>
             <AppText
               variant="caption"

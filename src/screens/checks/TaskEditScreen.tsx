@@ -2,7 +2,6 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useCreateTaskMutation, useUpdateTaskMutation } from '../../api/generatedApi';
 import { AssetField } from '../../components/assets/AssetField';
 import { DateTimeField } from '../../components/form/DateTimeField';
@@ -14,21 +13,10 @@ import { AssigneeField } from '../../components/team/AssigneeField';
 import { usePark } from '../../hooks/useMembership';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
-import { t as translate } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../utils/changes';
-import { MODULE_KEYS } from '../../utils/modules';
 import { showSuccessToast } from '../../utils/toast';
-import { createRequiredTextSchema } from '../../utils/validation';
-
-const schema = z.object({
-  parkId: z.string(translate('tasks.edit.parkMissing')),
-  title: createRequiredTextSchema(translate('tasks.edit.titleMissing')),
-  moduleKey: z.enum(MODULE_KEYS),
-  dueAt: z.string(),
-  assetId: z.string().nullable(),
-  assigneeId: z.string().nullable(),
-});
+import { taskSchema } from './taskSchema';
 
 /** Returns the first whole hour that is at least two hours after `now`. */
 function getDefaultDueAt(now: Date): string {
@@ -44,7 +32,7 @@ export function TaskEditScreen({ route: { params }, navigation }: ScreenProps<'T
   const task = 'task' in params ? params.task : undefined;
   const scope = 'task' in params ? params.task : params;
   const form = useZodForm({
-    schema,
+    schema: taskSchema,
     defaultValues: {
       parkId: scope.parkId,
       moduleKey: scope.moduleKey ?? 'maintenance',

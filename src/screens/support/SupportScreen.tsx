@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { z } from 'zod';
 import { useCreateSupportTicketMutation } from '../../api/generatedApi';
 import { ConnectionNotice } from '../../components/common/ConnectionNotice';
 import { Screen } from '../../components/common/Screen';
@@ -15,26 +15,21 @@ import { DeviceDetails } from '../../components/support/DeviceDetails';
 import { TicketHistory } from '../../components/support/TicketHistory';
 import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useZodForm } from '../../hooks/useZodForm';
-import { t } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { showSuccessToast } from '../../utils/toast';
-import { createRequiredTextSchema, MAX_LONG_TEXT_LENGTH } from '../../utils/validation';
-
-const schema = z.object({
-  subject: createRequiredTextSchema(t('support.form.subjectRequired')),
-  message: createRequiredTextSchema(t('support.form.messageRequired'), MAX_LONG_TEXT_LENGTH),
-});
+import { ticketSchema, type TicketValues } from './ticketSchema';
 
 export function SupportScreen() {
+  const { t } = useTranslation();
   const { deviceInfo } = useServices();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [createTicket] = useCreateSupportTicketMutation();
   const [sentTicketId, setSentTicketId] = useState<string>();
-  const sendRequest = useIdempotentRequest((values: z.output<typeof schema>, clientId) =>
+  const sendRequest = useIdempotentRequest((values: TicketValues, clientId) =>
     createTicket({ body: { ...values, device: deviceInfo, clientId } }).unwrap(),
   );
   const form = useZodForm({
-    schema,
+    schema: ticketSchema,
     defaultValues: { subject: '', message: '' },
     async onSubmit(values) {
       const ticket = await sendRequest(values);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { LocalTask } from '../../../sync/parkWork/localTasks';
 import { ListRow } from '../../common/ListRow';
 import { ModuleIllustration } from '../../illustrations/ModuleIllustration';
@@ -13,7 +14,7 @@ interface TaskRowProps extends TaskRowOptions {
   onPress?(): void;
 }
 
-export function TaskRow({ task, title = task.title, onPress, ...options }: TaskRowProps) {
+export const TaskRow = memo(({ task, title = task.title, onPress, ...options }: TaskRowProps) => {
   const openTask = useOpenTask();
   const subtitle = useTaskSubtitle(task, options);
   return (
@@ -25,4 +26,4 @@ export function TaskRow({ task, title = task.title, onPress, ...options }: TaskR
       onPress={onPress ?? (() => openTask(task))}
     />
   );
-}
+});
