@@ -16,12 +16,18 @@ const UNTRANSPILED_PACKAGES = [
 
 const ESBUILD_PACKAGES = ['@react-navigation', 'react-native-reanimated', 'react-native-svg'];
 
+const SCREEN_FILES = './src/screens/**/*Screen.tsx';
+
 /** @type {import('jest').Config} */
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/jest', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{js,ts,tsx}'],
+  // With --coverage, the run fails for each screen that no test has rendered.
+  collectCoverageFrom: [SCREEN_FILES],
+  coverageThreshold: { [SCREEN_FILES]: { functions: 1 } },
+  coverageReporters: ['none'],
   testTimeout: 60_000,
   fakeTimers: {
     enableGlobally: true,

@@ -49,9 +49,9 @@ function checkBundle(bundlePath) {
 
 function compileBytecode(bundlePath, bytecodePath) {
   const hermesc = resolvePackageFile('hermes-compiler', 'hermesc', HERMESC_PATHS[process.platform]);
-  execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  // The flags of the Gradle and Xcode release builds.
+  const flags = ['-O', '-output-source-map', '-w', '-emit-binary'];
+  execFileSync(hermesc, [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
 }
 
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
