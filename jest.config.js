@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@formatjs',
   '@notifee',
   '@reduxjs',
   '@shopify/flash-list',
