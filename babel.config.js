@@ -3,8 +3,6 @@ module.exports = {
   plugins: [
     // Required by zod.
     '@babel/plugin-transform-export-namespace-from',
-    // Required by the FormatJS polyfills.
-    '@babel/plugin-transform-class-static-block',
     './scripts/inlineApiUrl.js',
   ],
 };
