@@ -4,7 +4,7 @@ import { extractPdfPages } from '../server/test/support/pdfText';
 import { navigateFromMore, pressButtons } from './support/buttons';
 import { scheduleWaterTest } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { openAsset } from './support/moduleNavigation';
+import { openModule } from './support/moduleNavigation';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -39,8 +39,8 @@ test('a manager shares three months of one asset, with its failed reading and mi
   const [, day, month, year] = dueAt.toUTCString().split(' ');
 
   await phone.openApp(manager);
-  await openAsset(page, 'Pools', 'Hot tub 41');
-  await pressButtons(page, 'More actions', 'Create a report');
+  await openModule(page, 'Pools', 'Assets');
+  await pressButtons(page, /^Hot tub 41/, 'More actions', 'Create a report');
   await page.getByRole('radio', { name: '3 months' }).click();
   await pressButtons(page, 'Preview PDF report');
   await expect(page.getByAltText('Page 1')).toBeVisible();

@@ -149,7 +149,7 @@ describe('report', () => {
     await skipTask(tasks[1]);
     clock.advanceBy({ days: 2, hours: 2 });
 
-    expect(await getReportText({ startsOn: '2027-07-15' })).toContain('Jul 2027 – 16 S M All done');
+    expect(await getReportText({ startsOn: '2027-07-15' })).toContain('Jul 2027 – 16 S M Done');
   });
 
   it('explains the gap left by an asset that was taken out of service', async () => {

@@ -14,7 +14,7 @@ const LEGEND_STRIDE = 80;
 
 /** `symbol` replaces the day's number, so that the calendar also reads in black and white. */
 const DAY_STATES = {
-  done: { label: 'All done', symbol: '', fill: '#C6F1DD', color: TONES.success.text },
+  done: { label: 'Done', symbol: '', fill: '#C6F1DD', color: TONES.success.text },
   missed: { label: 'Missed', symbol: 'M', fill: TONES.danger.text, color: COLORS.onBrand },
   failed: { label: 'Failed', symbol: 'F', fill: '#FCC9C9', color: TONES.danger.text },
   skipped: { label: 'Skipped', symbol: 'S', fill: '#FFDFB3', color: TONES.warning.text },
