@@ -9,15 +9,20 @@ CREATE FUNCTION get_expiry_status(expires_on date, today date) RETURNS text LANG
   END;
 
 -- Removes accents, quotation marks and hyphens. The letters in `translate` have no decomposition.
+-- ASCII text skips the two slowest steps.
 CREATE FUNCTION to_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
-  RETURN translate(
-    regexp_replace(normalize(source, NFD), '[\u0300-\u036f''‘’"“”–-]', '', 'g'),
-    'łŁøØđĐ', 'lLoOdD');
+  RETURN regexp_replace(
+    CASE WHEN octet_length(source) = length(source) THEN source
+      ELSE translate(normalize(source, NFD), 'łŁøØđĐ', 'lLoOdD') END,
+    '[\u0300-\u036f''‘’"“”–-]', '', 'g');
 
 -- True if `source` holds every word of the "%…%" `pattern`, in any order and letter case.
+-- Without `coalesce` the planner expects no match, and tests every row before it takes a page.
 CREATE FUNCTION matches_search(source text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
-  RETURN to_search_text(source)
-    ILIKE ALL (string_to_array(to_search_text(regexp_replace(pattern, '[\s–-]+', '% %', 'g')), ' '));
+  RETURN coalesce(
+    to_search_text(source) ILIKE ALL (
+      string_to_array(to_search_text(regexp_replace(pattern, '[\s–-]+', '% %', 'g')), ' ')),
+    false);
 
 CREATE TABLE documents (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

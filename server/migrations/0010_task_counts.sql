@@ -23,7 +23,9 @@ CREATE INDEX task_counts_by_day ON task_counts (park_id, due_on)
   INCLUDE (open_count, alerted_count, skipped_count, done_count, late_count, failed_count)
   WHERE module_key = 'all';
 
-CREATE INDEX tasks_awaiting_alert_by_park ON tasks (park_id, due_at)
+-- Covering, because an index-only scan discards the entries of finished tasks and a bitmap scan
+-- reads them until the next vacuum.
+CREATE INDEX tasks_awaiting_alert_by_park ON tasks (park_id, due_at) INCLUDE (module_key, due_on)
   WHERE status = 'open' AND NOT is_overdue_alert_sent;
 
 -- The rollup at the time `now`. A key can have several rows, so readers always sum. An overdue task

@@ -31,6 +31,14 @@ async function getUnreadCount(user) {
 }
 
 describe('GET /notifications', () => {
+  it('stops counting unread items at 100', async () => {
+    const user = await createUserFixture();
+
+    await Promise.all(Array.from({ length: 101 }, () => notifyUser(user)));
+
+    expect(await getUnreadCount(user)).toBe(100);
+  });
+
   it('pages newest first, and counts the unread items of every page', async () => {
     const user = await createUserFixture();
     await notifyUser(user, { title: 'Older' });

@@ -1,3 +1,4 @@
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { queryRows } from '../../db/query.js';
 import { toPage } from '../../http/pagination.js';
 import { getParkDate } from '../../utils/time.js';
@@ -25,20 +26,28 @@ const SELECT_COUNTS = `
 const SORT_KEY = `coalesce(expires_on, 'infinity'), sort_title`;
 
 /** Reads the modules $6 in order. The cursor ($8 to $10) lies in the first of them. */
-const SELECT_PAGE = `
-  WITH page AS (
-    SELECT module_documents.*, module_index
-    FROM unnest($6::text[]) WITH ORDINALITY AS modules (listed_module_key, module_index), LATERAL (
+function buildPageSql(parkCount: number, rowCount: number): string {
+  const modulePageSql = buildParkPageSql({
+    parks: 'unnest($1::uuid[]) AS parks (id)',
+    parkCount,
+    parkRows: `
       SELECT * FROM current_documents
-      WHERE park_id = ANY ($1) AND module_key = listed_module_key AND ${MATCHES_FILTERS}
+      WHERE park_id = parks.id AND module_key = listed_module_key AND ${MATCHES_FILTERS}
         AND ($7::text IS NULL OR get_expiry_status(expires_on, $2) = $7)
         AND ($10::uuid IS NULL OR module_index > 1
-          OR (${SORT_KEY}, id) > (coalesce($8::date, 'infinity'), to_natural_sort_key($9), $10))
-      ORDER BY ${SORT_KEY}, id LIMIT $11
-    ) AS module_documents
-    ORDER BY module_index, ${SORT_KEY}, id LIMIT $11
-  ) ${selectDocuments('page')}
-  ORDER BY module_index, ${SORT_KEY}, document.id`;
+          OR (${SORT_KEY}, id) > (coalesce($8::date, 'infinity'), to_natural_sort_key($9), $10))`,
+    order: `${SORT_KEY}, id`,
+    rowCount,
+  });
+  return `
+    WITH page AS (
+      SELECT module_documents.*, module_index
+      FROM unnest($6::text[]) WITH ORDINALITY AS modules (listed_module_key, module_index),
+        LATERAL (${modulePageSql}) AS module_documents
+      ORDER BY module_index, ${SORT_KEY}, id LIMIT ${rowCount}
+    ) ${selectDocuments('page')}
+    ORDER BY module_index, ${SORT_KEY}, document.id`;
+}
 
 /** Modules with an expired document come first, then those with one expiring. */
 function orderModules(counts: ModuleCount[]): ModuleKey[] {
@@ -63,14 +72,13 @@ export async function listDocuments({ db, actor, now }: ActorContext, query: Doc
     const { moduleKey } = cursor.sortKey;
     moduleKeys = [moduleKey, ...moduleKeys.slice(moduleKeys.indexOf(moduleKey) + 1)];
   }
-  const rows = await queryRows<Document>(db, SELECT_PAGE, [
+  const rows = await queryRows<Document>(db, buildPageSql(parkIds.length, limit + 1), [
     ...filterValues,
     moduleKeys,
     query.expiryStatus,
     cursor?.sortKey.expiresOn,
     cursor?.sortKey.title,
     cursor?.id,
-    limit + 1,
   ]);
   return {
     ...toPage(rows, limit, ({ moduleKey, expiresOn, title }) => ({ moduleKey, expiresOn, title })),

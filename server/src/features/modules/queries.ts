@@ -1,4 +1,4 @@
-import { type Database, queryRows } from '../../db/query.js';
+import { type Database, prepareStatement, queryRows } from '../../db/query.js';
 import { getParkDate } from '../../utils/time.js';
 import { MODULE_KEYS } from './moduleKeys.js';
 import type { ModuleSummary } from './schemas.js';
@@ -7,7 +7,7 @@ import type { ModuleSummary } from './schemas.js';
 export function listModuleCounts(db: Database, parkIds: string[], now: Date) {
   return queryRows<Omit<ModuleSummary, 'name'>>(
     db,
-    `SELECT module_key AS key, coalesce(overdue_count, 0) AS overdue_count,
+    prepareStatement(`SELECT module_key AS key, coalesce(overdue_count, 0) AS overdue_count,
        coalesce(due_today_count, 0) AS due_today_count, coalesce(schedule, 'none') AS schedule
      FROM unnest($2::text[]) WITH ORDINALITY AS modules (module_key, position)
      LEFT JOIN (
@@ -28,7 +28,7 @@ export function listModuleCounts(db: Database, parkIds: string[], now: Date) {
        WHERE park_id = ANY ($1) AND deleted_at IS NULL
        GROUP BY module_key
      ) AS templates USING (module_key)
-     ORDER BY position`,
+     ORDER BY position`),
     [parkIds, MODULE_KEYS, now, getParkDate(now)],
   );
 }
