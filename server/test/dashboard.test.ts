@@ -92,6 +92,13 @@ describe('the park summaries', () => {
     expect((await getParkSummary()).openIncidentCount).toBe(expectedCount);
   });
 
+  it('name the counted incidents that the caller reported', async () => {
+    const { clientId } = await postIncident(staff, { parkId: park.id });
+    await postIncident(manager, { parkId: park.id });
+
+    expect((await getParkSummary()).ownIncidentClientIds).toEqual([clientId]);
+  });
+
   it.each([
     ['2027-07-15', 1, 0],
     ['2027-07-16', 0, 1],

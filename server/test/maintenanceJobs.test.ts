@@ -15,12 +15,12 @@ import { clock } from './support/testServer.js';
 
 const JOBS_PATH = '/maintenance-jobs';
 
-async function postCheckRecord(manager, parkId) {
+async function postCheckRecord(manager, parkId, clientId = randomUUID()) {
   const { body: task } = await manager.client
     .post('/tasks')
     .send({ parkId, moduleKey: 'fire', title: 'Test the alarm', dueAt: clock.now })
     .expect(201);
-  const body = { taskId: task.id, clientId: randomUUID(), answers: [] };
+  const body = { taskId: task.id, clientId, answers: [] };
   return (await manager.client.post('/check-records').send(body).expect(201)).body;
 }
 
@@ -82,6 +82,17 @@ describe('raising', () => {
     const { job } = await createJobFixture({ sourceRecordClientId: randomUUID() });
 
     expect(job.sourceRecordId).toBeNull();
+  });
+
+  it('links a job when its check record arrives later', async () => {
+    const { manager, park } = await createOrganisationFixture();
+    const clientId = randomUUID();
+    const job = await postJob(manager, { sourceRecordClientId: clientId });
+
+    const record = await postCheckRecord(manager, park.id, clientId);
+
+    const { body } = await manager.client.get(`${JOBS_PATH}/${job.id}`);
+    expect(body.sourceRecordId).toBe(record.id);
   });
 
   it('lists the jobs that an incident raised', async () => {

@@ -116,4 +116,31 @@ describe('scenario 14: a template is edited while a phone is offline with its ta
     expect(record).toMatchObject({ templateVersion: 1, failedCount: 0 });
     expect(task).toMatchObject({ status: 'done', completedRecordId: record.id });
   });
+
+  describe('when the edit adds an earlier due time', () => {
+    async function postRecord(taskIndex) {
+      const { park, manager, staff } = await createOrganisationFixture();
+      const { template, tasks } = await createTemplateFixture(manager.client, {
+        parkId: park.id,
+        items,
+        dueTimes: ['18:00'],
+      });
+      const edit = { dueTimes: ['12:00', '18:00'] };
+      await manager.client.patch(`/check-templates/${template.id}`).send(edit).expect(200);
+      return staff.client.post('/check-records').send({
+        clientId: randomUUID(),
+        taskId: tasks[taskIndex].id,
+        templateVersion: 1,
+        answers: [{ itemId: 'ph', value: 7.2 }],
+      });
+    }
+
+    it('accepts today’s task, which was available when it was answered', async () => {
+      expect((await postRecord(0)).status).toBe(201);
+    });
+
+    it('still refuses tomorrow’s task', async () => {
+      expect((await postRecord(1)).body.fieldErrors).toHaveProperty('completedAt');
+    });
+  });
 });

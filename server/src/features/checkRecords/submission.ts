@@ -6,6 +6,7 @@ import { requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { formatDateAtTime, requireNotCompleted } from '../tasks/messages.js';
+import { getStartOfDay } from '../tasks/periods.js';
 import type { Task } from '../tasks/schemas.js';
 import { evaluateAnswers } from './evaluation.js';
 import type { CreateCheckRecordBody } from './schemas.js';
@@ -24,8 +25,14 @@ function createVersionError() {
   return createFieldError('templateVersion', 'This version of the check doesn’t exist.');
 }
 
+/** An edit that adds a due time moves `availableAt` later, which an offline phone cannot know. */
+function getAvailableAt(task: Task, answeredVersion: number | undefined): Date {
+  const wasEdited = answeredVersion !== undefined && answeredVersion < (task.templateVersion ?? 0);
+  return wasEdited ? min([task.availableAt, getStartOfDay(task.dueAt, 0)]) : task.availableAt;
+}
+
 /** The skew allowance is for a slow phone clock. It never admits a task before `availableAt`. */
-function requireAvailable({ availableAt }: Task, completedAt: Date, now: Date): void {
+function requireAvailable(availableAt: Date, completedAt: Date, now: Date): void {
   if (min([now, completedAt.getTime() + MAX_CLOCK_SKEW_MS]) < availableAt) {
     throw createFieldError(
       'completedAt',
@@ -46,7 +53,7 @@ async function resolveTaskChecklist(
   }
   if (!isExtra) {
     requireNotCompleted(task);
-    requireAvailable(task, completedAt, context.now);
+    requireAvailable(getAvailableAt(task, templateVersion), completedAt, context.now);
   }
   return {
     ...task,

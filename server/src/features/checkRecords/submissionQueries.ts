@@ -63,7 +63,10 @@ export async function isAssetOfPark(db: Database, assetId: string, parkId: strin
   return rowCount === 1;
 }
 
-/** Inserts `record` and completes its task. Returns undefined if `clientId` is a repeat. */
+/**
+ * Inserts `record`, completes its task and links any job from it that arrived first. Returns
+ * undefined if `clientId` is a repeat.
+ */
 export function insertCheckRecord({ db, actor, now }: ActorContext, record: NewCheckRecord) {
   return queryOptionalRow<CheckRecord>(
     db,
@@ -80,6 +83,11 @@ export function insertCheckRecord({ db, actor, now }: ActorContext, record: NewC
          completed_by_name = records.completed_by_name, has_failed = records.failed_count > 0,
          skip_reason = NULL, skipped_by = NULL, skipped_by_name = NULL, skipped_at = NULL
        FROM records WHERE tasks.id = records.task_id
+     ), linked_jobs AS (
+       UPDATE maintenance_jobs AS jobs SET source_record_id = records.id
+       FROM records
+       WHERE source_record_client_id = $15 AND source_record_id IS NULL
+         AND (jobs.created_by, jobs.park_id) = (records.completed_by, records.park_id)
      )
      SELECT ${RECORD_COLUMNS} FROM records`),
     [

@@ -1,4 +1,5 @@
-import { type Database, prepareStatement, queryRows } from '../../db/query.js';
+import { prepareStatement, queryRows } from '../../db/query.js';
+import type { ActorContext } from '../auth/actor.js';
 import { selectOverdueCount } from '../compliance/queries.js';
 import { getComplianceWindow } from '../compliance/window.js';
 
@@ -21,21 +22,20 @@ export interface ParkCounts {
   overdueCount: number;
   dueTodayCount: number;
   openIncidentCount: number;
+  ownIncidentClientIds: string[];
   expiringDocumentCount: number;
   expiredDocumentCount: number;
   hasTemplates: boolean;
 }
 
-export function listParkCounts(db: Database, parkIds: string[], now: Date) {
+export function listParkCounts({ db, actor, now }: ActorContext, parkIds: string[]) {
   const { startsOn, endsOn: today } = getComplianceWindow(now);
   return queryRows<ParkCounts>(
     db,
     prepareStatement(`SELECT parks.id, parks.name, parks.postcode, days.day_rows, days.due_today_count,
        expiry.expiring_document_count, expiry.expired_document_count,
        (${selectOverdueCount('parks.id', '$4')}) AS overdue_count,
-       (SELECT count(*) FROM incidents
-        WHERE park_id = parks.id AND status <> 'closed' AND deleted_at IS NULL)
-         AS open_incident_count,
+       open_incidents.open_incident_count, open_incidents.own_incident_client_ids,
        EXISTS (SELECT FROM check_templates WHERE park_id = parks.id AND deleted_at IS NULL)
          AS has_templates
      FROM parks,
@@ -49,6 +49,12 @@ export function listParkCounts(db: Database, parkIds: string[], now: Date) {
          WHERE park_id = parks.id AND module_key = 'all' AND due_on BETWEEN $2 AND $3
        ) AS days,
        LATERAL (
+         SELECT count(*) AS open_incident_count,
+           coalesce(json_agg(client_id) FILTER (WHERE reported_by = $6), '[]')
+             AS own_incident_client_ids
+         FROM incidents WHERE park_id = parks.id AND status <> 'closed' AND deleted_at IS NULL
+       ) AS open_incidents,
+       LATERAL (
          SELECT count(*) FILTER (WHERE expires_on >= $3) AS expiring_document_count,
            count(*) FILTER (WHERE expires_on < $3) AS expired_document_count
          FROM current_documents
@@ -56,6 +62,6 @@ export function listParkCounts(db: Database, parkIds: string[], now: Date) {
        ) AS expiry
      WHERE parks.id = ANY ($1)
      ORDER BY lower(parks.name), parks.id`),
-    [parkIds, startsOn, today, now, EXPIRING_SOON_DAYS],
+    [parkIds, startsOn, today, now, EXPIRING_SOON_DAYS, actor.userId],
   );
 }

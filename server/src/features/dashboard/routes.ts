@@ -16,8 +16,7 @@ export const dashboardRoutes = [
     access: 'member',
     query: parkScopeQuerySchema,
     response: dashboardSchema,
-    handler: ({ db, actor, query, now }) =>
-      getDashboard(db, resolveParkIds(actor, query.parkId), now),
+    handler: context => getDashboard(context, resolveParkIds(context.actor, context.query.parkId)),
   }),
 
   defineRoute({

@@ -17,6 +17,9 @@ const parkSummarySchema = z
     ...scoreWithTrendSchema.shape,
     ...openTaskCountsSchema.shape,
     openIncidentCount: z.number().meta({ description: 'Includes those being investigated.' }),
+    ownIncidentClientIds: z
+      .array(z.string())
+      .meta({ description: 'The clientId of each counted incident that the caller reported.' }),
     expiringDocumentCount: z.number(),
     expiredDocumentCount: z.number(),
     hasTemplates: z.boolean(),

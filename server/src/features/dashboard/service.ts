@@ -1,4 +1,4 @@
-import type { Database } from '../../db/query.js';
+import type { ActorContext } from '../auth/actor.js';
 import { calculateScore, compareWorstFirst, type ScoredCounts } from '../compliance/score.js';
 import { COMPLIANCE_WINDOW_DAYS } from '../compliance/window.js';
 import { listParkCounts, type ParkCounts } from './queries.js';
@@ -30,8 +30,8 @@ function toParkSummary(park: ParkCounts): ParkSummary {
   return { ...park, ...calculateScoreWithTrend(toDayCounts(park)) };
 }
 
-export async function getDashboard(db: Database, parkIds: string[], now: Date): Promise<Dashboard> {
-  const parks = await listParkCounts(db, parkIds, now);
+export async function getDashboard(context: ActorContext, parkIds: string[]): Promise<Dashboard> {
+  const parks = await listParkCounts(context, parkIds);
   return {
     parks: parks.map(toParkSummary).sort(compareWorstFirst),
     ...calculateScoreWithTrend(parks.flatMap(toDayCounts)),

@@ -83,9 +83,10 @@ export function insertJob({ db, actor, now }: ActorContext, body: CreateJobBody,
     db,
     `INSERT INTO maintenance_jobs AS jobs (park_id, created_by, created_by_name, client_id,
        created_at, module_key, title, description, priority, assignee_id, due_at, asset_id,
-       photo_ids, source_incident_id, source_record_id)
+       photo_ids, source_incident_id, source_record_id, source_record_client_id)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, coalesce($15::uuid, (
-       SELECT id FROM check_records WHERE completed_by = $2 AND client_id = $16 AND park_id = $1)))
+       SELECT id FROM check_records WHERE completed_by = $2 AND client_id = $16 AND park_id = $1)),
+       $16)
      ON CONFLICT (created_by, client_id) DO NOTHING
      RETURNING ${JOB_COLUMNS}`,
     [

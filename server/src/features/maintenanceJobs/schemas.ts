@@ -74,7 +74,7 @@ export const createJobBodySchema = optionalFieldsSchema
     sourceRecordId: idSchema.nullish(),
     sourceRecordClientId: idSchema
       .optional()
-      .describe('The clientId of one of the caller’s check records. If unknown, it is ignored.'),
+      .describe('The clientId of one of the caller’s check records, which may arrive later.'),
     sourceIncidentId: idSchema.nullish(),
   })
   .meta({ id: 'CreateMaintenanceJobBody' });
