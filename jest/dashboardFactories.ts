@@ -14,6 +14,7 @@ export function buildParkSummary(overrides = {}) {
     overdueCount: 2,
     dueTodayCount: 11,
     openIncidentCount: 1,
+    ownIncidentClientIds: [],
     expiringDocumentCount: 3,
     expiredDocumentCount: 1,
     hasTemplates: true,

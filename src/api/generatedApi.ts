@@ -2232,6 +2232,8 @@ export type ParkSummary = {
   dueTodayCount: number;
   /** Includes those being investigated. */
   openIncidentCount: number;
+  /** The clientId of each counted incident that the caller reported. */
+  ownIncidentClientIds: string[];
   expiringDocumentCount: number;
   expiredDocumentCount: number;
   hasTemplates: boolean;
@@ -2689,7 +2691,7 @@ export type CreateMaintenanceJobBody = {
   title: string;
   clientId?: string;
   sourceRecordId?: string | null;
-  /** The clientId of one of the caller’s check records. If unknown, it is ignored. */
+  /** The clientId of one of the caller’s check records, which may arrive later. */
   sourceRecordClientId?: string;
   sourceIncidentId?: string | null;
 };

@@ -16,11 +16,15 @@ export function useCountQuery<Data, Args>(
   const getOutboxCounts = useOutboxCounts(query.fetchedAt);
   const now = useNow();
   const responseAgeMs = Date.now() - (query.fetchedAt ?? 0);
+  // The response may already reflect these. Held tasks match by id, so they cannot count twice.
+  const { closedOverdueCount, closedDueTodayCount } = getOutboxCounts();
+  const hasClosedTasks = closedOverdueCount + closedDueTodayCount > 0;
   return {
     query,
     now,
     getOutboxCounts,
     /** True if the tasks held on the phone give better counts than the response, if there is one. */
-    isOutdated: responseAgeMs > MAX_RESPONSE_AGE_MS && !isAccessError(query.error),
+    isOutdated:
+      (hasClosedTasks || responseAgeMs > MAX_RESPONSE_AGE_MS) && !isAccessError(query.error),
   };
 }

@@ -23,7 +23,10 @@ export function useDashboard(): QueryResult<Dashboard> {
   }
 
   function applyLocalCounts(park: ParkSummary): ParkSummary {
-    const outboxCounts = getOutboxCounts({ parkId: park.id });
+    const outboxCounts = getOutboxCounts({
+      parkId: park.id,
+      countedClientIds: park.ownIncidentClientIds,
+    });
     const heldCounts = isOutdated ? countHeldTasks(park.id) : undefined;
     const localPark = {
       ...park,

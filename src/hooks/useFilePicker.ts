@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../api/errors';
 import { t } from '../i18n';
@@ -26,6 +26,11 @@ export function useFilePicker({ onPicked, maxCount = 1 }: FilePickerOptions) {
   const { photoPicker, documentPicker, outboxStorage, openSettings } = useServices();
   const [deniedSource, setDeniedSource] = useState<FileSource>();
   const [errorMessage, setErrorMessage] = useState<string>();
+  // The form stays usable while the OS prepares the files, so its values may have changed by then.
+  const latestOnPicked = useRef(onPicked);
+  useEffect(() => {
+    latestOnPicked.current = onPicked;
+  });
 
   /** The OS may kill the app while another is in front, so pending draft writes finish first. */
   async function leaveApp<Result>(launch: () => Promise<Result>): Promise<Result> {
@@ -53,7 +58,7 @@ export function useFilePicker({ onPicked, maxCount = 1 }: FilePickerOptions) {
       }
     }
     if (files.length > 0) {
-      onPicked(files);
+      latestOnPicked.current(files);
     }
   }
 

@@ -21,12 +21,17 @@ it.each([
 
 it.each([
   ['a refused item', { status: 'refused' }],
+  ['an item that the server has counted', { clientId: 'counted' }],
   ['another park', { parkId: 'park-2' }],
   ['another module', { moduleKey: 'fire' }],
 ])('ignores %s', (_description, overrides) => {
-  const items = [buildItem('job', {}), buildItem('job', overrides)];
+  const items = [buildItem('incident', {}), buildItem('incident', overrides)];
 
-  const counts = countItems(items, COUNTED_AT, { parkId: 'park-1', moduleKey: 'pool_hottub' });
+  const counts = countItems(items, COUNTED_AT, {
+    parkId: 'park-1',
+    moduleKey: 'pool_hottub',
+    countedClientIds: ['counted'],
+  });
 
-  expect(counts.jobCount).toBe(1);
+  expect(counts.incidentCount).toBe(1);
 });

@@ -6,6 +6,8 @@ import type { OutboxItem } from './types';
 export interface CountScope {
   parkId?: string;
   moduleKey?: ModuleKey;
+  /** Items that the server has counted, although their acknowledgement may not have arrived. */
+  countedClientIds?: string[];
 }
 
 export interface OutboxCounts {
@@ -14,7 +16,6 @@ export interface OutboxCounts {
   /** Tasks completed or skipped on this phone that the server counted as due later that day. */
   closedDueTodayCount: number;
   incidentCount: number;
-  jobCount: number;
 }
 
 function getClosedTask(item: OutboxItem): Task | undefined {
@@ -25,22 +26,22 @@ function getClosedTask(item: OutboxItem): Task | undefined {
 export function countItems(
   items: OutboxItem[],
   countedAt: number,
-  { parkId, moduleKey }: CountScope,
+  { parkId, moduleKey, countedClientIds = [] }: CountScope,
 ): OutboxCounts {
-  const countedItems = items.filter(
+  const uncountedItems = items.filter(
     item =>
       item.status !== 'refused' &&
+      !countedClientIds.includes(item.clientId) &&
       (!parkId || item.parkId === parkId) &&
       (!moduleKey || item.moduleKey === moduleKey),
   );
   const dayEnd = getParkInstant(addCalendarDays(getParkDate(countedAt), 1)).getTime();
-  const dueTimes = countedItems
+  const dueTimes = uncountedItems
     .flatMap(item => getClosedTask(item) ?? [])
     .map(task => Date.parse(task.dueAt));
   return {
     closedOverdueCount: dueTimes.filter(dueAt => dueAt < countedAt).length,
     closedDueTodayCount: dueTimes.filter(dueAt => dueAt >= countedAt && dueAt < dayEnd).length,
-    incidentCount: filterByKind(countedItems, 'incident').length,
-    jobCount: filterByKind(countedItems, 'job').length,
+    incidentCount: filterByKind(uncountedItems, 'incident').length,
   };
 }

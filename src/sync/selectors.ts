@@ -42,6 +42,14 @@ export function needsAttention(item: OutboxItem): boolean {
   return item.status === 'refused' || Boolean(item.missingPhotoCount);
 }
 
+/** True if only its task stops `item` from being stored, which no correction can change. */
+export function canKeepAsExtraRecord({ kind, refusal }: OutboxItem): boolean {
+  return (
+    kind === 'checkRecord' &&
+    (refusal?.code === 'task_already_completed' || refusal?.fieldErrors?.completedAt !== undefined)
+  );
+}
+
 export function filterByKind<Kind extends ItemKind>(items: OutboxItem[], kind: Kind) {
   return items.filter(item => item.kind === kind) as OutboxItem<Kind>[];
 }

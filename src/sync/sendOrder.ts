@@ -7,7 +7,7 @@ const BASE_RETRY_DELAY_MS = 2000;
 export const MAX_RETRY_DELAY_MS = 120_000;
 /** An incident keeps its priority over untried items for this many failures. */
 const INCIDENT_FAILURE_ALLOWANCE = 2;
-/** After this many failures of its source record, a job is sent without the link. */
+/** After this many failures of its source record, a job is sent ahead of it. */
 const MAX_SOURCE_FAILURE_COUNT = 6;
 
 /** Returns the delay after `failureCount` consecutive failures of one item. */

@@ -10,13 +10,14 @@ describe('parseNumber', () => {
     ['-0', 0],
     [' .5 ', 0.5],
     ['7.', 7],
-    ['1,200', 1200],
+    ['1,200.5', 1200.5],
+    ['1,200,000', 1200000],
     ['0,125', 0.125],
   ])('parses "%s" as %d', (text, expected) => {
     expect(parseNumber(text)).toBe(expected);
   });
 
-  it.each(['', '-', '.', '7.2.1', '7 2', '1e3', '0x10', 'high', '99999999999'])(
+  it.each(['', '-', '.', '7.2.1', '7,125', '−1,200', '7 2', '1e3', '0x10', 'high', '99999999999'])(
     'rejects "%s"',
     text => {
       expect(parseNumber(text)).toBeUndefined();

@@ -3,17 +3,30 @@ const MAX_MAGNITUDE = 1e9;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+
+function normaliseSign(text: string): string {
+  return text.trim().replace(/^[-−–—]\s*/, '-');
+}
+
+/** Returns both readings of a comma that could group thousands or start decimals, as in "1,200". */
+export function getAmbiguousReadings(text: string) {
+  const signedText = normaliseSign(text);
+  return AMBIGUOUS_COMMA_PATTERN.test(signedText)
+    ? { whole: signedText.replace(',', ''), decimal: signedText.replace(',', '.') }
+    : undefined;
+}
 
 /**
- * Parses a number as typed, or returns undefined. A comma is a decimal separator ("7,9") unless it
- * groups thousands ("1,200"). Any dash is a minus sign.
+ * Parses a number as typed, or returns undefined if it is invalid or ambiguous. A comma separates
+ * decimals ("7,9") or groups thousands ("1,200.5"). Any dash is a minus sign.
  */
 export function parseNumber(text: string): number | undefined {
-  const signedText = text.trim().replace(/^[-−–—]\s*/, '-');
+  const signedText = normaliseSign(text);
   const ungroupedText = THOUSANDS_PATTERN.test(signedText)
     ? signedText.replace(/,/g, '')
     : signedText;
-  if (!DECIMAL_PATTERN.test(ungroupedText)) {
+  if (getAmbiguousReadings(text) || !DECIMAL_PATTERN.test(ungroupedText)) {
     return undefined;
   }
   // Adding zero turns -0 into 0.

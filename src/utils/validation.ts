@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { t } from '../i18n';
+import { getAmbiguousReadings } from './numbers';
 
 // The server's limits.
 export const MAX_NAME_LENGTH = 120;
 export const MAX_LONG_TEXT_LENGTH = 5000;
+export const MAX_PHOTO_COUNT = 20;
 
 export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
   return z.string().trim().max(maxLength, t('common.validation.tooLong', { maxLength }));
@@ -11,6 +13,14 @@ export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
 
 export function createRequiredTextSchema(requiredMessage: string, maxLength = MAX_NAME_LENGTH) {
   return createTextSchema(maxLength).min(1, requiredMessage);
+}
+
+/** Returns the message for `text` that `parseNumber` rejects. */
+export function getNumberError(text: string): string {
+  const readings = getAmbiguousReadings(text);
+  return readings
+    ? t('common.validation.ambiguousNumber', readings)
+    : t('common.validation.number');
 }
 
 export const emailSchema = z

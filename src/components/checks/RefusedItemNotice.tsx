@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { keepAsExtraRecord } from '../../sync/outboxActions';
 import type { TaskOutboxItem } from '../../sync/parkWork/localTasks';
+import { canKeepAsExtraRecord } from '../../sync/selectors';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
@@ -16,10 +17,9 @@ export function RefusedItemNotice({ item }: { item: TaskOutboxItem | undefined }
   if (!item?.refusal) {
     return null;
   }
-  const action =
-    item.kind === 'checkRecord' && item.refusal.code === 'task_already_completed'
-      ? { label: t('checks.refusal.keepAsExtra'), onPress: () => keepAction.run(item.clientId) }
-      : { label: t('checks.refusal.review'), onPress: () => navigation.navigate('Sync') };
+  const action = canKeepAsExtraRecord(item)
+    ? { label: t('sync.actions.keepAsExtra'), onPress: () => keepAction.run(item.clientId) }
+    : { label: t('checks.refusal.review'), onPress: () => navigation.navigate('Sync') };
   return (
     <>
       <Notice tone="danger" title={t('checks.refusal.title')} message={item.refusal.message} />

@@ -3,14 +3,11 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DraftController, useIsDraftSaved } from '../../hooks/useDraft';
 import { usePark } from '../../hooks/useMembership';
-import { useSheet } from '../../hooks/useSheet';
 import type { FormSubmission } from '../../hooks/useZodForm';
 import { joinDetails } from '../../utils/text';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { RefusalNotice } from '../sync/RefusalNotice';
+import { DraftNotice } from './DraftNotice';
 import { FormBody } from './FormBody';
 import { SubmitButton } from './SubmitButton';
 
@@ -36,7 +33,6 @@ export function DraftFormScreen({
   const route = useRoute();
   const park = usePark(parkId);
   const isSaved = useIsDraftSaved(draft);
-  const restartSheet = useSheet();
   const subtitle = joinDetails(park?.name, isSaved && t('common.draft.saved'));
 
   function openBlankForm() {
@@ -50,26 +46,9 @@ export function DraftFormScreen({
       header={<ScreenHeader exit="close" title={title} subtitle={subtitle} />}
     >
       <FormBody footer={<SubmitButton form={form} label={submitLabel} />}>
-        <RefusalNotice draft={draft} />
-        {draft.initialValues !== undefined && !draft.correctedItem && (
-          <Notice
-            icon="history"
-            message={t('common.draft.restored')}
-            action={{ label: t('common.draft.restart'), onPress: restartSheet.open }}
-          />
-        )}
+        <DraftNotice draft={draft} onRestart={openBlankForm} />
         {children}
       </FormBody>
-      <ConfirmSheet
-        sheet={restartSheet}
-        title={t('common.draft.restartTitle')}
-        message={t('common.draft.restartMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        needsConnection={false}
-        onConfirm={draft.discard}
-        onConfirmed={openBlankForm}
-      />
     </Screen>
   );
 }

@@ -60,6 +60,7 @@ export function IncidentFields({ control }: { control: Control<IncidentValues> }
         name="actions"
         label={t('incidents.fields.actions')}
         placeholder={t('incidents.fields.actionsPlaceholder')}
+        hint={t('incidents.fields.publicHint')}
         isOptional
         multiline
       />

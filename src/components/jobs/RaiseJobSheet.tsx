@@ -11,21 +11,12 @@ interface RaiseJobSheetProps {
   subtitle: string;
   /** Read each time the sheet opens. */
   prefill: JobPrefill;
-  /** Runs once the sheet has gone, whether or not a job was raised. */
-  onDone?(): void;
 }
 
 /** Offers a job whose fields are filled in from a failed check or an incident. */
-export function RaiseJobSheet({ sheet, subtitle, prefill, onDone }: RaiseJobSheetProps) {
+export function RaiseJobSheet({ sheet, subtitle, prefill }: RaiseJobSheetProps) {
   const { t } = useTranslation();
-  const dismissSheet = () => sheet.closeThen(() => onDone?.());
-
-  function confirmJob() {
-    sheet.closeThen(() => {
-      showSuccessToast(t('jobs.form.saved'));
-      onDone?.();
-    });
-  }
+  const confirmJob = () => sheet.closeThen(() => showSuccessToast(t('jobs.form.saved')));
 
   return (
     <Sheet
@@ -34,9 +25,8 @@ export function RaiseJobSheet({ sheet, subtitle, prefill, onDone }: RaiseJobShee
       subtitle={subtitle}
       leading={<IconTile icon="alert-circle-outline" tone="danger" />}
       isScrollable={false}
-      onDismiss={dismissSheet}
     >
-      <RaiseJobForm prefill={prefill} onRaised={confirmJob} onDeclined={dismissSheet} />
+      <RaiseJobForm prefill={prefill} onRaised={confirmJob} onDeclined={sheet.close} />
     </Sheet>
   );
 }

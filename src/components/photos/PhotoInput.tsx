@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFilePicker } from '../../hooks/useFilePicker';
+import { MAX_PHOTO_COUNT } from '../../utils/validation';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { PhotoGallery } from './PhotoGallery';
 import { PickerNotice } from './PickerNotice';
-
-/** The server's limit for one record. */
-const MAX_PHOTO_COUNT = 20;
 
 interface PhotoInputProps {
   /** Server file ids or staged names. */
@@ -38,6 +36,7 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
             variant="muted"
             icon="camera-outline"
             label={t('photos.take')}
+            isBusy={picker.isBusy}
             onPress={picker.takePhoto}
             className="min-w-[45%] grow"
           />
@@ -45,6 +44,7 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
             variant="muted"
             icon="image-outline"
             label={t('common.actions.choose')}
+            isBusy={picker.isBusy}
             onPress={picker.choosePhotos}
             className="min-w-[45%] grow"
           />

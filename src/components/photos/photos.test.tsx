@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildFileBytes } from '../../../dev/fakes/fileBytes';
@@ -41,6 +41,21 @@ describe('PhotoInput', () => {
     const user = await choosePhotos('jpeg', 'jpeg');
 
     await user.press(await findButton('Remove photo 1'));
+
+    expect(await findButton('Photo 1 of 1')).toBeVisible();
+  });
+
+  it('does not restore a photo that was removed while another was being prepared', async () => {
+    const { services, user } = await renderScreen(InputScreen);
+    services.photoPicker.queuePhoto();
+    await user.press(await findButton('Take photo'));
+    let resolvePick;
+    services.photoPicker.choosePhotos = () => new Promise(resolve => (resolvePick = resolve));
+    await user.press(await findButton('Choose'));
+    await user.press(await findButton('Remove photo 1'));
+
+    const uri = services.fileStore.addCachedFile(buildFileBytes('jpeg'));
+    await act(async () => resolvePick({ status: 'picked', files: [{ uri, name: null }] }));
 
     expect(await findButton('Photo 1 of 1')).toBeVisible();
   });

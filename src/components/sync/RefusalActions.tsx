@@ -7,6 +7,7 @@ import { MembershipContext } from '../../hooks/useMembership';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getReopeningRoute } from '../../sync/drafts';
 import { keepAsExtraRecord, retryItem } from '../../sync/outboxActions';
+import { canKeepAsExtraRecord } from '../../sync/selectors';
 import type { OutboxItem } from '../../sync/types';
 import { showErrorToast } from '../../utils/toast';
 import { Button } from '../common/Button';
@@ -20,7 +21,7 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
   // A removed member can still open the Sync screen, but no form.
   const isMember = useContext(MembershipContext) !== null;
   const draft = useAppSelector(state => state.outbox.drafts[item.clientId]);
-  const isAlreadyCompleted = item.refusal?.code === 'task_already_completed';
+  const canKeepAsExtra = canKeepAsExtraRecord(item);
 
   function requeueItem(createAction: typeof retryItem) {
     dispatch(createAction(item.clientId)).catch(error => showErrorToast(getErrorMessage(error)));
@@ -29,13 +30,13 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
   return (
     <View className="gap-2 px-4 pb-4">
       <Notice tone="danger" message={getErrorMessage(item.refusal)} />
-      {isAlreadyCompleted && item.kind === 'checkRecord' && (
+      {canKeepAsExtra && (
         <Button
           label={t('sync.actions.keepAsExtra')}
           onPress={() => requeueItem(keepAsExtraRecord)}
         />
       )}
-      {!isAlreadyCompleted && isMember && draft && (
+      {!canKeepAsExtra && isMember && draft && (
         <Button
           icon="pencil-outline"
           label={t('sync.actions.correct')}

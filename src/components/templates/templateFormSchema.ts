@@ -5,7 +5,7 @@ import type { Asset, CheckItem, CheckTemplate } from '../../api/generatedApi';
 import { t } from '../../i18n';
 import { listAssetIdsOfType } from '../../utils/assets';
 import { parseNumber } from '../../utils/numbers';
-import { createRequiredTextSchema, createTextSchema } from '../../utils/validation';
+import { createRequiredTextSchema, createTextSchema, getNumberError } from '../../utils/validation';
 
 // The server's limits.
 export const MAX_ITEM_COUNT = 100;
@@ -64,7 +64,7 @@ function validateLimits(values: ItemValues, context: z.RefinementCtx): void {
   const item = toCheckItem(values);
   for (const name of ['min', 'max'] as const) {
     if (values[name] !== '' && item[name] === undefined) {
-      context.addIssue({ code: 'custom', path: [name], message: t('templates.validation.limit') });
+      context.addIssue({ code: 'custom', path: [name], message: getNumberError(values[name]) });
     }
   }
   if ((item.min ?? -Infinity) > (item.max ?? Infinity)) {

@@ -36,10 +36,6 @@ export const checks = {
     note: 'Note',
     photos: 'Photos',
     oneOffHint: 'Sign this task off when it’s finished.',
-    restored: 'Your earlier answers are still here.',
-    restart: 'Start again',
-    restartTitle: 'Start again?',
-    restartMessage: 'Your answers and photos for this check will be cleared.',
     completedElsewhere:
       '{{name}} has already completed this check. Your answers will be kept as an extra record.',
     review: 'Review and sign off',
@@ -47,7 +43,6 @@ export const checks = {
   validation: {
     choice: 'Choose yes or no.',
     readingMissing: 'Enter a reading.',
-    readingInvalid: 'Enter a number, like 7.2 or −18.',
     photoCount: 'A check can hold {{maxCount}} photos in all. Remove some to continue.',
   },
   review: {
@@ -71,7 +66,6 @@ export const checks = {
   },
   refusal: {
     title: 'This hasn’t been recorded',
-    keepAsExtra: 'Keep as an extra record',
     review: 'Correct or discard it',
   },
   job: {

@@ -82,7 +82,9 @@ export const common = {
     goneMessage: 'This is no longer waiting on your phone.',
   },
   validation: {
+    ambiguousNumber: 'The comma could be read two ways. Enter {{decimal}} or {{whole}}.',
     email: 'Enter an e-mail address like name@example.com.',
+    number: 'Enter a number, like 7.2 or −18.',
     parkName: 'Enter the park’s name.',
     postcode: 'Enter a UK postcode like LA23 1LF.',
     required: 'Fill this in to continue.',

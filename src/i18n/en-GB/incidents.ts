@@ -137,7 +137,7 @@ export const incidents = {
     title: 'What’s reportable?',
     subtitle: 'A summary for Great Britain',
     introduction:
-      'RIDDOR covers work-related accidents: those where the premises, equipment or the way work was organised played a part. If you’re unsure, flag it and ask a manager.',
+      'RIDDOR covers work-related accidents: those where the premises, equipment or the way work was organised played a significant part. If you’re unsure, flag it and ask a manager.',
     guests: {
       title: 'Guests and visitors',
       points: [
@@ -151,7 +151,7 @@ export const incidents = {
         'A death.',
         'A specified injury, such as a broken bone (not a finger, thumb or toe), an amputation, lasting sight loss, a serious burn or crush injury, or being knocked unconscious.',
         'Being off normal duties for more than 7 days in a row. Count rest days, but not the day of the accident.',
-        'Some diagnosed diseases caused by work, such as dermatitis or asthma.',
+        'Some diseases linked to their work, such as dermatitis or asthma, once a doctor has diagnosed them.',
       ],
     },
     occurrences: {

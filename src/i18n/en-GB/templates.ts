@@ -130,7 +130,6 @@ export const templates = {
   validation: {
     title: 'Give the check a title.',
     itemLabel: 'Say what to check.',
-    limit: 'Enter a number, like 7.2.',
     limitOrder: 'This can’t be below the minimum.',
     interval: 'Enter a whole number from 1 to {{max}}.',
   },

@@ -45,7 +45,9 @@ export function CheckRoundScreen({ route: { params } }: ScreenProps<'CheckRound'
   const hasOneTitle = tasks.every(task => task.title === firstTask?.title);
   const openTasks = tasks.filter(isTaskOpen);
   const nextTask = openTasks.find(task => isTaskAvailable(task, now));
-  const matches = tasks.filter(task => matchesSearch(task.assetName ?? '', searchText));
+  const matches = tasks.filter(task =>
+    matchesSearch(joinDetails(task.assetName, task.title), searchText),
+  );
   const sections = (['toDo', 'finished'] as const).map(key => ({
     key,
     heading: { title: t(`tasks.sections.${key}`) },

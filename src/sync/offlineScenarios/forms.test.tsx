@@ -13,6 +13,7 @@ import {
   reportIncident,
   reviewCheck,
 } from '../../../jest/sync/renderApp';
+import { PARK_WORK } from '../../../jest/sync/submissions';
 import { MAX_FILE_BYTE_COUNT } from '../stagedFiles';
 
 it('scenario 2: three taps on Submit queue one item', async () => {
@@ -24,6 +25,16 @@ it('scenario 2: three taps on Submit queue one item', async () => {
   await advanceApp();
 
   expect(screen.getByText('Offline – 1 item waiting')).toBeVisible();
+});
+
+it('scenario 2: the item takes the clientId of its draft', async () => {
+  const { services, server } = await renderApp();
+  await fillIncidentForm();
+  const [draftKey] = services.outboxStorage.values.keys();
+
+  await pressControl('Submit report');
+
+  expect(draftKey).toBe(`outbox:user-1:${server.records[0].clientId}`);
 });
 
 it('scenario 9: a form reopens intact after the app is killed behind the camera', async () => {
@@ -92,6 +103,21 @@ it.each([
   expect(Math.abs(errorMs)).toBeLessThan(millisecondsInMinute);
 });
 
+it.each([
+  ['fast', millisecondsInDay],
+  ['slow', -millisecondsInDay],
+])('scenario 17: a clock known to be a day %s gives the server’s time', async (_name, skewMs) => {
+  const serverTime = new Date(Date.now() - skewMs);
+  const headers = { Date: serverTime.toUTCString() };
+  const handlers = { 'GET /park-work': () => Response.json(PARK_WORK, { headers }) };
+  const { server } = await renderApp({ handlers });
+
+  await reportIncident();
+
+  const errorMs = Date.parse(server.records[0].occurredAt) - serverTime.getTime();
+  expect(Math.abs(errorMs)).toBeLessThan(millisecondsInMinute);
+});
+
 describe('scenario 18: the storage write fails', () => {
   async function submitWithFullDisk() {
     const app = await renderApp();
@@ -133,23 +159,30 @@ describe('scenario 19: a typed reading', () => {
     expect(server.records).toMatchObject([{ answers: [{ value: expectedValue }] }]);
   });
 
-  it('"7.2.1" is an input error', async () => {
+  it.each([
+    ['7.2.1', /Enter a number/],
+    ['7,125', 'The comma could be read two ways. Enter 7.125 or 7125.'],
+  ])('"%s" is an input error', async (text, expectedMessage) => {
     await renderApp();
 
-    await reviewCheck('7.2.1');
+    await reviewCheck(text);
 
-    expect(screen.getByText(/Enter a number/)).toBeVisible();
+    expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 });
 
-it('scenario 20: a check can be completed after a cold start in airplane mode', async () => {
-  const { server, setOnline, restartApp } = await renderApp();
-  await setOnline(false);
-  server.api.handlers = {};
-  await restartApp();
+it.each([0, 7])(
+  'scenario 20: a cold start after %i days offline can complete a check',
+  async dayCount => {
+    const { server, setOnline, restartApp } = await renderApp();
+    await setOnline(false);
+    server.api.handlers = {};
+    jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
+    await restartApp();
 
-  await completeCheck();
+    await completeCheck();
 
-  expect(await screen.findByRole('heading', { name: 'Signed off' })).toBeOnTheScreen();
-  expect(screen.getByText('Offline – 1 item waiting')).toBeVisible();
-});
+    expect(await screen.findByRole('heading', { name: 'Signed off' })).toBeOnTheScreen();
+    expect(screen.getByText('Offline – 1 item waiting')).toBeVisible();
+  },
+);

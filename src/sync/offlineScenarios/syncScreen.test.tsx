@@ -1,6 +1,7 @@
 // The scenario numbers are those of docs/offline-sync.md.
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
+import { createErrorResponse } from '../../../jest/mockApi';
 import * as faults from '../../../jest/sync/faults';
 import {
   advanceApp,
@@ -12,6 +13,7 @@ import {
   renderApp,
   reportIncident,
 } from '../../../jest/sync/renderApp';
+import { PARK_WORK } from '../../../jest/sync/submissions';
 import { BACKLOG_DELAY_MS } from '../startOutbox';
 
 async function reportWithPhoto(services) {
@@ -85,6 +87,22 @@ describe('scenario 11: a refused item', () => {
     expect(itemKey).toContain(server.records[0].clientId);
   });
 
+  it('can be corrected after its task and template were removed', async () => {
+    const { server, restartApp } = await openRefusal(() => completeCheck('7.4'));
+    server.api.handlers['GET /park-work'] = { ...PARK_WORK, tasks: [], versions: [] };
+    await restartApp();
+    await pressControl('1 item needs attention');
+
+    await pressControl('Correct');
+    await fillField('pH', '7.5');
+    await pressControl('Review and sign off');
+    await pressControl('Sign off');
+
+    expect(server.records).toMatchObject([
+      { taskId: 'task-1', templateVersion: 1, answers: [{ value: 7.5 }] },
+    ]);
+  });
+
   it('can be discarded after a confirmation', async () => {
     const { services } = await openRefusal(reportIncident);
 
@@ -94,8 +112,13 @@ describe('scenario 11: a refused item', () => {
     expect(services.outboxStorage.values.size).toBe(0);
   });
 
-  it('can be kept as an extra record if its task was already completed', async () => {
-    const refusal = faults.createRefusal(409, 'task_already_completed');
+  it.each([
+    ['already completed', faults.createRefusal(409, 'task_already_completed')],
+    [
+      'not available yet',
+      () => createErrorResponse(422, 'validation_failed', 'Early.', { completedAt: 'Early.' }),
+    ],
+  ])('can be kept as an extra record if its task was %s', async (_description, refusal) => {
     const { server } = await openRefusal(() => completeCheck('7.4'), refusal);
 
     await pressControl('Keep as an extra record');

@@ -1,7 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMembership } from '../../../hooks/useMembership';
+import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLocalParkWork } from '../../../sync/parkWork/localTasks';
 import type { OutboxItem } from '../../../sync/types';
@@ -37,6 +39,9 @@ export function CheckConfirmation({ check, item, now }: CheckConfirmationProps) 
   const nextTask = task && findNextTask(tasks, task, member.id, now);
   const round = tasks.filter(other => nextTask && getRoundKey(other) === getRoundKey(nextTask));
   const record = toLocalRecord(item, member);
+  const jobItems = useOutboxItems('job', undefined);
+  // A corrected record may have raised its job before it was refused.
+  const [hadJob] = useState(jobItems.some(job => job.body.sourceRecordClientId === item.clientId));
 
   function openNextTask() {
     navigation.dispatch(StackActions.replace('CompleteCheck', { parkId, taskId: nextTask?.id }));
@@ -47,7 +52,7 @@ export function CheckConfirmation({ check, item, now }: CheckConfirmationProps) 
       <ScrollContent>
         <SignOffSummary record={record} now={now} />
         <RefusedItemNotice item={item} />
-        {record.failedCount > 0 && <RecordJobs record={record} shouldOfferJob />}
+        {record.failedCount > 0 && <RecordJobs record={record} shouldOfferJob={!hadJob} />}
         {nextTask && (
           <>
             <SectionHeading title={t('checks.confirmation.upNext')} />

@@ -8,9 +8,9 @@ import { useSheet } from '../../../hooks/useSheet';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { Notice } from '../../common/Notice';
 import { Screen } from '../../common/Screen';
+import { DraftNotice } from '../../form/DraftNotice';
 import { FormBody } from '../../form/FormBody';
 import { SubmitButton } from '../../form/SubmitButton';
-import { RefusalNotice } from '../../sync/RefusalNotice';
 import { TaskMenu } from '../tasks/TaskMenu';
 import { AssetLocation } from './AssetLocation';
 import type { Check } from './check';
@@ -20,7 +20,6 @@ import { CheckProgress } from './CheckProgress';
 import { buildSubmission } from './checkSubmission';
 import { type CheckValues, createCheckSchema, createCheckValues } from './checkValues';
 import { NoteCard } from './NoteCard';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { ReviewSheet } from './ReviewSheet';
 
 interface CheckFormProps {
@@ -67,23 +66,22 @@ export function CheckForm({ check: latestCheck, now, onRestart, onSignedOff }: C
         <CheckHeader
           check={check}
           now={now}
-          actions={task && <TaskMenu task={task} onClosed={draft.discard} />}
+          actions={
+            task && !draft.correctedItem && <TaskMenu task={task} onClosed={draft.discard} />
+          }
         >
           {items.length > 0 && <CheckProgress control={form.control} items={items} />}
         </CheckHeader>
       }
     >
       <FormBody footer={<SubmitButton form={form} label={t('checks.form.review')} />}>
-        <RefusalNotice draft={draft} />
+        <DraftNotice draft={draft} onRestart={onRestart} />
         {task?.completedByName && !isSignedOff ? (
           <Notice
             tone="warning"
             message={t('checks.form.completedElsewhere', { name: task.completedByName })}
           />
         ) : null}
-        {draft.initialValues && !draft.correctedItem && (
-          <RestoredDraftNotice onDiscard={draft.discard} onDiscarded={onRestart} />
-        )}
         <AssetLocation check={check} />
         <View className="gap-3">
           {items.length === 0 && <Notice tone="neutral" message={t('checks.form.oneOffHint')} />}

@@ -3,7 +3,7 @@ import type { Submission } from '../../../sync/types';
 import type { Check } from './check';
 import { type CheckValues, toAnswers } from './checkValues';
 
-/** A correction keeps its original time. A task that is already done gets an extra record. */
+/** A correction keeps its task and time. A task that is already done gets an extra record. */
 export function buildSubmission(
   check: Check,
   { answers, note, photoIds }: CheckValues,
@@ -11,8 +11,8 @@ export function buildSubmission(
   now: Date,
 ): Submission<'checkRecord'> {
   const { parkId, moduleKey, title, assetName, items, task } = check;
-  const isExtra = task?.status === 'done';
   const correctedBody = correctedItem?.kind === 'checkRecord' ? correctedItem.body : undefined;
+  const isExtra = correctedBody?.isExtra ?? task?.status === 'done';
   const serverTask = task && { ...task, outboxItem: undefined };
   return {
     kind: 'checkRecord',
@@ -26,7 +26,7 @@ export function buildSubmission(
     body: {
       clientId,
       isExtra,
-      taskId: task?.id,
+      taskId: correctedBody?.taskId ?? task?.id,
       templateId: check.templateId ?? undefined,
       templateVersion: check.templateVersion ?? undefined,
       assetId: check.assetId ?? undefined,

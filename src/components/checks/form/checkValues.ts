@@ -4,10 +4,12 @@ import type { CheckAnswerInput, CheckItem } from '../../../api/generatedApi';
 import { t } from '../../../i18n';
 import { getFailure } from '../../../utils/answers';
 import { parseNumber } from '../../../utils/numbers';
-import { createTextSchema, MAX_LONG_TEXT_LENGTH } from '../../../utils/validation';
-
-/** The server's limit for one record. */
-const MAX_PHOTO_COUNT = 20;
+import {
+  createTextSchema,
+  getNumberError,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_PHOTO_COUNT,
+} from '../../../utils/validation';
 
 const answerValuesSchema = z.object({
   itemId: z.string(),
@@ -68,7 +70,7 @@ function getAnswerError(item: CheckItem, values: AnswerValues): string | undefin
   if (item.kind === 'bool') {
     return t('checks.validation.choice');
   }
-  return t(values.text ? 'checks.validation.readingInvalid' : 'checks.validation.readingMissing');
+  return values.text ? getNumberError(values.text) : t('checks.validation.readingMissing');
 }
 
 export function createCheckSchema(items: CheckItem[]) {

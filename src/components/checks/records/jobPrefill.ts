@@ -6,16 +6,8 @@ import {
   formatRange,
 } from '../../../utils/answers';
 import { formatParkTime, formatTime } from '../../../utils/time';
-import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../utils/validation';
 import type { JobPrefill } from '../../jobs/jobForm';
 import type { LocalRecordDetail } from './localRecords';
-
-/** Never ends in half of a surrogate pair, which the server would refuse. */
-function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
 
 /** "Indoor pool: pH too high" for one failed reading, otherwise the name of the check. */
 function getJobTitle({ title, assetName }: LocalRecordDetail, failures: AnsweredItem[]): string {
@@ -55,8 +47,8 @@ export function buildJobPrefill(record: LocalRecordDetail): JobPrefill {
     parkId,
     moduleKey,
     assetId,
-    title: truncateText(getJobTitle(record, failures), MAX_NAME_LENGTH),
-    description: truncateText(description, MAX_LONG_TEXT_LENGTH),
+    title: getJobTitle(record, failures),
+    description,
     ...(outboxItem ? { sourceRecordClientId: record.clientId } : { sourceRecordId: record.id }),
   };
 }
