@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { addCaption } from './blocks.js';
 import { addTitleBanner, drawPageMargins, type PdfMetadata } from './branding.js';
-import { createPdfDocument } from './createPdfDocument.js';
+import { createPdfDocument, PDF_FONTS } from './createPdfDocument.js';
 import { PageLayout } from './PageLayout.js';
 import { MISSING_GLYPH } from './text.js';
 
@@ -19,6 +19,12 @@ export async function renderPdf(
     info: { Title: `${metadata.kind}: ${metadata.title}`, Creator: 'Pitchwarden' },
   });
   const layout = new PageLayout(document, signal);
+  // A font's first use parses its tables, which is slow enough to need a turn of its own.
+  for (const font of Object.values(PDF_FONTS)) {
+    await layout.yieldToEventLoop();
+    document.font(font).widthOfString(metadata.kind);
+  }
+  await layout.yieldToEventLoop();
   addTitleBanner(layout, metadata);
   await addContent(layout);
   if (layout.hasMissingGlyph) {
