@@ -2,14 +2,14 @@ import { queryRows } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { AuditActor, AuditEvent, ListAuditEventsQuery } from './schemas.js';
 
-// $1 to $4 come from getScopeValues. An admin also reads the events of deleted parks, and those
-// that concern the whole organisation.
+// $1 to $4 come from getAuditScopeValues. An admin also reads the events of deleted parks, and
+// those that concern the whole organisation.
 const IS_PARK_IN_SCOPE = `
   parks.org_id = $1 AND (parks.id = ANY ($2) OR $3) AND ($4::uuid IS NULL OR parks.id = $4)`;
 const IS_ORGANISATION_EVENT_IN_SCOPE =
   'org_id = $1 AND park_id IS NULL AND $3 AND $4::uuid IS NULL';
 
-function getScopeValues({ actor }: ActorContext, parkId?: string) {
+function getAuditScopeValues({ actor }: ActorContext, parkId?: string) {
   return [actor.orgId, actor.parkIds, actor.role === 'admin', parkId];
 }
 
@@ -68,7 +68,7 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
      LEFT JOIN parks AS park ON park.id = events.park_id
      ${NEWEST_FIRST}`,
     [
-      ...getScopeValues(context, parkId),
+      ...getAuditScopeValues(context, parkId),
       actorId,
       action,
       cursor?.sortKey.createdAt,
@@ -95,6 +95,6 @@ export function listAuditActors(context: ActorContext) {
      ) AS event
      WHERE members.org_id = $1
      ORDER BY lower(display_name), user_id`,
-    getScopeValues(context),
+    getAuditScopeValues(context),
   );
 }

@@ -3,7 +3,7 @@ import { queryRows } from '../../db/query.js';
 import { resolveParkIds } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { buildParkTimeSql } from '../reports/formatting.js';
-import { getScopeValues, IS_IN_SCOPE, reportScopeSchema } from '../reports/scope.js';
+import { getReportScopeValues, IS_IN_SCOPE, reportScopeSchema } from '../reports/scope.js';
 
 /** Small enough that formatting one batch does not delay other requests. */
 export const BATCH_SIZE = 100;
@@ -75,7 +75,7 @@ export async function* readParkRows<Row extends ParkRow>(
   { table, timeColumn, columns }: TableSource,
 ): AsyncGenerator<Row[]> {
   for (const parkId of resolveParkIds(actor, scope.parkId)) {
-    const scopeValues = getScopeValues({ ...scope, parkId });
+    const scopeValues = getReportScopeValues({ ...scope, parkId });
     let lastRow: Row | undefined;
     do {
       const rows = await queryRows<Row>(

@@ -17,7 +17,7 @@ export const reportScopeSchema = z.object({
 
 export type ReportScope = z.output<typeof reportScopeSchema>;
 
-/** A condition on a row with a module and an asset, whose parameters come from getScopeValues. */
+/** A condition on a row with a module and an asset. Its values come from getReportScopeValues. */
 export const IS_IN_SCOPE = `
   park_id = $1 AND ($2::text IS NULL OR module_key = $2) AND ($3::uuid IS NULL OR asset_id = $3)`;
 
@@ -36,7 +36,7 @@ export function getRangeInstants({ startsOn, endsOn }: Partial<DateRange>) {
 }
 
 /** Returns $1 to $3 for IS_IN_SCOPE, then the range's instants as $4 (inclusive) and $5. */
-export function getScopeValues(scope: Partial<ReportScope>): unknown[] {
+export function getReportScopeValues(scope: Partial<ReportScope>): unknown[] {
   const { startsAt = '-infinity', endsAt = 'infinity' } = getRangeInstants(scope);
   return [scope.parkId, scope.assetId ? null : scope.moduleKey, scope.assetId, startsAt, endsAt];
 }

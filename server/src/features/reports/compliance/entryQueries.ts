@@ -4,7 +4,7 @@ import type { CheckAnswer } from '../../checkRecords/schemas.js';
 import type { ModuleKey } from '../../modules/moduleKeys.js';
 import { buildParkTimeSql } from '../formatting.js';
 import { type JobOutcome, SELECT_JOB_OUTCOMES } from '../jobOutcomes.js';
-import { getScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
+import { getReportScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
 
 /** A row of the report: a task that counts towards the score, or a record that does not. */
 export interface Entry {
@@ -41,7 +41,7 @@ const DAY_PATTERN = 'Dy FMDD Mon YYYY';
 const TIME_PATTERN = 'HH24:MI';
 const IS_DUE_IN_RANGE = '(due_at >= $4 AND due_at < $5)';
 
-// $1 to $5 come from getScopeValues, and $6 is the current time.
+// $1 to $5 come from getReportScopeValues, and $6 is the current time.
 const FROM_ENTRIES = `
   FROM (
     SELECT CASE status WHEN 'open' THEN 'missed' ELSE status END AS outcome, due_at AS listed_at,
@@ -74,7 +74,7 @@ export function measureEntries(
      FROM (
        SELECT octet_length(concat(answers, note, skip_reason)) AS byte_count ${FROM_ENTRIES} LIMIT $7
      ) AS entries`,
-    [...getScopeValues(scope), now, maxEntryCount],
+    [...getReportScopeValues(scope), now, maxEntryCount],
   );
 }
 
@@ -106,7 +106,7 @@ export async function listEntries({ db, now }: ActorContext, scope: ReportScope)
      ${FROM_ENTRIES}
      LEFT JOIN assets ON assets.id = entry.asset_id
      ORDER BY assets.sort_name NULLS FIRST, assets.id, listed_at, completed_at`,
-    [...getScopeValues(scope), now],
+    [...getReportScopeValues(scope), now],
   );
   return rows;
 }

@@ -5,7 +5,7 @@ import { addTable } from '../../../pdf/table.js';
 import type { AuditEvent } from '../../audit/schemas.js';
 import { describeAuditEvent } from '../../audit/sentences.js';
 import { formatDateAtTime } from '../../tasks/messages.js';
-import { getScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
+import { getReportScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
 
 function listScheduleChanges(db: Database, scope: ReportScope) {
   return queryRows<Omit<AuditEvent, 'actionText' | 'parkName' | 'target'>>(
@@ -24,7 +24,7 @@ function listScheduleChanges(db: Database, scope: ReportScope) {
            SELECT coalesce(id = $3, module_key = $2, true) FROM assets WHERE id = entity_id)
        END
      ORDER BY created_at, sequence_number`,
-    getScopeValues(scope),
+    getReportScopeValues(scope),
   );
 }
 
