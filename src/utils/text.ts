@@ -18,9 +18,9 @@ function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** True if `text` holds every word of `searchText`, ignoring case, accents and apostrophes. */
+/** True if `text` has each word of `searchText`, ignoring case, accents, apostrophes and spaces. */
 export function matchesSearch(text: string, searchText: string): boolean {
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeSearchText(text).replace(/\s/g, '');
   return normalizeSearchText(searchText)
     .split(/\s+/)
     .every(word => normalizedText.includes(word));

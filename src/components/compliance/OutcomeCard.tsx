@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ComplianceSummary } from '../../api/generatedApi';
+import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -30,7 +31,7 @@ export function OutcomeCard({ summary, onSelect }: OutcomeCardProps) {
           trailing={
             <View className="-mr-1 flex-row items-center">
               <AppText variant="heading" maxFontSizeMultiplier={1.3}>
-                {summary[countField].toLocaleString('en-GB')}
+                {formatCount(summary[countField])}
               </AppText>
               <Icon name="chevron-right" />
             </View>

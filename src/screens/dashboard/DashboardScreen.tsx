@@ -25,15 +25,11 @@ import { useSelectedPark } from '../../hooks/useSelectedPark';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import { useColors } from '../../theme/colors';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/layout';
-import { matchesSearch } from '../../utils/text';
+import { joinDetails, matchesSearch } from '../../utils/text';
 
 const MIN_SEARCHABLE_PARK_COUNT = 6;
 const SECTION_CLASSES = 'w-full max-w-content gap-3 self-center px-4 pb-3';
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE };
-
-function matchesPark({ name, postcode }: ParkSummary, searchText: string): boolean {
-  return matchesSearch(`${name} ${postcode.replace(' ', '')}`, searchText);
-}
 
 export function DashboardScreen() {
   const { t } = useTranslation();
@@ -48,7 +44,9 @@ export function DashboardScreen() {
   const isSearchable = parkCount >= MIN_SEARCHABLE_PARK_COUNT;
   const summaries = (query.data?.parks ?? [])
     .filter(park => !selectedPark || park.id === selectedPark.id)
-    .filter(park => !isSearchable || matchesPark(park, searchText));
+    .filter(
+      park => !isSearchable || matchesSearch(joinDetails(park.name, park.postcode), searchText),
+    );
 
   function renderPark({ item: park }: { item: ParkSummary }) {
     const needsSetup = isManager && !park.hasTemplates;
