@@ -21,6 +21,11 @@ export function formatParkTime(instant: Date, pattern: string): string {
   return format(new TZDate(instant, PARK_TIME_ZONE), pattern);
 }
 
+/** Formats `instant` as park time: "16 Jul 2027 at 09:38". */
+export function formatDateAtTime(instant: Date): string {
+  return formatParkTime(instant, "d MMM yyyy 'at' HH:mm");
+}
+
 /** Returns the calendar date, "YYYY-MM-DD", at the parks at `instant`. */
 export function getParkDate(instant: Date): string {
   return toUtcDate(instant.getTime() + getParkOffsetMs(instant));

@@ -1,16 +1,15 @@
 import { queryRows } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
+import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import type { AuditActor, AuditEvent, ListAuditEventsQuery } from './schemas.js';
 
-// $1 to $4 come from getAuditScopeValues. An admin also reads the events of deleted parks, and
-// those that concern the whole organisation.
-const IS_PARK_IN_SCOPE = `
-  parks.org_id = $1 AND (parks.id = ANY ($2) OR $3) AND ($4::uuid IS NULL OR parks.id = $4)`;
+// $1 to $4 come from getAuditScopeValues. Only an admin reads the organisation's own events.
+const IS_PARK_IN_SCOPE = `${IS_PARK_VISIBLE} AND ($4::uuid IS NULL OR parks.id = $4)`;
 const IS_ORGANISATION_EVENT_IN_SCOPE =
   'org_id = $1 AND park_id IS NULL AND $3 AND $4::uuid IS NULL';
 
-function getAuditScopeValues({ actor }: ActorContext, parkId?: string) {
-  return [actor.orgId, actor.parkIds, actor.role === 'admin', parkId];
+function getAuditScopeValues(context: ActorContext, parkId?: string) {
+  return [...getParkVisibilityValues(context), parkId];
 }
 
 const NEWEST_FIRST = 'ORDER BY created_at DESC, sequence_number DESC LIMIT $9';

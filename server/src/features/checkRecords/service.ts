@@ -1,4 +1,5 @@
 import { ApiError } from '../../http/errors.js';
+import { formatDateAtTime } from '../../utils/time.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireCreatorOrManager, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -7,7 +8,7 @@ import { listParkManagers } from '../notifications/recipients.js';
 import { notifyOtherUsers } from '../notifications/service.js';
 import { lockParkSchedule } from '../scheduling/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
-import { formatCheckLabel, formatDateAtTime } from '../tasks/messages.js';
+import { formatCheckLabel } from '../tasks/messages.js';
 import { reopenTask } from '../tasks/queries.js';
 import { findCheckRecord, findCheckRecordByClientId, markCheckRecordDeleted } from './queries.js';
 import type { CheckRecord, CreateCheckRecordBody } from './schemas.js';

@@ -1,11 +1,11 @@
 import { min } from 'date-fns';
 import { createFieldError } from '../../http/errors.js';
 import { MAX_PHOTO_COUNT } from '../../http/schemas.js';
-import { MAX_CLOCK_SKEW_MS } from '../../utils/time.js';
+import { formatDateAtTime, MAX_CLOCK_SKEW_MS } from '../../utils/time.js';
 import { requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
-import { formatDateAtTime, requireNotCompleted } from '../tasks/messages.js';
+import { requireNotCompleted } from '../tasks/messages.js';
 import { getStartOfDay } from '../tasks/periods.js';
 import type { Task } from '../tasks/schemas.js';
 import { evaluateAnswers } from './evaluation.js';

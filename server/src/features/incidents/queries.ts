@@ -2,6 +2,7 @@ import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
 import { isManager } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
+import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import type { CreateIncidentBody, IncidentRow, ListIncidentsQuery } from './schemas.js';
 
 const INCIDENT_COLUMNS = 'incidents.*, parks.name AS park_name';
@@ -9,16 +10,9 @@ const INCIDENT_COLUMNS = 'incidents.*, parks.name AS park_name';
 const SELECT_INCIDENTS = `
   SELECT ${INCIDENT_COLUMNS} FROM incidents JOIN parks ON parks.id = incidents.park_id`;
 
-/** The parks of organisation $1 in $2, or all of them, deleted ones included, if $3 is true. */
-const IS_PARK_VISIBLE = 'parks.org_id = $1 AND (parks.id = ANY ($2) OR $3)';
-
 /** Only an incident that has been closed outlives its park. */
 const IS_INCIDENT_RETAINED = `
   incidents.deleted_at IS NULL AND (parks.deleted_at IS NULL OR was_ever_closed)`;
-
-function getVisibilityValues({ actor }: ActorContext) {
-  return [actor.orgId, actor.parkIds, actor.role === 'admin'];
-}
 
 /**
  * Returns up to `limit + 1` rows, newest first. `search` matches the people involved only where
@@ -55,7 +49,7 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
      FROM (${pageSql}) AS incidents JOIN parks ON parks.id = incidents.park_id
      ORDER BY occurred_at DESC, incidents.id DESC`,
     [
-      ...getVisibilityValues(context),
+      ...getParkVisibilityValues(context),
       query.parkId,
       query.isParkDeleted,
       query.status,
@@ -78,7 +72,7 @@ export function findVisibleIncident(context: ActorContext, incidentId: string, s
     `${SELECT_INCIDENTS}
      WHERE incidents.id = $4 AND ${IS_PARK_VISIBLE} AND ${IS_INCIDENT_RETAINED}
      ${shouldLock ? 'FOR NO KEY UPDATE OF incidents' : ''}`,
-    [...getVisibilityValues(context), incidentId],
+    [...getParkVisibilityValues(context), incidentId],
   );
 }
 
@@ -94,7 +88,7 @@ export function getIncidentByClientId({ db, actor }: ActorContext, clientId: str
 export async function isParkVisible(context: ActorContext, parkId: string): Promise<boolean> {
   const { rowCount } = await context.db.query(
     `SELECT FROM parks WHERE id = $4 AND ${IS_PARK_VISIBLE}`,
-    [...getVisibilityValues(context), parkId],
+    [...getParkVisibilityValues(context), parkId],
   );
   return rowCount === 1;
 }

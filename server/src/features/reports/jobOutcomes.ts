@@ -1,6 +1,6 @@
 import type { Cell } from '../../pdf/table.js';
+import { formatDateAtTime } from '../../utils/time.js';
 import type { Job } from '../maintenanceJobs/schemas.js';
-import { formatDateAtTime } from '../tasks/messages.js';
 
 export interface JobOutcome extends Pick<Job, 'title' | 'status' | 'completedByName'> {
   /** ISO 8601. */

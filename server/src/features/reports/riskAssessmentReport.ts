@@ -3,12 +3,11 @@ import { ApiError } from '../../http/errors.js';
 import { addCaption, addHeading, addTiles, type Tile } from '../../pdf/blocks.js';
 import type { PageLayout } from '../../pdf/PageLayout.js';
 import { addFacts, addTable, type Cell } from '../../pdf/table.js';
-import { formatCalendarDate, getParkDate } from '../../utils/time.js';
+import { formatCalendarDate, formatDateAtTime, getParkDate } from '../../utils/time.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { Hazard } from '../riskAssessments/hazards.js';
 import { getRiskLevel } from '../riskAssessments/scoring.js';
 import { getVisibleRiskAssessment } from '../riskAssessments/service.js';
-import { formatDateAtTime } from '../tasks/messages.js';
 import { formatEnumValue, formatQuantity } from './formatting.js';
 import type { Report } from './sendReport.js';
 

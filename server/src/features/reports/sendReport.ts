@@ -3,11 +3,11 @@ import pLimit from 'p-limit';
 import { ApiError } from '../../http/errors.js';
 import type { PageLayout } from '../../pdf/PageLayout.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
+import { formatDateAtTime } from '../../utils/time.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getOrganisation } from '../organisations/queries.js';
 import { getPark } from '../parks/queries.js';
-import { formatDateAtTime } from '../tasks/messages.js';
 
 // The concurrency limits bound memory. With two queues, a small report never waits for a large one.
 const QUEUES = {

@@ -1,11 +1,6 @@
 import { ApiError } from '../../http/errors.js';
-import { formatParkTime } from '../../utils/time.js';
+import { formatDateAtTime } from '../../utils/time.js';
 import type { Task } from './schemas.js';
-
-/** "16 Jul 2027 at 09:38" */
-export function formatDateAtTime(instant: Date): string {
-  return formatParkTime(instant, "d MMM yyyy 'at' HH:mm");
-}
 
 /** "Water test · Hot tub 14" */
 export function formatCheckLabel({ title, assetName }: Pick<Task, 'title' | 'assetName'>): string {

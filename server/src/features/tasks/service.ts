@@ -1,4 +1,5 @@
 import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { formatDateAtTime } from '../../utils/time.js';
 import { requireAssets } from '../assets/requireAssets.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
@@ -7,7 +8,7 @@ import type { Actor, ActorContext } from '../auth/actor.js';
 import { requireAssignee } from '../members/assignees.js';
 import type { Member } from '../members/schemas.js';
 import { notifyOtherUsers } from '../notifications/service.js';
-import { formatCheckLabel, formatDateAtTime, requireNotCompleted } from './messages.js';
+import { formatCheckLabel, requireNotCompleted } from './messages.js';
 import { insertOneOffTask, lockTasks, markTaskRemoved, saveTask } from './queries.js';
 import type { CreateTaskBody, Task, UpdateTaskBody } from './schemas.js';
 

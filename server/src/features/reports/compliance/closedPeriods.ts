@@ -2,9 +2,8 @@ import { type Database, queryRows } from '../../../db/query.js';
 import { addCaption, addHeading } from '../../../pdf/blocks.js';
 import type { PageLayout } from '../../../pdf/PageLayout.js';
 import { addTable } from '../../../pdf/table.js';
-import { PARK_TIME_ZONE } from '../../../utils/time.js';
+import { formatDateAtTime, PARK_TIME_ZONE } from '../../../utils/time.js';
 import type { DateRange } from '../../compliance/window.js';
-import { formatDateAtTime } from '../../tasks/messages.js';
 import { formatDateRange } from '../formatting.js';
 import type { ReportScope } from '../scope.js';
 

@@ -1,6 +1,6 @@
 import type { Cell } from '../../../pdf/table.js';
+import { formatDateAtTime } from '../../../utils/time.js';
 import type { CheckItem } from '../../checkTemplates/schemas.js';
-import { formatDateAtTime } from '../../tasks/messages.js';
 import { formatQuantity, matchAnswers } from '../formatting.js';
 import { describeJobOutcome } from '../jobOutcomes.js';
 import type { Entry } from './entryQueries.js';

@@ -2,9 +2,9 @@ import { type Database, queryRows } from '../../../db/query.js';
 import { addHeading } from '../../../pdf/blocks.js';
 import type { PageLayout } from '../../../pdf/PageLayout.js';
 import { addTable } from '../../../pdf/table.js';
+import { formatDateAtTime } from '../../../utils/time.js';
 import type { AuditEvent } from '../../audit/schemas.js';
 import { describeAuditEvent } from '../../audit/sentences.js';
-import { formatDateAtTime } from '../../tasks/messages.js';
 import { getReportScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
 
 function listScheduleChanges(db: Database, scope: ReportScope) {
