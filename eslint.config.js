@@ -25,7 +25,9 @@ function restrictImports(files, layerNames) {
 }
 
 module.exports = [
-  { ignores: ['android/', 'ios/', 'server/', 'build/', 'test-results/'] },
+  {
+    ignores: ['android/', 'ios/', 'server/', 'build/', 'test-results/', 'src/api/generatedApi.ts'],
+  },
   ...reactNativeConfig,
   // The Flow plugin does not load under ESLint 9, and the project has no Flow code.
   { rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' } },

@@ -8,6 +8,7 @@ module.exports = {
   hooks: true,
   tag: true,
   useUnknown: true,
+  prettierConfigFile: './.prettierrc.js',
   // File transfers and the support desk's web pages are not JSON, so they get no endpoint here.
   // Reports are the exception: the app builds their download paths from the generated endpoints.
   filterEndpoints: (_name, { operation }) =>

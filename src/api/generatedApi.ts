@@ -1,262 +1,180 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "Health",
-  "Auth",
-  "Me",
-  "Members",
-  "Parks",
-  "Tasks",
-  "CheckTemplates",
-  "Incidents",
-  "Jobs",
-  "Documents",
-  "RiskAssessments",
-  "Notifications",
-  "Training",
-  "Files",
-  "Assets",
-  "ClosedPeriods",
-  "StarterLibrary",
-  "CheckRecords",
-  "Comments",
-  "Support",
-  "Reports",
-  "Audit",
+  'Health',
+  'Auth',
+  'Me',
+  'Members',
+  'Parks',
+  'Tasks',
+  'CheckTemplates',
+  'Incidents',
+  'Jobs',
+  'Documents',
+  'RiskAssessments',
+  'Notifications',
+  'Training',
+  'Files',
+  'Assets',
+  'ClosedPeriods',
+  'StarterLibrary',
+  'CheckRecords',
+  'Comments',
+  'Support',
+  'Reports',
+  'Audit',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["Health"],
+        providesTags: ['Health'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/code`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Auth"],
+        query: queryArg => ({ url: `/auth/code`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Auth'],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/verify`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Auth"],
+        query: queryArg => ({ url: `/auth/verify`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Auth'],
       }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["Me", "Members", "Parks"],
+        providesTags: ['Me', 'Members', 'Parks'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Me", "Members"],
+        query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.body }),
+        invalidatesTags: ['Me', 'Members'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/me`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
-      leaveOrganisation: build.mutation<
-        LeaveOrganisationApiResponse,
-        LeaveOrganisationApiArg
-      >({
-        query: () => ({ url: `/me/membership`, method: "DELETE" }),
-        invalidatesTags: ["Me"],
+      leaveOrganisation: build.mutation<LeaveOrganisationApiResponse, LeaveOrganisationApiArg>({
+        query: () => ({ url: `/me/membership`, method: 'DELETE' }),
+        invalidatesTags: ['Me'],
       }),
-      createOrganisation: build.mutation<
-        CreateOrganisationApiResponse,
-        CreateOrganisationApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/organisations`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Me"],
+      createOrganisation: build.mutation<CreateOrganisationApiResponse, CreateOrganisationApiArg>({
+        query: queryArg => ({ url: `/organisations`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Me'],
       }),
-      updateOrganisation: build.mutation<
-        UpdateOrganisationApiResponse,
-        UpdateOrganisationApiArg
-      >({
-        query: (queryArg) => ({
+      updateOrganisation: build.mutation<UpdateOrganisationApiResponse, UpdateOrganisationApiArg>({
+        query: queryArg => ({
           url: `/organisations/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Me"],
+        invalidatesTags: ['Me'],
       }),
       listParks: build.query<ListParksApiResponse, ListParksApiArg>({
         query: () => ({ url: `/parks` }),
-        providesTags: ["Parks"],
+        providesTags: ['Parks'],
       }),
       createPark: build.mutation<CreateParkApiResponse, CreateParkApiArg>({
-        query: (queryArg) => ({
-          url: `/parks`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Parks", "Members"],
+        query: queryArg => ({ url: `/parks`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Parks', 'Members'],
       }),
       getPark: build.query<GetParkApiResponse, GetParkApiArg>({
-        query: (queryArg) => ({ url: `/parks/${queryArg.id}` }),
-        providesTags: ["Parks"],
+        query: queryArg => ({ url: `/parks/${queryArg.id}` }),
+        providesTags: ['Parks'],
       }),
       updatePark: build.mutation<UpdateParkApiResponse, UpdateParkApiArg>({
-        query: (queryArg) => ({
-          url: `/parks/${queryArg.id}`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Parks", "Tasks", "CheckTemplates"],
+        query: queryArg => ({ url: `/parks/${queryArg.id}`, method: 'PATCH', body: queryArg.body }),
+        invalidatesTags: ['Parks', 'Tasks', 'CheckTemplates'],
       }),
       deletePark: build.mutation<DeleteParkApiResponse, DeleteParkApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/parks/${queryArg.id}`,
-          method: "DELETE",
+          method: 'DELETE',
           params: {
             name: queryArg.name,
           },
         }),
         invalidatesTags: [
-          "Parks",
-          "Members",
-          "Tasks",
-          "Incidents",
-          "Jobs",
-          "Documents",
-          "RiskAssessments",
-          "Notifications",
+          'Parks',
+          'Members',
+          'Tasks',
+          'Incidents',
+          'Jobs',
+          'Documents',
+          'RiskAssessments',
+          'Notifications',
         ],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/members`,
           params: {
             parkId: queryArg.parkId,
             status: queryArg.status,
           },
         }),
-        providesTags: ["Members"],
+        providesTags: ['Members'],
       }),
-      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/members`,
-            method: "POST",
-            body: queryArg.body,
-          }),
-          invalidatesTags: ["Members"],
-        },
-      ),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>({
+        query: queryArg => ({ url: `/members`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Members'],
+      }),
       getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
-        query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
-        providesTags: ["Members"],
+        query: queryArg => ({ url: `/members/${queryArg.id}` }),
+        providesTags: ['Members'],
       }),
-      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/members/${queryArg.id}`,
-            method: "PATCH",
-            body: queryArg.body,
-          }),
-          invalidatesTags: [
-            "Members",
-            "Tasks",
-            "Jobs",
-            "CheckTemplates",
-            "Training",
-          ],
-        },
-      ),
-      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/members/${queryArg.id}`,
-            method: "DELETE",
-          }),
-          invalidatesTags: [
-            "Members",
-            "Tasks",
-            "Jobs",
-            "CheckTemplates",
-            "Training",
-          ],
-        },
-      ),
-      resendInvitation: build.mutation<
-        ResendInvitationApiResponse,
-        ResendInvitationApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/members/${queryArg.id}/resend-invitation`,
-          method: "POST",
-        }),
-        invalidatesTags: ["Members"],
-      }),
-      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-        query: (queryArg) => ({
-          url: `/files`,
-          method: "POST",
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+        query: queryArg => ({
+          url: `/members/${queryArg.id}`,
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Files"],
+        invalidatesTags: ['Members', 'Tasks', 'Jobs', 'CheckTemplates', 'Training'],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+        query: queryArg => ({ url: `/members/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Members', 'Tasks', 'Jobs', 'CheckTemplates', 'Training'],
+      }),
+      resendInvitation: build.mutation<ResendInvitationApiResponse, ResendInvitationApiArg>({
+        query: queryArg => ({ url: `/members/${queryArg.id}/resend-invitation`, method: 'POST' }),
+        invalidatesTags: ['Members'],
+      }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: queryArg => ({ url: `/files`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Files'],
       }),
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/dashboard`,
           params: {
             parkId: queryArg.parkId,
           },
         }),
-        providesTags: [
-          "Parks",
-          "Tasks",
-          "CheckTemplates",
-          "Incidents",
-          "Documents",
-        ],
+        providesTags: ['Parks', 'Tasks', 'CheckTemplates', 'Incidents', 'Documents'],
       }),
-      getCompliance: build.query<GetComplianceApiResponse, GetComplianceApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/compliance`,
-            params: {
-              parkId: queryArg.parkId,
-            },
-          }),
-          providesTags: ["Parks", "Tasks"],
-        },
-      ),
+      getCompliance: build.query<GetComplianceApiResponse, GetComplianceApiArg>({
+        query: queryArg => ({
+          url: `/compliance`,
+          params: {
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: ['Parks', 'Tasks'],
+      }),
       listModules: build.query<ListModulesApiResponse, ListModulesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/modules`,
           params: {
             parkId: queryArg.parkId,
           },
         }),
-        providesTags: ["Parks", "Tasks", "CheckTemplates"],
+        providesTags: ['Parks', 'Tasks', 'CheckTemplates'],
       }),
       listAssets: build.query<ListAssetsApiResponse, ListAssetsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/assets`,
           params: {
             cursor: queryArg.cursor,
@@ -267,51 +185,34 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["Assets"],
+        providesTags: ['Assets'],
       }),
       createAsset: build.mutation<CreateAssetApiResponse, CreateAssetApiArg>({
-        query: (queryArg) => ({
-          url: `/assets`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+        query: queryArg => ({ url: `/assets`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Assets', 'CheckTemplates', 'Tasks'],
       }),
       getAsset: build.query<GetAssetApiResponse, GetAssetApiArg>({
-        query: (queryArg) => ({ url: `/assets/${queryArg.id}` }),
-        providesTags: ["Assets"],
+        query: queryArg => ({ url: `/assets/${queryArg.id}` }),
+        providesTags: ['Assets'],
       }),
       updateAsset: build.mutation<UpdateAssetApiResponse, UpdateAssetApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/assets/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+        invalidatesTags: ['Assets', 'CheckTemplates', 'Tasks'],
       }),
       deleteAsset: build.mutation<DeleteAssetApiResponse, DeleteAssetApiArg>({
-        query: (queryArg) => ({
-          url: `/assets/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+        query: queryArg => ({ url: `/assets/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Assets', 'CheckTemplates', 'Tasks'],
       }),
-      createAssetBatch: build.mutation<
-        CreateAssetBatchApiResponse,
-        CreateAssetBatchApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/assets/batch`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Assets", "CheckTemplates", "Tasks"],
+      createAssetBatch: build.mutation<CreateAssetBatchApiResponse, CreateAssetBatchApiArg>({
+        query: queryArg => ({ url: `/assets/batch`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Assets', 'CheckTemplates', 'Tasks'],
       }),
-      listCheckTemplates: build.query<
-        ListCheckTemplatesApiResponse,
-        ListCheckTemplatesApiArg
-      >({
-        query: (queryArg) => ({
+      listCheckTemplates: build.query<ListCheckTemplatesApiResponse, ListCheckTemplatesApiArg>({
+        query: queryArg => ({
           url: `/check-templates`,
           params: {
             cursor: queryArg.cursor,
@@ -320,52 +221,39 @@ const injectedRtkApi = api
             moduleKey: queryArg.moduleKey,
           },
         }),
-        providesTags: ["CheckTemplates", "Assets"],
+        providesTags: ['CheckTemplates', 'Assets'],
       }),
       createCheckTemplate: build.mutation<
         CreateCheckTemplateApiResponse,
         CreateCheckTemplateApiArg
       >({
-        query: (queryArg) => ({
-          url: `/check-templates`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["CheckTemplates", "Tasks"],
+        query: queryArg => ({ url: `/check-templates`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['CheckTemplates', 'Tasks'],
       }),
-      getCheckTemplate: build.query<
-        GetCheckTemplateApiResponse,
-        GetCheckTemplateApiArg
-      >({
-        query: (queryArg) => ({ url: `/check-templates/${queryArg.id}` }),
-        providesTags: ["CheckTemplates"],
+      getCheckTemplate: build.query<GetCheckTemplateApiResponse, GetCheckTemplateApiArg>({
+        query: queryArg => ({ url: `/check-templates/${queryArg.id}` }),
+        providesTags: ['CheckTemplates'],
       }),
       updateCheckTemplate: build.mutation<
         UpdateCheckTemplateApiResponse,
         UpdateCheckTemplateApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/check-templates/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["CheckTemplates", "Tasks"],
+        invalidatesTags: ['CheckTemplates', 'Tasks'],
       }),
       deleteCheckTemplate: build.mutation<
         DeleteCheckTemplateApiResponse,
         DeleteCheckTemplateApiArg
       >({
-        query: (queryArg) => ({
-          url: `/check-templates/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["CheckTemplates", "Tasks"],
+        query: queryArg => ({ url: `/check-templates/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['CheckTemplates', 'Tasks'],
       }),
-      listClosedPeriods: build.query<
-        ListClosedPeriodsApiResponse,
-        ListClosedPeriodsApiArg
-      >({
-        query: (queryArg) => ({
+      listClosedPeriods: build.query<ListClosedPeriodsApiResponse, ListClosedPeriodsApiArg>({
+        query: queryArg => ({
           url: `/closed-periods`,
           params: {
             cursor: queryArg.cursor,
@@ -373,93 +261,64 @@ const injectedRtkApi = api
             parkId: queryArg.parkId,
           },
         }),
-        providesTags: ["ClosedPeriods"],
+        providesTags: ['ClosedPeriods'],
       }),
-      createClosedPeriod: build.mutation<
-        CreateClosedPeriodApiResponse,
-        CreateClosedPeriodApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/closed-periods`,
-          method: "POST",
+      createClosedPeriod: build.mutation<CreateClosedPeriodApiResponse, CreateClosedPeriodApiArg>({
+        query: queryArg => ({ url: `/closed-periods`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['ClosedPeriods', 'CheckTemplates', 'Tasks'],
+      }),
+      updateClosedPeriod: build.mutation<UpdateClosedPeriodApiResponse, UpdateClosedPeriodApiArg>({
+        query: queryArg => ({
+          url: `/closed-periods/${queryArg.id}`,
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
+        invalidatesTags: ['ClosedPeriods', 'CheckTemplates', 'Tasks'],
       }),
-      updateClosedPeriod: build.mutation<
-        UpdateClosedPeriodApiResponse,
-        UpdateClosedPeriodApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/closed-periods/${queryArg.id}`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
-      }),
-      deleteClosedPeriod: build.mutation<
-        DeleteClosedPeriodApiResponse,
-        DeleteClosedPeriodApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/closed-periods/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["ClosedPeriods", "CheckTemplates", "Tasks"],
+      deleteClosedPeriod: build.mutation<DeleteClosedPeriodApiResponse, DeleteClosedPeriodApiArg>({
+        query: queryArg => ({ url: `/closed-periods/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['ClosedPeriods', 'CheckTemplates', 'Tasks'],
       }),
       listStarterTemplates: build.query<
         ListStarterTemplatesApiResponse,
         ListStarterTemplatesApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/starter-templates`,
           params: {
             moduleKey: queryArg.moduleKey,
           },
         }),
-        providesTags: ["StarterLibrary"],
+        providesTags: ['StarterLibrary'],
       }),
       getParkSetup: build.query<GetParkSetupApiResponse, GetParkSetupApiArg>({
-        query: (queryArg) => ({ url: `/parks/${queryArg.id}/setup` }),
-        providesTags: ["StarterLibrary", "CheckTemplates", "Assets", "Parks"],
+        query: queryArg => ({ url: `/parks/${queryArg.id}/setup` }),
+        providesTags: ['StarterLibrary', 'CheckTemplates', 'Assets', 'Parks'],
       }),
-      applyParkSetup: build.mutation<
-        ApplyParkSetupApiResponse,
-        ApplyParkSetupApiArg
-      >({
-        query: (queryArg) => ({
+      applyParkSetup: build.mutation<ApplyParkSetupApiResponse, ApplyParkSetupApiArg>({
+        query: queryArg => ({
           url: `/parks/${queryArg.id}/setup`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["CheckTemplates", "Assets", "Tasks"],
+        invalidatesTags: ['CheckTemplates', 'Assets', 'Tasks'],
       }),
       getParkWork: build.query<GetParkWorkApiResponse, GetParkWorkApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/park-work`,
           params: {
             parkId: queryArg.parkId,
             syncToken: queryArg.syncToken,
           },
         }),
-        providesTags: [
-          "Tasks",
-          "CheckTemplates",
-          "ClosedPeriods",
-          "Assets",
-          "Members",
-          "Parks",
-        ],
+        providesTags: ['Tasks', 'CheckTemplates', 'ClosedPeriods', 'Assets', 'Members', 'Parks'],
       }),
-      listParkProgress: build.query<
-        ListParkProgressApiResponse,
-        ListParkProgressApiArg
-      >({
+      listParkProgress: build.query<ListParkProgressApiResponse, ListParkProgressApiArg>({
         query: () => ({ url: `/park-progress` }),
-        providesTags: ["Tasks", "Parks"],
+        providesTags: ['Tasks', 'Parks'],
       }),
       listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/tasks`,
           params: {
             cursor: queryArg.cursor,
@@ -475,56 +334,38 @@ const injectedRtkApi = api
             includeCount: queryArg.includeCount,
           },
         }),
-        providesTags: ["Tasks"],
+        providesTags: ['Tasks'],
       }),
       createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
-        query: (queryArg) => ({
-          url: `/tasks`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Tasks"],
+        query: queryArg => ({ url: `/tasks`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Tasks'],
       }),
       getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
-        query: (queryArg) => ({ url: `/tasks/${queryArg.id}` }),
-        providesTags: ["Tasks"],
+        query: queryArg => ({ url: `/tasks/${queryArg.id}` }),
+        providesTags: ['Tasks'],
       }),
       updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
-        query: (queryArg) => ({
-          url: `/tasks/${queryArg.id}`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Tasks"],
+        query: queryArg => ({ url: `/tasks/${queryArg.id}`, method: 'PATCH', body: queryArg.body }),
+        invalidatesTags: ['Tasks'],
       }),
       deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
-        query: (queryArg) => ({
-          url: `/tasks/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Tasks"],
+        query: queryArg => ({ url: `/tasks/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Tasks'],
       }),
       skipTask: build.mutation<SkipTaskApiResponse, SkipTaskApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/tasks/${queryArg.id}/skip`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Tasks"],
+        invalidatesTags: ['Tasks'],
       }),
       skipTasks: build.mutation<SkipTasksApiResponse, SkipTasksApiArg>({
-        query: (queryArg) => ({
-          url: `/tasks/skip`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Tasks"],
+        query: queryArg => ({ url: `/tasks/skip`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Tasks'],
       }),
-      listCheckRecords: build.query<
-        ListCheckRecordsApiResponse,
-        ListCheckRecordsApiArg
-      >({
-        query: (queryArg) => ({
+      listCheckRecords: build.query<ListCheckRecordsApiResponse, ListCheckRecordsApiArg>({
+        query: queryArg => ({
           url: `/check-records`,
           params: {
             cursor: queryArg.cursor,
@@ -536,38 +377,22 @@ const injectedRtkApi = api
             dayCount: queryArg.dayCount,
           },
         }),
-        providesTags: ["CheckRecords", "Jobs"],
+        providesTags: ['CheckRecords', 'Jobs'],
       }),
-      createCheckRecord: build.mutation<
-        CreateCheckRecordApiResponse,
-        CreateCheckRecordApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/check-records`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["CheckRecords", "Tasks"],
+      createCheckRecord: build.mutation<CreateCheckRecordApiResponse, CreateCheckRecordApiArg>({
+        query: queryArg => ({ url: `/check-records`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['CheckRecords', 'Tasks'],
       }),
-      getCheckRecord: build.query<
-        GetCheckRecordApiResponse,
-        GetCheckRecordApiArg
-      >({
-        query: (queryArg) => ({ url: `/check-records/${queryArg.id}` }),
-        providesTags: ["CheckRecords", "Jobs"],
+      getCheckRecord: build.query<GetCheckRecordApiResponse, GetCheckRecordApiArg>({
+        query: queryArg => ({ url: `/check-records/${queryArg.id}` }),
+        providesTags: ['CheckRecords', 'Jobs'],
       }),
-      deleteCheckRecord: build.mutation<
-        DeleteCheckRecordApiResponse,
-        DeleteCheckRecordApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/check-records/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["CheckRecords", "Tasks"],
+      deleteCheckRecord: build.mutation<DeleteCheckRecordApiResponse, DeleteCheckRecordApiArg>({
+        query: queryArg => ({ url: `/check-records/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['CheckRecords', 'Tasks'],
       }),
       listReadings: build.query<ListReadingsApiResponse, ListReadingsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/readings`,
           params: {
             parkId: queryArg.parkId,
@@ -576,69 +401,52 @@ const injectedRtkApi = api
             dayCount: queryArg.dayCount,
           },
         }),
-        providesTags: ["CheckRecords"],
+        providesTags: ['CheckRecords'],
       }),
-      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/incidents`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-              parkId: queryArg.parkId,
-              status: queryArg.status,
-              isOpen: queryArg.isOpen,
-              isParkDeleted: queryArg.isParkDeleted,
-              type: queryArg["type"],
-              severity: queryArg.severity,
-              riddor: queryArg.riddor,
-              search: queryArg.search,
-            },
-          }),
-          providesTags: ["Incidents", "Parks"],
-        },
-      ),
-      createIncident: build.mutation<
-        CreateIncidentApiResponse,
-        CreateIncidentApiArg
-      >({
-        query: (queryArg) => ({
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>({
+        query: queryArg => ({
           url: `/incidents`,
-          method: "POST",
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            status: queryArg.status,
+            isOpen: queryArg.isOpen,
+            isParkDeleted: queryArg.isParkDeleted,
+            type: queryArg['type'],
+            severity: queryArg.severity,
+            riddor: queryArg.riddor,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Incidents', 'Parks'],
+      }),
+      createIncident: build.mutation<CreateIncidentApiResponse, CreateIncidentApiArg>({
+        query: queryArg => ({
+          url: `/incidents`,
+          method: 'POST',
           body: queryArg.createIncidentBody,
         }),
-        invalidatesTags: ["Incidents"],
+        invalidatesTags: ['Incidents'],
       }),
       getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
-        query: (queryArg) => ({ url: `/incidents/${queryArg.id}` }),
-        providesTags: ["Incidents"],
+        query: queryArg => ({ url: `/incidents/${queryArg.id}` }),
+        providesTags: ['Incidents'],
       }),
-      updateIncident: build.mutation<
-        UpdateIncidentApiResponse,
-        UpdateIncidentApiArg
-      >({
-        query: (queryArg) => ({
+      updateIncident: build.mutation<UpdateIncidentApiResponse, UpdateIncidentApiArg>({
+        query: queryArg => ({
           url: `/incidents/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateIncidentBody,
         }),
-        invalidatesTags: ["Incidents"],
+        invalidatesTags: ['Incidents'],
       }),
-      deleteIncident: build.mutation<
-        DeleteIncidentApiResponse,
-        DeleteIncidentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/incidents/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Incidents"],
+      deleteIncident: build.mutation<DeleteIncidentApiResponse, DeleteIncidentApiArg>({
+        query: queryArg => ({ url: `/incidents/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Incidents'],
       }),
-      listMaintenanceJobs: build.query<
-        ListMaintenanceJobsApiResponse,
-        ListMaintenanceJobsApiArg
-      >({
-        query: (queryArg) => ({
+      listMaintenanceJobs: build.query<ListMaintenanceJobsApiResponse, ListMaintenanceJobsApiArg>({
+        query: queryArg => ({
           url: `/maintenance-jobs`,
           params: {
             cursor: queryArg.cursor,
@@ -655,49 +463,43 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["Jobs", "Members"],
+        providesTags: ['Jobs', 'Members'],
       }),
       createMaintenanceJob: build.mutation<
         CreateMaintenanceJobApiResponse,
         CreateMaintenanceJobApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/maintenance-jobs`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createMaintenanceJobBody,
         }),
-        invalidatesTags: ["Jobs"],
+        invalidatesTags: ['Jobs'],
       }),
-      getMaintenanceJob: build.query<
-        GetMaintenanceJobApiResponse,
-        GetMaintenanceJobApiArg
-      >({
-        query: (queryArg) => ({ url: `/maintenance-jobs/${queryArg.id}` }),
-        providesTags: ["Jobs", "Members"],
+      getMaintenanceJob: build.query<GetMaintenanceJobApiResponse, GetMaintenanceJobApiArg>({
+        query: queryArg => ({ url: `/maintenance-jobs/${queryArg.id}` }),
+        providesTags: ['Jobs', 'Members'],
       }),
       updateMaintenanceJob: build.mutation<
         UpdateMaintenanceJobApiResponse,
         UpdateMaintenanceJobApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/maintenance-jobs/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateMaintenanceJobBody,
         }),
-        invalidatesTags: ["Jobs"],
+        invalidatesTags: ['Jobs'],
       }),
       deleteMaintenanceJob: build.mutation<
         DeleteMaintenanceJobApiResponse,
         DeleteMaintenanceJobApiArg
       >({
-        query: (queryArg) => ({
-          url: `/maintenance-jobs/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Jobs"],
+        query: queryArg => ({ url: `/maintenance-jobs/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Jobs'],
       }),
       listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/comments`,
           params: {
             cursor: queryArg.cursor,
@@ -706,74 +508,49 @@ const injectedRtkApi = api
             parentId: queryArg.parentId,
           },
         }),
-        providesTags: ["Comments"],
+        providesTags: ['Comments'],
       }),
-      createComment: build.mutation<
-        CreateCommentApiResponse,
-        CreateCommentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/comments`,
-          method: "POST",
+      createComment: build.mutation<CreateCommentApiResponse, CreateCommentApiArg>({
+        query: queryArg => ({ url: `/comments`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Comments'],
+      }),
+      updateComment: build.mutation<UpdateCommentApiResponse, UpdateCommentApiArg>({
+        query: queryArg => ({
+          url: `/comments/${queryArg.id}`,
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Comments"],
+        invalidatesTags: ['Comments'],
       }),
-      updateComment: build.mutation<
-        UpdateCommentApiResponse,
-        UpdateCommentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/comments/${queryArg.id}`,
-          method: "PATCH",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Comments"],
+      deleteComment: build.mutation<DeleteCommentApiResponse, DeleteCommentApiArg>({
+        query: queryArg => ({ url: `/comments/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Comments'],
       }),
-      deleteComment: build.mutation<
-        DeleteCommentApiResponse,
-        DeleteCommentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/comments/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Comments"],
-      }),
-      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/documents`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-              parkId: queryArg.parkId,
-              moduleKey: queryArg.moduleKey,
-              assetId: queryArg.assetId,
-              category: queryArg.category,
-              expiryStatus: queryArg.expiryStatus,
-              search: queryArg.search,
-            },
-          }),
-          providesTags: ["Documents", "Assets"],
-        },
-      ),
-      createDocument: build.mutation<
-        CreateDocumentApiResponse,
-        CreateDocumentApiArg
-      >({
-        query: (queryArg) => ({
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
+        query: queryArg => ({
           url: `/documents`,
-          method: "POST",
-          body: queryArg.body,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+            moduleKey: queryArg.moduleKey,
+            assetId: queryArg.assetId,
+            category: queryArg.category,
+            expiryStatus: queryArg.expiryStatus,
+            search: queryArg.search,
+          },
         }),
-        invalidatesTags: ["Documents", "Notifications"],
+        providesTags: ['Documents', 'Assets'],
+      }),
+      createDocument: build.mutation<CreateDocumentApiResponse, CreateDocumentApiArg>({
+        query: queryArg => ({ url: `/documents`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Documents', 'Notifications'],
       }),
       listDocumentCoverage: build.query<
         ListDocumentCoverageApiResponse,
         ListDocumentCoverageApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/document-coverage`,
           params: {
             cursor: queryArg.cursor,
@@ -782,52 +559,40 @@ const injectedRtkApi = api
             moduleKey: queryArg.moduleKey,
           },
         }),
-        providesTags: ["Documents", "Assets"],
+        providesTags: ['Documents', 'Assets'],
       }),
       getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
-        query: (queryArg) => ({ url: `/documents/${queryArg.id}` }),
-        providesTags: ["Documents"],
+        query: queryArg => ({ url: `/documents/${queryArg.id}` }),
+        providesTags: ['Documents'],
       }),
-      updateDocument: build.mutation<
-        UpdateDocumentApiResponse,
-        UpdateDocumentApiArg
-      >({
-        query: (queryArg) => ({
+      updateDocument: build.mutation<UpdateDocumentApiResponse, UpdateDocumentApiArg>({
+        query: queryArg => ({
           url: `/documents/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Documents", "Notifications"],
+        invalidatesTags: ['Documents', 'Notifications'],
       }),
-      deleteDocument: build.mutation<
-        DeleteDocumentApiResponse,
-        DeleteDocumentApiArg
-      >({
-        query: (queryArg) => ({
+      deleteDocument: build.mutation<DeleteDocumentApiResponse, DeleteDocumentApiArg>({
+        query: queryArg => ({
           url: `/documents/${queryArg.id}`,
-          method: "DELETE",
+          method: 'DELETE',
           params: {
             allVersions: queryArg.allVersions,
           },
         }),
-        invalidatesTags: ["Documents"],
+        invalidatesTags: ['Documents'],
       }),
-      renewDocument: build.mutation<
-        RenewDocumentApiResponse,
-        RenewDocumentApiArg
-      >({
-        query: (queryArg) => ({
+      renewDocument: build.mutation<RenewDocumentApiResponse, RenewDocumentApiArg>({
+        query: queryArg => ({
           url: `/documents/${queryArg.id}/renew`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Documents", "Notifications"],
+        invalidatesTags: ['Documents', 'Notifications'],
       }),
-      listRiskAssessments: build.query<
-        ListRiskAssessmentsApiResponse,
-        ListRiskAssessmentsApiArg
-      >({
-        query: (queryArg) => ({
+      listRiskAssessments: build.query<ListRiskAssessmentsApiResponse, ListRiskAssessmentsApiArg>({
+        query: queryArg => ({
           url: `/risk-assessments`,
           params: {
             cursor: queryArg.cursor,
@@ -838,67 +603,51 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["RiskAssessments"],
+        providesTags: ['RiskAssessments'],
       }),
       createRiskAssessment: build.mutation<
         CreateRiskAssessmentApiResponse,
         CreateRiskAssessmentApiArg
       >({
-        query: (queryArg) => ({
-          url: `/risk-assessments`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["RiskAssessments"],
+        query: queryArg => ({ url: `/risk-assessments`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['RiskAssessments'],
       }),
-      getRiskAssessment: build.query<
-        GetRiskAssessmentApiResponse,
-        GetRiskAssessmentApiArg
-      >({
-        query: (queryArg) => ({
+      getRiskAssessment: build.query<GetRiskAssessmentApiResponse, GetRiskAssessmentApiArg>({
+        query: queryArg => ({
           url: `/risk-assessments/${queryArg.id}`,
           params: {
             version: queryArg.version,
           },
         }),
-        providesTags: ["RiskAssessments"],
+        providesTags: ['RiskAssessments'],
       }),
       updateRiskAssessment: build.mutation<
         UpdateRiskAssessmentApiResponse,
         UpdateRiskAssessmentApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/risk-assessments/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["RiskAssessments"],
+        invalidatesTags: ['RiskAssessments'],
       }),
       deleteRiskAssessment: build.mutation<
         DeleteRiskAssessmentApiResponse,
         DeleteRiskAssessmentApiArg
       >({
-        query: (queryArg) => ({
-          url: `/risk-assessments/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["RiskAssessments"],
+        query: queryArg => ({ url: `/risk-assessments/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['RiskAssessments'],
       }),
       discardRiskAssessmentDraft: build.mutation<
         DiscardRiskAssessmentDraftApiResponse,
         DiscardRiskAssessmentDraftApiArg
       >({
-        query: (queryArg) => ({
-          url: `/risk-assessments/${queryArg.id}/draft`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["RiskAssessments"],
+        query: queryArg => ({ url: `/risk-assessments/${queryArg.id}/draft`, method: 'DELETE' }),
+        invalidatesTags: ['RiskAssessments'],
       }),
-      listTrainingRecords: build.query<
-        ListTrainingRecordsApiResponse,
-        ListTrainingRecordsApiArg
-      >({
-        query: (queryArg) => ({
+      listTrainingRecords: build.query<ListTrainingRecordsApiResponse, ListTrainingRecordsApiArg>({
+        query: queryArg => ({
           url: `/training-records`,
           params: {
             cursor: queryArg.cursor,
@@ -909,21 +658,17 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["Training", "Members"],
+        providesTags: ['Training', 'Members'],
       }),
       createTrainingRecord: build.mutation<
         CreateTrainingRecordApiResponse,
         CreateTrainingRecordApiArg
       >({
-        query: (queryArg) => ({
-          url: `/training-records`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Training", "Documents", "Notifications"],
+        query: queryArg => ({ url: `/training-records`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Training', 'Documents', 'Notifications'],
       }),
       listTrainees: build.query<ListTraineesApiResponse, ListTraineesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/trainees`,
           params: {
             cursor: queryArg.cursor,
@@ -931,140 +676,111 @@ const injectedRtkApi = api
             parkId: queryArg.parkId,
           },
         }),
-        providesTags: ["Training", "Members"],
+        providesTags: ['Training', 'Members'],
       }),
-      getTrainingRecord: build.query<
-        GetTrainingRecordApiResponse,
-        GetTrainingRecordApiArg
-      >({
-        query: (queryArg) => ({ url: `/training-records/${queryArg.id}` }),
-        providesTags: ["Training"],
+      getTrainingRecord: build.query<GetTrainingRecordApiResponse, GetTrainingRecordApiArg>({
+        query: queryArg => ({ url: `/training-records/${queryArg.id}` }),
+        providesTags: ['Training'],
       }),
       updateTrainingRecord: build.mutation<
         UpdateTrainingRecordApiResponse,
         UpdateTrainingRecordApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/training-records/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Training", "Documents", "Notifications"],
+        invalidatesTags: ['Training', 'Documents', 'Notifications'],
       }),
       deleteTrainingRecord: build.mutation<
         DeleteTrainingRecordApiResponse,
         DeleteTrainingRecordApiArg
       >({
-        query: (queryArg) => ({
-          url: `/training-records/${queryArg.id}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["Training", "Documents"],
+        query: queryArg => ({ url: `/training-records/${queryArg.id}`, method: 'DELETE' }),
+        invalidatesTags: ['Training', 'Documents'],
       }),
       createTrainingBatch: build.mutation<
         CreateTrainingBatchApiResponse,
         CreateTrainingBatchApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/training-records/batch`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Training", "Notifications"],
+        invalidatesTags: ['Training', 'Notifications'],
       }),
-      listNotifications: build.query<
-        ListNotificationsApiResponse,
-        ListNotificationsApiArg
-      >({
-        query: (queryArg) => ({
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: queryArg => ({
           url: `/notifications`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Notifications"],
+        providesTags: ['Notifications'],
       }),
-      updateNotification: build.mutation<
-        UpdateNotificationApiResponse,
-        UpdateNotificationApiArg
-      >({
-        query: (queryArg) => ({
+      updateNotification: build.mutation<UpdateNotificationApiResponse, UpdateNotificationApiArg>({
+        query: queryArg => ({
           url: `/notifications/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Notifications"],
+        invalidatesTags: ['Notifications'],
       }),
       markNotificationsRead: build.mutation<
         MarkNotificationsReadApiResponse,
         MarkNotificationsReadApiArg
       >({
-        query: (queryArg) => ({
-          url: `/notifications/read`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Notifications"],
+        query: queryArg => ({ url: `/notifications/read`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Notifications'],
       }),
-      listSupportTickets: build.query<
-        ListSupportTicketsApiResponse,
-        ListSupportTicketsApiArg
-      >({
-        query: (queryArg) => ({
+      listSupportTickets: build.query<ListSupportTicketsApiResponse, ListSupportTicketsApiArg>({
+        query: queryArg => ({
           url: `/support-tickets`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Support", "Notifications"],
+        providesTags: ['Support', 'Notifications'],
       }),
       createSupportTicket: build.mutation<
         CreateSupportTicketApiResponse,
         CreateSupportTicketApiArg
       >({
-        query: (queryArg) => ({
-          url: `/support-tickets`,
-          method: "POST",
-          body: queryArg.body,
-        }),
-        invalidatesTags: ["Support"],
+        query: queryArg => ({ url: `/support-tickets`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['Support'],
       }),
-      getSupportTicket: build.query<
-        GetSupportTicketApiResponse,
-        GetSupportTicketApiArg
-      >({
-        query: (queryArg) => ({ url: `/support-tickets/${queryArg.id}` }),
-        providesTags: ["Support", "Notifications"],
+      getSupportTicket: build.query<GetSupportTicketApiResponse, GetSupportTicketApiArg>({
+        query: queryArg => ({ url: `/support-tickets/${queryArg.id}` }),
+        providesTags: ['Support', 'Notifications'],
       }),
       updateSupportTicket: build.mutation<
         UpdateSupportTicketApiResponse,
         UpdateSupportTicketApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/support-tickets/${queryArg.id}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Support"],
+        invalidatesTags: ['Support'],
       }),
       createSupportMessage: build.mutation<
         CreateSupportMessageApiResponse,
         CreateSupportMessageApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/support-tickets/${queryArg.id}/messages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Support"],
+        invalidatesTags: ['Support'],
       }),
-      getComplianceReport: build.query<
-        GetComplianceReportApiResponse,
-        GetComplianceReportApiArg
-      >({
-        query: (queryArg) => ({
+      getComplianceReport: build.query<GetComplianceReportApiResponse, GetComplianceReportApiArg>({
+        query: queryArg => ({
           url: `/reports/compliance`,
           params: {
             parkId: queryArg.parkId,
@@ -1074,26 +790,21 @@ const injectedRtkApi = api
             assetId: queryArg.assetId,
           },
         }),
-        providesTags: ["Reports"],
+        providesTags: ['Reports'],
       }),
-      getIncidentReport: build.query<
-        GetIncidentReportApiResponse,
-        GetIncidentReportApiArg
-      >({
-        query: (queryArg) => ({ url: `/reports/incidents/${queryArg.id}` }),
-        providesTags: ["Reports"],
+      getIncidentReport: build.query<GetIncidentReportApiResponse, GetIncidentReportApiArg>({
+        query: queryArg => ({ url: `/reports/incidents/${queryArg.id}` }),
+        providesTags: ['Reports'],
       }),
       getRiskAssessmentReport: build.query<
         GetRiskAssessmentReportApiResponse,
         GetRiskAssessmentReportApiArg
       >({
-        query: (queryArg) => ({
-          url: `/reports/risk-assessments/${queryArg.id}`,
-        }),
-        providesTags: ["Reports"],
+        query: queryArg => ({ url: `/reports/risk-assessments/${queryArg.id}` }),
+        providesTags: ['Reports'],
       }),
       getCsvExport: build.query<GetCsvExportApiResponse, GetCsvExportApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/exports/${queryArg.dataset}`,
           params: {
             parkId: queryArg.parkId,
@@ -1103,13 +814,10 @@ const injectedRtkApi = api
             assetId: queryArg.assetId,
           },
         }),
-        providesTags: ["Reports"],
+        providesTags: ['Reports'],
       }),
-      listAuditEvents: build.query<
-        ListAuditEventsApiResponse,
-        ListAuditEventsApiArg
-      >({
-        query: (queryArg) => ({
+      listAuditEvents: build.query<ListAuditEventsApiResponse, ListAuditEventsApiArg>({
+        query: queryArg => ({
           url: `/audit-events`,
           params: {
             cursor: queryArg.cursor,
@@ -1119,14 +827,11 @@ const injectedRtkApi = api
             action: queryArg.action,
           },
         }),
-        providesTags: ["Audit"],
+        providesTags: ['Audit'],
       }),
-      listAuditActors: build.query<
-        ListAuditActorsApiResponse,
-        ListAuditActorsApiArg
-      >({
+      listAuditActors: build.query<ListAuditActorsApiResponse, ListAuditActorsApiArg>({
         query: () => ({ url: `/audit-actors` }),
-        providesTags: ["Audit", "Members"],
+        providesTags: ['Audit', 'Members'],
       }),
     }),
     overrideExisting: false,
@@ -1184,8 +889,7 @@ export type CreateOrganisationApiArg = {
     };
   };
 };
-export type UpdateOrganisationApiResponse =
-  /** status 200 Success */ Organisation;
+export type UpdateOrganisationApiResponse = /** status 200 Success */ Organisation;
 export type UpdateOrganisationApiArg = {
   id: string;
   body: {
@@ -1231,7 +935,7 @@ export type ListMembersApiArg = {
   /** Keeps the members who can access this park */
   parkId?: string;
   /** Defaults to active, plus invited for an admin who gives no parkId */
-  status?: "invited" | "active" | "removed";
+  status?: 'invited' | 'active' | 'removed';
 };
 export type InviteMemberApiResponse = /** status 201 Success */ Member;
 export type InviteMemberApiArg = {
@@ -1264,8 +968,7 @@ export type ResendInvitationApiArg = {
   id: string;
 };
 export type UploadFileApiResponse =
-  | /** status 200 Success */ UploadedFile
-  | /** status 201 Success */ UploadedFile;
+  /** status 200 Success */ UploadedFile | /** status 201 Success */ UploadedFile;
 export type UploadFileApiArg = {
   body: {
     parkId: string;
@@ -1278,8 +981,7 @@ export type GetDashboardApiResponse = /** status 200 Success */ Dashboard;
 export type GetDashboardApiArg = {
   parkId?: string;
 };
-export type GetComplianceApiResponse =
-  /** status 200 Success */ ComplianceBreakdown;
+export type GetComplianceApiResponse = /** status 200 Success */ ComplianceBreakdown;
 export type GetComplianceApiArg = {
   parkId?: string;
 };
@@ -1365,8 +1067,7 @@ export type ListCheckTemplatesApiArg = {
   parkId?: string;
   moduleKey?: ModuleKey;
 };
-export type CreateCheckTemplateApiResponse =
-  /** status 201 Success */ CheckTemplate;
+export type CreateCheckTemplateApiResponse = /** status 201 Success */ CheckTemplate;
 export type CreateCheckTemplateApiArg = {
   body: {
     title: string;
@@ -1398,13 +1099,11 @@ export type CreateCheckTemplateApiArg = {
     starterKey?: string | null;
   };
 };
-export type GetCheckTemplateApiResponse =
-  /** status 200 Success */ CheckTemplate;
+export type GetCheckTemplateApiResponse = /** status 200 Success */ CheckTemplate;
 export type GetCheckTemplateApiArg = {
   id: string;
 };
-export type UpdateCheckTemplateApiResponse =
-  /** status 200 Success */ CheckTemplate;
+export type UpdateCheckTemplateApiResponse = /** status 200 Success */ CheckTemplate;
 export type UpdateCheckTemplateApiArg = {
   id: string;
   body: {
@@ -1447,8 +1146,7 @@ export type ListClosedPeriodsApiArg = {
   limit?: number;
   parkId?: string;
 };
-export type CreateClosedPeriodApiResponse =
-  /** status 201 Success */ ClosedPeriod;
+export type CreateClosedPeriodApiResponse = /** status 201 Success */ ClosedPeriod;
 export type CreateClosedPeriodApiArg = {
   body: {
     startsOn: string;
@@ -1457,8 +1155,7 @@ export type CreateClosedPeriodApiArg = {
     parkId: string;
   };
 };
-export type UpdateClosedPeriodApiResponse =
-  /** status 200 Success */ ClosedPeriod;
+export type UpdateClosedPeriodApiResponse = /** status 200 Success */ ClosedPeriod;
 export type UpdateClosedPeriodApiArg = {
   id: string;
   body: {
@@ -1484,8 +1181,7 @@ export type GetParkSetupApiResponse = /** status 200 Success */ {
 export type GetParkSetupApiArg = {
   id: string;
 };
-export type ApplyParkSetupApiResponse =
-  /** status 200 Success */ ParkSetupResult;
+export type ApplyParkSetupApiResponse = /** status 200 Success */ ParkSetupResult;
 export type ApplyParkSetupApiArg = {
   id: string;
   body: {
@@ -1521,7 +1217,7 @@ export type ListTasksApiArg = {
   templateId?: string;
   assetId?: string;
   assigneeId?: string;
-  status?: "open" | "done" | "overdue" | "skipped";
+  status?: 'open' | 'done' | 'overdue' | 'skipped';
   filter?: TaskFilter;
   search?: string;
   includeCount?: boolean;
@@ -1550,7 +1246,7 @@ export type GetTaskApiResponse = /** status 200 Success */ {
   dueAt: string;
   assigneeId: string | null;
   assigneeName: string | null;
-  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  status: 'open' | 'done' | 'overdue' | 'skipped' | 'removed';
   completedRecordId: string | null;
   completedAt: string | null;
   completedByName: string | null;
@@ -1591,7 +1287,7 @@ export type SkipTaskApiResponse = /** status 200 Success */ {
   dueAt: string;
   assigneeId: string | null;
   assigneeName: string | null;
-  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  status: 'open' | 'done' | 'overdue' | 'skipped' | 'removed';
   completedRecordId: string | null;
   completedAt: string | null;
   completedByName: string | null;
@@ -1646,8 +1342,7 @@ export type CreateCheckRecordApiArg = {
     completedAt?: string;
   };
 };
-export type GetCheckRecordApiResponse =
-  /** status 200 Success */ CheckRecordDetail;
+export type GetCheckRecordApiResponse = /** status 200 Success */ CheckRecordDetail;
 export type GetCheckRecordApiArg = {
   id: string;
 };
@@ -1718,18 +1413,15 @@ export type ListMaintenanceJobsApiArg = {
   search?: string;
 };
 export type CreateMaintenanceJobApiResponse =
-  | /** status 200 Success */ MaintenanceJob
-  | /** status 201 Success */ MaintenanceJob;
+  /** status 200 Success */ MaintenanceJob | /** status 201 Success */ MaintenanceJob;
 export type CreateMaintenanceJobApiArg = {
   createMaintenanceJobBody: CreateMaintenanceJobBody;
 };
-export type GetMaintenanceJobApiResponse =
-  /** status 200 Success */ MaintenanceJobDetail;
+export type GetMaintenanceJobApiResponse = /** status 200 Success */ MaintenanceJobDetail;
 export type GetMaintenanceJobApiArg = {
   id: string;
 };
-export type UpdateMaintenanceJobApiResponse =
-  /** status 200 Success */ MaintenanceJob;
+export type UpdateMaintenanceJobApiResponse = /** status 200 Success */ MaintenanceJob;
 export type UpdateMaintenanceJobApiArg = {
   id: string;
   updateMaintenanceJobBody: UpdateMaintenanceJobBody;
@@ -1866,12 +1558,11 @@ export type ListRiskAssessmentsApiArg = {
   cursor?: string;
   limit?: number;
   parkId?: string;
-  status?: "draft" | "approved";
-  reviewStatus?: "overdue" | "due_soon";
+  status?: 'draft' | 'approved';
+  reviewStatus?: 'overdue' | 'due_soon';
   search?: string;
 };
-export type CreateRiskAssessmentApiResponse =
-  /** status 201 Success */ RiskAssessment;
+export type CreateRiskAssessmentApiResponse = /** status 201 Success */ RiskAssessment;
 export type CreateRiskAssessmentApiArg = {
   body: {
     title: string;
@@ -1885,20 +1576,18 @@ export type CreateRiskAssessmentApiArg = {
       residualSeverity?: number | null;
       residual?: number;
     }[];
-    status?: "draft" | "approved";
+    status?: 'draft' | 'approved';
     reviewOn?: string | null;
     parkId: string;
   };
 };
-export type GetRiskAssessmentApiResponse =
-  /** status 200 Success */ RiskAssessmentDetail;
+export type GetRiskAssessmentApiResponse = /** status 200 Success */ RiskAssessmentDetail;
 export type GetRiskAssessmentApiArg = {
   id: string;
   /** Defaults to the latest version for managers and the approved one for staff */
   version?: number;
 };
-export type UpdateRiskAssessmentApiResponse =
-  /** status 200 Success */ RiskAssessment;
+export type UpdateRiskAssessmentApiResponse = /** status 200 Success */ RiskAssessment;
 export type UpdateRiskAssessmentApiArg = {
   id: string;
   body: {
@@ -1913,7 +1602,7 @@ export type UpdateRiskAssessmentApiArg = {
       residualSeverity?: number | null;
       residual?: number;
     }[];
-    status?: "draft" | "approved";
+    status?: 'draft' | 'approved';
     reviewOn?: string | null;
   };
 };
@@ -1940,8 +1629,7 @@ export type ListTrainingRecordsApiArg = {
   search?: string;
 };
 export type CreateTrainingRecordApiResponse =
-  | /** status 200 Success */ TrainingRecord
-  | /** status 201 Success */ TrainingRecord;
+  /** status 200 Success */ TrainingRecord | /** status 201 Success */ TrainingRecord;
 export type CreateTrainingRecordApiArg = {
   body: {
     memberId: string;
@@ -1963,13 +1651,11 @@ export type ListTraineesApiArg = {
   limit?: number;
   parkId?: string;
 };
-export type GetTrainingRecordApiResponse =
-  /** status 200 Success */ TrainingRecord;
+export type GetTrainingRecordApiResponse = /** status 200 Success */ TrainingRecord;
 export type GetTrainingRecordApiArg = {
   id: string;
 };
-export type UpdateTrainingRecordApiResponse =
-  /** status 200 Success */ TrainingRecord;
+export type UpdateTrainingRecordApiResponse = /** status 200 Success */ TrainingRecord;
 export type UpdateTrainingRecordApiArg = {
   id: string;
   body: {
@@ -2007,8 +1693,7 @@ export type ListNotificationsApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type UpdateNotificationApiResponse =
-  /** status 200 Success */ Notification;
+export type UpdateNotificationApiResponse = /** status 200 Success */ Notification;
 export type UpdateNotificationApiArg = {
   id: string;
   body: {
@@ -2031,8 +1716,7 @@ export type ListSupportTicketsApiArg = {
   limit?: number;
 };
 export type CreateSupportTicketApiResponse =
-  | /** status 200 Success */ SupportTicket
-  | /** status 201 Success */ SupportTicket;
+  /** status 200 Success */ SupportTicket | /** status 201 Success */ SupportTicket;
 export type CreateSupportTicketApiArg = {
   body: {
     subject: string;
@@ -2041,22 +1725,19 @@ export type CreateSupportTicketApiArg = {
     clientId?: string;
   };
 };
-export type GetSupportTicketApiResponse =
-  /** status 200 Success */ SupportTicket;
+export type GetSupportTicketApiResponse = /** status 200 Success */ SupportTicket;
 export type GetSupportTicketApiArg = {
   id: string;
 };
-export type UpdateSupportTicketApiResponse =
-  /** status 200 Success */ SupportTicket;
+export type UpdateSupportTicketApiResponse = /** status 200 Success */ SupportTicket;
 export type UpdateSupportTicketApiArg = {
   id: string;
   body: {
-    status: "open" | "closed";
+    status: 'open' | 'closed';
   };
 };
 export type CreateSupportMessageApiResponse =
-  | /** status 200 Success */ SupportTicket
-  | /** status 201 Success */ SupportTicket;
+  /** status 200 Success */ SupportTicket | /** status 201 Success */ SupportTicket;
 export type CreateSupportMessageApiArg = {
   id: string;
   body: {
@@ -2103,20 +1784,20 @@ export type ListAuditEventsApiArg = {
   parkId?: string;
   actorId?: string;
   action?:
-    | "created"
-    | "updated"
-    | "deleted"
-    | "completed"
-    | "skipped"
-    | "assigned"
-    | "closed"
-    | "reopened"
-    | "approved"
-    | "renewed"
-    | "invited"
-    | "removed"
-    | "left"
-    | "exported";
+    | 'created'
+    | 'updated'
+    | 'deleted'
+    | 'completed'
+    | 'skipped'
+    | 'assigned'
+    | 'closed'
+    | 'reopened'
+    | 'approved'
+    | 'renewed'
+    | 'invited'
+    | 'removed'
+    | 'left'
+    | 'exported';
 };
 export type ListAuditActorsApiResponse = /** status 200 Success */ {
   items: AuditActor[];
@@ -2125,28 +1806,28 @@ export type ListAuditActorsApiResponse = /** status 200 Success */ {
 export type ListAuditActorsApiArg = void;
 export type ErrorBody = {
   code:
-    | "malformed_request"
-    | "invalid_code"
-    | "unauthenticated"
-    | "forbidden"
-    | "not_found"
-    | "conflict"
-    | "task_already_completed"
-    | "payload_too_large"
-    | "validation_failed"
-    | "unsupported_file_type"
-    | "file_missing"
-    | "report_too_large"
-    | "address_locked"
-    | "rate_limited"
-    | "internal_error"
-    | "mail_unavailable";
+    | 'malformed_request'
+    | 'invalid_code'
+    | 'unauthenticated'
+    | 'forbidden'
+    | 'not_found'
+    | 'conflict'
+    | 'task_already_completed'
+    | 'payload_too_large'
+    | 'validation_failed'
+    | 'unsupported_file_type'
+    | 'file_missing'
+    | 'report_too_large'
+    | 'address_locked'
+    | 'rate_limited'
+    | 'internal_error'
+    | 'mail_unavailable';
   message: string;
   fieldErrors?: {
     [key: string]: string;
   };
 };
-export type Role = "admin" | "manager" | "staff";
+export type Role = 'admin' | 'manager' | 'staff';
 export type Member = {
   id: string;
   orgId: string;
@@ -2155,7 +1836,7 @@ export type Member = {
   displayName: string;
   role: Role;
   parkIds: string[];
-  status: "invited" | "active" | "removed";
+  status: 'invited' | 'active' | 'removed';
   isWelcomePending: boolean;
   invitedAt: string | null;
 };
@@ -2165,33 +1846,33 @@ export type Organisation = {
   createdAt: string;
 };
 export type ModuleKey =
-  | "maintenance"
-  | "incidents"
-  | "fire"
-  | "pool_hottub"
-  | "playground"
-  | "legionella"
-  | "gas"
-  | "electrical"
-  | "coshh"
-  | "risk"
-  | "training"
-  | "first_aid"
-  | "security"
-  | "waste"
-  | "food_hygiene"
-  | "vehicles"
-  | "lifting"
-  | "working_height"
-  | "water_safety"
-  | "lone_working"
-  | "contractors"
-  | "emergency_plans"
-  | "accessibility"
-  | "asbestos"
-  | "weather"
-  | "dse"
-  | "permits";
+  | 'maintenance'
+  | 'incidents'
+  | 'fire'
+  | 'pool_hottub'
+  | 'playground'
+  | 'legionella'
+  | 'gas'
+  | 'electrical'
+  | 'coshh'
+  | 'risk'
+  | 'training'
+  | 'first_aid'
+  | 'security'
+  | 'waste'
+  | 'food_hygiene'
+  | 'vehicles'
+  | 'lifting'
+  | 'working_height'
+  | 'water_safety'
+  | 'lone_working'
+  | 'contractors'
+  | 'emergency_plans'
+  | 'accessibility'
+  | 'asbestos'
+  | 'weather'
+  | 'dse'
+  | 'permits';
 export type Park = {
   id: string;
   orgId: string;
@@ -2208,7 +1889,7 @@ export type Me = {
   organisation: Organisation | null;
   parks: Park[];
 };
-export type MimeType = "application/pdf" | "image/jpeg" | "image/png";
+export type MimeType = 'application/pdf' | 'image/jpeg' | 'image/png';
 export type UploadedFile = {
   fileId: string;
   clientId: string;
@@ -2305,7 +1986,7 @@ export type ModuleSummary = {
   /** Open tasks that are due later today. */
   dueTodayCount: number;
   /** The first of these that describes any of the module’s templates. */
-  schedule: "recurring" | "on_demand" | "paused" | "none";
+  schedule: 'recurring' | 'on_demand' | 'paused' | 'none';
 };
 export type Asset = {
   id: string;
@@ -2317,7 +1998,7 @@ export type Asset = {
   photoId: string | null;
   active: boolean;
 };
-export type CheckItemKind = "bool" | "number" | "text" | "photo";
+export type CheckItemKind = 'bool' | 'number' | 'text' | 'photo';
 export type CheckItem = {
   id: string;
   label: string;
@@ -2330,8 +2011,7 @@ export type CheckItem = {
   /** The passing answer of a `bool` item. Defaults to true. */
   expectedValue?: boolean;
 };
-export type Recurrence =
-  "daily" | "weekly" | "monthly" | "quarterly" | "yearly" | "on_demand";
+export type Recurrence = 'daily' | 'weekly' | 'monthly' | 'quarterly' | 'yearly' | 'on_demand';
 export type CheckTemplate = {
   id: string;
   parkId: string;
@@ -2421,7 +2101,7 @@ export type Task = {
   dueAt: string;
   assigneeId: string | null;
   assigneeName: string | null;
-  status: "open" | "done" | "overdue" | "skipped" | "removed";
+  status: 'open' | 'done' | 'overdue' | 'skipped' | 'removed';
   completedRecordId: string | null;
   completedAt: string | null;
   completedByName: string | null;
@@ -2470,14 +2150,7 @@ export type ParkProgress = {
   overdueCount: number;
 };
 export type TaskFilter =
-  | "overdue"
-  | "dueToday"
-  | "today"
-  | "onTime"
-  | "late"
-  | "missed"
-  | "skipped"
-  | "failed";
+  'overdue' | 'dueToday' | 'today' | 'onTime' | 'late' | 'missed' | 'skipped' | 'failed';
 export type CheckAnswer = {
   itemId: string;
   value: string | number | boolean | null;
@@ -2550,10 +2223,9 @@ export type ReadingSeries = {
     failed: boolean;
   }[];
 };
-export type IncidentType =
-  "injury" | "near_miss" | "property_damage" | "fire" | "environmental";
-export type IncidentSeverity = "low" | "medium" | "high";
-export type IncidentStatus = "open" | "investigating" | "closed";
+export type IncidentType = 'injury' | 'near_miss' | 'property_damage' | 'fire' | 'environmental';
+export type IncidentSeverity = 'low' | 'medium' | 'high';
+export type IncidentStatus = 'open' | 'investigating' | 'closed';
 export type Incident = {
   id: string;
   parkId: string;
@@ -2597,13 +2269,7 @@ export type CreateIncidentBody = {
 };
 export type IncidentEvent = {
   id: number;
-  kind:
-    | "open"
-    | "investigating"
-    | "closed"
-    | "reopened"
-    | "edited"
-    | "riddor_reported";
+  kind: 'open' | 'investigating' | 'closed' | 'reopened' | 'edited' | 'riddor_reported';
   note: string | null;
   actorName: string;
   createdAt: string;
@@ -2654,8 +2320,8 @@ export type UpdateIncidentBody = {
   riddorReportedOn?: string | null;
   riddorReference?: string | null;
 };
-export type JobPriority = "low" | "normal" | "urgent";
-export type JobStatus = "open" | "in_progress" | "done";
+export type JobPriority = 'low' | 'normal' | 'urgent';
+export type JobStatus = 'open' | 'in_progress' | 'done';
 export type MaintenanceJob = {
   id: string;
   parkId: string;
@@ -2731,7 +2397,7 @@ export type UpdateMaintenanceJobBody = {
   title?: string;
   status?: JobStatus;
 };
-export type CommentParentType = "job" | "incident";
+export type CommentParentType = 'job' | 'incident';
 export type Mention = {
   memberId: string;
   displayName: string;
@@ -2749,7 +2415,7 @@ export type Comment = {
   editedAt: string | null;
 };
 export type DocumentCategory =
-  "risk_assessment" | "certificate" | "coshh_data_sheet" | "policy" | "other";
+  'risk_assessment' | 'certificate' | 'coshh_data_sheet' | 'policy' | 'other';
 export type Document = {
   id: string;
   parkId: string;
@@ -2776,13 +2442,13 @@ export type ExpiryCounts = {
   expiring: number;
   valid: number;
 };
-export type ExpiryStatus = "expired" | "expiring" | "valid";
+export type ExpiryStatus = 'expired' | 'expiring' | 'valid';
 export type AssetCoverage = {
   /** The id of the asset. */
   id: string;
   name: string;
   type: string;
-  status: "missing" | "expired" | "expiring" | "valid";
+  status: 'missing' | 'expired' | 'expiring' | 'valid';
   /** The certificate that expires first. */
   documentId: string | null;
   expiresOn: string | null;
@@ -2826,7 +2492,7 @@ export type RiskAssessment = {
   parkId: string;
   title: string;
   hazards: Hazard[];
-  status: "draft" | "approved";
+  status: 'draft' | 'approved';
   reviewOn: string | null;
   approvedBy: string | null;
   approvedByName: string | null;
@@ -2843,7 +2509,7 @@ export type RiskAssessmentDetail = {
   parkId: string;
   title: string;
   hazards: Hazard[];
-  status: "draft" | "approved";
+  status: 'draft' | 'approved';
   reviewOn: string | null;
   approvedBy: string | null;
   approvedByName: string | null;
@@ -2856,7 +2522,7 @@ export type RiskAssessmentDetail = {
   approvedReviewOn: string | null;
   versions: {
     version: number;
-    status: "draft" | "approved";
+    status: 'draft' | 'approved';
     updatedByName: string;
     updatedAt: string;
   }[];
@@ -2885,28 +2551,28 @@ export type Trainee = {
   counts: ExpiryCounts;
 };
 export type NotificationKind =
-  | "due"
-  | "overdue"
-  | "expiry"
-  | "mention"
-  | "assignment"
-  | "incident"
-  | "failed_check"
-  | "support_reply";
+  | 'due'
+  | 'overdue'
+  | 'expiry'
+  | 'mention'
+  | 'assignment'
+  | 'incident'
+  | 'failed_check'
+  | 'support_reply';
 export type Notification = {
   id: string;
   userId: string;
   kind: NotificationKind;
   targetType:
-    | "task"
-    | "task_list"
-    | "check_record"
-    | "incident"
-    | "job"
-    | "document"
-    | "risk_assessment"
-    | "training_record"
-    | "support_ticket";
+    | 'task'
+    | 'task_list'
+    | 'check_record'
+    | 'incident'
+    | 'job'
+    | 'document'
+    | 'risk_assessment'
+    | 'training_record'
+    | 'support_ticket';
   /** For `task_list`, the id of the park. */
   targetId: string;
   parkId: string | null;
@@ -2920,7 +2586,7 @@ export type Notification = {
 };
 export type SupportMessage = {
   id: string;
-  author: "user" | "support";
+  author: 'user' | 'support';
   body: string;
   at: string;
 };
@@ -2936,7 +2602,7 @@ export type SupportTicket = {
   orgId: string | null;
   userId: string;
   subject: string;
-  status: "open" | "closed";
+  status: 'open' | 'closed';
   /** Oldest first. */
   messages: SupportMessage[];
   device: SupportDevice | null;
@@ -2944,8 +2610,7 @@ export type SupportTicket = {
   createdAt: string;
   lastMessageAt: string;
 };
-export type ExportDataset =
-  "check-records" | "incidents" | "maintenance-jobs" | "training-records";
+export type ExportDataset = 'check-records' | 'incidents' | 'maintenance-jobs' | 'training-records';
 export type AuditEvent = {
   id: string;
   parkId: string | null;
@@ -2953,61 +2618,61 @@ export type AuditEvent = {
   actorId: string;
   actorName: string;
   action:
-    | "created"
-    | "updated"
-    | "deleted"
-    | "completed"
-    | "skipped"
-    | "assigned"
-    | "closed"
-    | "reopened"
-    | "approved"
-    | "renewed"
-    | "invited"
-    | "removed"
-    | "left"
-    | "exported";
+    | 'created'
+    | 'updated'
+    | 'deleted'
+    | 'completed'
+    | 'skipped'
+    | 'assigned'
+    | 'closed'
+    | 'reopened'
+    | 'approved'
+    | 'renewed'
+    | 'invited'
+    | 'removed'
+    | 'left'
+    | 'exported';
   /** Forms a sentence between `actorName` and `entityLabel`. */
   actionText: string;
   entityType:
-    | "organisation"
-    | "park"
-    | "member"
-    | "asset"
-    | "check_template"
-    | "closed_period"
-    | "task"
-    | "check_record"
-    | "incident"
-    | "job"
-    | "comment"
-    | "document"
-    | "risk_assessment"
-    | "training_record"
-    | "report"
-    | "spreadsheet";
+    | 'organisation'
+    | 'park'
+    | 'member'
+    | 'asset'
+    | 'check_template'
+    | 'closed_period'
+    | 'task'
+    | 'check_record'
+    | 'incident'
+    | 'job'
+    | 'comment'
+    | 'document'
+    | 'risk_assessment'
+    | 'training_record'
+    | 'report'
+    | 'spreadsheet';
   entityId: string;
   entityLabel: string;
   detail: string | null;
   /** The record that shows the entity. Null if it no longer exists. */
   target: {
     type:
-      | "organisation"
-      | "park"
-      | "member"
-      | "asset"
-      | "check_template"
-      | "closed_period"
-      | "task"
-      | "check_record"
-      | "incident"
-      | "job"
-      | "comment"
-      | "document"
-      | "risk_assessment"
-      | "training_record"
-      | "report"
-      | "spreadsheet";
+      | 'organisation'
+      | 'park'
+      | 'member'
+      | 'asset'
+      | 'check_template'
+      | 'closed_period'
+      | 'task'
+      | 'check_record'
+      | 'incident'
+      | 'job'
+      | 'comment'
+      | 'document'
+      | 'risk_assessment'
+      | 'training_record'
+      | 'report'
+      | 'spreadsheet';
     id: string;
     moduleKey?: ModuleKey;
   } | null;
