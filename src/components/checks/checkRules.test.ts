@@ -8,6 +8,7 @@ import {
 } from '../../../jest/checkFactories';
 import { formatRange, getFailure } from '../../utils/answers';
 import { findNextTask } from '../../utils/tasks';
+import { createJobValues } from '../jobs/jobForm';
 import { createCheckValues, toAnswers } from './form/checkValues';
 import { getChartGeometry } from './records/chartGeometry';
 import { buildJobPrefill } from './records/jobPrefill';
@@ -120,9 +121,9 @@ describe('buildJobPrefill', () => {
   });
 
   it('keeps the title within the limit of a job', () => {
-    expect(buildJobPrefill(buildCheckRecord({ assetName: 'x'.repeat(120) })).title).toHaveLength(
-      120,
-    );
+    const prefill = buildJobPrefill(buildCheckRecord({ assetName: 'x'.repeat(120) }));
+
+    expect(createJobValues(prefill).title).toHaveLength(120);
   });
 });
 
