@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   Asset,
   MemberSummary,
@@ -36,7 +36,8 @@ export const parkWorkSlice = createSlice({
   initialState,
   reducers: {
     parkWorkReceived(state, { payload: work }: PayloadAction<ParkWork>) {
-      state[work.parkId] = work;
+      // Immer does not traverse a frozen value, and this one holds thousands of tasks.
+      state[work.parkId] = freeze(work);
     },
     parkWorkRemoved(state, { payload: parkId }: PayloadAction<string>) {
       delete state[parkId];
