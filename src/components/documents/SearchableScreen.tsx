@@ -43,7 +43,7 @@ export function SearchableScreen({
         <ScreenHeader
           title={title}
           subtitle={switcher ? undefined : (subtitle ?? parks[0]?.name)}
-          accessory={!isCompact && switcher}
+          accessory={!isCompact && switcher && <View className="max-w-32">{switcher}</View>}
           actions={
             <IconButton
               icon={isSearching ? 'close' : 'magnify'}

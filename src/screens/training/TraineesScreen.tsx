@@ -5,6 +5,7 @@ import { NoResults } from '../../components/common/NoResults';
 import { QueryView } from '../../components/common/QueryView';
 import { SearchableScreen } from '../../components/documents/SearchableScreen';
 import { TraineeRow } from '../../components/training/TraineeRow';
+import { compareByUrgency } from '../../components/training/trainees';
 import { useAllPages } from '../../hooks/useAllPages';
 import { usePark } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,7 +30,9 @@ export function TraineesScreen({ route }: ScreenProps<'Trainees'>) {
               sections={[
                 {
                   key: 'trainees',
-                  items: items.filter(trainee => matchesSearch(trainee.displayName, search.text)),
+                  items: items
+                    .filter(trainee => matchesSearch(trainee.displayName, search.text))
+                    .sort(compareByUrgency),
                 },
               ]}
               renderItem={trainee => <TraineeRow trainee={trainee} />}

@@ -66,6 +66,14 @@ it('shows who has no training', async () => {
   expect(await findButton(/Lena Górska/)).toHaveTextContent(/No training recorded/);
 });
 
+it('lists people who need a refresher first', async () => {
+  await renderTrainingScreen(TraineesScreen);
+
+  const [firstRow] = await screen.findAllByRole('button', { name: /Staff/ });
+
+  expect(firstRow).toHaveTextContent(/Tom Braithwaite/);
+});
+
 it('opens a record’s certificate in the viewer', async () => {
   const { navigations, user } = await renderTrainingScreen(TrainingRecordDetailScreen);
 
