@@ -8,7 +8,7 @@ import {
   postRecord,
 } from './support/checkFixtures.js';
 import { insertTaskRows } from './support/complianceFixtures.js';
-import { createDocumentFixture } from './support/documentFixtures.js';
+import { createDocumentFixture, renewDocumentFixture } from './support/documentFixtures.js';
 import { postJob } from './support/incidentFixtures.js';
 import { copyCheckRecord, getPdfPages, getPdfText } from './support/reportFixtures.js';
 import { createHotTubs, createTemplateFixture } from './support/templateFixtures.js';
@@ -149,7 +149,44 @@ describe('report', () => {
     await skipTask(tasks[1]);
     clock.advanceBy({ days: 2, hours: 2 });
 
-    expect(await getReportText({ startsOn: '2027-07-15' })).toContain('Jul 2027 – 16 S M Done');
+    expect(await getReportText({ startsOn: '2027-07-15' })).toContain('Jul 2027 – ✓ S M ✓ On time');
+  });
+
+  it('marks a day as late when its check was signed off afterwards', async () => {
+    clock.advanceBy({ days: 1 });
+    await completeTask(tasks[0]);
+
+    expect(await getReportText({ startsOn: '2027-07-16' })).toContain('Jul 2027 L –');
+  });
+
+  it('counts a deleted failure beside the score', async () => {
+    const record = await completeTask(tasks[0], { answers: buildAnswers({ ph: 8.1 }) });
+    await manager.client.delete(`/check-records/${record.id}`).expect(204);
+    await completeTask(tasks[0]);
+
+    expect(await getReportText()).toContain('1 record outside the score also failed');
+  });
+
+  it('lists a check that was paused before the range began', async () => {
+    await manager.client
+      .patch(`/check-templates/${template.id}`)
+      .send({ active: false })
+      .expect(200);
+    clock.advanceBy({ days: 5 });
+
+    expect(await getReportText({ startsOn: '2027-07-18' })).toContain(
+      `${template.title} Pools & hot tubs Paused`,
+    );
+  });
+
+  it('explains the gap left by a module that was switched off and on again', async () => {
+    for (const enabledModules of [['fire'], ['fire', 'pool_hottub']]) {
+      await admin.client.patch(`/parks/${park.id}`).send({ enabledModules }).expect(200);
+    }
+
+    expect(await getReportText({ moduleKey: 'pool_hottub' })).toMatch(
+      /Switched off .*Pools & hot tubs.*Switched on Pools & hot tubs/,
+    );
   });
 
   it('explains the gap left by an asset that was taken out of service', async () => {
@@ -172,6 +209,51 @@ describe('report', () => {
     await manager.client.post('/closed-periods').send(period).expect(201);
 
     expect(await getReportText()).toContain('20 Jul 2027 to 22 Jul 2027 Flood');
+  });
+
+  it('shows when a closed period was backdated', async () => {
+    const { body: period } = await manager.client
+      .post('/closed-periods')
+      .send({ parkId: park.id, startsOn: '2027-07-20', endsOn: '2027-07-22', note: 'Flood' });
+    clock.advanceBy({ days: 10 });
+    await manager.client
+      .patch(`/closed-periods/${period.id}`)
+      .send({ startsOn: '2027-07-02' })
+      .expect(200);
+
+    expect(await getReportText()).toContain('2 Jul 2027 to 22 Jul 2027 Flood 26 Jul 2027 at 09:00');
+  });
+
+  it('gives the gap between a certificate and its renewal', async () => {
+    const document = await createDocumentFixture(manager, park.id, { expiresOn: '2027-07-05' });
+    await renewDocumentFixture(manager, document, { issuedOn: '2027-07-16' });
+
+    expect(await getReportText()).toContain('Out of date for 10 days');
+  });
+
+  it('lists the deletion of a certificate', async () => {
+    const document = await createDocumentFixture(manager, park.id, { expiresOn: '2027-07-05' });
+    await manager.client.delete(`/documents/${document.id}`).expect(204);
+
+    expect(await getReportText()).toContain('Dylan Morgan deleted the document “Gas record”');
+  });
+
+  it('lists only the certificates that cover the chosen asset', async () => {
+    const [assetId, otherAssetId] = await createHotTubs(manager.client, park.id, 2);
+    const moduleKey = 'pool_hottub';
+    await createDocumentFixture(manager, park.id, { title: 'file-asset', moduleKey, assetId });
+    await createDocumentFixture(manager, park.id, { title: 'file-module', moduleKey });
+    await createDocumentFixture(manager, park.id, {
+      title: 'file-other',
+      moduleKey,
+      assetId: otherAssetId,
+    });
+    await createDocumentFixture(manager, park.id, { title: 'file-gas' });
+
+    expect((await getReportText({ assetId })).match(/file-\w+/g)).toEqual([
+      'file-asset',
+      'file-module',
+    ]);
   });
 
   it('lists certificates with their expiry', async () => {

@@ -1,7 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { describe, expect, it, vi } from 'vitest';
 import { checkRecordDataset } from '../src/features/exports/checkRecords.js';
 import { BATCH_SIZE } from '../src/features/exports/dataset.js';
 import { buildAnswers, createCheckFixture, postRecord } from './support/checkFixtures.js';
+import { insertTaskRows } from './support/complianceFixtures.js';
 import { createTrainingFixture } from './support/documentFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { createIncidentFixture, postIncident, postJob } from './support/incidentFixtures.js';
@@ -67,11 +71,76 @@ describe('check records', () => {
     expect(pool.idleCount).toBe(pool.totalCount);
   });
 
-  it('leaves out a deleted record', async () => {
-    const { manager, record } = await createRecordFixture();
-    await manager.client.delete(`/check-records/${record.id}`).expect(204);
+  it.each([
+    ['manager', [{ Status: 'Deleted', Reading: '7.4', 'Deleted by': 'Dylan Morgan' }]],
+    ['staff', []],
+  ])('lists a deleted record only for managers (%s)', async (role, expectedRows) => {
+    const fixture = await createRecordFixture();
+    await fixture.manager.client.delete(`/check-records/${fixture.record.id}`).expect(204);
 
-    expect(await getCsvRows(manager, 'check-records')).toEqual([]);
+    const rows = await getCsvRows(fixture[role], 'check-records');
+
+    expect(rows.filter(row => row.Item === 'pH')).toMatchObject(expectedRows);
+  });
+
+  it('lists a missed check, but not one that is still to come', async () => {
+    const { manager } = await createCheckFixture();
+    clock.advanceBy({ days: 1 });
+
+    expect(await getCsvRows(manager, 'check-records')).toMatchObject([
+      { Due: '2027-07-16 10:00', Status: 'Missed', 'Signed off': '' },
+    ]);
+  });
+
+  it('writes each missed check once when several batches share a due time', async () => {
+    const { manager, park } = await createOrganisationFixture();
+    await insertTaskRows(park.id, Array(2 * BATCH_SIZE + 1).fill({ status: 'open' }));
+
+    expect(await getCsvRows(manager, 'check-records')).toHaveLength(2 * BATCH_SIZE + 1);
+  });
+
+  it('lists a skipped check with who skipped it and why', async () => {
+    const { manager, staff, task } = await createCheckFixture();
+    await staff.client
+      .post(`/tasks/${task.id}/skip`)
+      .send({ clientId: randomUUID(), reason: 'Pool drained' });
+
+    expect(await getCsvRows(manager, 'check-records')).toMatchObject([
+      { Status: 'Skipped', 'Skipped by': 'Lena Górska', 'Reason for skipping': 'Pool drained' },
+    ]);
+  });
+});
+
+describe('an interrupted download', () => {
+  /** Starts an endless export, and resolves when the client has its first bytes. */
+  async function startDownload() {
+    const { manager } = await createOrganisationFixture();
+    const batches = new Readable({
+      objectMode: true,
+      read: () => batches.push(Array.from({ length: BATCH_SIZE }, () => [randomUUID()])),
+    });
+    vi.spyOn(checkRecordDataset, 'readBatches').mockImplementationOnce(async function* () {
+      yield* batches;
+    });
+    const request = manager.client.get('/exports/check-records').buffer(false);
+    const response = await request;
+    return { batches, request, clientError: once(response, 'error') };
+  }
+
+  it('stops reading rows when the client disconnects', async () => {
+    const { batches, request } = await startDownload();
+
+    request.abort();
+
+    await expect.poll(() => batches.destroyed, { timeout: 10_000 }).toBe(true);
+  });
+
+  it('fails the download when a later batch fails, so that a partial file is never shared', async () => {
+    const { batches, clientError } = await startDownload();
+
+    batches.destroy(new Error('Connection terminated'));
+
+    expect(await clientError).toMatchObject([{ code: 'ECONNRESET' }]);
   });
 });
 

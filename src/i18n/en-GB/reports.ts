@@ -35,7 +35,7 @@ export const reports = {
     title: 'Or share a spreadsheet',
     format: 'CSV',
     preparing: 'Preparing the spreadsheet…',
-    'check-records': { title: 'Check records', subtitle: 'Every answer and reading' },
+    'check-records': { title: 'Check records', subtitle: 'Every answer, miss and skip' },
     incidents: { title: 'Incidents', subtitle: 'The whole park, in this period' },
     'maintenance-jobs': { title: 'Jobs', subtitle: 'Raised in this period' },
     'training-records': { title: 'Training', subtitle: 'The park’s team, all dates' },

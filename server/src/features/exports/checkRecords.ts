@@ -1,47 +1,73 @@
+import { queryRows } from '../../db/query.js';
+import { isManager, resolveParkIds } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckAnswer, CheckRecord } from '../checkRecords/schemas.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { MODULE_NAMES } from '../modules/moduleKeys.js';
-import { formatAnswer, matchAnswers } from '../reports/formatting.js';
+import { buildEntryClauses, ENTRY_SOURCES, type EntryOutcome } from '../reports/entrySources.js';
+import { formatAnswer, formatEnumValue, matchAnswers } from '../reports/formatting.js';
+import { getReportScopeValues } from '../reports/scope.js';
 import {
+  BATCH_SIZE,
   buildCsvTimeSql,
   type Columns,
   defineDataset,
   type ExportScope,
-  type ParkRow,
-  readParkRows,
+  readByKeyset,
 } from './dataset.js';
 
-interface RecordRow
-  extends
-    ParkRow,
-    Pick<CheckRecord, 'moduleKey' | 'title' | 'answers' | 'note' | 'completedByName'> {
-  dueTime: string | null;
-  completionTime: string;
-  receiptTime: string;
-  timing: string;
+interface EntryRow extends Pick<CheckRecord, 'moduleKey' | 'title' | 'assetName' | 'answers'> {
+  id: string;
+  listedAt: Date;
+  outcome: EntryOutcome;
+  isLate: boolean | null;
+  parkName: string;
   items: CheckItem[] | null;
+  dueTime: string | null;
+  recordId: string | null;
+  note: string | null;
+  completionTime: string | null;
+  completedByName: string | null;
+  receiptTime: string | null;
+  skipTime: string | null;
+  skippedByName: string | null;
+  skipReason: string | null;
+  deletionTime: string | null;
+  deletedByName: string | null;
 }
 
-/** One answer. A record with no answers has one row without `item` and `answer`. */
+/** One answer. An entry with no answers has one row without `item` and `answer`. */
 interface AnswerRow {
-  record: RecordRow;
+  entry: EntryRow;
   item?: CheckItem;
   answer?: CheckAnswer;
 }
 
-const SOURCE = {
-  table: 'check_records',
-  timeColumn: 'completed_at',
-  columns: `module_key, title, answers, note, completed_by_name,
-    ${buildCsvTimeSql('due_at')} AS due_time,
-    ${buildCsvTimeSql('completed_at')} AS completion_time,
-    ${buildCsvTimeSql('received_at')} AS receipt_time,
-    CASE WHEN is_extra THEN 'Extra' WHEN task_id IS NULL THEN 'On demand'
-      WHEN completed_at > due_at THEN 'Late' ELSE 'On time' END AS timing,
-    (SELECT items FROM check_template_versions
-     WHERE template_id = source.template_id AND version = source.template_version)`,
-};
+/** $7 is true to include deleted records, and $8 and $9 are the previous row's key. */
+function buildBatchSql(source: string): string {
+  return `SELECT entry.id, listed_at, outcome, entry.module_key, entry.title, record_id, note,
+      completed_by_name, skipped_by_name, skip_reason, deleted_by_name, assets.name AS asset_name,
+      coalesce(answers, '[]') AS answers, completed_at > entry.due_at AS is_late,
+      ${buildCsvTimeSql('entry.due_at')} AS due_time,
+      ${buildCsvTimeSql('completed_at')} AS completion_time,
+      ${buildCsvTimeSql('received_at')} AS receipt_time,
+      ${buildCsvTimeSql('skipped_at')} AS skip_time,
+      ${buildCsvTimeSql('record.deleted_at')} AS deletion_time,
+      (SELECT name FROM parks WHERE id = $1) AS park_name,
+      (SELECT items FROM check_template_versions
+       WHERE template_id = record.template_id AND version = record.template_version)
+    ${buildEntryClauses([source])} AND ($7 OR outcome <> 'deleted')
+      AND ($8::timestamptz IS NULL OR (listed_at >= $8 AND (listed_at, entry.id) > ($8, $9::uuid)))
+    ORDER BY listed_at, entry.id LIMIT ${BATCH_SIZE}`;
+}
+
+function formatStatus({ entry: { outcome, isLate } }: AnswerRow): string {
+  const timing = isLate ? 'Late' : 'On time';
+  if (outcome === 'outside_range') {
+    return `${timing}, due in another period`;
+  }
+  return outcome === 'done' ? timing : formatEnumValue(outcome);
+}
 
 function formatResult({ answer }: AnswerRow): string | null {
   if (typeof answer?.value !== 'number' && typeof answer?.value !== 'boolean') {
@@ -51,14 +77,14 @@ function formatResult({ answer }: AnswerRow): string | null {
 }
 
 const COLUMNS: Columns<AnswerRow> = {
-  Park: ({ record }) => record.parkName,
-  Module: ({ record }) => MODULE_NAMES[record.moduleKey],
-  Check: ({ record }) => record.title,
-  Asset: ({ record }) => record.assetName,
-  Due: ({ record }) => record.dueTime,
-  'Signed off': ({ record }) => record.completionTime,
-  'Signed off by': ({ record }) => record.completedByName,
-  Timing: ({ record }) => record.timing,
+  Park: ({ entry }) => entry.parkName,
+  Module: ({ entry }) => MODULE_NAMES[entry.moduleKey],
+  Check: ({ entry }) => entry.title,
+  Asset: ({ entry }) => entry.assetName,
+  Due: ({ entry }) => entry.dueTime,
+  'Signed off': ({ entry }) => entry.completionTime,
+  'Signed off by': ({ entry }) => entry.completedByName,
+  Status: formatStatus,
   Item: ({ item }) => item?.label,
   Answer: ({ item, answer }) =>
     item && answer && typeof answer.value !== 'number' ? formatAnswer(item, answer) : null,
@@ -68,23 +94,33 @@ const COLUMNS: Columns<AnswerRow> = {
   Maximum: ({ item }) => item?.max,
   Result: formatResult,
   'Action taken': ({ answer }) => answer?.actionNote,
-  Note: ({ record }) => record.note,
-  Received: ({ record }) => record.receiptTime,
-  'Record reference': ({ record }) => record.id,
+  Note: ({ entry }) => entry.note,
+  Skipped: ({ entry }) => entry.skipTime,
+  'Skipped by': ({ entry }) => entry.skippedByName,
+  'Reason for skipping': ({ entry }) => entry.skipReason,
+  Deleted: ({ entry }) => entry.deletionTime,
+  'Deleted by': ({ entry }) => entry.deletedByName,
+  Received: ({ entry }) => entry.receiptTime,
+  'Record reference': ({ entry }) => entry.recordId,
 };
 
-function toAnswerRows(record: RecordRow): AnswerRow[] {
-  const rows = matchAnswers(record.items ?? [], record.answers).map(({ item, answer }) => ({
-    record,
-    item,
-    answer,
-  }));
-  return rows.length > 0 ? rows : [{ record }];
+function toAnswerRows(entry: EntryRow): AnswerRow[] {
+  const rows = matchAnswers(entry.items ?? [], entry.answers).map(match => ({ entry, ...match }));
+  return rows.length > 0 ? rows : [{ entry }];
 }
 
-async function* readAnswers(context: ActorContext, scope: ExportScope) {
-  for await (const records of readParkRows<RecordRow>(context, scope, SOURCE)) {
-    yield records.flatMap(toAnswerRows);
+/** Reads each park's sources in turn, oldest first. Only managers can read deleted records. */
+async function* readAnswers({ db, actor, now }: ActorContext, scope: ExportScope) {
+  for (const parkId of resolveParkIds(actor, scope.parkId)) {
+    const values = [...getReportScopeValues({ ...scope, parkId }), now, isManager(actor)];
+    for (const sql of ENTRY_SOURCES.map(buildBatchSql)) {
+      const batches = readByKeyset<EntryRow>(lastRow =>
+        queryRows(db, sql, [...values, lastRow?.listedAt, lastRow?.id]),
+      );
+      for await (const entries of batches) {
+        yield entries.flatMap(toAnswerRows);
+      }
+    }
   }
 }
 

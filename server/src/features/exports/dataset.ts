@@ -1,9 +1,7 @@
 import type { z } from 'zod';
-import { queryRows } from '../../db/query.js';
-import { resolveParkIds } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { buildParkTimeSql } from '../reports/formatting.js';
-import { getReportScopeValues, IS_IN_SCOPE, reportScopeSchema } from '../reports/scope.js';
+import { reportScopeSchema } from '../reports/scope.js';
 
 /** Small enough that formatting one batch does not delay other requests. */
 export const BATCH_SIZE = 100;
@@ -54,44 +52,14 @@ export function formatYesNo(value: boolean): string {
   return value ? 'Yes' : 'No';
 }
 
-export interface ParkRow {
-  id: string;
-  sortKey: Date;
-  parkName: string;
-  assetName: string | null;
-}
-
-interface TableSource {
-  /** Aliased as `source`. */
-  table: string;
-  timeColumn: string;
-  columns: string;
-}
-
-/** Reads the undeleted rows in `scope`, park by park and oldest first, by keyset. */
-export async function* readParkRows<Row extends ParkRow>(
-  { db, actor }: ActorContext,
-  scope: ExportScope,
-  { table, timeColumn, columns }: TableSource,
+/** Yields batches until one is short. `readBatch` returns up to BATCH_SIZE rows after `lastRow`. */
+export async function* readByKeyset<Row>(
+  readBatch: (lastRow: Row | undefined) => Promise<Row[]>,
 ): AsyncGenerator<Row[]> {
-  for (const parkId of resolveParkIds(actor, scope.parkId)) {
-    const scopeValues = getReportScopeValues({ ...scope, parkId });
-    let lastRow: Row | undefined;
-    do {
-      const rows = await queryRows<Row>(
-        db,
-        `SELECT id, ${timeColumn} AS sort_key, ${columns},
-           (SELECT name FROM parks WHERE id = $1) AS park_name,
-           (SELECT name FROM assets WHERE id = source.asset_id) AS asset_name
-         FROM ${table} AS source
-         WHERE ${IS_IN_SCOPE} AND deleted_at IS NULL
-           AND ${timeColumn} >= coalesce($6::timestamptz, $4) AND ${timeColumn} < $5
-           AND ($7::uuid IS NULL OR (${timeColumn}, id) > ($6, $7))
-         ORDER BY ${timeColumn}, id LIMIT $8`,
-        [...scopeValues, lastRow?.sortKey, lastRow?.id, BATCH_SIZE],
-      );
-      yield rows;
-      lastRow = rows[BATCH_SIZE - 1];
-    } while (lastRow);
-  }
+  let lastRow: Row | undefined;
+  do {
+    const rows = await readBatch(lastRow);
+    yield rows;
+    lastRow = rows[BATCH_SIZE - 1];
+  } while (lastRow);
 }

@@ -11,6 +11,7 @@ import {
   defineDataset,
   type ExportScope,
   formatYesNo,
+  readByKeyset,
 } from './dataset.js';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -38,20 +39,17 @@ const COLUMNS: Columns<Incident> = {
 };
 
 /** Pages through the incident list, newest first, so its access and redaction rules apply. */
-async function* readIncidents(context: ActorContext, scope: ExportScope) {
+function readIncidents(context: ActorContext, scope: ExportScope) {
   const { startsAt, endsAt } = getRangeInstants(scope);
-  let cursor = endsAt && { sortKey: endsAt, id: NIL_UUID };
-  do {
+  const firstCursor = endsAt && { sortKey: endsAt, id: NIL_UUID };
+  return readByKeyset<Incident>(async lastRow => {
     const { items } = await listIncidents(context, {
       parkId: scope.parkId,
-      cursor,
+      cursor: lastRow ? { sortKey: lastRow.occurredAt, id: lastRow.id } : firstCursor,
       limit: BATCH_SIZE,
     });
-    const incidents = items.filter(incident => !startsAt || incident.occurredAt >= startsAt);
-    yield incidents;
-    const lastIncident = incidents[BATCH_SIZE - 1];
-    cursor = lastIncident && { sortKey: lastIncident.occurredAt, id: lastIncident.id };
-  } while (cursor);
+    return items.filter(incident => !startsAt || incident.occurredAt >= startsAt);
+  });
 }
 
 export const incidentDataset = defineDataset('incidents', COLUMNS, readIncidents);

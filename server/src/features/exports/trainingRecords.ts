@@ -11,6 +11,7 @@ import {
   defineDataset,
   type ExportScope,
   formatYesNo,
+  readByKeyset,
 } from './dataset.js';
 
 type TrainingRow = TrainingRecord & { status: ExportedExpiryStatus };
@@ -25,10 +26,9 @@ const COLUMNS: Columns<TrainingRow> = {
 };
 
 /** Ignores the date range: a course taken years before it may still be the one in force. */
-async function* readTrainingRecords({ db, actor, now }: ActorContext, { parkId }: ExportScope) {
-  let lastRow: TrainingRow | undefined;
-  do {
-    const rows = await queryRows<TrainingRow>(
+function readTrainingRecords({ db, actor, now }: ActorContext, { parkId }: ExportScope) {
+  return readByKeyset<TrainingRow>(lastRow =>
+    queryRows(
       db,
       `SELECT *,
          CASE WHEN is_superseded THEN 'replaced' ELSE get_expiry_status(expires_on, $6) END AS status
@@ -45,10 +45,8 @@ async function* readTrainingRecords({ db, actor, now }: ActorContext, { parkId }
         lastRow?.id,
         BATCH_SIZE,
       ],
-    );
-    yield rows;
-    lastRow = rows[BATCH_SIZE - 1];
-  } while (lastRow);
+    ),
+  );
 }
 
 export const trainingRecordDataset = defineDataset(

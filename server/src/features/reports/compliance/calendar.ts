@@ -10,39 +10,54 @@ const MAX_DAY_COUNT = 400;
 const LABEL_WIDTH = 44;
 const CELL_STRIDE = 15.5;
 const CELL_SIZE = 14;
-const LEGEND_STRIDE = 80;
+const LEGEND_STRIDE = 59;
+const HEADER_HEIGHT = 10;
+const MAX_DAYS_IN_MONTH = 31;
 
-/** `symbol` replaces the day's number, so that the calendar also reads in black and white. */
+/** With `symbol`, the calendar also reads in black and white. */
 const DAY_STATES = {
-  done: { label: 'Done', symbol: '', fill: '#C6F1DD', color: TONES.success.text },
+  done: { label: 'On time', symbol: '✓', fill: '#C6F1DD', color: TONES.success.text },
   missed: { label: 'Missed', symbol: 'M', fill: TONES.danger.text, color: COLORS.onBrand },
   failed: { label: 'Failed', symbol: 'F', fill: '#FCC9C9', color: TONES.danger.text },
   skipped: { label: 'Skipped', symbol: 'S', fill: '#FFDFB3', color: TONES.warning.text },
-  closed: {
-    label: 'Park closed',
-    symbol: 'C',
-    fill: TONES.primary.fill,
-    color: TONES.primary.text,
-  },
+  deleted: { label: 'Deleted', symbol: 'D', fill: '#FFDFB3', color: TONES.warning.text },
+  late: { label: 'Late', symbol: 'L', fill: TONES.warning.fill, color: TONES.warning.text },
+  closed: { label: 'Closed', symbol: 'C', fill: TONES.primary.fill, color: TONES.primary.text },
   empty: { label: 'Nothing due', symbol: '–', fill: TONES.neutral.fill, color: COLORS.muted },
 };
 
 type DayState = keyof typeof DAY_STATES;
 
 /** A day takes the first of these that one of its entries has. */
-const ENTRY_STATES = ['missed', 'failed', 'skipped', 'done'] as const;
+const ENTRY_STATES = ['missed', 'failed', 'skipped', 'deleted', 'late', 'done'] as const;
+
+function getEntryState({ outcome, hasFailed, isLate }: Entry) {
+  if (hasFailed) {
+    return 'failed';
+  }
+  return outcome === 'done' && isLate ? 'late' : outcome;
+}
+
+const getCellX = (day: number) => PAGE.left + LABEL_WIDTH + (day - 1) * CELL_STRIDE;
+
+function drawDayNumbers(document: PDFKit.PDFDocument, y: number): void {
+  const style = { ...TEXT_STYLES.caption, size: 6.5 };
+  for (let day = 1; day <= MAX_DAYS_IN_MONTH; day += 1) {
+    const x = getCellX(day) + CELL_SIZE / 2;
+    drawText(document, y, { text: String(day), x, align: 'center', style });
+  }
+}
 
 function drawCell(
   document: PDFKit.PDFDocument,
   x: number,
   y: number,
   state: (typeof DAY_STATES)[DayState],
-  dayText = '',
 ) {
   const style = { ...TEXT_STYLES.label, size: 6.5, color: state.color };
   document.roundedRect(x, y, CELL_SIZE, CELL_SIZE, 2.5).fill(state.fill);
   drawText(document, y + 3, {
-    text: state.symbol || dayText,
+    text: state.symbol,
     x: x + CELL_SIZE / 2,
     align: 'center',
     style,
@@ -84,9 +99,7 @@ export function addCalendar(
     return;
   }
   const { document } = layout;
-  const datedStates = new Set(
-    entries.map(({ date, outcome, hasFailed }) => `${date} ${hasFailed ? 'failed' : outcome}`),
-  );
+  const datedStates = new Set(entries.map(entry => `${entry.date} ${getEntryState(entry)}`));
 
   function getDayState(date: string): DayState {
     const isClosed = closedPeriods.some(
@@ -98,15 +111,14 @@ export function addCalendar(
     );
   }
 
-  addHeading(layout, 'Day by day');
+  addHeading(layout, 'Each day’s worst result');
+  layout.addBlock(HEADER_HEIGHT, y => drawDayNumbers(document, y));
   for (const [firstOfMonth, dates] of listDatesByMonth(range)) {
     layout.addBlock(CELL_STRIDE, y => {
       const text = formatParkTime(getStartOfParkDate(firstOfMonth), 'MMM yyyy');
       drawText(document, y + 2.5, { text, x: PAGE.left, style: TEXT_STYLES.label });
       for (const date of dates) {
-        const day = Number(date.slice(-2));
-        const x = PAGE.left + LABEL_WIDTH + (day - 1) * CELL_STRIDE;
-        drawCell(document, x, y, DAY_STATES[getDayState(date)], String(day));
+        drawCell(document, getCellX(Number(date.slice(-2))), y, DAY_STATES[getDayState(date)]);
       }
     });
   }

@@ -9,14 +9,22 @@ import type { ReportScope } from '../scope.js';
 
 interface ReportedPeriod extends DateRange {
   note: string;
+  savedAt: Date;
   deletedAt: Date | null;
 }
 
-/** Includes a period that was deleted after it began, because it still explains a gap. */
+/**
+ * Includes a period that was deleted after it began, because it still explains a gap. `savedAt`
+ * reveals a period that was entered or changed afterwards.
+ */
 export function listReportedPeriods(db: Database, scope: ReportScope) {
   return queryRows<ReportedPeriod>(
     db,
-    `SELECT starts_on, ends_on, note, deleted_at FROM closed_periods
+    `SELECT starts_on, ends_on, note, deleted_at,
+       (SELECT coalesce(max(created_at), period.created_at) FROM audit_events
+        WHERE park_id = $1 AND created_at >= period.created_at AND entity_id = period.id
+          AND action = 'updated') AS saved_at
+     FROM closed_periods AS period
      WHERE park_id = $1 AND ends_on >= $2 AND starts_on <= $3
        AND (deleted_at IS NULL OR deleted_at AT TIME ZONE $4 > greatest(starts_on, $2))
      ORDER BY starts_on`,
@@ -38,10 +46,14 @@ export async function addClosedPeriods(
   );
   await addTable(layout, {
     isDense: true,
-    columns: [{ title: 'Park closed', width: 130 }, { title: 'Note' }],
+    columns: [
+      { title: 'Park closed', width: 130 },
+      { title: 'Note' },
+      { title: 'Entered or last changed', width: 110 },
+    ],
     items: periods,
-    toRow: ({ note, deletedAt, ...range }) => ({
-      cells: [formatDateRange(range), note],
+    toRow: ({ note, savedAt, deletedAt, ...range }) => ({
+      cells: [formatDateRange(range), note, formatDateAtTime(savedAt)],
       notes: deletedAt
         ? [{ text: `Cancelled on ${formatDateAtTime(deletedAt)}.`, tone: 'warning' }]
         : [],

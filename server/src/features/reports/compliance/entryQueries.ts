@@ -2,20 +2,22 @@ import { queryRow } from '../../../db/query.js';
 import type { ActorContext } from '../../auth/actor.js';
 import type { CheckAnswer } from '../../checkRecords/schemas.js';
 import type { ModuleKey } from '../../modules/moduleKeys.js';
+import { buildEntryClauses, type EntryOutcome } from '../entrySources.js';
 import { buildParkTimeSql } from '../formatting.js';
 import { type JobOutcome, SELECT_JOB_OUTCOMES } from '../jobOutcomes.js';
-import { getReportScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
+import { getReportScopeValues, type ReportScope } from '../scope.js';
 
 /** A row of the report: a task that counts towards the score, or a record that does not. */
 export interface Entry {
-  outcome: 'done' | 'missed' | 'skipped' | 'deleted' | 'extra' | 'on_demand' | 'outside_range';
+  outcome: EntryOutcome;
   moduleKey: ModuleKey;
   templateId: string | null;
   templateVersion: number | null;
   title: string;
   assetName: string | null;
-  /** The due time if it is in the range, otherwise the completion time, in three formats. */
+  /** The completion time, or the due time of a check that has no record. */
   timeMs: number;
+  /** The due date if it is in the range, otherwise the completion date, in two formats. */
   date: string;
   dayLabel: string;
   dueDayLabel: string | null;
@@ -39,29 +41,6 @@ export interface Entry {
 
 const DAY_PATTERN = 'Dy FMDD Mon YYYY';
 const TIME_PATTERN = 'HH24:MI';
-const IS_DUE_IN_RANGE = '(due_at >= $4 AND due_at < $5)';
-
-// $1 to $5 come from getReportScopeValues, and $6 is the current time.
-const FROM_ENTRIES = `
-  FROM (
-    SELECT CASE status WHEN 'open' THEN 'missed' ELSE status END AS outcome, due_at AS listed_at,
-      module_key, template_id, template_version, title, asset_id, due_at,
-      completed_record_id AS record_id, skip_reason, skipped_by_name, skipped_at
-    FROM tasks
-    WHERE ${IS_IN_SCOPE} AND ${IS_DUE_IN_RANGE}
-      AND (status IN ('done', 'skipped') OR (status = 'open' AND due_at < $6))
-    UNION ALL
-    SELECT
-      CASE WHEN deleted_at IS NOT NULL THEN 'deleted' WHEN is_extra THEN 'extra'
-        WHEN task_id IS NULL THEN 'on_demand' ELSE 'outside_range' END,
-      CASE WHEN ${IS_DUE_IN_RANGE} THEN due_at ELSE completed_at END,
-      module_key, template_id, template_version, title, asset_id, due_at, id, NULL, NULL, NULL
-    FROM check_records
-    WHERE ${IS_IN_SCOPE} AND (
-      (completed_at >= $4 AND completed_at < $5 AND ${IS_DUE_IN_RANGE} IS NOT TRUE)
-      OR (deleted_at IS NOT NULL AND ${IS_DUE_IN_RANGE}))
-  ) AS entry
-  LEFT JOIN check_records AS record ON record.id = entry.record_id`;
 
 export function measureEntries(
   { db, now }: ActorContext,
@@ -72,7 +51,8 @@ export function measureEntries(
     db,
     `SELECT count(*) AS entry_count, coalesce(sum(byte_count), 0) AS byte_count
      FROM (
-       SELECT octet_length(concat(answers, note, skip_reason)) AS byte_count ${FROM_ENTRIES} LIMIT $7
+       SELECT octet_length(concat(answers, note, skip_reason)) AS byte_count
+       ${buildEntryClauses()} LIMIT $7
      ) AS entries`,
     [...getReportScopeValues(scope), now, maxEntryCount],
   );
@@ -88,7 +68,7 @@ export async function listEntries({ db, now }: ActorContext, scope: ReportScope)
     `SELECT outcome, entry.title, entry.module_key AS "moduleKey", assets.name AS "assetName",
        entry.template_id AS "templateId",
        coalesce(record.template_version, entry.template_version) AS "templateVersion",
-       (extract(epoch FROM listed_at) * 1000)::bigint AS "timeMs",
+       (extract(epoch FROM coalesce(completed_at, listed_at)) * 1000)::bigint AS "timeMs",
        ${buildParkTimeSql('listed_at', 'YYYY-MM-DD')} AS date,
        ${buildParkTimeSql('listed_at', DAY_PATTERN)} AS "dayLabel",
        ${buildParkTimeSql('entry.due_at', DAY_PATTERN)} AS "dueDayLabel",
@@ -103,8 +83,7 @@ export async function listEntries({ db, now }: ActorContext, scope: ReportScope)
        record.deleted_at AS "deletedAt", deleted_by_name AS "deletedByName",
        CASE WHEN received_at - completed_at > '24 hours' THEN received_at END AS "delayedReceiptAt",
        (${SELECT_JOB_OUTCOMES} WHERE source_record_id = record.id)
-     ${FROM_ENTRIES}
-     LEFT JOIN assets ON assets.id = entry.asset_id
+     ${buildEntryClauses()}
      ORDER BY assets.sort_name NULLS FIRST, assets.id, listed_at, completed_at`,
     [...getReportScopeValues(scope), now],
   );

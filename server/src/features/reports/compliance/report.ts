@@ -11,12 +11,13 @@ import { type ReportScope, requireRangeInOrder } from '../scope.js';
 import type { Report } from '../sendReport.js';
 import { addCalendar } from './calendar.js';
 import { addCertificates } from './certificates.js';
+import { addChanges } from './changes.js';
 import { groupEntries } from './checkGroups.js';
 import { addCheckLog } from './checkLog.js';
 import { addClosedPeriods, listReportedPeriods } from './closedPeriods.js';
 import { listEntries, measureEntries } from './entryQueries.js';
 import { addContents, addFailures } from './overview.js';
-import { addScheduleChanges } from './scheduleChanges.js';
+import { addStoppedChecks } from './stoppedChecks.js';
 import { addSummary } from './summary.js';
 
 export const MAX_ENTRY_COUNT = 12_000;
@@ -65,8 +66,9 @@ async function addSections(
   );
   await addContents(layout, sections, group => pageNumbers.get(group));
   await addClosedPeriods(layout, periods);
+  await addStoppedChecks(layout, context.db, scope);
   await addFailures(layout, sections);
-  await addScheduleChanges(layout, context.db, scope);
+  await addChanges(layout, context.db, scope);
   await addCertificates(layout, context, scope);
   const pageNumbers = await addCheckLog(layout, sections);
 }

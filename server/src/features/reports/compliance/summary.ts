@@ -1,4 +1,4 @@
-import { addCaption, drawTiles, type Tile } from '../../../pdf/blocks.js';
+import { addCaption, addParagraph, drawTiles, type Tile } from '../../../pdf/blocks.js';
 import type { PageLayout } from '../../../pdf/PageLayout.js';
 import { drawText } from '../../../pdf/text.js';
 import { COLORS, PAGE, TEXT_STYLES, type Tone, TONES } from '../../../pdf/theme.js';
@@ -67,6 +67,18 @@ function drawScoreRing(document: PDFKit.PDFDocument, top: number, percent: numbe
   });
 }
 
+/** The tiles match the dashboard, so "0 Failed" alone would hide a failure that has no score. */
+function addUnscoredFailureCount(layout: PageLayout, entries: Entry[]): void {
+  const count = entries.filter(entry => entry.hasFailed && entry.outcome !== 'done').length;
+  if (count > 0) {
+    addParagraph(
+      layout,
+      `${formatQuantity(count, 'record')} outside the score also failed. See “Failed answers and what was done”.`,
+      { ...TEXT_STYLES.label, color: TONES.danger.text },
+    );
+  }
+}
+
 export function addSummary(layout: PageLayout, entries: Entry[]): void {
   const { document } = layout;
   const summary = summariseEntries(entries);
@@ -88,8 +100,9 @@ export function addSummary(layout: PageLayout, entries: Entry[]): void {
   });
   addCaption(
     layout,
-    'The score is checks done ÷ checks done, missed or skipped. A late check counts as done, and so does one with a failed answer. ' +
+    'The score is the share of scheduled checks that were done, not missed or skipped. A late check counts as done, and so does one with a failed answer. ' +
       'A missed check was past its due time and still not done when this report was produced. ' +
       'Deleted, extra and on-demand records are listed, but do not count towards the score.',
   );
+  addUnscoredFailureCount(layout, entries);
 }

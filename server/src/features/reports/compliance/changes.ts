@@ -5,9 +5,13 @@ import { addTable } from '../../../pdf/table.js';
 import { formatDateAtTime } from '../../../utils/time.js';
 import type { AuditEvent } from '../../audit/schemas.js';
 import { describeAuditEvent } from '../../audit/sentences.js';
+import { MODULE_NAMES } from '../../modules/moduleKeys.js';
 import { getReportScopeValues, IS_IN_SCOPE, type ReportScope } from '../scope.js';
+import { IS_CERTIFICATE_IN_SCOPE } from './certificates.js';
 
-function listScheduleChanges(db: Database, scope: ReportScope) {
+function listChanges(db: Database, scope: ReportScope) {
+  // A park's event names the modules that it switched on or off.
+  const moduleName = scope.moduleKey ? MODULE_NAMES[scope.moduleKey] : '';
   return queryRows<Omit<AuditEvent, 'actionText' | 'parkName' | 'target'>>(
     db,
     `SELECT * FROM audit_events
@@ -22,23 +26,26 @@ function listScheduleChanges(db: Database, scope: ReportScope) {
            FROM check_templates WHERE id = entity_id)
          WHEN 'asset' THEN created_at < $5 AND (
            SELECT coalesce(id = $3, module_key = $2, true) FROM assets WHERE id = entity_id)
+         WHEN 'park' THEN created_at < $5 AND strpos(detail, $6) > 0
+         WHEN 'document' THEN (
+           SELECT ${IS_CERTIFICATE_IN_SCOPE} FROM documents AS document WHERE id = entity_id)
        END
      ORDER BY created_at, sequence_number`,
-    getReportScopeValues(scope),
+    [...getReportScopeValues(scope), moduleName],
   );
 }
 
-/** Adds the edits and deletions of checks, assets and one-off tasks, which change what falls due. */
-export async function addScheduleChanges(
+/** Adds the edits and deletions that change what fell due or which certificates are listed. */
+export async function addChanges(
   layout: PageLayout,
   db: Database,
   scope: ReportScope,
 ): Promise<void> {
-  const events = await listScheduleChanges(db, scope);
+  const events = await listChanges(db, scope);
   if (events.length === 0) {
     return;
   }
-  addHeading(layout, 'Changes to checks and assets');
+  addHeading(layout, 'Changes to checks, assets and certificates');
   await addTable(layout, {
     isDense: true,
     columns: [{ title: 'When', width: 107 }, { title: 'Change' }],
