@@ -7,6 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
 import { type StagedFile, stageFile } from '../sync/stagedFiles';
 import { flushStorageQueue } from '../sync/storageQueue';
+import { showErrorToast } from '../utils/toast';
 import { useAsyncAction } from './useAsyncAction';
 
 type FileSource = 'camera' | 'library' | 'files';
@@ -26,10 +27,13 @@ export function useFilePicker({ onPicked, maxCount = 1 }: FilePickerOptions) {
   const { photoPicker, documentPicker, outboxStorage, openSettings } = useServices();
   const [deniedSource, setDeniedSource] = useState<FileSource>();
   const [errorMessage, setErrorMessage] = useState<string>();
-  // The form stays usable while the OS prepares the files, so its values may have changed by then.
+  // The form stays usable while the OS prepares the files, so it may change or close meanwhile.
   const latestOnPicked = useRef(onPicked);
   useEffect(() => {
     latestOnPicked.current = onPicked;
+    return () => {
+      latestOnPicked.current = () => showErrorToast(t('photos.formClosed'));
+    };
   });
 
   /** The OS may kill the app while another is in front, so pending draft writes finish first. */

@@ -47,9 +47,20 @@ export function restoreSentItems(): AppThunk<Promise<void>> {
   };
 }
 
+/** Removes those of `clientIds` that are sent, so that no saved list shows a deleted record. */
+export function removeSentItems(clientIds: string[]): AppThunk {
+  return (dispatch, getState, context) => {
+    const sentIds = clientIds.filter(
+      clientId => getState().outbox.items[clientId]?.status === 'sent',
+    );
+    dispatch(entriesChanged(Object.fromEntries(sentIds.map(clientId => [clientId, {}]))));
+    sentIds.forEach(clientId => writeCacheEntry(context, NAMESPACE, clientId, null));
+  };
+}
+
 /** Removes old sent items, except those that the tasks saved on the phone do not reflect yet. */
 export function evictSentItems(): AppThunk {
-  return (dispatch, getState, context) => {
+  return (dispatch, getState) => {
     const { parkWork } = getState();
     const minAcknowledgedAt = Date.now() - millisecondsInWeek;
     const clientIds = groupBy(selectSentItems(getState()), item => item.kind)
@@ -60,7 +71,6 @@ export function evictSentItems(): AppThunk {
       )
       .filter(item => !isNewerThan(item, parkWork[item.parkId]?.fetchedAt ?? Infinity))
       .map(item => item.clientId);
-    dispatch(entriesChanged(Object.fromEntries(clientIds.map(clientId => [clientId, {}]))));
-    clientIds.forEach(clientId => writeCacheEntry(context, NAMESPACE, clientId, null));
+    dispatch(removeSentItems(clientIds));
   };
 }

@@ -9,6 +9,7 @@ import { eraseOutbox } from './cleanUp';
 import { discardItem } from './outboxActions';
 import { selectSentItems } from './selectors';
 import { MAX_RETRY_DELAY_MS } from './sendOrder';
+import { removeSentItems } from './sentItems';
 import { selectSyncStatus } from './syncStatus';
 import { PROBE_INTERVAL_MS } from './syncTriggers';
 
@@ -156,6 +157,17 @@ describe('storage', () => {
     await phone.launch();
 
     expect(phone.select(selectSentItems)).toMatchObject([{ result: { id: 'record-1' } }]);
+  });
+
+  it('removes a deleted record’s sent item, but never an unsent one', async () => {
+    const { phone } = await createSyncFixture();
+    const sentId = await phone.submit('incident');
+    await phone.setOnline(false);
+    const unsentId = await phone.submit('incident');
+
+    phone.store.dispatch(removeSentItems([sentId, unsentId]));
+
+    expect(phone.select(state => Object.keys(state.outbox.items))).toEqual([unsentId]);
   });
 
   it.each([

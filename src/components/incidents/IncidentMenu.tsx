@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type Incident, useDeleteIncidentMutation } from '../../api/generatedApi';
 import { useSheet } from '../../hooks/useSheet';
+import { useAppDispatch } from '../../store/hooks';
+import { removeSentItems } from '../../sync/sentItems';
 import { formatDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { ActionMenu } from '../common/ActionMenu';
@@ -11,6 +13,7 @@ import { useIncidentAccess } from './useIncidentAccess';
 export function IncidentMenu({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { isManager, canEdit, canDelete } = useIncidentAccess(incident);
   const [deleteIncident] = useDeleteIncidentMutation();
   const deleteSheet = useSheet();
@@ -49,6 +52,7 @@ export function IncidentMenu({ incident }: { incident: Incident }) {
         onConfirm={() => deleteIncident({ id }).unwrap()}
         onConfirmed={() => {
           navigation.goBack();
+          dispatch(removeSentItems([incident.clientId]));
           showSuccessToast(t('incidents.delete.done'));
         }}
       />

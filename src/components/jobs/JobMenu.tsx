@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type MaintenanceJob, useDeleteMaintenanceJobMutation } from '../../api/generatedApi';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSheet } from '../../hooks/useSheet';
+import { useAppDispatch } from '../../store/hooks';
+import { removeSentItems } from '../../sync/sentItems';
 import { showSuccessToast } from '../../utils/toast';
 import { ActionMenu } from '../common/ActionMenu';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -11,6 +13,7 @@ import { useJobActions } from './useJobActions';
 export function JobMenu({ job }: { job: MaintenanceJob }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { canEdit, changeStatus } = useJobActions(job);
   const stop = useAsyncAction(() => changeStatus('open'));
   const [deleteJob] = useDeleteMaintenanceJobMutation();
@@ -46,6 +49,7 @@ export function JobMenu({ job }: { job: MaintenanceJob }) {
         onConfirm={() => deleteJob({ id: job.id }).unwrap()}
         onConfirmed={() => {
           navigation.goBack();
+          dispatch(removeSentItems([job.clientId]));
           showSuccessToast(t('jobs.delete.done'));
         }}
       />

@@ -89,7 +89,7 @@ export function ZoomableImage({ uri, label, size, onZoomChange }: ZoomableImageP
   );
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
       <View collapsable={false} className="overflow-hidden">
         <Animated.View style={zoomStyle}>
           <Image accessible aria-label={label} source={{ uri }} resizeMode="contain" style={size} />

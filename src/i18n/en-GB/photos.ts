@@ -6,6 +6,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   remove: 'Remove photo {{position}}',
+  formClosed: 'The form closed before your attachment was ready, so it wasn’t added.',
   limitReached: 'That’s the limit of {{maxCount}} photos. Remove one to add another.',
   notSaved: 'The full-size photo will load when you have signal.',
   openSettings: 'Open settings',

@@ -7,6 +7,7 @@ import {
 import { buildMe, buildPark } from '../../../jest/factories';
 import { renderScreen } from '../../../jest/render';
 import { createSyncFixture } from '../../../jest/sync/FakePhone';
+import { PARK_WORK } from '../../../jest/sync/submissions';
 import { ComplianceScreen } from './ComplianceScreen';
 import { DashboardScreen } from './DashboardScreen';
 
@@ -43,6 +44,33 @@ describe('DashboardScreen', () => {
     phone.kill();
 
     await renderDashboard(undefined, { services: phone.services });
+    act(() => phone.services.networkMonitor.setOnline(true));
+
+    expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
+  });
+
+  it.each([
+    ['incident', 'Open incidents: 1'],
+    ['checkRecord', /1 check left today/],
+  ])('counts once a stored %s whose acknowledgement was lost', async (kind, expectedName) => {
+    const { phone } = await createSyncFixture({ isOnline: false });
+    const ownIncidentClientIds = [await phone.submit(kind)];
+    phone.kill();
+    const [task] = PARK_WORK.tasks;
+    const handlers = {
+      'GET /dashboard': buildDashboard([
+        buildParkSummary({ ownIncidentClientIds, dueTodayCount: 1 }),
+      ]),
+      'GET /park-work': {
+        ...PARK_WORK,
+        tasks: [
+          { ...task, status: 'done' },
+          { ...task, id: 'task-2' },
+        ],
+      },
+    };
+
+    await renderDashboard(undefined, { services: phone.services, handlers });
     act(() => phone.services.networkMonitor.setOnline(true));
 
     expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();

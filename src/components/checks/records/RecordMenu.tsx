@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteCheckRecordMutation } from '../../../api/generatedApi';
 import { useMembership } from '../../../hooks/useMembership';
 import { useSheet } from '../../../hooks/useSheet';
+import { useAppDispatch } from '../../../store/hooks';
+import { removeSentItems } from '../../../sync/sentItems';
 import { showSuccessToast } from '../../../utils/toast';
 import { ActionMenu } from '../../common/ActionMenu';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
@@ -11,6 +13,7 @@ import type { LocalRecord } from './localRecords';
 export function RecordMenu({ record }: { record: LocalRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { member, isManager } = useMembership();
   const [deleteCheckRecord] = useDeleteCheckRecordMutation();
   const deleteSheet = useSheet();
@@ -36,6 +39,7 @@ export function RecordMenu({ record }: { record: LocalRecord }) {
         onConfirmed={() => {
           showSuccessToast(t('records.delete.done'));
           navigation.goBack();
+          dispatch(removeSentItems([record.clientId]));
         }}
       />
     </>
