@@ -16,18 +16,13 @@ import { groupBy, toggleItem } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 import { formatRelativeDay, getParkDate } from '../../utils/time';
 
-const PAGE_SIZE = 100;
-
 export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   const { parkId, moduleKey, filter } = route.params;
   const { t } = useTranslation();
   const { isManager, parks } = useMembership();
   const park = usePark(parks.length === 1 ? parks[0]?.id : parkId);
   const now = useNow();
-  const query = useTaskList(
-    { parkId, moduleKey, filter, includeCount: true, limit: PAGE_SIZE },
-    now,
-  );
+  const query = useTaskList({ parkId, moduleKey, filter, includeCount: true }, now);
   const { tasks, totalCount } = query.data ?? {};
   // Undefined outside selection mode.
   const [selectedIds, setSelectedIds] = useState<string[]>();

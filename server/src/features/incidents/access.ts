@@ -11,7 +11,7 @@ function canReadPersonalDetails(actor: Actor, incident: IncidentRow): boolean {
 
 /** Returns `row` as `actor` may see it. Every response that holds an incident goes through this. */
 export function toIncident(actor: Actor, row: IncidentRow): Incident {
-  const incident = { ...row, riddorDueOn: getRiddorDueDate(row), isRedacted: false };
+  const incident = { riddorDueOn: getRiddorDueDate(row), isRedacted: false, ...row };
   return canReadPersonalDetails(actor, row)
     ? incident
     : { ...incident, people: '', photoIds: [], isRedacted: true };
