@@ -18,6 +18,7 @@ export function buildParkSummary(overrides = {}) {
     expiringDocumentCount: 3,
     expiredDocumentCount: 1,
     hasTemplates: true,
+    isClosedToday: false,
     ...overrides,
   };
 }

@@ -3,7 +3,7 @@ import { insertTaskRows } from './support/complianceFixtures.js';
 import { createDocumentFixture } from './support/documentFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { postIncident } from './support/incidentFixtures.js';
-import { createTemplateFixture } from './support/templateFixtures.js';
+import { createHotTubs, createTemplateFixture } from './support/templateFixtures.js';
 import { clock, START_TIME } from './support/testServer.js';
 
 const DONE = { status: 'done' };
@@ -92,6 +92,17 @@ describe('the park summaries', () => {
     expect((await getParkSummary()).openIncidentCount).toBe(expectedCount);
   });
 
+  it.each([
+    ['2027-07-16', true],
+    ['2027-07-17', false],
+  ])('report a closed period on %s as isClosedToday %s', async (date, expectedIsClosed) => {
+    const period = { parkId: park.id, startsOn: date, endsOn: date };
+
+    await manager.client.post('/closed-periods').send(period).expect(201);
+
+    expect((await getParkSummary()).isClosedToday).toBe(expectedIsClosed);
+  });
+
   it('name the counted incidents that the caller reported', async () => {
     const { clientId } = await postIncident(staff, { parkId: park.id });
     await postIncident(manager, { parkId: park.id });
@@ -117,6 +128,11 @@ describe('the park summaries', () => {
 describe('the module summaries', () => {
   const ON_DEMAND = { recurrence: 'on_demand', dueTimes: [] };
 
+  async function getPoolSchedule() {
+    const { body } = await staff.client.get('/modules').query({ parkId: park.id }).expect(200);
+    return body.items.find(({ key }) => key === 'pool_hottub').schedule;
+  }
+
   it.each([
     ['none', []],
     ['paused', [{ active: false }]],
@@ -127,9 +143,19 @@ describe('the module summaries', () => {
       await createTemplateFixture(manager.client, { parkId: park.id, ...template });
     }
 
-    const { body } = await staff.client.get('/modules').query({ parkId: park.id }).expect(200);
+    expect(await getPoolSchedule()).toBe(expectedSchedule);
+  });
 
-    expect(body.items.find(({ key }) => key === 'pool_hottub').schedule).toBe(expectedSchedule);
+  it.each([
+    ['no_assets', 1],
+    ['recurring', 2],
+  ])('report %s when one of %i assets is inactive', async (expectedSchedule, assetCount) => {
+    const assetIds = await createHotTubs(manager.client, park.id, assetCount);
+    await createTemplateFixture(manager.client, { parkId: park.id, assetIds });
+
+    await manager.client.patch(`/assets/${assetIds[0]}`).send({ active: false }).expect(200);
+
+    expect(await getPoolSchedule()).toBe(expectedSchedule);
   });
 });
 

@@ -1918,6 +1918,8 @@ export type ParkSummary = {
   expiringDocumentCount: number;
   expiredDocumentCount: number;
   hasTemplates: boolean;
+  /** Whether a closed period includes today. */
+  isClosedToday: boolean;
 };
 export type Dashboard = {
   doneCount: number;
@@ -1986,7 +1988,7 @@ export type ModuleSummary = {
   /** Open tasks that are due later today. */
   dueTodayCount: number;
   /** The first of these that describes any of the module’s templates. */
-  schedule: 'recurring' | 'on_demand' | 'paused' | 'none';
+  schedule: 'recurring' | 'on_demand' | 'no_assets' | 'paused' | 'none';
 };
 export type Asset = {
   id: string;

@@ -19,7 +19,7 @@ export function useModuleSummaries(parkId: string): QueryResult<ModuleCounts[]> 
     const parkTasks = openTasks.filter(task => task.parkId === parkId);
     return {
       ...query,
-      data: countModules(parkTasks, work.templates, now),
+      data: countModules(parkTasks, work, now),
       fetchedAt: work.fetchedAt,
     };
   }

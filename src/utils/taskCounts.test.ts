@@ -2,6 +2,9 @@ import { countModules, countOpenTasks, subtractClosedTasks } from './taskCounts'
 
 const now = new Date('2027-07-16T08:00:00.000Z');
 
+const getGasSchedule = work =>
+  countModules([], work, now).find(({ key }) => key === 'gas').schedule;
+
 it.each([
   ['open', '2027-07-16T07:59:59.999Z', 1, 0],
   ['open', '2027-07-16T08:00:00.000Z', 0, 1],
@@ -20,11 +23,18 @@ it.each([
   [['on_demand'], 'on_demand'],
   [['on_demand', 'yearly'], 'recurring'],
 ])('describes the recurrences %j as the schedule %s', (recurrences, expectedSchedule) => {
-  const templates = recurrences.map(recurrence => ({ moduleKey: 'gas', recurrence }));
+  const templates = recurrences.map(recurrence => ({ moduleKey: 'gas', recurrence, assetIds: [] }));
 
-  const summaries = countModules([], templates, now);
+  expect(getGasSchedule({ templates, assets: [] })).toBe(expectedSchedule);
+});
 
-  expect(summaries.find(({ key }) => key === 'gas').schedule).toBe(expectedSchedule);
+it.each([
+  [true, 'recurring'],
+  [false, 'no_assets'],
+])('describes a template whose only asset has active %s as %s', (active, expectedSchedule) => {
+  const templates = [{ moduleKey: 'gas', recurrence: 'daily', assetIds: ['asset-1'] }];
+
+  expect(getGasSchedule({ templates, assets: [{ id: 'asset-1', active }] })).toBe(expectedSchedule);
 });
 
 it('never subtracts below zero when a colleague closed the same task', () => {

@@ -1,4 +1,4 @@
-import type { ModuleSummary, Task, TemplateSummary } from '../api/generatedApi';
+import type { Asset, ModuleSummary, Task, TemplateSummary } from '../api/generatedApi';
 import { MODULE_KEYS } from './modules';
 import { getDayBounds, isTaskOpen, isTaskOverdue } from './tasks';
 
@@ -34,26 +34,33 @@ export function countOpenTasks(tasks: Task[], now: Date): OpenTaskCounts {
   return { overdueCount, dueTodayCount: dueTasks.length - overdueCount };
 }
 
-function getSchedule(activeTemplates: TemplateSummary[]): ModuleCounts['schedule'] {
-  if (activeTemplates.length === 0) {
-    return 'none';
+function getSchedule(
+  activeTemplates: TemplateSummary[],
+  activeAssetIds: Set<string>,
+): ModuleCounts['schedule'] {
+  const runnableTemplates = activeTemplates.filter(
+    ({ assetIds }) => assetIds.length === 0 || assetIds.some(id => activeAssetIds.has(id)),
+  );
+  if (runnableTemplates.length === 0) {
+    return activeTemplates.length === 0 ? 'none' : 'no_assets';
   }
-  return activeTemplates.every(({ recurrence }) => recurrence === 'on_demand')
+  return runnableTemplates.every(({ recurrence }) => recurrence === 'on_demand')
     ? 'on_demand'
     : 'recurring';
 }
 
-/** Computes every module's counts from one park's tasks and active templates. */
+/** Computes every module's counts from one park's tasks, active templates and assets. */
 export function countModules(
   tasks: Task[],
-  templates: TemplateSummary[],
+  { templates, assets }: { templates: TemplateSummary[]; assets: Asset[] },
   now: Date,
 ): ModuleCounts[] {
+  const activeAssetIds = new Set(assets.filter(({ active }) => active).map(({ id }) => id));
   return MODULE_KEYS.map(key => {
     const isInModule = ({ moduleKey }: Task | TemplateSummary) => moduleKey === key;
     return {
       key,
-      schedule: getSchedule(templates.filter(isInModule)),
+      schedule: getSchedule(templates.filter(isInModule), activeAssetIds),
       ...countOpenTasks(tasks.filter(isInModule), now),
     };
   });

@@ -19,6 +19,9 @@ export function ParkCardHeader({ park }: { park: ParkSummary }) {
     if (park.dueTodayCount > 0) {
       return t('dashboard.card.checksLeft', { count: park.dueTodayCount });
     }
+    if (park.isClosedToday) {
+      return t('dashboard.card.closed');
+    }
     if (park.overdueCount > 0) {
       return t('dashboard.card.noMoreDue');
     }

@@ -13,6 +13,7 @@ export const dashboard = {
     checksLeft_one: '{{count}} check left today',
     checksLeft_other: '{{count, number}} checks left today',
     allDone: 'Nothing left today',
+    closed: 'Park closed today',
     noMoreDue: 'No more due today',
     overdue: 'Overdue',
     openIncidents: 'Open incidents',

@@ -13,6 +13,7 @@ export const modules = {
     dueToday: '{{count, number}} due today',
     recurring: 'Up to date',
     on_demand: 'When needed',
+    no_assets: 'No assets in service',
     paused: 'Paused',
     none: 'No checks yet',
     switchedOff: 'Switched off',

@@ -26,6 +26,7 @@ export interface ParkCounts {
   expiringDocumentCount: number;
   expiredDocumentCount: number;
   hasTemplates: boolean;
+  isClosedToday: boolean;
 }
 
 export function listParkCounts({ db, actor, now }: ActorContext, parkIds: string[]) {
@@ -37,7 +38,11 @@ export function listParkCounts({ db, actor, now }: ActorContext, parkIds: string
        (${selectOverdueCount('parks.id', '$4')}) AS overdue_count,
        open_incidents.open_incident_count, open_incidents.own_incident_client_ids,
        EXISTS (SELECT FROM check_templates WHERE park_id = parks.id AND deleted_at IS NULL)
-         AS has_templates
+         AS has_templates,
+       EXISTS (
+         SELECT FROM closed_periods
+         WHERE park_id = parks.id AND $3 BETWEEN starts_on AND ends_on AND deleted_at IS NULL
+       ) AS is_closed_today
      FROM parks,
        LATERAL (
          SELECT

@@ -23,6 +23,7 @@ const parkSummarySchema = z
     expiringDocumentCount: z.number(),
     expiredDocumentCount: z.number(),
     hasTemplates: z.boolean(),
+    isClosedToday: z.boolean().meta({ description: 'Whether a closed period includes today.' }),
   })
   .meta({ id: 'ParkSummary' });
 

@@ -20,11 +20,17 @@ export function listModuleCounts(db: Database, parkIds: string[], now: Date) {
      LEFT JOIN (
        SELECT module_key,
          CASE
-           WHEN bool_or(active AND recurrence <> 'on_demand') THEN 'recurring'
-           WHEN bool_or(active) THEN 'on_demand'
+           WHEN bool_or(can_run AND recurrence <> 'on_demand') THEN 'recurring'
+           WHEN bool_or(can_run) THEN 'on_demand'
+           WHEN bool_or(active) THEN 'no_assets'
            ELSE 'paused'
          END AS schedule
-       FROM check_templates
+       FROM check_templates template,
+         LATERAL (
+           SELECT template.active AND (asset_ids = '{}' OR EXISTS (
+             SELECT FROM assets WHERE id = ANY (asset_ids) AND active AND deleted_at IS NULL
+           )) AS can_run
+         ) AS availability
        WHERE park_id = ANY ($1) AND deleted_at IS NULL
        GROUP BY module_key
      ) AS templates USING (module_key)
