@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { buildMe } from '../jest/factories';
 import { createErrorResponse, mockApi } from '../jest/mockApi';
+import { findButton } from '../jest/queries';
 import { createSignedInPhone } from '../jest/render';
 import { App } from './App';
 
@@ -89,7 +90,7 @@ describe('launch', () => {
 
     render(<App services={services} />);
 
-    await screen.findByRole('button', { name: 'Retry' });
+    await findButton('Retry');
     expect(services.tokenStore.credentials).not.toBeNull();
   });
 

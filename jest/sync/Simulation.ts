@@ -8,7 +8,7 @@ import { buildSubmission } from './submissions';
 export const USER_IDS = ['user-1', 'user-2'];
 
 /** Resolves to whether `promise` was fulfilled. */
-const checkSuccess = promise =>
+const isFulfilled = promise =>
   promise.then(
     () => true,
     () => false,
@@ -49,7 +49,7 @@ export class Simulation {
     draft.save({ title, photoIds });
     const photos = kind === 'checkRecord' ? { answers: [{ photoIds }] } : { photoIds };
     const submission = buildSubmission(kind, { clientId: draft.clientId, title, ...photos });
-    const taps = Array.from({ length: tapCount }, () => checkSuccess(draft.submit(submission)));
+    const taps = Array.from({ length: tapCount }, () => isFulfilled(draft.submit(submission)));
     if ((await Promise.all(taps)).includes(true)) {
       Object.assign(form, { isSaved: true, photoCount: photoIds.length });
     }
@@ -66,13 +66,13 @@ export class Simulation {
   async retryItem() {
     const item = this.findRefusedItem();
     if (item) {
-      await checkSuccess(this.phone.store.dispatch(retryItem(item.clientId)));
+      await isFulfilled(this.phone.store.dispatch(retryItem(item.clientId)));
     }
   }
 
   async discardItem() {
     const [item] = this.phone.getUnsentItems();
-    if (item && (await checkSuccess(this.phone.store.dispatch(discardItem(item.clientId))))) {
+    if (item && (await isFulfilled(this.phone.store.dispatch(discardItem(item.clientId))))) {
       this.forms.get(item.title).isDiscarded = true;
     }
   }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildFileBytes } from '../../../dev/fakes/fileBytes';
+import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { PhotoGallery } from './PhotoGallery';
 import { PhotoInput } from './PhotoInput';
@@ -12,8 +13,6 @@ function InputScreen() {
 }
 
 const GalleryScreen = () => <PhotoGallery photoIds={['file-1', 'file-2']} />;
-
-const findButton = name => screen.findByRole('button', { name });
 
 describe('PhotoInput', () => {
   async function choosePhotos(...formats) {
@@ -34,7 +33,7 @@ describe('PhotoInput', () => {
     await choosePhotos('jpeg', 'jpeg');
 
     expect(await screen.findByText(/limit of 2 photos/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+    expect(queryButton('Take photo')).toBeNull();
   });
 
   it('removes a photo', async () => {

@@ -7,6 +7,7 @@ import {
   PH_ITEM,
   POOL_ASSET,
 } from '../../../jest/checkFactories';
+import { findButton, queryButton, waitForRequestBody } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { AnswerInput } from '../../components/checks/form/AnswerInput';
 import { CompleteCheckScreen } from './CompleteCheckScreen';
@@ -15,6 +16,7 @@ jest.mock('../../components/checks/form/AnswerInput', () => ({
   AnswerInput: jest.fn(jest.requireActual('../../components/checks/form/AnswerInput').AnswerInput),
 }));
 
+const RECORD_ROUTE = 'POST /check-records';
 const TASK_PARAMS = { parkId: 'park-1', taskId: 'task-1' };
 const stallResponse = () => new Promise(() => {});
 
@@ -26,16 +28,12 @@ async function renderCheck(work = {}, params = TASK_PARAMS) {
 }
 
 async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
+  await user.press(await findButton(name));
 }
 
 async function signOff(user) {
   await pressButton(user, 'Review and sign off');
   await pressButton(user, 'Sign off');
-}
-
-function waitForRequestBody(api, route = 'POST /check-records') {
-  return waitFor(() => api.getRequests(route)[0].body);
 }
 
 /** Lets the next poll deliver `work`. */
@@ -101,7 +99,7 @@ it('sends a negative reading and "not applicable"', async () => {
 
   await signOff(user);
 
-  expect((await waitForRequestBody(api)).answers).toEqual([
+  expect((await waitForRequestBody(api, RECORD_ROUTE)).answers).toEqual([
     { itemId: 'freezer', value: -18 },
     { itemId: 'clarity', notApplicable: true },
   ]);
@@ -124,7 +122,10 @@ it('keeps the form and its version when the task is removed meanwhile', async ()
 
   await signOff(user);
 
-  expect(await waitForRequestBody(api)).toMatchObject({ taskId: 'task-1', templateVersion: 1 });
+  expect(await waitForRequestBody(api, RECORD_ROUTE)).toMatchObject({
+    taskId: 'task-1',
+    templateVersion: 1,
+  });
 });
 
 it('saves an extra record when a colleague completes the task meanwhile', async () => {
@@ -135,7 +136,10 @@ it('saves an extra record when a colleague completes the task meanwhile', async 
 
   await signOff(user);
 
-  expect(await waitForRequestBody(api)).toMatchObject({ isExtra: true, answers: [{ value: 7.4 }] });
+  expect(await waitForRequestBody(api, RECORD_ROUTE)).toMatchObject({
+    isExtra: true,
+    answers: [{ value: 7.4 }],
+  });
 });
 
 it('skips a task with a reason', async () => {
@@ -160,7 +164,7 @@ it('starts an on-demand check for the chosen asset', async () => {
 
   await signOff(user);
 
-  expect(await waitForRequestBody(api)).toMatchObject({
+  expect(await waitForRequestBody(api, RECORD_ROUTE)).toMatchObject({
     templateId: 'template-1',
     assetId: 'asset-2',
   });
@@ -177,5 +181,5 @@ it.each([
   await renderCheck({ tasks: [buildTask(fields)] });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Review and sign off' })).toBeNull();
+  expect(queryButton('Review and sign off')).toBeNull();
 });

@@ -9,6 +9,7 @@ import {
   POOL_ASSET,
 } from '../../../jest/checkFactories';
 import { buildMe, buildPage, buildPark } from '../../../jest/factories';
+import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { AssetTasksSection } from '../../components/checks/AssetTasksSection';
 import { ModuleTasksTab } from '../../components/checks/ModuleTasksTab';
@@ -55,7 +56,7 @@ describe('Today', () => {
 
   it('finds one asset inside a round', async () => {
     const { user } = await renderWithTasks(TodayScreen, round);
-    await user.press(await screen.findByRole('button', { name: 'Search' }));
+    await user.press(await findButton('Search'));
 
     await user.type(screen.getByRole('searchbox'), 'tub 7');
 
@@ -78,7 +79,7 @@ describe('Today', () => {
     const params = { parkId: 'park-1', roundKey: getRoundKey(firstTask) };
     const { user, navigations } = await renderWithTasks(CheckRoundScreen, round, { params });
 
-    await user.press(await screen.findByRole('button', { name: 'Continue round' }));
+    await user.press(await findButton('Continue round'));
 
     expect(navigations).toMatchObject([{ name: 'CompleteCheck', params: { taskId: round[1].id } }]);
   });
@@ -129,7 +130,7 @@ describe('managing tasks', () => {
   it('lets a manager skip every overdue task at once', async () => {
     const { user, api } = await renderScreen(TaskListScreen, { ...listOptions, role: 'manager' });
     for (const name of ['Choose checks to skip', 'Select all', 'Skip 2 checks']) {
-      await user.press(await screen.findByRole('button', { name }));
+      await user.press(await findButton(name));
     }
     await user.type(await screen.findByLabelText('Reason'), 'Closed');
 
@@ -143,7 +144,7 @@ describe('managing tasks', () => {
     await renderScreen(TaskListScreen, listOptions);
 
     await screen.findByText('2 checks · Birch Park');
-    expect(screen.queryByRole('button', { name: 'Choose checks to skip' })).toBeNull();
+    expect(queryButton('Choose checks to skip')).toBeNull();
   });
 
   it('sends only the changed fields of a one-off task', async () => {

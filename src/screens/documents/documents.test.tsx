@@ -3,6 +3,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildFileBytes } from '../../../dev/fakes/fileBytes';
 import { buildDocument, buildExpiryCounts, buildExpiryPage } from '../../../jest/documentFactories';
 import { buildPage } from '../../../jest/factories';
+import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { DocumentCoverageScreen } from './DocumentCoverageScreen';
 import { DocumentDetailScreen } from './DocumentDetailScreen';
@@ -19,8 +20,6 @@ const dataSheet = buildDocument({
   expiresOn: null,
 });
 const GAS_SCOPE = { parkId: 'park-1', moduleKey: 'gas' };
-
-const findButton = name => screen.findByRole('button', { name });
 
 function renderDocumentScreen(component, { handlers = {}, ...options } = {}) {
   const services = createFakeServices();
@@ -83,7 +82,7 @@ describe('the list', () => {
     await renderDocumentScreen(DocumentsScreen, { role: 'staff' });
     await screen.findByText(gasRecord.title);
 
-    expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
+    expect(queryButton('Upload')).toBeNull();
   });
 });
 
@@ -101,7 +100,7 @@ describe('the viewer', () => {
     await renderDocumentScreen(DocumentDetailScreen, { role: 'staff' });
     await screen.findByTestId('pdf-view');
 
-    expect(screen.queryByRole('button', { name: /Renew|More actions/ })).toBeNull();
+    expect(queryButton(/Renew|More actions/)).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
 import { buildIncident, buildJob } from '../../../jest/incidentFactories';
+import { findButton, queryButton, waitForRequestBody } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { incidentScreens } from '../../navigation/groups/incidentScreens';
 import { Stack, STACK_OPTIONS } from '../../navigation/stack';
@@ -11,9 +12,6 @@ import { IncidentReportScreen } from './IncidentReportScreen';
 import { IncidentsScreen } from './IncidentsScreen';
 
 const PATCH_ROUTE = 'PATCH /incidents/incident-1';
-
-const findButton = name => screen.findByRole('button', { name });
-const queryButton = name => screen.queryByRole('button', { name });
 
 function IncidentStack() {
   return (
@@ -44,11 +42,6 @@ async function renderIncident(role, overrides = {}, component = IncidentDetailSc
   });
   await screen.findByText('Birch Park');
   return result;
-}
-
-async function waitForRequestBody(api, route) {
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0].body;
 }
 
 describe('the report form', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMember, buildPage } from '../../../jest/factories';
 import { buildComment, buildJob } from '../../../jest/incidentFactories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { jobScreens } from '../../navigation/groups/jobScreens';
 import { Stack, STACK_OPTIONS } from '../../navigation/stack';
@@ -12,7 +13,6 @@ import { JobsScreen } from './JobsScreen';
 const PATCH_ROUTE = 'PATCH /maintenance-jobs/job-1';
 const manager = buildMember({ id: 'member-2', displayName: 'Dylan Morgan', role: 'manager' });
 
-const findButton = name => screen.findByRole('button', { name });
 const getBodies = (api, route) => api.getRequests(route).map(request => request.body);
 
 function JobStack() {

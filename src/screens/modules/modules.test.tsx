@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildAsset, buildModulePage } from '../../../jest/dashboardFactories';
 import { buildMe, buildPage, buildPark } from '../../../jest/factories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { buildCheckTemplate } from '../../../jest/scheduleFactories';
 import { MODULE_KEYS } from '../../utils/modules';
@@ -55,8 +56,6 @@ function renderWithData(component, options = {}) {
     ...options,
   });
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function findSubmittedBody(api, route) {
   await screen.findByText('Previous screen');

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { MoreScreen } from './MoreScreen';
 
 it('opens Reports for a manager', async () => {
   const { user, navigations } = await renderScreen(MoreScreen, { role: 'manager' });
 
-  await user.press(await screen.findByRole('button', { name: /Reports/ }));
+  await user.press(await findButton(/Reports/));
 
   expect(navigations).toMatchObject([{ name: 'Reports' }]);
 });
@@ -13,7 +13,7 @@ it('opens Reports for a manager', async () => {
 it('hides the manager-only links from staff', async () => {
   await renderScreen(MoreScreen, { role: 'staff' });
 
-  await screen.findByRole('button', { name: /Documents/ });
+  await findButton(/Documents/);
 
-  expect(screen.queryByRole('button', { name: /Reports|Parks|Audit log/ })).toBeNull();
+  expect(queryButton(/Reports|Parks|Audit log/)).toBeNull();
 });

@@ -3,6 +3,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildParkWork, buildTask } from '../../../jest/checkFactories';
 import { buildMe, buildPark } from '../../../jest/factories';
 import { buildNotification, buildNotificationPage } from '../../../jest/notificationFactories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { AlertSettings } from '../../components/notifications/AlertSettings';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -32,7 +33,7 @@ function renderWithUnreadItem(component, options = {}) {
 it('announces the unread count on the bell', async () => {
   await renderWithUnreadItem(NotificationBell);
 
-  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  expect(await findButton('Notifications, 1 unread')).toBeOnTheScreen();
 });
 
 describe('NotificationsScreen', () => {
@@ -63,7 +64,7 @@ describe('NotificationsScreen', () => {
   it('marks all items read', async () => {
     const { user } = await renderWithUnreadItem(NotificationsScreen);
 
-    await user.press(await screen.findByRole('button', { name: 'Mark all read' }));
+    await user.press(await findButton('Mark all read'));
 
     expect(await screen.findByText('You’re up to date')).toBeOnTheScreen();
   });
@@ -98,7 +99,7 @@ describe('AlertSettings', () => {
     Object.assign(services.notifier, { permission: 'undetermined', promptAnswer });
     const { user } = await renderScreen(AlertSettings, { services });
 
-    await user.press(await screen.findByRole('button', { name: 'Turn on alerts' }));
+    await user.press(await findButton('Turn on alerts'));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildPage } from '../../../jest/factories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { getPresetRange } from '../../utils/reportPeriods';
 import { getParkDate } from '../../utils/time';
@@ -96,7 +97,7 @@ describe('ReportPreviewScreen', () => {
       url.includes('/exports/check-records') ? { status: 200 } : { status: 422, body },
     );
 
-    await user.press(await screen.findByRole('button', { name: 'Share as CSV' }));
+    await user.press(await findButton('Share as CSV'));
 
     await waitFor(() =>
       expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]),
@@ -112,7 +113,7 @@ describe('RecordExportScreen', () => {
       status: statuses.shift(),
     }));
 
-    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+    await user.press(await findButton('Retry'));
 
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });

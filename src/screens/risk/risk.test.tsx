@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { hazardFormSchema, toHazardFormValues } from '../../components/risk/hazardForm';
 import { RiskAssessmentDetailScreen } from './RiskAssessmentDetailScreen';
@@ -43,8 +44,6 @@ const handlers = {
   'GET /risk-assessments/assessment-1': assessment,
   [PATCH_ROUTE]: assessment,
 };
-
-const findButton = name => screen.findByRole('button', { name });
 
 describe('hazardFormSchema', () => {
   it('round-trips a hazard whose residual has no ratings', () => {

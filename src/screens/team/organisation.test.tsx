@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { buildMe, buildMember, buildPage, buildPark } from '../../../jest/factories';
 import { createErrorResponse } from '../../../jest/mockApi';
+import { findButton, queryButton, waitForRequestBody } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { ErrorBoundary } from '../../components/session/ErrorBoundary';
 import { WelcomeCard } from '../../components/team/WelcomeCard';
@@ -37,13 +38,6 @@ const handlers = {
 const renderAsAdmin = (component, params?) =>
   renderScreen(component, { role: 'admin', handlers, params });
 
-const findButton = name => screen.findByRole('button', { name });
-
-async function waitForBody(api, route) {
-  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
-  return api.getRequests(route)[0].body;
-}
-
 describe('team', () => {
   it('searches names without accents', async () => {
     const { user } = await renderAsAdmin(TeamScreen);
@@ -64,7 +58,7 @@ describe('team', () => {
 
     await screen.findByText('tom@example.com');
 
-    expect(screen.queryByRole('button', { name: /Change|Remove/ })).toBeNull();
+    expect(queryButton(/Change|Remove/)).toBeNull();
   });
 
   it('warns about unsent items before a removal', async () => {
@@ -81,7 +75,7 @@ describe('team', () => {
     await user.paste(screen.getByLabelText('E-mail address'), ' Tom@Example.com');
     await user.press(await findButton('Send invitation'));
 
-    expect(await waitForBody(api, 'POST /members')).toMatchObject({
+    expect(await waitForRequestBody(api, 'POST /members')).toMatchObject({
       email: 'tom@example.com',
       role: 'staff',
       parkIds: ['park-1'],
@@ -94,7 +88,7 @@ describe('team', () => {
     await user.press(screen.getByRole('radio', { name: /^Manager/ }));
     await user.press(await findButton('Save changes'));
 
-    expect(await waitForBody(api, 'PATCH /members/member-2')).toEqual({ role: 'manager' });
+    expect(await waitForRequestBody(api, 'PATCH /members/member-2')).toEqual({ role: 'manager' });
   });
 
   it('dismisses the welcome card', async () => {
@@ -103,7 +97,7 @@ describe('team', () => {
 
     await user.press(await findButton('Got it'));
 
-    expect(await waitForBody(api, 'PATCH /me')).toEqual({ isWelcomePending: false });
+    expect(await waitForRequestBody(api, 'PATCH /me')).toEqual({ isWelcomePending: false });
   });
 });
 
@@ -122,7 +116,7 @@ describe('parks', () => {
     await user.paste(screen.getByLabelText('Park name'), 'Birch Wood');
     await user.press(await findButton('Save changes'));
 
-    expect(await waitForBody(api, 'PATCH /parks/park-1')).toEqual({ name: 'Birch Wood' });
+    expect(await waitForRequestBody(api, 'PATCH /parks/park-1')).toEqual({ name: 'Birch Wood' });
   });
 
   it('blocks deletion until the name matches', async () => {
@@ -144,7 +138,7 @@ describe('settings', () => {
 
     await user.press(await screen.findByRole('switch', { name: 'Morning summary e-mail' }));
 
-    expect(await waitForBody(api, 'PATCH /me')).toEqual({ wantsSummaryEmail: false });
+    expect(await waitForRequestBody(api, 'PATCH /me')).toEqual({ wantsSummaryEmail: false });
   });
 
   it('shows why the last admin cannot leave', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMe, buildPage, buildPark } from '../../../jest/factories';
+import { waitForRequestBody } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import {
   buildCheckTemplate,
@@ -63,7 +64,7 @@ async function openScreen(component, params = {}) {
     pressControl: async (name, role = 'button') =>
       user.press(await screen.findByRole(role, { name })),
     fillField: async (label, text) => user.paste(await screen.findByLabelText(label), text),
-    waitForBody: route => waitFor(() => api.getRequests(route)[0].body),
+    waitForBody: route => waitForRequestBody(api, route),
   };
 }
 

@@ -5,6 +5,7 @@ import {
   buildTrainingRecord,
 } from '../../../jest/documentFactories';
 import { buildPage } from '../../../jest/factories';
+import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { TraineesScreen } from './TraineesScreen';
 import { TrainingRecordAddScreen } from './TrainingRecordAddScreen';
@@ -34,8 +35,6 @@ const handlers = {
   ]),
 };
 
-const findButton = name => screen.findByRole('button', { name });
-
 function renderTrainingScreen(component, options = {}) {
   return renderScreen(component, {
     role: 'manager',
@@ -57,7 +56,7 @@ it('shows staff their own training with no way to add to it', async () => {
   await screen.findByText('4 days left');
 
   expect(screen.getByText('My training')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add training' })).toBeNull();
+  expect(queryButton('Add training')).toBeNull();
 });
 
 it('shows who has no training', async () => {

@@ -2,6 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
 import { createErrorResponse } from '../../../jest/mockApi';
+import { queryButton } from '../../../jest/queries';
 import * as faults from '../../../jest/sync/faults';
 import {
   advanceApp,
@@ -32,7 +33,7 @@ it('scenario 4: the Sync screen offers no change to an item with an unknown outc
   await pressControl('Sending 1 item');
 
   expect(screen.getByText(/may already have arrived/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Discard|Correct/ })).toBeNull();
+  expect(queryButton(/Discard|Correct/)).toBeNull();
 });
 
 it('scenario 8: a record whose staged photo is gone is sent, and the user is told', async () => {
