@@ -3,16 +3,13 @@ import { createUniqueEmail } from './support/Accounts';
 import { navigateFromMore, pressButtons } from './support/buttons';
 import { openWaterTest, scheduleWaterTest, signOffWaterTest } from './support/checks';
 import { getDateInDays } from './support/documents';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 import { openModule } from './support/moduleNavigation';
 import { samplePdf, samplePhoto } from './support/sampleFiles';
 
 const ALERT_JOB_TIMEOUT_MS = 150_000;
 const INCIDENT_DESCRIPTION = 'A guest slipped on the wet decking.';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name }).fill(text);
-}
 
 function getParkCards(page) {
   return page.getByRole('group').filter({ hasText: 'Open incidents' });
@@ -22,10 +19,6 @@ async function fillIncidentReport(page) {
   await pressButtons(page, 'Report');
   await page.getByRole('radio', { name: 'Injury' }).click();
   await fillField(page, 'What happened?', INCIDENT_DESCRIPTION);
-}
-
-async function listItems(member, path) {
-  return (await member.api.get(path)).items;
 }
 
 // Declared first so that it starts first: it waits for the alert job, which runs once a minute.
@@ -41,7 +34,7 @@ test('4. a task left open past dueAt shows as overdue and notifies managers', as
   const task = { parkId: park.id, moduleKey: 'fire', title: 'Fire alarm test', dueAt };
   await admin.api.post('/tasks', task);
   await expect
-    .poll(() => listItems(manager, '/notifications'), { timeout: ALERT_JOB_TIMEOUT_MS })
+    .poll(() => manager.api.listItems('/notifications'), { timeout: ALERT_JOB_TIMEOUT_MS })
     .toContainEqual(expect.objectContaining({ kind: 'overdue' }));
 
   await phone.openApp(manager);
@@ -92,7 +85,7 @@ test('2. a new daily pool check has a task for today in the pool module', async 
   await pressButtons(page, 'Save check', /^Water test(?!.*Due tomorrow)/);
 
   await expect(page.getByText(/Due today \d\d:\d\d/)).toBeVisible();
-  expect(await listItems(manager, `/check-templates?parkId=${park.id}`)).toMatchObject([
+  expect(await manager.api.listItems(`/check-templates?parkId=${park.id}`)).toMatchObject([
     { moduleKey: 'pool_hottub', recurrence: 'daily', items: [{ label: 'pH', min: 7.2, max: 7.8 }] },
   ]);
 });
@@ -114,7 +107,7 @@ test('3. pH 8.1 fails the record and offers a job with its title filled in', asy
     'Indoor pool: pH too high',
   );
   await expect
-    .poll(() => listItems(manager, '/check-records'))
+    .poll(() => manager.api.listItems('/check-records'))
     .toMatchObject([{ failedCount: 1, answers: [{ value: 8.1, failed: true }] }]);
 });
 
@@ -132,7 +125,7 @@ test('5. an incident with a future time is blocked with an error message', async
 
   await phone.waitUntilIdle();
   await expect(page.getByText('The time can’t be in the future.')).toBeVisible();
-  expect(await listItems(staff, '/incidents')).toEqual([]);
+  expect(await staff.api.listItems('/incidents')).toEqual([]);
 });
 
 test('6. an incident with a photo waits in airplane mode, then reaches the server once', async ({
@@ -150,11 +143,11 @@ test('6. an incident with a photo waits in airplane mode, then reaches the serve
   await pressButtons(page, 'Submit report');
   await expect(getParkCards(page)).toBeVisible();
   await pressButtons(page, 'Offline – 1 item waiting');
-  expect(await listItems(staff, '/incidents')).toEqual([]);
+  expect(await staff.api.listItems('/incidents')).toEqual([]);
   await phone.setAirplaneMode(false);
 
   await expect(page.getByRole('heading', { name: 'Everything is sent' })).toBeVisible();
-  expect(await listItems(staff, '/incidents')).toMatchObject([
+  expect(await staff.api.listItems('/incidents')).toMatchObject([
     { description: INCIDENT_DESCRIPTION, photoIds: [expect.any(String)] },
   ]);
 });

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { pressButtons } from './support/buttons';
 import { openWaterTest, scheduleWaterTest, signOffWaterTest } from './support/checks';
 import { expect, test } from './support/fixtures';
-
-async function listRecords(member) {
-  return (await member.api.get('/check-records')).items;
-}
 
 test('a round is completed with "Next check" and never returns to the list', async ({
   page,
@@ -18,16 +15,19 @@ test('a round is completed with "Next check" and never returns to the list', asy
   await openWaterTest(page);
 
   for (const [index, assetName] of assetNames.entries()) {
-    await page.getByRole('button', { name: index === 0 ? 'Start round' : 'Next check' }).click();
+    await pressButtons(page, index === 0 ? 'Start round' : 'Next check');
     await signOffWaterTest(page, `7.${index + 2}`);
     await expect(page.getByText(`${assetName} · Due today`)).toBeVisible();
   }
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
+  await pressButtons(page, 'Done');
 
   await expect(page.getByRole('progressbar', { name: '4 of 4 checks done' })).toBeVisible();
   const getReadings = async () =>
     Object.fromEntries(
-      (await listRecords(staff)).map(record => [record.assetName, record.answers[0].value]),
+      (await staff.api.listItems('/check-records')).map(record => [
+        record.assetName,
+        record.answers[0].value,
+      ]),
     );
   await expect
     .poll(getReadings)
@@ -44,7 +44,7 @@ test('a second completion is refused and kept as an extra record', async ({
   await phone.openApp(staff);
   await phone.waitUntilIdle();
   await phone.setAirplaneMode(true);
-  const [task] = (await manager.api.get('/tasks')).items;
+  const [task] = await manager.api.listItems('/tasks');
   const answers = [{ itemId: 'ph', value: 7.3 }];
   await manager.api.post('/check-records', { taskId: task.id, answers, clientId: randomUUID() });
   await openWaterTest(page);
@@ -52,10 +52,10 @@ test('a second completion is refused and kept as an extra record', async ({
 
   await phone.setAirplaneMode(false);
   await expect(page.getByRole('alert')).toContainText('Mark Reid already completed this check');
-  await page.getByRole('button', { name: 'Keep as an extra record' }).click();
+  await pressButtons(page, 'Keep as an extra record');
 
   await expect(page.getByText('Saved as an extra record.')).toBeVisible();
-  expect(await listRecords(staff)).toMatchObject([
+  expect(await staff.api.listItems('/check-records')).toMatchObject([
     { completedByName: 'Sam Price', isExtra: true, taskId: null, answers: [{ value: 7.6 }] },
     { completedByName: 'Mark Reid', isExtra: false, taskId: task.id },
   ]);

@@ -1,3 +1,5 @@
+import { pressButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 import { samplePhoto } from './support/sampleFiles';
 
@@ -11,16 +13,15 @@ test('a fault is reported, assigned, discussed and finished', async ({
 
   await test.step('report the fault with a photo', async () => {
     await page.getByRole('tab', { name: 'Jobs' }).click();
-    await page.getByRole('button', { name: 'Report a fault' }).click();
-    await page.getByRole('textbox', { name: 'Title' }).fill('Leaking tap');
+    await pressButtons(page, 'Report a fault');
+    await fillField(page, 'Title', 'Leaking tap');
     await phone.attachFiles(page.getByRole('button', { name: 'Take photo' }), samplePhoto);
     await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
-    await page.getByRole('button', { name: 'Raise job' }).click();
-    await page.getByRole('button', { name: /Leaking tap/ }).click();
+    await pressButtons(page, 'Raise job', /Leaking tap/);
   });
 
   await test.step('assign it', async () => {
-    await page.getByRole('button', { name: /Assignee/ }).click();
+    await pressButtons(page, /Assignee/);
     await page.getByRole('radio', { name: /Sam Price/ }).click();
     await expect(page.getByRole('button', { name: /Sam Price.*Assignee/ })).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -29,11 +30,11 @@ test('a fault is reported, assigned, discussed and finished', async ({
   await test.step('mention the assignee', async () => {
     const commentInput = page.getByRole('textbox', { name: 'Write a comment' });
     await commentInput.pressSequentially('@sa');
-    await page.getByRole('button', { name: 'Mention Sam Price' }).click();
+    await pressButtons(page, 'Mention Sam Price');
     await commentInput.pressSequentially('today please');
-    await page.getByRole('button', { name: 'Send comment' }).click();
+    await pressButtons(page, 'Send comment');
     await expect(page.getByRole('button', { name: /@Sam Price today please/ })).toBeInViewport();
-    const { items: notifications } = await staff.api.get('/notifications');
+    const notifications = await staff.api.listItems('/notifications');
     expect(notifications).toMatchObject([{ kind: 'mention' }, { kind: 'assignment' }]);
   });
 
@@ -41,12 +42,11 @@ test('a fault is reported, assigned, discussed and finished', async ({
     await phone.openApp(staff);
     await page.getByRole('tab', { name: 'Jobs' }).click();
     await page.getByRole('checkbox', { name: 'Mine' }).click();
-    await page.getByRole('button', { name: /Leaking tap/ }).click();
-    await page.getByRole('button', { name: 'Mark as done' }).click();
+    await pressButtons(page, /Leaking tap/, 'Mark as done');
     await expect(page.getByRole('button', { name: 'Reopen job' })).toBeVisible();
   });
 
-  expect((await manager.api.get('/maintenance-jobs')).items).toMatchObject([
+  expect(await manager.api.listItems('/maintenance-jobs')).toMatchObject([
     { status: 'done', completedByName: 'Sam Price', photoIds: [expect.any(String)] },
   ]);
 });

@@ -1,3 +1,5 @@
+import { getButton, pressButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 import { samplePhoto } from './support/sampleFiles';
 
@@ -13,23 +15,19 @@ test('a day offline, with a restart in the middle, reaches the server exactly on
   park,
 }) => {
   test.slow();
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const listItems = async (path: string) =>
-    (await admin.api.get(`${path}?parkId=${park.id}`)).items;
+  const listItems = (path: string) => admin.api.listItems(`${path}?parkId=${park.id}`);
 
   async function completeRound(readings: number[]) {
     await page.getByRole('tab', { name: 'Today' }).click();
-    await getButton(/^Hot tub test/).click();
-    await getButton(/ round$/).click();
+    await pressButtons(page, /^Hot tub test/, / round$/);
     for (const [index, reading] of readings.entries()) {
       if (index > 0) {
-        await getButton('Next check').click();
+        await pressButtons(page, 'Next check');
       }
-      await page.getByRole('textbox', { name: 'pH' }).fill(String(reading));
-      await getButton('Review and sign off').click();
-      await getButton('Sign off').click();
+      await fillField(page, 'pH', String(reading));
+      await pressButtons(page, 'Review and sign off', 'Sign off');
       if (reading > MAX_READING) {
-        await getButton('Raise job').click();
+        await pressButtons(page, 'Raise job');
       }
       await expect(page.getByRole('heading', { name: 'Signed off' })).toBeVisible();
     }
@@ -57,14 +55,14 @@ test('a day offline, with a restart in the middle, reaches the server exactly on
 
   await completeRound(READINGS.slice(0, 5));
   await page.reload();
-  await getButton('Report').click();
+  await pressButtons(page, 'Report');
   await page.getByRole('radio', { name: 'Injury' }).click();
   await page.getByLabel('What happened?').fill('A guest slipped on the wet decking.');
-  await phone.attachFiles(getButton('Choose'), samplePhoto, samplePhoto, samplePhoto);
-  await expect(getButton('Photo 3 of 3')).toBeVisible();
-  await getButton('Submit report').click();
+  await phone.attachFiles(getButton(page, 'Choose'), samplePhoto, samplePhoto, samplePhoto);
+  await expect(getButton(page, 'Photo 3 of 3')).toBeVisible();
+  await pressButtons(page, 'Submit report');
   await completeRound(READINGS.slice(5));
-  await getButton('Offline – 12 items waiting').click();
+  await pressButtons(page, 'Offline – 12 items waiting');
   expect(await listItems('/check-records')).toEqual([]);
   await phone.setAirplaneMode(false);
 

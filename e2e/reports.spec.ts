@@ -21,7 +21,7 @@ test('a manager shares three months of one asset, with its failed reading and mi
   park,
 }) => {
   await scheduleWaterTest(manager, ['Hot tub 41', 'Hot tub 42']);
-  const { items: tasks } = await manager.api.get(`/tasks?parkId=${park.id}`);
+  const tasks = await manager.api.listItems(`/tasks?parkId=${park.id}`);
   const {
     id: taskId,
     assetId,

@@ -1,4 +1,5 @@
 import { navigateFromMore, pressButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 test('an unsaved assessment survives a restart, and staff read it once approved', async ({
@@ -9,11 +10,11 @@ test('an unsaved assessment survives a restart, and staff read it once approved'
 }) => {
   await phone.openApp(manager);
   await navigateFromMore(page, /^Risk assessments/, 'New assessment');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Indoor pool');
+  await fillField(page, 'Title', 'Indoor pool');
   await pressButtons(page, 'Add hazard');
-  await page.getByRole('textbox', { name: 'Hazard' }).fill('Wet tiles');
+  await fillField(page, 'Hazard', 'Wet tiles');
   await page.getByRole('radio', { name: 'Likelihood 4, severity 4' }).click();
-  await page.getByRole('textbox', { name: 'Controls' }).fill('Anti-slip matting');
+  await fillField(page, 'Controls', 'Anti-slip matting');
   await pressButtons(page, 'Risk after controls');
   await page
     .getByRole('radiogroup', { name: 'Risk after controls' })

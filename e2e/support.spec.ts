@@ -1,3 +1,5 @@
+import { navigateFromMore, pressButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 const SUPPORT_EMAIL = 'support@pitchwarden.example';
@@ -12,14 +14,13 @@ test('a support request is answered through the e-mailed link', async ({
   admin,
 }) => {
   await phone.openApp(admin);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Support/ }).click();
-  await page.getByRole('textbox', { name: 'Subject' }).fill('Checks over the winter');
-  await page.getByRole('textbox', { name: 'Message' }).fill(QUESTION);
-  await page.getByRole('button', { name: 'Send request' }).click();
+  await navigateFromMore(page, /^Support/);
+  await fillField(page, 'Subject', 'Checks over the winter');
+  await fillField(page, 'Message', QUESTION);
+  await pressButtons(page, 'Send request');
   await expect(page.getByRole('button', { name: /^Checks over the winter/ })).toBeVisible();
 
-  const [{ ticketNumber }] = (await admin.api.get('/support-tickets')).items;
+  const [{ ticketNumber }] = await admin.api.listItems('/support-tickets');
   const subjectPattern = new RegExp(`Support request ${ticketNumber}:`);
   const requestMail = await inbox.waitForMessage(SUPPORT_EMAIL, subjectPattern);
   const supportPage = await browser.newPage({ javaScriptEnabled: false });
@@ -31,8 +32,7 @@ test('a support request is answered through the e-mailed link', async ({
   await supportPage.close();
 
   await page.reload();
-  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
-  await page.getByRole('button', { name: /^Pitchwarden support replied/ }).click();
+  await pressButtons(page, 'Notifications, 1 unread', /^Pitchwarden support replied/);
   await expect(page.getByText(REPLY)).toBeVisible();
   expect((await inbox.waitForMessage(admin.email, subjectPattern)).text).toContain(REPLY);
 });

@@ -1,5 +1,6 @@
 import { createUniqueEmail } from './support/Accounts';
 import { navigateFromMore, pressButtons } from './support/buttons';
+import { fillField } from './support/fields';
 import { expect, test } from './support/fixtures';
 
 test('an invitee joins on sign-in and can decline the organisation', async ({
@@ -12,7 +13,7 @@ test('an invitee joins on sign-in and can decline the organisation', async ({
   const email = createUniqueEmail('sam');
   await phone.openApp(admin);
   await navigateFromMore(page, /^Team/, 'Invite');
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await fillField(page, 'E-mail address', email);
   await pressButtons(page, 'Send invitation');
   await inbox.waitForMessage(email, /invited to join Lakeside Holidays/);
 

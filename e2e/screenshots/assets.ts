@@ -1,18 +1,11 @@
+import { pressButtons } from '../support/buttons';
+import { fillField } from '../support/fields';
 import { openAsset, openModule } from '../support/moduleNavigation';
 import { defineScenes } from '../support/scenes';
+import { chainSteps } from '../support/steps';
 
 const openList = ({ page }) => openModule(page, 'Pools', 'Assets');
 const openDetail = ({ page }) => openAsset(page, 'Pools', 'Hot tub 1');
-
-/** Returns a step that runs `navigate`, then presses each of `buttonNames`. */
-function createButtonPath(navigate, ...buttonNames) {
-  return async ({ page }) => {
-    await navigate({ page });
-    for (const name of buttonNames) {
-      await page.getByRole('button', { name }).click();
-    }
-  };
-}
 
 defineScenes('assets', [
   { name: 'list', role: 'manager', navigate: openList },
@@ -24,23 +17,24 @@ defineScenes('assets', [
     role: 'manager',
     navigate: ({ page }) => openAsset(page, 'Pools', 'Paddling pool'),
   },
-  { name: 'actions', role: 'manager', navigate: createButtonPath(openDetail, 'More actions') },
+  { name: 'actions', role: 'manager', navigate: chainSteps(openDetail, 'More actions') },
   {
     name: 'delete',
     role: 'manager',
-    navigate: createButtonPath(openDetail, 'More actions', 'Delete asset'),
+    navigate: chainSteps(openDetail, 'More actions', 'Delete asset'),
   },
-  { name: 'edit', role: 'manager', navigate: createButtonPath(openDetail, 'Edit asset') },
+  { name: 'edit', role: 'manager', navigate: chainSteps(openDetail, 'Edit asset') },
   {
     name: 'add-invalid',
     role: 'manager',
-    navigate: createButtonPath(openList, 'Add asset', 'Save asset'),
+    navigate: chainSteps(openList, 'Add asset', 'Save asset'),
   },
   {
     name: 'add-with-checks',
     role: 'manager',
     async navigate({ page }) {
-      await createButtonPath(openList, 'Add asset')({ page });
+      await openList({ page });
+      await pressButtons(page, 'Add asset');
       await page.getByRole('checkbox', { name: 'Hot tub', exact: true }).click();
       await page.getByRole('checkbox', { name: 'Hot tub water test' }).scrollIntoViewIfNeeded();
     },
@@ -49,8 +43,9 @@ defineScenes('assets', [
     name: 'add-several',
     role: 'manager',
     async navigate({ page }) {
-      await createButtonPath(openList, 'Add several')({ page });
-      await page.getByRole('textbox', { name: 'Last number' }).fill('60');
+      await openList({ page });
+      await pressButtons(page, 'Add several');
+      await fillField(page, 'Last number', '60');
     },
   },
 ]);

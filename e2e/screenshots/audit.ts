@@ -1,5 +1,5 @@
 import { createMoreNavigation } from '../support/buttons';
-import { defineScenes } from '../support/scenes';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
 
 const openLog = createMoreNavigation(/^Audit log/);
 
@@ -14,17 +14,6 @@ defineScenes('audit', [
       await page.getByRole('checkbox', { name: 'Deletions' }).click();
     },
   },
-  {
-    name: 'loading',
-    role: 'manager',
-    prepare: ({ phone }) => phone.stallRequests('/audit-events'),
-    navigate: openLog,
-  },
-  {
-    name: 'error',
-    role: 'manager',
-    prepare: ({ phone }) => phone.failRequests('/audit-events'),
-    navigate: openLog,
-  },
+  ...buildRequestScenes('/audit-events', { role: 'manager', navigate: openLog }),
   { name: 'offline', role: 'manager', navigate: openLog, isOffline: true },
 ]);

@@ -1,9 +1,10 @@
 import { createUniqueEmail } from '../support/Accounts';
 import { pressButtons } from '../support/buttons';
+import { fillField } from '../support/fields';
 import { defineScenes } from '../support/scenes';
 
 async function requestCode({ page }) {
-  await page.getByRole('textbox', { name: 'E-mail address' }).fill(createUniqueEmail());
+  await fillField(page, 'E-mail address', createUniqueEmail());
   await pressButtons(page, 'Send my code');
 }
 

@@ -1,3 +1,4 @@
+import { deleteOnlyPark } from '../support/parks';
 import { defineScenes } from '../support/scenes';
 
 const EXTRA_PARK_NAMES = [
@@ -12,11 +13,6 @@ async function addParks({ user }) {
   for (const name of EXTRA_PARK_NAMES) {
     await user.api.post('/parks', { name, postcode: 'LL61 5UJ' });
   }
-}
-
-async function deleteOnlyPark({ user }) {
-  const [park] = (await user.api.get('/parks')).items;
-  await user.api.delete(`/parks/${park.id}?name=${encodeURIComponent(park.name)}`);
 }
 
 const openBreakdown = ({ page }) =>

@@ -2,7 +2,7 @@ import { createMoreNavigation, navigateFromMore, pressButtons } from '../support
 import { createDocument } from '../support/documents';
 import { openModule } from '../support/moduleNavigation';
 import { samplePdf } from '../support/sampleFiles';
-import { defineScenes } from '../support/scenes';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
 
 const LONG_TITLE =
   'Landlord gas safety record for the Tŷ Gwyn accessible lodge and its outdoor kitchen';
@@ -21,18 +21,7 @@ defineScenes('documents', [
   { name: 'list', role: 'manager', navigate: openList() },
   { name: 'empty', role: 'emptyOrganisation', navigate: openList() },
   { name: 'offline', role: 'staff', navigate: openList(), isOffline: true },
-  {
-    name: 'loading',
-    role: 'manager',
-    prepare: ({ phone }) => phone.stallRequests('/documents'),
-    navigate: openList(),
-  },
-  {
-    name: 'error',
-    role: 'manager',
-    prepare: ({ phone }) => phone.failRequests('/documents'),
-    navigate: openList(),
-  },
+  ...buildRequestScenes('/documents', { role: 'manager', navigate: openList() }),
   {
     name: 'no-results',
     role: 'staff',

@@ -1,12 +1,8 @@
-import { defineScenes, type SceneContext } from '../support/scenes';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
+import { chainSteps } from '../support/steps';
 
-const openList = ({ page }: SceneContext) =>
-  page.getByRole('button', { name: /^Notifications/ }).click();
-
-async function allowAlerts(context: SceneContext) {
-  await openList(context);
-  await context.page.getByRole('button', { name: 'Turn on alerts' }).click();
-}
+const openList = chainSteps(/^Notifications/);
+const allowAlerts = chainSteps(openList, 'Turn on alerts');
 
 defineScenes('notifications', [
   { name: 'list', role: 'manager', navigate: allowAlerts },
@@ -18,18 +14,7 @@ defineScenes('notifications', [
     navigate: openList,
   },
   { name: 'empty', role: 'emptyOrganisation', navigate: allowAlerts },
-  {
-    name: 'loading',
-    role: 'staff',
-    prepare: ({ phone }) => phone.stallRequests('/notifications'),
-    navigate: openList,
-  },
-  {
-    name: 'error',
-    role: 'staff',
-    prepare: ({ phone }) => phone.failRequests('/notifications'),
-    navigate: openList,
-  },
+  ...buildRequestScenes('/notifications', { role: 'staff', navigate: openList }),
   {
     name: 'offline',
     role: 'admin',

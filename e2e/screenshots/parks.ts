@@ -1,12 +1,8 @@
 import { createMoreNavigation } from '../support/buttons';
+import { deleteOnlyPark } from '../support/parks';
 import { defineScenes } from '../support/scenes';
 
 const openParks = (...buttonNames) => createMoreNavigation(/^Parks/, ...buttonNames);
-
-async function deleteOnlyPark({ user }) {
-  const [{ id, name }] = (await user.api.get('/parks')).items;
-  await user.api.delete(`/parks/${id}?name=${name}`);
-}
 
 defineScenes('parks', [
   { name: 'list', role: 'admin', navigate: openParks() },

@@ -1,5 +1,5 @@
 import { createMoreNavigation } from '../support/buttons';
-import { defineScenes } from '../support/scenes';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
 
 const openList = (...buttonNames) => createMoreNavigation(/^Risk assessments/, ...buttonNames);
 const openPool = (...buttonNames) => openList(/^Indoor pool/, ...buttonNames);
@@ -8,18 +8,7 @@ defineScenes('risk', [
   { name: 'list', role: 'manager', navigate: openList() },
   { name: 'empty', role: 'emptyOrganisation', navigate: openList() },
   { name: 'offline', role: 'staff', navigate: openList(), isOffline: true },
-  {
-    name: 'loading',
-    role: 'manager',
-    prepare: ({ phone }) => phone.stallRequests('/risk-assessments'),
-    navigate: openList(),
-  },
-  {
-    name: 'error',
-    role: 'manager',
-    prepare: ({ phone }) => phone.failRequests('/risk-assessments'),
-    navigate: openList(),
-  },
+  ...buildRequestScenes('/risk-assessments', { role: 'manager', navigate: openList() }),
   { name: 'detail-staff', role: 'staff', navigate: openPool() },
   { name: 'detail-overdue', role: 'manager', navigate: openList(/^Cliff path/) },
   { name: 'detail-draft', role: 'manager', navigate: openList(/^Vehicles/) },

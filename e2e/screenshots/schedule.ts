@@ -1,64 +1,41 @@
-import { defineScenes, type SceneContext } from '../support/scenes';
-
-/** A button to press, or any other step. */
-type Step = string | RegExp | ((context: SceneContext) => Promise<unknown>);
-
-function runSteps(...steps: Step[]) {
-  return async (context: SceneContext) => {
-    for (const step of steps) {
-      await (typeof step === 'function'
-        ? step(context)
-        : context.page.getByRole('button', { name: step, exact: true }).first().click());
-    }
-  };
-}
+import { fillField } from '../support/fields';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
+import { chainSteps, type Step } from '../support/steps';
 
 const scrollToText =
   (text: string): Step =>
   ({ page }) =>
     page.getByText(text).last().scrollIntoViewIfNeeded();
-const fillField =
-  (name: string, text: string): Step =>
-  ({ page }) =>
-    page.getByRole('textbox', { name }).fill(text);
-const tickOption =
+
+const selectOption =
   (role: 'radio' | 'checkbox', name: string): Step =>
   ({ page }) =>
     page.getByRole(role, { name }).click();
 
-const openList = runSteps(/^Birch Park/, /^Pools/, /^Schedule/);
-const openActions = runSteps(openList, /^Hot tub water test/);
-const openEditor = runSteps(openActions, 'Edit');
-const openOptions = runSteps(openEditor, scrollToText('Changes apply to future tasks'));
-const openLibrary = runSteps(openList, /^Ready-made checks/);
-const openClosedPeriods = runSteps(openList, /^Closed periods/);
-const openSetup = runSteps(
+const openList = chainSteps(/^Birch Park/, /^Pools/, /^Schedule/);
+const openActions = chainSteps(openList, /^Hot tub water test/);
+const openEditor = chainSteps(openActions, 'Edit');
+const openOptions = chainSteps(openEditor, scrollToText('Changes apply to future tasks'));
+const openLibrary = chainSteps(openList, /^Ready-made checks/);
+const openClosedPeriods = chainSteps(openList, /^Closed periods/);
+const openSetup = chainSteps(
   'Set up your checks',
-  tickOption('checkbox', 'Swimming pool'),
-  tickOption('checkbox', 'Hot tubs'),
+  selectOption('checkbox', 'Swimming pool'),
+  selectOption('checkbox', 'Hot tubs'),
 );
-const openCounts = runSteps(openSetup, 'Next', fillField('Number of hot tubs', '60'));
+const openCounts = chainSteps(openSetup, 'Next', ({ page }) =>
+  fillField(page, 'Number of hot tubs', '60'),
+);
 
 defineScenes('templates', [
   { name: 'list', role: 'manager', navigate: openList },
-  {
-    name: 'loading',
-    role: 'manager',
-    prepare: ({ phone }) => phone.stallRequests('/check-templates'),
-    navigate: openList,
-  },
-  {
-    name: 'error',
-    role: 'manager',
-    prepare: ({ phone }) => phone.failRequests('/check-templates'),
-    navigate: openList,
-  },
+  ...buildRequestScenes('/check-templates', { role: 'manager', navigate: openList }),
   { name: 'offline', role: 'manager', navigate: openList, isOffline: true },
-  { name: 'first-check', role: 'emptyOrganisation', navigate: runSteps(/^Birch Park/, /^Pools/) },
+  { name: 'first-check', role: 'emptyOrganisation', navigate: chainSteps(/^Birch Park/, /^Pools/) },
   {
     name: 'empty',
     role: 'emptyOrganisation',
-    navigate: runSteps(
+    navigate: chainSteps(
       /^Birch Park/,
       /^Pools/,
       'Ready-made checks',
@@ -73,23 +50,31 @@ defineScenes('templates', [
     ),
   },
   { name: 'actions', role: 'manager', navigate: openActions },
-  { name: 'copy-to-park', role: 'admin', navigate: runSteps(openActions, 'Copy to another park') },
-  { name: 'delete', role: 'manager', navigate: runSteps(openActions, 'Delete') },
+  {
+    name: 'copy-to-park',
+    role: 'admin',
+    navigate: chainSteps(openActions, 'Copy to another park'),
+  },
+  { name: 'delete', role: 'manager', navigate: chainSteps(openActions, 'Delete') },
   {
     name: 'new',
     role: 'manager',
-    navigate: runSteps(openList, 'New check', tickOption('radio', 'Number')),
+    navigate: chainSteps(openList, 'New check', selectOption('radio', 'Number')),
   },
-  { name: 'new-invalid', role: 'manager', navigate: runSteps(openList, 'New check', 'Save check') },
-  { name: 'edit', role: 'manager', navigate: runSteps(openEditor, scrollToText('Checklist')) },
+  {
+    name: 'new-invalid',
+    role: 'manager',
+    navigate: chainSteps(openList, 'New check', 'Save check'),
+  },
+  { name: 'edit', role: 'manager', navigate: chainSteps(openEditor, scrollToText('Checklist')) },
   {
     name: 'edit-item',
     role: 'manager',
-    navigate: runSteps(openEditor, /^Free chlorine/, scrollToText('Allow “Not')),
+    navigate: chainSteps(openEditor, /^Free chlorine/, scrollToText('Allow “Not')),
   },
-  { name: 'edit-reorder', role: 'manager', navigate: runSteps(openEditor, 'Reorder') },
+  { name: 'edit-reorder', role: 'manager', navigate: chainSteps(openEditor, 'Reorder') },
   { name: 'edit-options', role: 'manager', navigate: openOptions },
-  { name: 'edit-assets', role: 'manager', navigate: runSteps(openEditor, /^Assets:/) },
+  { name: 'edit-assets', role: 'manager', navigate: chainSteps(openEditor, /^Assets:/) },
 ]);
 
 defineScenes('library', [
@@ -97,26 +82,26 @@ defineScenes('library', [
   {
     name: 'no-results',
     role: 'manager',
-    navigate: runSteps(openLibrary, ({ page }) => page.getByRole('searchbox').fill('zip wire')),
+    navigate: chainSteps(openLibrary, ({ page }) => page.getByRole('searchbox').fill('zip wire')),
   },
-  { name: 'preview', role: 'manager', navigate: runSteps(openLibrary, /^Hot tub drain/) },
+  { name: 'preview', role: 'manager', navigate: chainSteps(openLibrary, /^Hot tub drain/) },
   {
     name: 'preview-schedule',
     role: 'manager',
-    navigate: runSteps(openLibrary, /^Hot tub drain/, scrollToText('one for each asset')),
+    navigate: chainSteps(openLibrary, /^Hot tub drain/, scrollToText('one for each asset')),
   },
 ]);
 
 defineScenes('setup', [
   { name: 'facilities', role: 'emptyOrganisation', navigate: openSetup },
   { name: 'counts', role: 'emptyOrganisation', navigate: openCounts },
-  { name: 'review', role: 'emptyOrganisation', navigate: runSteps(openCounts, 'Next') },
+  { name: 'review', role: 'emptyOrganisation', navigate: chainSteps(openCounts, 'Next') },
   {
     name: 'complete',
     role: 'emptyOrganisation',
-    navigate: runSteps(openCounts, 'Next', 'Create schedule'),
+    navigate: chainSteps(openCounts, 'Next', 'Create schedule'),
   },
-  { name: 'repeated', role: 'manager', navigate: runSteps(openLibrary, /^Set up your checks/) },
+  { name: 'repeated', role: 'manager', navigate: chainSteps(openLibrary, /^Set up your checks/) },
 ]);
 
 defineScenes('closed-periods', [
@@ -124,12 +109,12 @@ defineScenes('closed-periods', [
   {
     name: 'empty',
     role: 'manager',
-    navigate: runSteps(/^Gull Point/, /^Playgrounds/, /^Schedule/, /^Closed periods/),
+    navigate: chainSteps(/^Gull Point/, /^Playgrounds/, /^Schedule/, /^Closed periods/),
   },
-  { name: 'edit', role: 'manager', navigate: runSteps(openClosedPeriods, /Road resurfacing/) },
+  { name: 'edit', role: 'manager', navigate: chainSteps(openClosedPeriods, /Road resurfacing/) },
   {
     name: 'invalid',
     role: 'manager',
-    navigate: runSteps(openClosedPeriods, 'Add closed period', 'Save closed period'),
+    navigate: chainSteps(openClosedPeriods, 'Add closed period', 'Save closed period'),
   },
 ]);

@@ -1,12 +1,8 @@
+import { createMoreNavigation } from '../support/buttons';
 import { defineScenes, type SceneContext } from '../support/scenes';
+import { chainSteps } from '../support/steps';
 
-const pressSupport = ({ page }: SceneContext) =>
-  page.getByRole('button', { name: /^Support/ }).click();
-
-async function openSupport(context: SceneContext) {
-  await context.page.getByRole('tab', { name: 'More' }).click();
-  await pressSupport(context);
-}
+const openSupport = createMoreNavigation(/^Support/);
 
 async function openThread(context: SceneContext, subject = 'Checks over the winter') {
   // Keeps the seeded reply unread for the other scenes.
@@ -25,14 +21,11 @@ defineScenes('support', [
       await context.page.getByText('Records for an inspector').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'no-organisation', role: 'newUser', navigate: pressSupport },
+  { name: 'no-organisation', role: 'newUser', navigate: chainSteps(/^Support/) },
   {
     name: 'form-errors',
     role: 'staff',
-    async navigate(context) {
-      await openSupport(context);
-      await context.page.getByRole('button', { name: 'Send request' }).click();
-    },
+    navigate: chainSteps(openSupport, 'Send request'),
   },
   { name: 'offline', role: 'staff', navigate: openSupport, isOffline: true },
   {

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
+import {
+  createMoreNavigation,
+  getButton,
+  navigateFromMore,
+  pressButtons,
+} from '../support/buttons';
 import { samplePhoto } from '../support/sampleFiles';
 import { defineScenes, type SceneContext } from '../support/scenes';
 
@@ -8,11 +13,8 @@ const REFUSAL = {
   message: 'One of the photos is damaged. Remove it and try again.',
 };
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
 async function openIncidentForm({ page, phone }: SceneContext, photoCount = 0) {
-  await getButton(page, 'Report').click();
+  await pressButtons(page, 'Report');
   if (photoCount > 0) {
     await phone.attachFiles(getButton(page, 'Choose'), ...Array(photoCount).fill(samplePhoto));
     await getButton(page, `Remove photo ${photoCount}`).waitFor();
@@ -26,7 +28,7 @@ async function reportIncident(context: SceneContext, type: string, photoCount = 
   await page.getByRole('radio', { name: type }).click();
   await page.getByLabel('Where').fill('Steps by shower block B');
   await page.getByLabel('What happened?').fill('A guest slipped on the wet bottom step.');
-  await getButton(page, 'Submit report').click();
+  await pressButtons(page, 'Submit report');
 }
 
 async function reportOffline(context: SceneContext) {
@@ -60,18 +62,12 @@ async function completeTaskTwice({ page, phone, user }: SceneContext) {
   await phone.setAirplaneMode(true);
   await user?.api.post('/check-records', { clientId: randomUUID(), taskId: task.id });
   await page.getByRole('tab', { name: 'Today' }).click();
-  await getButton(page, /^Inspect the pirate ship/).click();
-  await getButton(page, 'Review and sign off').click();
-  await getButton(page, 'Sign off').click();
-  await getButton(page, 'Done').click();
+  await pressButtons(page, /^Inspect the pirate ship/, 'Review and sign off', 'Sign off', 'Done');
   await phone.setAirplaneMode(false);
-  await getButton(page, '1 item needs attention').click();
+  await pressButtons(page, '1 item needs attention');
 }
 
-async function openSyncScreen({ page }: SceneContext) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, /^Sync/).click();
-}
+const openSyncScreen = createMoreNavigation(/^Sync/);
 
 const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> = {
   empty: openSyncScreen,
@@ -96,23 +92,21 @@ const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> =
   async discard(context) {
     await reportRefusedIncident(context);
     await openSyncScreen(context);
-    await getButton(context.page, 'Discard').click();
+    await pressButtons(context.page, 'Discard');
   },
   async 'sign-out'(context) {
     await reportOffline(context);
-    await context.page.getByRole('tab', { name: 'More' }).click();
-    await getButton(context.page, /^Settings/).click();
-    await getButton(context.page, 'Sign out').click();
+    await navigateFromMore(context.page, /^Settings/, 'Sign out');
   },
   photos: context => openIncidentForm(context, 3),
   async 'photo-viewer'(context) {
     await openIncidentForm(context, 3);
-    await getButton(context.page, 'Photo 2 of 3').click();
+    await pressButtons(context.page, 'Photo 2 of 3');
   },
   async 'camera-denied'(context) {
     await context.phone.denyPermission('camera');
     await openIncidentForm(context);
-    await getButton(context.page, 'Take photo').click();
+    await pressButtons(context.page, 'Take photo');
     await getButton(context.page, 'Open settings').scrollIntoViewIfNeeded();
   },
 };

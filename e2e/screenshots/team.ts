@@ -1,5 +1,5 @@
 import { createMoreNavigation } from '../support/buttons';
-import { defineScenes } from '../support/scenes';
+import { buildRequestScenes, defineScenes } from '../support/scenes';
 
 const openTeam = (...buttonNames) => createMoreNavigation(/^Team/, ...buttonNames);
 
@@ -7,18 +7,7 @@ defineScenes('team', [
   { name: 'list', role: 'admin', navigate: openTeam() },
   { name: 'alone', role: 'emptyOrganisation', navigate: openTeam() },
   { name: 'offline', role: 'staff', navigate: openTeam(), isOffline: true },
-  {
-    name: 'loading',
-    role: 'admin',
-    prepare: ({ phone }) => phone.stallRequests('/members'),
-    navigate: openTeam(),
-  },
-  {
-    name: 'error',
-    role: 'admin',
-    prepare: ({ phone }) => phone.failRequests('/members'),
-    navigate: openTeam(),
-  },
+  ...buildRequestScenes('/members', { role: 'admin', navigate: openTeam() }),
   { name: 'invite', role: 'admin', navigate: openTeam('Invite') },
   { name: 'member', role: 'admin', navigate: openTeam(/^Dylan/) },
   { name: 'member-edit', role: 'admin', navigate: openTeam(/^Dylan/, 'Change') },

@@ -15,6 +15,11 @@ export class ApiClient {
     return this.fetchJson(path, { method: 'GET' });
   }
 
+  /** Returns the items of a list's first page. */
+  async listItems(path: string) {
+    return (await this.get(path)).items;
+  }
+
   post(path: string, data: object = {}) {
     return this.fetchJson(path, { method: 'POST', data });
   }

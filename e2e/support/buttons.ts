@@ -1,12 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** A string must match the whole accessible name. */
-type ButtonName = string | RegExp;
+export type ButtonName = string | RegExp;
+
+export function getButton(page: Page, name: ButtonName): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
 
 export async function pressButtons(page: Page, ...names: ButtonName[]): Promise<void> {
   for (const name of names) {
     // An open sheet comes last in the document.
-    await page.getByRole('button', { name, exact: true }).last().click();
+    await getButton(page, name).last().click();
   }
 }
 

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestUser } from './Accounts';
+import { pressButtons } from './buttons';
+import { fillField } from './fields';
 
 const PH_ITEM = { id: 'ph', label: 'pH', kind: 'number', min: 7.2, max: 7.8 };
 
@@ -22,11 +24,10 @@ export async function scheduleWaterTest({ api }: TestUser, assetNames: string[],
 
 export async function openWaterTest(page: Page) {
   await page.getByRole('tab', { name: 'Today' }).click();
-  await page.getByRole('button', { name: /^Water test/ }).click();
+  await pressButtons(page, /^Water test/);
 }
 
 export async function signOffWaterTest(page: Page, ph: string) {
-  await page.getByRole('textbox', { name: 'pH' }).fill(ph);
-  await page.getByRole('button', { name: 'Review and sign off' }).click();
-  await page.getByRole('button', { name: 'Sign off', exact: true }).click();
+  await fillField(page, 'pH', ph);
+  await pressButtons(page, 'Review and sign off', 'Sign off');
 }

@@ -60,6 +60,17 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
+/** Returns the "loading" and "error" scenes of a screen that requests `pathPrefix`. */
+export function buildRequestScenes(
+  pathPrefix: string,
+  scene: Pick<Scene, 'role' | 'navigate'>,
+): Scene[] {
+  return [
+    { ...scene, name: 'loading', prepare: ({ phone }) => phone.stallRequests(pathPrefix) },
+    { ...scene, name: 'error', prepare: ({ phone }) => phone.failRequests(pathPrefix) },
+  ];
+}
+
 /** Declares one test per scene, which captures it in each theme and width and runs axe on it. */
 export function defineScenes(area: string, scenes: Scene[]): void {
   for (const { name, role, prepare, navigate, isOffline } of scenes) {

@@ -1,0 +1,18 @@
+import { pressButtons, type ButtonName } from './buttons';
+import type { SceneContext } from './scenes';
+
+/** The name of a button to press, or any other action. */
+export type Step = ButtonName | ((context: SceneContext) => Promise<unknown>);
+
+/** Returns a scene's `navigate` function, which runs `steps` in order. */
+export function chainSteps(...steps: Step[]) {
+  return async (context: SceneContext) => {
+    for (const step of steps) {
+      await (typeof step === 'function' ? step(context) : pressButtons(context.page, step));
+    }
+  };
+}
+
+export function createTabNavigation(tabName: string, ...steps: Step[]) {
+  return chainSteps(({ page }) => page.getByRole('tab', { name: tabName }).click(), ...steps);
+}
