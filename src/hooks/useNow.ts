@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { getServerNow, selectIsForeground } from '../store/selectors';
+import { getParkDate } from '../utils/time';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
@@ -27,4 +28,9 @@ export function useNow(): Date {
   }, [getNow, clockOffsetMs, isForeground]);
 
   return now;
+}
+
+/** Returns the current calendar date at the parks: "2027-07-16". */
+export function useToday(): string {
+  return getParkDate(useNow());
 }

@@ -2,10 +2,11 @@ import { t } from '../i18n';
 import { joinDetails } from './text';
 import { MAX_NAME_LENGTH } from './validation';
 
+export const PDF_MIME_TYPE = 'application/pdf';
 const BYTES_PER_KILOBYTE = 1024;
 
 export function isPdf(mimeType: string): boolean {
-  return mimeType === 'application/pdf';
+  return mimeType === PDF_MIME_TYPE;
 }
 
 function formatFileSize(byteCount: number): string {

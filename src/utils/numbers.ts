@@ -5,13 +5,13 @@ const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 
-function normaliseSign(text: string): string {
+function normalizeSign(text: string): string {
   return text.trim().replace(/^[-−–—]\s*/, '-');
 }
 
 /** Returns both readings of a comma that could group thousands or start decimals, as in "1,200". */
 export function getAmbiguousReadings(text: string) {
-  const signedText = normaliseSign(text);
+  const signedText = normalizeSign(text);
   return AMBIGUOUS_COMMA_PATTERN.test(signedText)
     ? { whole: signedText.replace(',', ''), decimal: signedText.replace(',', '.') }
     : undefined;
@@ -22,7 +22,7 @@ export function getAmbiguousReadings(text: string) {
  * decimals ("7,9") or groups thousands ("1,200.5"). Any dash is a minus sign.
  */
 export function parseNumber(text: string): number | undefined {
-  const signedText = normaliseSign(text);
+  const signedText = normalizeSign(text);
   const ungroupedText = THOUSANDS_PATTERN.test(signedText)
     ? signedText.replace(/,/g, '')
     : signedText;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ModuleKey } from '../../api/generatedApi';
 import { getSuggestedAssetTypes } from '../../utils/assets';
-import { Chip } from '../common/Chip';
-import { ChipBar } from '../common/ChipBar';
 import type { BoundFieldProps } from '../form/Field';
+import { SuggestionChips } from '../form/SuggestionChips';
 import { TextField } from '../form/TextField';
 
 interface AssetTypeFieldProps<Values extends FieldValues> extends Pick<
@@ -30,16 +29,11 @@ export function AssetTypeField<Values extends FieldValues>({
         placeholder={t('assets.form.typePlaceholder')}
         enterKeyHint="next"
       />
-      <ChipBar>
-        {getSuggestedAssetTypes(moduleKey).map(type => (
-          <Chip
-            key={type}
-            label={type}
-            isSelected={field.value === type}
-            onPress={() => field.onChange(type)}
-          />
-        ))}
-      </ChipBar>
+      <SuggestionChips
+        suggestions={getSuggestedAssetTypes(moduleKey)}
+        value={field.value}
+        onSelect={field.onChange}
+      />
     </View>
   );
 }

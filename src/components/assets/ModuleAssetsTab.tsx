@@ -7,14 +7,12 @@ import { useMembership } from '../../hooks/useMembership';
 import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { describeAsset } from '../../utils/assets';
 import { matchesSearch } from '../../utils/text';
-import { Badge } from '../common/Badge';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList, type ListSection } from '../common/GroupedList';
-import { ListRow } from '../common/ListRow';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
-import { AssetThumbnail } from './AssetThumbnail';
+import { AssetRow } from './AssetRow';
 import { NoAssets } from './NoAssets';
 
 const MIN_SEARCHABLE_ASSET_COUNT = 8;
@@ -43,18 +41,6 @@ export function ModuleAssetsTab(scope: ModuleScope) {
     };
   }
 
-  function renderAsset(asset: Asset) {
-    return (
-      <ListRow
-        title={asset.name}
-        subtitle={describeAsset(asset)}
-        leading={<AssetThumbnail asset={asset} />}
-        badge={!asset.active && <Badge tone="warning" label={t('assets.outOfService')} />}
-        onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
-      />
-    );
-  }
-
   return (
     <>
       <QueryView query={query}>
@@ -62,7 +48,12 @@ export function ModuleAssetsTab(scope: ModuleScope) {
           <GroupedList
             query={query}
             sections={[toSection(assets)]}
-            renderItem={renderAsset}
+            renderItem={asset => (
+              <AssetRow
+                asset={asset}
+                onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
+              />
+            )}
             header={
               (assets.length >= MIN_SEARCHABLE_ASSET_COUNT || searchText !== '') && (
                 <SearchField

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { formatDate, getParkDate } from '../../utils/time';
+import { formatDate } from '../../utils/time';
 import { Notice } from '../common/Notice';
 
 /** Renders nothing unless a closed period of the park includes today. */
 export function ParkClosedNotice({ parkId }: { parkId: string }) {
   const { t } = useTranslation();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const periods = usePagedQuery(api.endpoints.listClosedPeriods, { parkId }).data?.items;
   const period = periods?.find(({ startsOn, endsOn }) => startsOn <= today && today <= endsOn);
   if (!period) {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../api/generatedApi';
 import { useDocumentList } from '../../hooks/useDocumentList';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
-import { getParkDate } from '../../utils/time';
+import { useToday } from '../../hooks/useNow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
 import { SectionPlaceholder } from '../common/SectionPlaceholder';
@@ -15,7 +14,7 @@ export function AssetDocumentsSection({ asset }: { asset: Asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManager } = useMembership();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const query = useDocumentList({ parkId, assetId }, {}, today);
   const uploadAction = {
     label: t('documents.upload'),

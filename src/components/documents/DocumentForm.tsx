@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,6 +7,7 @@ import {
   useUpdateDocumentMutation,
 } from '../../api/generatedApi';
 import type { DocumentScope } from '../../hooks/useDocumentList';
+import { useFieldChange } from '../../hooks/useFieldChange';
 import { useFileUpload } from '../../hooks/useFileUpload';
 import { usePark } from '../../hooks/useMembership';
 import { useGetNow } from '../../hooks/useNow';
@@ -73,18 +74,10 @@ export function DocumentForm({ scope = {}, document, onSaved }: DocumentFormProp
       onSaved();
     },
   });
-  const { control, getValues, setValue, subscribe } = form;
+  const { control, getValues, setValue } = form;
   const [parkId, moduleKey] = useWatch({ control, name: ['parkId', 'moduleKey'] });
 
-  useEffect(
-    () =>
-      subscribe({
-        name: ['parkId', 'moduleKey'],
-        formState: { values: true },
-        callback: ({ type }) => type === 'change' && setValue('assetId', null),
-      }),
-    [subscribe, setValue],
-  );
+  useFieldChange(form, ['parkId', 'moduleKey'], () => setValue('assetId', null));
 
   function fillEmptyTitle({ originalName, mimeType }: StagedFile) {
     if (originalName && isPdf(mimeType) && !getValues('title')) {

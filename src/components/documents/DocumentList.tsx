@@ -8,9 +8,8 @@ import {
   useDocumentList,
 } from '../../hooks/useDocumentList';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { groupBy } from '../../utils/collections';
-import { getParkDate } from '../../utils/time';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
@@ -46,7 +45,7 @@ export function DocumentList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManager, parks } = useMembership();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const [filters, setFilters] = useState<DocumentFilters>({ expiryStatus: initialStatus });
   const query = useDocumentList(scope, { ...filters, search: search.text }, today);
   const isFiltered = Boolean(filters.category || filters.expiryStatus || search.text);

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { type Document, useRenewDocumentMutation } from '../../api/generatedApi';
 import { useFileUpload } from '../../hooks/useFileUpload';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
 import { describeExpiry } from '../../utils/expiry';
 import { joinDetails } from '../../utils/text';
-import { getParkDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { Notice } from '../common/Notice';
 import { DateTimeField } from '../form/DateTimeField';
@@ -23,7 +22,7 @@ interface RenewalFormProps {
 export function RenewalForm({ document, onRenewed }: RenewalFormProps) {
   const { id, parkId, title, version, expiresOn } = document;
   const { t } = useTranslation();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const upload = useFileUpload();
   const [renewDocument] = useRenewDocumentMutation();
 

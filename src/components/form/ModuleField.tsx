@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePark } from '../../hooks/useMembership';
 import { MODULE_KEYS } from '../../utils/modules';
-import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+import { toModuleOption } from '../modules/moduleOptions';
 import type { BoundFieldProps } from './Field';
 import { SelectField } from './SelectField';
 
@@ -22,10 +22,6 @@ export function ModuleField<Values extends FieldValues>({
   const park = usePark(parkId);
   const options = MODULE_KEYS.filter(
     moduleKey => !park || park.enabledModules.includes(moduleKey),
-  ).map(moduleKey => ({
-    value: moduleKey,
-    label: t(`moduleNames.${moduleKey}`),
-    leading: <ModuleIllustration moduleKey={moduleKey} size={36} />,
-  }));
+  ).map(moduleKey => toModuleOption(moduleKey, 36));
   return <SelectField label={t('common.module')} options={options} {...props} />;
 }

@@ -69,7 +69,7 @@ export function IncidentList({ parkId, initialFilters }: IncidentListProps) {
           <GroupedList
             sections={groupByMonth(incidents)}
             renderItem={incident => (
-              <IncidentRow incident={incident} now={now} isParkShown={!filters.parkId} />
+              <IncidentRow incident={incident} now={now} showsPark={!filters.parkId} />
             )}
             query={query}
             empty={emptyState}

@@ -14,10 +14,10 @@ import { RiddorDeadlineBadge } from './RiddorDeadlineBadge';
 interface IncidentRowProps {
   incident: LocalIncident;
   now: Date;
-  isParkShown: boolean;
+  showsPark: boolean;
 }
 
-export function IncidentRow({ incident, now, isParkShown }: IncidentRowProps) {
+export function IncidentRow({ incident, now, showsPark }: IncidentRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManager } = useMembership();
@@ -40,7 +40,7 @@ export function IncidentRow({ incident, now, isParkShown }: IncidentRowProps) {
       title={joinDetails(t(`incidents.types.${type}`), incident.location)}
       subtitle={joinDetails(
         formatRelativeDateTime(incident.occurredAt, now),
-        isParkShown && incident.parkName,
+        showsPark && incident.parkName,
       )}
       onPress={openIncident}
     >

@@ -59,7 +59,7 @@ export function JobList(scope: Pick<JobFilters, 'parkId' | 'assetId'>) {
               },
               items: jobs.filter(job => getSectionKey(job) === key),
             }))}
-            renderItem={job => <JobRow job={job} now={now} isParkShown={!scope.parkId} />}
+            renderItem={job => <JobRow job={job} now={now} showsPark={!scope.parkId} />}
             query={query}
             empty={emptyState}
             footer={footer}

@@ -13,10 +13,10 @@ import { isJobOverdue, type LocalJob } from './localJob';
 interface JobRowProps {
   job: LocalJob;
   now: Date;
-  isParkShown?: boolean;
+  showsPark?: boolean;
 }
 
-export function JobRow({ job, now, isParkShown = false }: JobRowProps) {
+export function JobRow({ job, now, showsPark = false }: JobRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const park = usePark(job.parkId);
@@ -46,7 +46,7 @@ export function JobRow({ job, now, isParkShown = false }: JobRowProps) {
       subtitle={joinDetails(
         job.completedByName ?? assigneeName,
         completedAt && formatRelativeDay(completedAt, now),
-        isParkShown && park?.name,
+        showsPark && park?.name,
       )}
       onPress={openJob}
     >

@@ -3,13 +3,12 @@ import { ActivityIndicator, ScrollView } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShareFile } from '../../hooks/useShareFile';
 import { useColors } from '../../theme/colors';
+import { PDF_MIME_TYPE } from '../../utils/files';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { FileViewer } from '../documents/FileViewer';
 import type { GeneratedPdf } from './useGeneratedPdf';
-
-const PDF_MIME_TYPE = 'application/pdf';
 
 interface PdfPreviewProps {
   pdf: GeneratedPdf;

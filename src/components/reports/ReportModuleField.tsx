@@ -3,7 +3,7 @@ import type { ModuleKey, Park } from '../../api/generatedApi';
 import { MODULE_KEYS } from '../../utils/modules';
 import { IconTile } from '../common/IconTile';
 import { SelectField } from '../form/SelectField';
-import { ModuleIllustration } from '../illustrations/ModuleIllustration';
+import { toModuleOption } from '../modules/moduleOptions';
 import type { ReportFormControl } from './reportForm';
 
 /** Unlike ModuleField, it ends with the modules that are switched off, which keep their history. */
@@ -13,10 +13,8 @@ export function ReportModuleField({ control, park }: { control: ReportFormContro
   const moduleOptions = [...MODULE_KEYS]
     .sort((first, second) => Number(isOff(first)) - Number(isOff(second)))
     .map(moduleKey => ({
-      value: moduleKey,
-      label: t(`moduleNames.${moduleKey}`),
+      ...toModuleOption(moduleKey, 44),
       description: isOff(moduleKey) ? t('reports.form.moduleOff') : undefined,
-      leading: <ModuleIllustration moduleKey={moduleKey} size={44} />,
     }));
   const allOption = {
     value: null,

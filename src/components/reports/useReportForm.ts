@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDefaultParkId } from '../../hooks/useDefaultParkId';
+import { useFieldChange } from '../../hooks/useFieldChange';
 import { usePark } from '../../hooks/useMembership';
 import { useZodForm } from '../../hooks/useZodForm';
 import { getPresetRange } from '../../utils/reportPeriods';
@@ -26,7 +26,7 @@ export function useReportForm(initialScope: Partial<ReportScope>, today: string)
     },
     onSubmit: (scope): void => navigation.navigate('ReportPreview', toSelection(scope)),
   });
-  const { control, subscribe, setValue } = form;
+  const { control, setValue } = form;
   const [parkId, moduleKey, assetId] = useWatch({
     control,
     name: ['parkId', 'moduleKey', 'assetId'],
@@ -34,18 +34,7 @@ export function useReportForm(initialScope: Partial<ReportScope>, today: string)
   const park = usePark(parkId);
   const asset = useApiQuery(api.endpoints.getAsset, assetId ? { id: assetId } : skipToken).data;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name }) {
-          if (name === 'parkId' || name === 'moduleKey') {
-            setValue('assetId', null);
-          }
-        },
-      }),
-    [subscribe, setValue],
-  );
+  useFieldChange(form, ['parkId', 'moduleKey'], () => setValue('assetId', null));
 
   function toSelection(scope: ReportScope): ReportSelection {
     const areaName = scope.moduleKey ? t(`moduleNames.${scope.moduleKey}`) : park?.name;

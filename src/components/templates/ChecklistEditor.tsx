@@ -9,7 +9,8 @@ import { SectionHeading } from '../common/SectionHeading';
 import { ItemFields, type ItemFieldsProps } from './ItemFields';
 import { ItemRow } from './ItemRow';
 import { ReorderRow } from './ReorderRow';
-import { createBlankItem, MAX_ITEM_COUNT, toCheckItem } from './templateFormSchema';
+import { MAX_ITEM_COUNT, toCheckItem } from './templateFormSchema';
+import { createBlankItem } from './templateValues';
 
 /** Shows each item as a row that expands into its fields. Blank and invalid items stay expanded. */
 export function ChecklistEditor({

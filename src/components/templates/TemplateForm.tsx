@@ -19,13 +19,9 @@ import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
 import { ChecklistEditor } from './ChecklistEditor';
 import { ScheduleFields } from './ScheduleFields';
-import {
-  createBlankTemplate,
-  templateFormSchema,
-  toCopyValues,
-  toTemplateValues,
-} from './templateFormSchema';
+import { templateFormSchema } from './templateFormSchema';
 import { TemplateOptions } from './TemplateOptions';
+import { createBlankTemplate, toCopyValues, toTemplateValues } from './templateValues';
 
 interface TemplateFormProps {
   title: string;

@@ -1,9 +1,7 @@
 import type { Control } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import type { Asset, CheckItem, CheckTemplate } from '../../api/generatedApi';
+import type { CheckItem } from '../../api/generatedApi';
 import { t } from '../../i18n';
-import { listAssetIdsOfType } from '../../utils/assets';
 import { parseNumber } from '../../utils/numbers';
 import { createRequiredTextSchema, createTextSchema, getNumberError } from '../../utils/validation';
 
@@ -14,8 +12,6 @@ const MAX_LABEL_LENGTH = 200;
 export const MAX_UNIT_LENGTH = 20;
 const MAX_GUIDANCE_LENGTH = 500;
 const MAX_RECURRENCE_INTERVAL = 99;
-
-const DEFAULT_DUE_TIME = '17:00';
 
 export const ITEM_KINDS = ['bool', 'number', 'text', 'photo'] as const;
 export const RECURRENCES = [
@@ -45,7 +41,7 @@ const itemFieldsSchema = z.object({
   expectedValue: z.boolean(),
 });
 
-type ItemValues = z.input<typeof itemFieldsSchema>;
+export type ItemValues = z.input<typeof itemFieldsSchema>;
 
 export function toCheckItem(values: ItemValues): CheckItem {
   const { itemId, min, max, unit, expectedValue, ...commonFields } = values;
@@ -101,72 +97,5 @@ export const templateFormSchema = z
   }));
 
 export type TemplateValues = z.input<typeof templateFormSchema>;
-export type TemplateSettings = z.output<typeof templateFormSchema>;
+type TemplateSettings = z.output<typeof templateFormSchema>;
 export type TemplateControl = Control<TemplateValues, unknown, TemplateSettings>;
-
-function toItemValues(item: CheckItem): ItemValues {
-  return {
-    itemId: item.id,
-    label: item.label,
-    kind: item.kind,
-    min: item.min?.toString() ?? '',
-    max: item.max?.toString() ?? '',
-    unit: item.unit ?? '',
-    guidance: item.guidance ?? '',
-    allowNotApplicable: item.allowNotApplicable ?? false,
-    expectedValue: item.expectedValue ?? true,
-  };
-}
-
-export function createBlankItem(): ItemValues {
-  return toItemValues({ id: createUuid(), label: '', kind: 'bool' });
-}
-
-export function createBlankTemplate(startsOn: string): TemplateValues {
-  return {
-    title: '',
-    items: [createBlankItem()],
-    recurrence: 'daily',
-    recurrenceInterval: '1',
-    dueTime: DEFAULT_DUE_TIME,
-    otherDueTimes: [],
-    assetIds: [],
-    startsOn,
-    defaultAssigneeId: null,
-    runsDuringClosedPeriod: false,
-  };
-}
-
-export function toTemplateValues(template: CheckTemplate): TemplateValues {
-  const [dueTime = DEFAULT_DUE_TIME, ...otherDueTimes] = template.dueTimes;
-  return {
-    title: template.title,
-    items: template.items.map(toItemValues),
-    recurrence: template.recurrence,
-    recurrenceInterval: String(template.recurrenceInterval),
-    dueTime,
-    otherDueTimes,
-    assetIds: template.assetIds,
-    startsOn: template.startsOn,
-    defaultAssigneeId: template.defaultAssigneeId,
-    runsDuringClosedPeriod: template.runsDuringClosedPeriod,
-  };
-}
-
-/** Returns a copy of `template` for `parkId`. In another park it checks the `assets` of `assetTypes`. */
-export function toCopyValues(
-  template: CheckTemplate,
-  parkId: string,
-  assets: Asset[],
-  assetTypes: string[],
-): TemplateValues {
-  const isSamePark = template.parkId === parkId;
-  return {
-    ...toTemplateValues(template),
-    title: isSamePark ? t('templates.editor.copyTitle', { title: template.title }) : template.title,
-    assetIds: isSamePark
-      ? template.assetIds.filter(id => assets.some(asset => asset.id === id))
-      : [...new Set(assetTypes.flatMap(type => listAssetIdsOfType(assets, type)))],
-    defaultAssigneeId: isSamePark ? template.defaultAssigneeId : null,
-  };
-}

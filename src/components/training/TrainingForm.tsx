@@ -4,11 +4,8 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { api, type TrainingRecord } from '../../api/generatedApi';
 import { useAllPages } from '../../hooks/useAllPages';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
-import { getParkDate } from '../../utils/time';
-import { Chip } from '../common/Chip';
-import { ChipBar } from '../common/ChipBar';
 import { Notice } from '../common/Notice';
 import { toFileValue } from '../documents/documentSchemas';
 import { ExpiryField } from '../documents/ExpiryField';
@@ -16,6 +13,7 @@ import { FileField } from '../documents/FileField';
 import { UploadFormScreen } from '../documents/UploadFormScreen';
 import { DateTimeField } from '../form/DateTimeField';
 import { MultiSelectField } from '../form/MultiSelectField';
+import { SuggestionChips } from '../form/SuggestionChips';
 import { TextField } from '../form/TextField';
 import { toMemberOption } from '../team/memberOptions';
 import { createTrainingSchema } from './trainingSchema';
@@ -39,7 +37,7 @@ interface TrainingFormProps {
 
 export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProps) {
   const { t } = useTranslation();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const trainees = useAllPages(api.endpoints.listTrainees, { parkId: prefill.parkId });
   const { saveTraining, upload, canUpload } = useSaveTraining(record, onSaved);
   const initialMemberId = record?.memberId ?? prefill.memberId;
@@ -83,18 +81,13 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
           label={t('training.form.course')}
           enterKeyHint="done"
         />
-        <ChipBar>
-          {t('training.form.suggestions', { returnObjects: true }).map(suggestion => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={suggestion === course}
-              onPress={() =>
-                form.setValue('course', suggestion, { shouldDirty: true, shouldValidate: true })
-              }
-            />
-          ))}
-        </ChipBar>
+        <SuggestionChips
+          suggestions={t('training.form.suggestions', { returnObjects: true })}
+          value={course}
+          onSelect={suggestion =>
+            form.setValue('course', suggestion, { shouldDirty: true, shouldValidate: true })
+          }
+        />
       </View>
       <DateTimeField
         control={control}

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { api, type ExpiryStatus, type TrainingRecord } from '../../api/generatedApi';
 import { useExpiryList } from '../../hooks/useExpiryList';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { groupBy } from '../../utils/collections';
 import { getExpiryStatus } from '../../utils/expiry';
 import { matchesSearch } from '../../utils/text';
-import { getParkDate } from '../../utils/time';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
@@ -29,7 +28,7 @@ export function TrainingList({ scope, search }: TrainingListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isManager } = useMembership();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const [expiryStatus, setExpiryStatus] = useState<ExpiryStatus>();
   const query = useExpiryList(api.endpoints.listTrainingRecords, {
     scope,

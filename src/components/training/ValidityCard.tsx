@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrainingRecord } from '../../api/generatedApi';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { getExpiryStatus } from '../../utils/expiry';
-import { countDaysBetween, formatDate, getParkDate } from '../../utils/time';
+import { countDaysBetween, formatDate } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -17,7 +17,7 @@ import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 export function ValidityCard({ record }: { record: TrainingRecord }) {
   const { course, completedOn, expiresOn, isSuperseded } = record;
   const { t } = useTranslation();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const isExpired = getExpiryStatus(expiresOn, today) === 'expired';
   return (
     <Card isAlert={isExpired && !isSuperseded}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AssetActions } from '../../components/assets/AssetActions';
+import { AssetMenu } from '../../components/assets/AssetMenu';
 import { AssetSummaryCard } from '../../components/assets/AssetSummaryCard';
 import { NoChecksNotice } from '../../components/assets/NoChecksNotice';
 import { OutOfServiceNotice } from '../../components/assets/OutOfServiceNotice';
@@ -32,7 +32,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
         <ScreenHeader
           title={query.data?.name ?? t('assets.asset')}
           subtitle={subtitle}
-          actions={isManager && query.data && <AssetActions asset={query.data} />}
+          actions={isManager && query.data && <AssetMenu asset={query.data} />}
         />
       }
     >

@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateTaskMutation, useUpdateTaskMutation } from '../../api/generatedApi';
@@ -10,6 +9,7 @@ import { ModuleField } from '../../components/form/ModuleField';
 import { ParkField } from '../../components/form/ParkField';
 import { TextField } from '../../components/form/TextField';
 import { AssigneeField } from '../../components/team/AssigneeField';
+import { useFieldChange } from '../../hooks/useFieldChange';
 import { usePark } from '../../hooks/useMembership';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -50,25 +50,12 @@ export function TaskEditScreen({ route: { params }, navigation }: ScreenProps<'T
       navigation.goBack();
     },
   });
-  const { control, setValue, subscribe } = form;
+  const { control, setValue } = form;
   const [parkId, moduleKey] = useWatch({ control, name: ['parkId', 'moduleKey'] });
 
   // An asset belongs to one park and module, and an assignee may not work at another park.
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name, type }) {
-          if (type === 'change' && (name === 'parkId' || name === 'moduleKey')) {
-            setValue('assetId', null);
-          }
-          if (type === 'change' && name === 'parkId') {
-            setValue('assigneeId', null);
-          }
-        },
-      }),
-    [setValue, subscribe],
-  );
+  useFieldChange(form, ['parkId', 'moduleKey'], () => setValue('assetId', null));
+  useFieldChange(form, ['parkId'], () => setValue('assigneeId', null));
 
   return (
     <FormScreen

@@ -53,16 +53,16 @@ export function TodayScreen() {
   }, [workList, now]);
 
   // The phone cannot hold every park, so the server summarises them while there is a signal.
-  const isSummarised = !parkId && isOnline && parks.length > MAX_RECENT_PARK_COUNT;
+  const isSummarized = !parkId && isOnline && parks.length > MAX_RECENT_PARK_COUNT;
   const progressQuery = useApiQuery(
     api.endpoints.listParkProgress,
-    isSummarised ? undefined : skipToken,
+    isSummarized ? undefined : skipToken,
     { pollingInterval: POLLING_INTERVAL_MS },
   );
-  const counts = isSummarised ? sumProgress(progressQuery.data?.items ?? []) : heldCounts;
+  const counts = isSummarized ? sumProgress(progressQuery.data?.items ?? []) : heldCounts;
 
   function renderList() {
-    if (!isSummarised) {
+    if (!isSummarized) {
       return (
         <QueryView query={workQuery}>
           {data => (
@@ -83,7 +83,7 @@ export function TodayScreen() {
 
   return (
     <Screen header={<TodayHeader now={now} counts={counts} />}>
-      {(isSummarised || workList?.some(work => work.tasks.length > 0)) && (
+      {(isSummarized || workList?.some(work => work.tasks.length > 0)) && (
         <TodayControls {...filterProps} />
       )}
       {renderList()}

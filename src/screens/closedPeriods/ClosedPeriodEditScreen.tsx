@@ -12,12 +12,12 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { usePark } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { useSheet } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../utils/changes';
-import { addCalendarDays, countDaysBetween, formatDate, getParkDate } from '../../utils/time';
+import { addCalendarDays, countDaysBetween, formatDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { closedPeriodSchema } from './closedPeriodSchema';
 
@@ -25,7 +25,7 @@ export function ClosedPeriodEditScreen({ navigation, route }: ScreenProps<'Close
   const { parkId, period } = route.params;
   const { t } = useTranslation();
   const park = usePark(parkId);
-  const today = getParkDate(useNow());
+  const today = useToday();
   const deleteSheet = useSheet();
   const [createPeriod] = useCreateClosedPeriodMutation();
   const [updatePeriod] = useUpdateClosedPeriodMutation();

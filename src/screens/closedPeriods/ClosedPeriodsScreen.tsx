@@ -9,16 +9,15 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { usePark } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { getParkDate } from '../../utils/time';
 
 export function ClosedPeriodsScreen({ navigation, route }: ScreenProps<'ClosedPeriods'>) {
   const { parkId } = route.params;
   const { t } = useTranslation();
   const park = usePark(parkId);
-  const today = getParkDate(useNow());
+  const today = useToday();
   const query = usePagedQuery(api.endpoints.listClosedPeriods, { parkId });
 
   return (

@@ -10,16 +10,15 @@ import { CoverageSummary } from '../../components/documents/CoverageSummary';
 import { ExpiryListSkeleton } from '../../components/documents/ExpiryListSkeleton';
 import { ModuleIllustration } from '../../components/illustrations/ModuleIllustration';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { groupBy } from '../../utils/collections';
-import { getParkDate } from '../../utils/time';
 
 export function DocumentCoverageScreen({ route, navigation }: ScreenProps<'DocumentCoverage'>) {
   const scope = route.params;
   const { t } = useTranslation();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const subtitle = useModuleSubtitle(scope);
   const query = usePagedQuery(api.endpoints.listDocumentCoverage, scope);
   return (

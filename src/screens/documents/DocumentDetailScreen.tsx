@@ -5,7 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Skeleton } from '../../components/common/Skeleton';
 import { SkeletonBlock } from '../../components/common/SkeletonBlock';
-import { DocumentActions } from '../../components/documents/DocumentActions';
+import { DocumentMenu } from '../../components/documents/DocumentMenu';
 import { DocumentViewer } from '../../components/documents/DocumentViewer';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMembership } from '../../hooks/useMembership';
@@ -25,7 +25,7 @@ export function DocumentDetailScreen({ route, navigation }: ScreenProps<'Documen
         <ScreenHeader
           title={query.data?.title ?? t('documents.document')}
           subtitle={subtitle}
-          actions={isManager && parkDocument && <DocumentActions document={parkDocument} />}
+          actions={isManager && parkDocument && <DocumentMenu document={parkDocument} />}
         />
       }
     >

@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
-import { TabHeader } from '../../components/common/TabHeader';
 import { IncidentList } from '../../components/incidents/IncidentList';
-import { ParkSwitcher } from '../../components/parks/ParkSwitcher';
-import { useOverline } from '../../hooks/useOverline';
+import { ParkTabHeader } from '../../components/parks/ParkTabHeader';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
 
 export function IncidentsScreen() {
   const { t } = useTranslation();
-  const overline = useOverline();
   const park = useSelectedPark();
   return (
-    <Screen
-      header={
-        <TabHeader title={t('incidents.title')} overline={overline} accessory={<ParkSwitcher />} />
-      }
-    >
+    <Screen header={<ParkTabHeader title={t('incidents.title')} />}>
       <IncidentList parkId={park?.id} />
     </Screen>
   );

@@ -13,8 +13,8 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
-import { ModuleIllustration } from '../../components/illustrations/ModuleIllustration';
 import { StarterRow } from '../../components/library/StarterRow';
+import { toModuleOption } from '../../components/modules/moduleOptions';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { usePark } from '../../hooks/useMembership';
 import { useModuleTemplates } from '../../hooks/useModuleTemplates';
@@ -30,11 +30,9 @@ export function StarterLibraryScreen({ navigation, route }: ScreenProps<'Starter
   const [searchText, setSearchText] = useState('');
   const query = useApiQuery(api.endpoints.listStarterTemplates, {});
   const addedKeys = useModuleTemplates(parkId).data?.items.map(template => template.starterKey);
-  const moduleOptions = MODULE_KEYS.filter(key => park?.enabledModules.includes(key)).map(key => ({
-    value: key,
-    label: t(`moduleNames.${key}`),
-    leading: <ModuleIllustration moduleKey={key} size={32} />,
-  }));
+  const moduleOptions = MODULE_KEYS.filter(key => park?.enabledModules.includes(key)).map(key =>
+    toModuleOption(key, 32),
+  );
 
   function getSections(starters: StarterTemplate[]) {
     return moduleOptions

@@ -16,14 +16,13 @@ import { UnsentItemsNotice } from '../../components/reports/UnsentItemsNotice';
 import { useReportForm } from '../../components/reports/useReportForm';
 import { useShareCsv } from '../../components/reports/useShareCsv';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
-import { getParkDate } from '../../utils/time';
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>) {
   const { t } = useTranslation();
   const { parks } = useMembership();
-  const today = getParkDate(useNow());
+  const today = useToday();
   const { form, park, moduleKey, toSelection } = useReportForm(route.params ?? {}, today);
   const { shareCsv, busyDataset } = useShareCsv();
   const { control } = form;

@@ -12,7 +12,7 @@ import { ScreenFooter } from '../../components/common/ScreenFooter';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { CertificateSection } from '../../components/training/CertificateSection';
-import { TrainingActions } from '../../components/training/TrainingActions';
+import { TrainingMenu } from '../../components/training/TrainingMenu';
 import { ValidityCard } from '../../components/training/ValidityCard';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMembership } from '../../hooks/useMembership';
@@ -65,7 +65,7 @@ export function TrainingRecordDetailScreen({
         <ScreenHeader
           title={t('training.record')}
           subtitle={query.data?.memberName}
-          actions={isManager && query.data && <TrainingActions record={query.data} />}
+          actions={isManager && query.data && <TrainingMenu record={query.data} />}
         />
       }
     >

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../api/generatedApi';
-import { describeAsset } from '../../../utils/assets';
 import { joinDetails, matchesSearch } from '../../../utils/text';
-import { AssetThumbnail } from '../../assets/AssetThumbnail';
+import { AssetRow } from '../../assets/AssetRow';
 import { GroupedList } from '../../common/GroupedList';
 import { ListControls } from '../../common/ListControls';
-import { ListRow } from '../../common/ListRow';
 import { NoResults } from '../../common/NoResults';
 import { SearchField } from '../../common/SearchField';
 
@@ -32,14 +30,7 @@ export function AssetChooser({ assets, onChoose }: AssetChooserProps) {
       </ListControls>
       <GroupedList
         sections={[{ key: 'assets', heading: { title: t('checks.chooseAsset') }, items }]}
-        renderItem={asset => (
-          <ListRow
-            title={asset.name}
-            subtitle={describeAsset(asset)}
-            leading={<AssetThumbnail asset={asset} />}
-            onPress={() => onChoose(asset.id)}
-          />
-        )}
+        renderItem={asset => <AssetRow asset={asset} onPress={() => onChoose(asset.id)} />}
         empty={<NoResults />}
       />
     </>

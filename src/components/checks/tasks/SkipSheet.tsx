@@ -6,12 +6,11 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { t as translate } from '../../../i18n';
 import { showSuccessToast } from '../../../utils/toast';
 import { createRequiredTextSchema } from '../../../utils/validation';
-import { Chip } from '../../common/Chip';
-import { ChipBar } from '../../common/ChipBar';
 import { ConnectionNotice } from '../../common/ConnectionNotice';
 import { IconTile } from '../../common/IconTile';
 import { Sheet } from '../../common/Sheet';
 import { SubmitButton } from '../../form/SubmitButton';
+import { SuggestionChips } from '../../form/SuggestionChips';
 import { TextField } from '../../form/TextField';
 
 const MAX_REASON_LENGTH = 500;
@@ -55,16 +54,11 @@ export function SkipSheet({ sheet, title, needsConnection, onSkip, onSkipped }: 
       footer={<SubmitButton form={form} label={t('tasks.skip.submit')} />}
     >
       {needsConnection && <ConnectionNotice />}
-      <ChipBar>
-        {PRESET_KEYS.map(key => t(`tasks.skip.presets.${key}`)).map(preset => (
-          <Chip
-            key={preset}
-            label={preset}
-            isSelected={reason === preset}
-            onPress={() => form.setValue('reason', preset, { shouldValidate: true })}
-          />
-        ))}
-      </ChipBar>
+      <SuggestionChips
+        suggestions={PRESET_KEYS.map(key => t(`tasks.skip.presets.${key}`))}
+        value={reason}
+        onSelect={preset => form.setValue('reason', preset, { shouldValidate: true })}
+      />
       <TextField control={form.control} name="reason" label={t('tasks.skip.reason')} multiline />
     </Sheet>
   );

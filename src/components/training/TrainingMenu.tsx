@@ -7,7 +7,7 @@ import { ActionMenu } from '../common/ActionMenu';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
 /** A manager's header menu for `record`. */
-export function TrainingActions({ record }: { record: TrainingRecord }) {
+export function TrainingMenu({ record }: { record: TrainingRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletionSheet = useSheet();

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 
 /** A manager's header actions for `asset`. */
-export function AssetActions({ asset }: { asset: Asset }) {
+export function AssetMenu({ asset }: { asset: Asset }) {
   const { id: assetId, parkId, moduleKey, name } = asset;
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -18,7 +18,7 @@ function listDeletions({ versions, supersededBy }: DocumentDetail): Deletion[] {
 }
 
 /** A manager's header menu for `document`. */
-export function DocumentActions({ document }: { document: DocumentDetail }) {
+export function DocumentMenu({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
