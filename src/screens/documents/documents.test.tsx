@@ -73,7 +73,7 @@ describe('the list', () => {
     await screen.findByTestId('pdf-view');
     screen.unmount();
 
-    await renderScreen(DocumentsScreen, { services });
+    await renderScreen(DocumentsScreen, { role: 'manager', services });
 
     expect(await screen.findByText(gasRecord.title)).toBeOnTheScreen();
   });
