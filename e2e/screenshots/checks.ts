@@ -1,4 +1,5 @@
 import { openWaterTest, scheduleWaterTest, signOffWaterTest } from '../support/checks';
+import { openAsset } from '../support/moduleNavigation';
 import { samplePhoto } from '../support/sampleFiles';
 import { defineScenes } from '../support/scenes';
 
@@ -121,6 +122,11 @@ defineScenes('checks', [
   { name: 'module-tasks', role: 'staff', navigate: openPoolModule },
   { name: 'records', role: 'manager', navigate: openRecords },
   { name: 'records-empty', role: 'emptyOrganisation', navigate: openRecords },
+  {
+    name: 'asset-records',
+    role: 'manager',
+    navigate: chainSteps(({ page }) => openAsset(page, 'Pools', 'Indoor pool'), /^See all$/),
+  },
   {
     name: 'record',
     role: 'manager',

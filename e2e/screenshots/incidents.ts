@@ -41,6 +41,11 @@ const reportOffline =
 
 defineScenes('incidents', [
   { name: 'list', role: 'manager', navigate: openList() },
+  {
+    name: 'park-list',
+    role: 'staff',
+    navigate: ({ page }) => pressButtons(page, /Open incidents?/),
+  },
   { name: 'empty', role: 'emptyOrganisation', navigate: openList() },
   { name: 'waiting', role: 'emptyOrganisation', navigate: reportOffline() },
   { name: 'unsent', role: 'emptyOrganisation', navigate: reportOffline(OPEN_ROW) },
@@ -69,6 +74,16 @@ defineScenes('incidents', [
   { name: 'detail-closed', role: 'manager', navigate: openList(CLOSED_ROW) },
   { name: 'thread', role: 'staff', navigate: openAndScroll(OPEN_ROW, 'I called by the pitch') },
   { name: 'menu', role: 'manager', navigate: openList(OPEN_ROW, 'More actions') },
+  {
+    name: 'export',
+    role: 'emptyOrganisation',
+    async navigate({ page, phone }) {
+      await fillForm('Submit report')({ page, phone });
+      await page.getByRole('button', { name: OPEN_ROW }).filter({ hasText: 'Open' }).click();
+      await pressButtons(page, 'More actions', 'Export as PDF');
+      await page.getByAltText('Page 1').waitFor();
+    },
+  },
   { name: 'edit', role: 'manager', navigate: openList(OPEN_ROW, 'More actions', 'Edit incident') },
   { name: 'close', role: 'manager', navigate: openList(RIDDOR_ROW, 'Close incident') },
   { name: 'reopen', role: 'manager', navigate: openList(CLOSED_ROW, 'Reopen incident') },
