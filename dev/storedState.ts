@@ -1,4 +1,4 @@
-export interface StoredState<State> {
+interface StoredState<State> {
   getState(): State;
   updateState(changes: Partial<State>): void;
   subscribe(listener: () => void): () => void;

@@ -7,9 +7,9 @@ import type {
 import type { FakeFileStore } from './FakeFileStore';
 import { buildFileBytes } from './fileBytes';
 
-export type FakeUpload = UploadRequest & { bytes: Uint8Array };
+type FakeUpload = UploadRequest & { bytes: Uint8Array };
 
-export interface FakeDownloadResponse {
+interface FakeDownloadResponse {
   status: number;
   body?: string;
   /** The content for status 200. Defaults to a JPEG. */

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../../src/services/Services';
 
 /** Android's SQLite cursor window: a larger value can be written but never read back. */
-export const MAX_READABLE_VALUE_LENGTH = 2 * 1024 * 1024;
+const MAX_READABLE_VALUE_LENGTH = 2 * 1024 * 1024;
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly values = new Map<string, string>();

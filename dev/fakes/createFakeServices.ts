@@ -10,7 +10,7 @@ import { FakePdfView } from './FakePdfView';
 import { FakeShareSheet } from './FakeShareSheet';
 import { FakeTokenStore } from './FakeTokenStore';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   outboxStorage: FakeKeyValueStore;
   cacheStorage: FakeKeyValueStore;
   tokenStore: FakeTokenStore;

@@ -4,7 +4,7 @@ import { build, type OutputFile } from 'esbuild';
 import { tailwindPlugin, workletsPlugin } from './plugins';
 
 /** Output files by URL path. */
-export type Bundle = Map<string, OutputFile>;
+type Bundle = Map<string, OutputFile>;
 
 const SOURCE_DIRECTORIES = ['src', 'dev'];
 const CONFIG_FILES = ['global.css', 'tailwind.config.js', 'package-lock.json'];

@@ -5,7 +5,7 @@ import { createPool } from './db/pool.js';
 import { createSmtpMailer, type Mailer } from './mail/mailer.js';
 import { createEncryptedFileStorage, type FileStorage } from './storage/fileStorage.js';
 
-export interface Clock {
+interface Clock {
   getNow(): Date;
 }
 

@@ -12,7 +12,7 @@ import { startWorker } from './worker/worker.js';
 /** Below the 30 seconds that process managers commonly wait before SIGKILL. */
 const DRAIN_TIMEOUT_MS = 25_000;
 
-export interface RunningServer {
+interface RunningServer {
   dependencies: Dependencies;
   port: number;
   /** Stops accepting work, waits for running requests and background jobs, then disconnects. */

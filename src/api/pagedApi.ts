@@ -6,7 +6,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export interface PagedQueryArg {
+interface PagedQueryArg {
   /** A generated list endpoint that takes `cursor`. */
   endpointName: string;
   args: object;

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import type { Member, Organisation, Park } from '../api/generatedApi';
 import { useRequiredContext } from '../utils/useRequiredContext';
 
@@ -17,6 +17,11 @@ export const MembershipContext = createContext<Membership | null>(null);
 /** For screens that only members of an organisation can reach. */
 export function useMembership(): Membership {
   return useRequiredContext(MembershipContext, 'MembershipContext');
+}
+
+/** Returns null for a user with no organisation. */
+export function useOptionalMembership(): Membership | null {
+  return useContext(MembershipContext);
 }
 
 /** Returns undefined if the park is deleted or not accessible. */

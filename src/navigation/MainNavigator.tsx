@@ -1,7 +1,6 @@
-import { useContext } from 'react';
 import { NotificationSync } from '../components/notifications/NotificationSync';
 import { DraftRecovery } from '../components/sync/DraftRecovery';
-import { MembershipContext } from '../hooks/useMembership';
+import { useOptionalMembership } from '../hooks/useMembership';
 import { CreateOrganisationScreen } from '../screens/auth/CreateOrganisationScreen';
 import { assetScreens } from './groups/assetScreens';
 import { checkScreens } from './groups/checkScreens';
@@ -25,7 +24,7 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function MainNavigator() {
-  const membership = useContext(MembershipContext);
+  const membership = useOptionalMembership();
   return (
     // The key resets navigation when the user joins or leaves an organisation.
     <ThemedNavigationContainer key={membership?.organisation.id}>

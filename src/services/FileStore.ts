@@ -1,4 +1,4 @@
-export interface FileSummary {
+interface FileSummary {
   byteCount: number;
   /** The first 16 bytes, or fewer for a shorter file. */
   headerBytes: Uint8Array;

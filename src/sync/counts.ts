@@ -10,7 +10,7 @@ export interface CountScope {
   countedClientIds?: string[];
 }
 
-export interface OutboxCounts {
+interface OutboxCounts {
   /** Tasks completed or skipped on this phone that the server counted as overdue. */
   closedOverdueCount: number;
   /** Tasks completed or skipped on this phone that the server counted as due later that day. */

@@ -38,7 +38,7 @@ export function selectIsDiscardable({ outbox }: RootState, item: OutboxItem): bo
   );
 }
 
-export function needsAttention(item: OutboxItem): boolean {
+function needsAttention(item: OutboxItem): boolean {
   return item.status === 'refused' || Boolean(item.missingPhotoCount);
 }
 

@@ -10,7 +10,7 @@ import { detectFileType, type FileType } from './fileTypes';
 export const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
 
 /** A photo is a JPEG or a PNG; a document can also be a PDF. */
-export type FileUse = 'photo' | 'document';
+type FileUse = 'photo' | 'document';
 
 export interface StagedFile {
   name: string;

@@ -2,7 +2,7 @@ import { selectIsOnline } from '../store/selectors';
 import type { RootState } from '../store/store';
 import { selectAttentionItems, selectUnsentCount } from './selectors';
 
-export interface SyncStatus {
+interface SyncStatus {
   name: 'unreadable' | 'offline' | 'attention' | 'sending';
   /** Records, not photos. */
   count: number;

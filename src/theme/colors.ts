@@ -2,7 +2,7 @@ import { useColorScheme } from 'nativewind';
 import palette from './palette.json';
 
 export type ColorToken = keyof typeof palette.light;
-export type Colors = Record<ColorToken, string>;
+type Colors = Record<ColorToken, string>;
 
 /** Returns the active theme's colours, for props that take no class name (SVG, navigation). */
 export function useColors(): Colors {

@@ -2,7 +2,7 @@ import type { CheckAnswerInput, CheckItem } from '../api/generatedApi';
 import { t } from '../i18n';
 import { countDecimals, formatNumber } from './numbers';
 
-export type Failure = 'tooHigh' | 'tooLow' | 'unexpected';
+type Failure = 'tooHigh' | 'tooLow' | 'unexpected';
 
 /** An item with its answer, which is undefined if an optional item was left empty. */
 export interface AnsweredItem {

@@ -1,6 +1,6 @@
 import type { Mention } from '../api/generatedApi';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   mention?: Mention;
 }

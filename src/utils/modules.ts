@@ -1,8 +1,8 @@
 import type { ModuleKey } from '../api/generatedApi';
 
-export type ModuleGroupKey = 'guest' | 'buildings' | 'operations' | 'working';
+type ModuleGroupKey = 'guest' | 'buildings' | 'operations' | 'working';
 
-export interface ModuleGroup {
+interface ModuleGroup {
   key: ModuleGroupKey;
   /** Background colour of the group's illustrations, in both themes. */
   tint: string;

@@ -13,7 +13,7 @@ const PRESET_DURATIONS = {
 };
 
 /** Inclusive calendar dates. */
-export interface DateRange {
+interface DateRange {
   startsOn: string;
   endsOn: string;
 }

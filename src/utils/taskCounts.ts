@@ -3,7 +3,7 @@ import { MODULE_KEYS } from './modules';
 import { getDayBounds, isTaskOpen, isTaskOverdue } from './tasks';
 
 export type ModuleCounts = Omit<ModuleSummary, 'name'>;
-export type OpenTaskCounts = Pick<ModuleSummary, 'overdueCount' | 'dueTodayCount'>;
+type OpenTaskCounts = Pick<ModuleSummary, 'overdueCount' | 'dueTodayCount'>;
 
 export function hasOpenTasks(counts: OpenTaskCounts): boolean {
   return counts.overdueCount > 0 || counts.dueTodayCount > 0;

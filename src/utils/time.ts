@@ -10,7 +10,7 @@ export const PARK_TIME_ZONE = 'Europe/London';
  * A Date, epoch milliseconds, an ISO 8601 instant, or a calendar date ("2027-07-16"). A calendar
  * date parses as midnight UTC, which is on the same date in London all year.
  */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 /** Returns the instant at which park clocks show `time` ("09:30") on the calendar date `date`. */
 export function getParkInstant(date: string, time = '00:00'): Date {

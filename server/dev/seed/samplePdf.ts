@@ -7,7 +7,7 @@ const LABEL_WIDTH = 160;
 const TEXT_COLOR = '#111827';
 const MUTED_COLOR = '#5b6472';
 
-export type PdfRow = [label: string, value: string];
+type PdfRow = [label: string, value: string];
 
 export interface SamplePdf {
   title: string;

@@ -19,7 +19,7 @@ const STATUS_BY_ERROR_CODE = {
   mail_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorBodySchema = z
   .object({

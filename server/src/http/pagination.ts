@@ -5,7 +5,7 @@ const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 500;
 
 /** The sort key and id of the last row of the previous page. */
-export interface Cursor<SortKey> {
+interface Cursor<SortKey> {
   sortKey: SortKey;
   id: string;
 }

@@ -5,7 +5,7 @@ import { PAGE, TEXT_STYLES, type TextStyle, type Tone, TONES } from './theme.js'
 /** A heading starts a new page unless this much of its section fits under it. */
 const MIN_SECTION_HEIGHT = 120;
 const TILE_GAP = 6;
-export const TILE_HEIGHT = 46;
+const TILE_HEIGHT = 46;
 
 export interface Tile {
   label: string;

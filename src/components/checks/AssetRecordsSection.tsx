@@ -18,7 +18,7 @@ export function AssetRecordsSection({ asset }: { asset: Asset }) {
   const query = useRecordList({ ...scope, limit: MAX_ROW_COUNT + 1 });
   const records = query.data ?? [];
   const seeAllAction = {
-    label: t('records.seeAll'),
+    label: t('common.actions.seeAll'),
     onPress: () => navigation.navigate('CheckRecords', scope),
   };
 

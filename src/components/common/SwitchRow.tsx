@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   description?: string;
   leading?: ReactNode;

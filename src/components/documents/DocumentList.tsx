@@ -16,13 +16,13 @@ import { GroupedList } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import { ScrollContent } from '../common/ScrollContent';
+import type { SearchState } from '../common/SearchableScreen';
 import type { SectionHeadingProps } from '../common/SectionHeading';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { CategoryChips } from './CategoryChips';
 import { DocumentRow } from './DocumentRow';
 import { ExpiryListSkeleton } from './ExpiryListSkeleton';
 import { ExpiryStats } from './ExpiryStats';
-import type { SearchState } from './SearchableScreen';
 
 interface DocumentListProps {
   scope: DocumentScope;

@@ -32,7 +32,7 @@ const versionSchema = z
   });
 
 export const documentSchema = versionSchema.safeExtend({
-  parkId: z.string(t('documents.form.parkRequired')),
+  parkId: z.string(t('common.validation.park')),
   moduleKey: z.enum(MODULE_KEYS, t('documents.form.moduleRequired')),
   assetId: z.string().nullable(),
   category: z.enum(DOCUMENT_CATEGORIES),

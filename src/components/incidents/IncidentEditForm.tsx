@@ -36,7 +36,7 @@ export function IncidentEditForm({ incident }: { incident: Incident }) {
       form={form}
       title={t('incidents.form.editTitle')}
       subtitle={incident.parkName}
-      submitLabel={t('incidents.form.saveChanges')}
+      submitLabel={t('common.actions.saveChanges')}
     >
       <IncidentFields control={form.control} />
     </FormScreen>

@@ -34,7 +34,7 @@ export function JobAssigneeRow({ job }: { job: MaintenanceJob }) {
             <IconTile icon="account-group-outline" />
           )
         }
-        title={assigneeName ?? t('jobs.unassigned')}
+        title={assigneeName ?? t('team.assignee.unassigned')}
         subtitle={t('jobs.detail.assignee')}
         onPress={canAssign && isOnline && job.status !== 'done' ? sheet.open : undefined}
       />

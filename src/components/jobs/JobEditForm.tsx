@@ -39,7 +39,7 @@ export function JobEditForm({ job }: { job: MaintenanceJob }) {
       form={form}
       title={t('jobs.form.editTitle')}
       subtitle={park?.name}
-      submitLabel={t('jobs.form.saveChanges')}
+      submitLabel={t('common.actions.saveChanges')}
     >
       <JobBasicFields control={control} />
       <JobPlanningFields control={control} />

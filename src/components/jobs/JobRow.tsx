@@ -21,7 +21,7 @@ export function JobRow({ job, now, showsPark = false }: JobRowProps) {
   const navigation = useNavigation();
   const park = usePark(job.parkId);
   const { dueAt, completedAt, outboxItem } = job;
-  const assigneeName = job.assigneeId ? job.assigneeName : t('jobs.unassigned');
+  const assigneeName = job.assigneeId ? job.assigneeName : t('team.assignee.unassigned');
   const isOverdue = isJobOverdue(job, now);
   const hasStatusBadge = outboxItem !== undefined || job.status !== 'open';
   const dueLabel =

@@ -8,7 +8,7 @@ import {
   MAX_NAME_LENGTH,
 } from '../../utils/validation';
 
-export const PRIORITIES = ['low', 'normal', 'urgent'] as const;
+const PRIORITIES = ['low', 'normal', 'urgent'] as const;
 
 export const PRIORITY_OPTIONS = PRIORITIES.map(priority => ({
   value: priority,

@@ -30,7 +30,7 @@ export function AlertPermissionNotice({ showsRefusal = true }: { showsRefusal?: 
         icon="bell-off-outline"
         title={t('notifications.denied.title')}
         message={t('notifications.denied.message')}
-        action={{ label: t('notifications.denied.openSettings'), onPress: run }}
+        action={{ label: t('common.actions.openSettings'), onPress: run }}
       />
     );
   }

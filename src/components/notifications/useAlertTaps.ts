@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { Notification } from '../../api/generatedApi';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import type { NotifierMessage } from '../../services/Notifier';
 import { useServices } from '../../services/ServicesContext';
 import { decodeAlertTarget, getAlertId } from '../../utils/alerts';
@@ -11,7 +11,7 @@ import { useOpenNotification } from './useOpenNotification';
 export function useAlertTaps(notifications: Notification[] | undefined): void {
   const navigation = useNavigation();
   const { notifier } = useServices();
-  const membership = useContext(MembershipContext);
+  const membership = useOptionalMembership();
   const openNotification = useOpenNotification();
 
   const handleTap = useEffectEvent((message: NotifierMessage) => {

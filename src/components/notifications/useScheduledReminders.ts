@@ -1,6 +1,6 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { useGetNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsForeground } from '../../store/selectors';
@@ -12,7 +12,7 @@ import { planReminders } from '../../utils/reminders';
 export function useScheduledReminders(): void {
   const dispatch = useAppDispatch();
   const getNow = useGetNow();
-  const membership = useContext(MembershipContext);
+  const membership = useOptionalMembership();
   const openTasks = useAppSelector(selectOpenTasks);
   const clockOffsetMs = useAppSelector(state => state.device.clockOffsetMs);
   const isEnabled = useAppSelector(state => state.preferences.hasReminderAlerts);

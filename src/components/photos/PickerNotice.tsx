@@ -15,7 +15,7 @@ export function PickerNotice({ picker }: { picker: FilePicker }) {
       icon="camera-off-outline"
       title={t(`photos.sources.${picker.deniedSource}.deniedTitle`)}
       message={t(`photos.sources.${picker.deniedSource}.deniedMessage`)}
-      action={{ label: t('photos.openSettings'), onPress: picker.openSettings }}
+      action={{ label: t('common.actions.openSettings'), onPress: picker.openSettings }}
     />
   );
 }

@@ -16,7 +16,7 @@ export type ReportSelection = {
 export function createReportSchema(today: string) {
   return z
     .object({
-      parkId: z.string().min(1, t('reports.validation.park')),
+      parkId: z.string().min(1, t('common.validation.park')),
       period: z.enum(REPORT_PERIODS),
       startsOn: z.string(),
       endsOn: z.string(),

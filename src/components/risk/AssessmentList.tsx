@@ -13,8 +13,8 @@ import { GroupedList } from '../common/GroupedList';
 import { ListControls } from '../common/ListControls';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
+import type { SearchState } from '../common/SearchableScreen';
 import { StatStrip } from '../common/StatStrip';
-import type { SearchState } from '../documents/SearchableScreen';
 import { AssessmentRow } from './AssessmentRow';
 
 const FILTERS = [

@@ -12,7 +12,7 @@ export function createReviewDateSchema(getNow: () => Date) {
 export function createAssessmentFormSchema(getNow: () => Date) {
   return z.object({
     title: createRequiredTextSchema(t('risk.editor.titleRequired')),
-    parkId: z.string().min(1, t('risk.editor.parkRequired')),
+    parkId: z.string().min(1, t('common.validation.park')),
     // Each hazard was validated by its own form.
     hazards: z.array(z.custom<Hazard>()),
     reviewOn: createReviewDateSchema(getNow),

@@ -54,7 +54,7 @@ export const hazardFormSchema = z
     residual: residual.score,
   }));
 
-export type HazardFormValues = z.input<typeof hazardFormSchema>;
+type HazardFormValues = z.input<typeof hazardFormSchema>;
 export type HazardFormControl = Control<HazardFormValues, unknown, Hazard>;
 
 export function getHazardRatings(hazard: Hazard): { initial: RiskRating; residual: RiskRating } {

@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { api, useDeleteAccountMutation } from '../../api/generatedApi';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { useSession } from '../../hooks/useSession';
 import { useSheet } from '../../hooks/useSheet';
 import { useAppDispatch } from '../../store/hooks';
@@ -21,7 +20,7 @@ export function AccountSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { session } = useSession();
-  const membership = useContext(MembershipContext);
+  const membership = useOptionalMembership();
   const [deleteAccount] = useDeleteAccountMutation();
   const leaveSheet = useSheet();
   const deleteSheet = useSheet();

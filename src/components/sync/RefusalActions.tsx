@@ -1,9 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getReopeningRoute } from '../../sync/drafts';
 import { keepAsExtraRecord, retryItem } from '../../sync/outboxActions';
@@ -19,7 +18,7 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   // A removed member can still open the Sync screen, but no form.
-  const isMember = useContext(MembershipContext) !== null;
+  const isMember = useOptionalMembership() !== null;
   const draft = useAppSelector(state => state.outbox.drafts[item.clientId]);
   const canKeepAsExtra = canKeepAsExtraRecord(item);
 

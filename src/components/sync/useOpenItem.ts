@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import type { OutboxItem } from '../../sync/types';
 
 /** Returns a function that opens the detail of `item`, or undefined if the user cannot see one. */
 export function useOpenItem({ kind, clientId, result }: OutboxItem): (() => void) | undefined {
   const { navigate } = useNavigation();
-  if (useContext(MembershipContext) === null) {
+  if (useOptionalMembership() === null) {
     return undefined;
   }
   switch (kind) {

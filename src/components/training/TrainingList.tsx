@@ -13,9 +13,9 @@ import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
+import type { SearchState } from '../common/SearchableScreen';
 import { ExpiryListSkeleton } from '../documents/ExpiryListSkeleton';
 import { ExpiryStats } from '../documents/ExpiryStats';
-import type { SearchState } from '../documents/SearchableScreen';
 import { TraineesLink } from './TraineesLink';
 import { TrainingRow } from './TrainingRow';
 
@@ -90,7 +90,10 @@ export function TrainingList({ scope, search }: TrainingListProps) {
               key: title,
               heading: {
                 title,
-                action: expiryStatus && { label: t('training.showAll'), onPress: clearFilters },
+                action: expiryStatus && {
+                  label: t('common.actions.showAll'),
+                  onPress: clearFilters,
+                },
               },
               items: records,
             }))}

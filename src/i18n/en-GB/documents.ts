@@ -61,7 +61,6 @@ export const documents = {
     titlePlaceholder: 'For example, Gas record, Lodge 14',
     titleRequired: 'Enter a title.',
     category: 'Category',
-    parkRequired: 'Choose a park.',
     moduleRequired: 'Choose the module this belongs to.',
     issuedOn: 'Issue date',
     expiryTooEarly: 'The expiry date must be on or after the issue date.',

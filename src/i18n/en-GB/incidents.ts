@@ -54,7 +54,6 @@ export const incidents = {
     submit: 'Submit report',
     saved: 'Incident saved',
     editTitle: 'Edit incident',
-    saveChanges: 'Save changes',
     updated: 'Incident updated',
   },
   detail: {

@@ -33,7 +33,6 @@ export const notifications = {
   denied: {
     title: 'Alerts are off on this phone',
     message: 'Allow notifications for Pitchwarden in your phone’s settings to get reminders.',
-    openSettings: 'Open settings',
   },
   settings: {
     phoneAlerts: 'Alerts on this phone',

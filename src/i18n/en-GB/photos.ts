@@ -9,7 +9,6 @@ export const photos = {
   formClosed: 'The form closed before your attachment was ready, so it wasn’t added.',
   limitReached: 'That’s the limit of {{maxCount}} photos. Remove one to add another.',
   notSaved: 'The full-size photo will load when you have signal.',
-  openSettings: 'Open settings',
   sources: {
     camera: {
       deniedTitle: 'Camera access is off',

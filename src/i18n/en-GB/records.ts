@@ -1,7 +1,6 @@
 export const records = {
   title: 'Records',
   recent: 'Recent records',
-  seeAll: 'See all',
   export: 'Export',
   jobRaised: 'Job raised',
   extra: 'Extra record',

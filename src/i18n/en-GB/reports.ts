@@ -24,7 +24,6 @@ export const reports = {
   },
   range: '{{start}} to {{end}}',
   validation: {
-    park: 'Choose a park.',
     order: 'The end date must be on or after the start date.',
     future: 'Choose today or an earlier date.',
   },

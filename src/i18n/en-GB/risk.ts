@@ -65,7 +65,6 @@ export const risk = {
     title: 'Title',
     titlePlaceholder: 'The area or activity',
     titleRequired: 'Give the assessment a title.',
-    parkRequired: 'Choose a park.',
     hazards: 'Hazards',
     addHazard: 'Add hazard',
     saveDraft: 'Save as draft',

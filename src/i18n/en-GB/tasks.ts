@@ -33,7 +33,6 @@ export const tasks = {
     upcoming: 'Coming up',
     next: 'Next checks',
     seeAll: 'See all {{count, number}}',
-    showAll: 'Show all',
   },
   today: {
     everyone: 'Everyone',
@@ -126,7 +125,6 @@ export const tasks = {
     editTitle: 'Edit task',
     title: 'What needs doing?',
     titleMissing: 'Say what needs doing.',
-    parkMissing: 'Choose a park.',
     dueAt: 'Due',
     submit: 'Save task',
     saved: 'Task saved',

@@ -72,7 +72,6 @@ export const team = {
   edit: {
     action: 'Change',
     title: 'Role and parks',
-    submit: 'Save changes',
     saved: 'Changes saved',
     lostParks: 'Their open checks and jobs at {{parks}} will be unassigned.',
     ownDemotion: 'You’ll no longer be able to manage the team or parks.',

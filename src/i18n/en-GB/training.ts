@@ -4,7 +4,6 @@ export const training = {
   record: 'Training record',
   search: 'Search training',
   add: 'Add training',
-  showAll: 'Show all',
   superseded: 'Earlier courses',
   refreshed: 'Refreshed',
   completedOn: 'Completed {{date}}',

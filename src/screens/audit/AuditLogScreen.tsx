@@ -17,9 +17,8 @@ import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
 import { useAppDispatch } from '../../store/hooks';
-import { groupBy } from '../../utils/collections';
+import { buildDaySections } from '../../utils/daySections';
 import { hasActiveFilter } from '../../utils/filters';
-import { formatRelativeDay, getParkDate } from '../../utils/time';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
@@ -32,9 +31,9 @@ export function AuditLogScreen() {
   const [filters, setFilters] = useState<AuditFilters>({});
   const query = usePagedQuery(api.endpoints.listAuditEvents, { parkId, ...filters });
   const events = query.data?.items;
-  const days = useMemo(
-    () => groupBy(events ?? [], event => getParkDate(event.createdAt)),
-    [events],
+  const sections = useMemo(
+    () => buildDaySections(events ?? [], event => event.createdAt, now),
+    [events, now],
   );
 
   // Every write adds an event, and no write lists the Audit tag.
@@ -53,11 +52,7 @@ export function AuditLogScreen() {
         {() => (
           <GroupedList
             query={query}
-            sections={days.map(([date, items]) => ({
-              key: date,
-              heading: { title: formatRelativeDay(date, now) },
-              items,
-            }))}
+            sections={sections}
             renderItem={event => <AuditEventRow event={event} showsPark={!park} />}
             empty={
               hasActiveFilter(filters) ? (

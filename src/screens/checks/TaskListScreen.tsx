@@ -12,9 +12,9 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
-import { groupBy, toggleItem } from '../../utils/collections';
+import { toggleItem } from '../../utils/collections';
+import { buildDaySections } from '../../utils/daySections';
 import { joinDetails } from '../../utils/text';
-import { formatRelativeDay, getParkDate } from '../../utils/time';
 
 export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   const { parkId, moduleKey, filter } = route.params;
@@ -27,12 +27,7 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   // Undefined outside selection mode.
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const sections = useMemo(
-    () =>
-      groupBy(tasks ?? [], task => getParkDate(task.dueAt)).map(([date, items]) => ({
-        key: date,
-        heading: { title: formatRelativeDay(date, now) },
-        items,
-      })),
+    () => buildDaySections(tasks ?? [], task => task.dueAt, now),
     [tasks, now],
   );
   const rowOptions = { now, showsPark: !park, showsDueTime: true, hidesDueDate: true };

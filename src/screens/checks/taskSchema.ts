@@ -4,7 +4,7 @@ import { MODULE_KEYS } from '../../utils/modules';
 import { createRequiredTextSchema } from '../../utils/validation';
 
 export const taskSchema = z.object({
-  parkId: z.string(t('tasks.edit.parkMissing')),
+  parkId: z.string(t('common.validation.park')),
   title: createRequiredTextSchema(t('tasks.edit.titleMissing')),
   moduleKey: z.enum(MODULE_KEYS),
   dueAt: z.string(),

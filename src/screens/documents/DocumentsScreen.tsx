@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SearchableScreen } from '../../components/common/SearchableScreen';
 import { DocumentList } from '../../components/documents/DocumentList';
-import { SearchableScreen } from '../../components/documents/SearchableScreen';
 import { usePark } from '../../hooks/useMembership';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
 import type { ScreenProps } from '../../navigation/types';

@@ -17,8 +17,7 @@ import { NOTIFICATION_LIST_ARGS } from '../../hooks/useLatestNotifications';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAppSelector } from '../../store/hooks';
-import { groupBy } from '../../utils/collections';
-import { formatRelativeDay, getParkDate } from '../../utils/time';
+import { buildDaySections } from '../../utils/daySections';
 import { showErrorToast } from '../../utils/toast';
 
 export function NotificationsScreen() {
@@ -39,15 +38,14 @@ export function NotificationsScreen() {
   );
 
   const { items, unreadCount = 0 } = query.data ?? {};
-  const days = useMemo(() => groupBy(items ?? [], item => getParkDate(item.createdAt)), [items]);
+  const days = useMemo(
+    () => buildDaySections(items ?? [], item => item.createdAt, now),
+    [items, now],
+  );
   const markAllAction = { label: t('notifications.markAllRead'), onPress: markAllRead };
-  const sections = days.map(([date, dayItems], index) => ({
-    key: date,
-    heading: {
-      title: formatRelativeDay(date, now),
-      action: index === 0 && unreadCount > 0 ? markAllAction : undefined,
-    },
-    items: dayItems,
+  const sections = days.map((day, index) => ({
+    ...day,
+    heading: { ...day.heading, action: index === 0 && unreadCount > 0 ? markAllAction : undefined },
   }));
   const subtitle =
     unreadCount > 0

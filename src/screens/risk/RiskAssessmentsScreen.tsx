@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SearchableScreen } from '../../components/documents/SearchableScreen';
+import { SearchableScreen } from '../../components/common/SearchableScreen';
 import { AssessmentList } from '../../components/risk/AssessmentList';
 import { usePark } from '../../hooks/useMembership';
 import { useSelectedPark } from '../../hooks/useSelectedPark';

@@ -1,4 +1,3 @@
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
 import { AppText } from '../../components/common/AppText';
@@ -13,14 +12,14 @@ import { DetailsSection } from '../../components/settings/DetailsSection';
 import { SummaryEmailSwitch } from '../../components/settings/SummaryEmailSwitch';
 import { ThemeSection } from '../../components/settings/ThemeSection';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { MembershipContext } from '../../hooks/useMembership';
+import { useOptionalMembership } from '../../hooks/useMembership';
 import { useServices } from '../../services/ServicesContext';
 
 /** Also reachable with no organisation, so it cannot call `useMembership`. */
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { appVersion, buildNumber } = useServices().deviceInfo;
-  const membership = useContext(MembershipContext);
+  const membership = useOptionalMembership();
   const query = useApiQuery(api.endpoints.getMe, undefined);
 
   return (

@@ -40,7 +40,7 @@ export function MemberEditScreen({ navigation, route }: ScreenProps<'MemberEdit'
       title={t('team.edit.title')}
       subtitle={member.displayName}
       form={form}
-      submitLabel={t('team.edit.submit')}
+      submitLabel={t('common.actions.saveChanges')}
     >
       <RoleField control={form.control} name="role" />
       {member.id === ownMember.id && role !== 'admin' && (

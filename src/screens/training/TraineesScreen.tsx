@@ -3,7 +3,7 @@ import { api } from '../../api/generatedApi';
 import { GroupedList } from '../../components/common/GroupedList';
 import { NoResults } from '../../components/common/NoResults';
 import { QueryView } from '../../components/common/QueryView';
-import { SearchableScreen } from '../../components/documents/SearchableScreen';
+import { SearchableScreen } from '../../components/common/SearchableScreen';
 import { TraineeRow } from '../../components/training/TraineeRow';
 import { compareByUrgency } from '../../components/training/trainees';
 import { useAllPages } from '../../hooks/useAllPages';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
-import { SearchableScreen } from '../../components/documents/SearchableScreen';
+import { SearchableScreen } from '../../components/common/SearchableScreen';
 import { TrainingList } from '../../components/training/TrainingList';
 import { useAllPages } from '../../hooks/useAllPages';
 import { useMembership, usePark } from '../../hooks/useMembership';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 /** The Date header is truncated to seconds and arrives late, so smaller changes are noise. */
 const CLOCK_OFFSET_TOLERANCE_MS = 30_000;

@@ -8,7 +8,7 @@ export interface UploadProgress {
   fraction: number;
 }
 
-export interface RetryState {
+interface RetryState {
   failureCount: number;
   isBackingOff: boolean;
 }

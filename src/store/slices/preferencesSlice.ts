@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const MAX_RECENT_PARK_COUNT = 5;
 
-export interface AlertPreferences {
+interface AlertPreferences {
   /** Alerts scheduled on the phone an hour before a check is due. */
   hasReminderAlerts: boolean;
   /** Alerts for every other kind of notification. */

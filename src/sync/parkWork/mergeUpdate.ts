@@ -2,7 +2,7 @@ import type { ParkWorkUpdate } from '../../api/generatedApi';
 import type { ParkWork, ParkWorkCollections } from '../../store/slices/parkWorkSlice';
 import { isTaskOverdue } from '../../utils/tasks';
 
-export const EMPTY_COLLECTIONS: ParkWorkCollections = {
+const EMPTY_COLLECTIONS: ParkWorkCollections = {
   tasks: [],
   versions: [],
   templates: [],

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRequiredTextSchema, createTextSchema } from '../../http/schemas.js';
 
 export const MAX_ITEM_COUNT = 100;
-export const MAX_ITEM_ID_LENGTH = 64;
+const MAX_ITEM_ID_LENGTH = 64;
 const MAX_LABEL_LENGTH = 200;
 const MAX_UNIT_LENGTH = 20;
 const MAX_GUIDANCE_LENGTH = 500;

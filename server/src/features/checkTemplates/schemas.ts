@@ -11,13 +11,13 @@ import { checkItemSchema, itemsInputSchema } from './itemSchemas.js';
 
 export { type CheckItem, checkItemSchema } from './itemSchemas.js';
 
-export const MAX_ASSET_COUNT = 1000;
+const MAX_ASSET_COUNT = 1000;
 const MAX_DUE_TIME_COUNT = 24;
 const MAX_RECURRENCE_INTERVAL = 99;
 const INTERVAL_MESSAGE = `Enter an interval from 1 to ${MAX_RECURRENCE_INTERVAL}.`;
 const DUE_TIME_MESSAGE = 'Enter a due time like 09:30.';
 
-export const recurrenceSchema = z
+const recurrenceSchema = z
   .enum(['daily', 'weekly', 'monthly', 'quarterly', 'yearly', 'on_demand'])
   .meta({ id: 'Recurrence' });
 

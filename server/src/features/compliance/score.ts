@@ -21,7 +21,7 @@ export function calculateScore(rows: ScoredCounts[]): ComplianceScore {
 }
 
 /** Returns the summed counts of `rows` with their score. */
-export function summariseCounts(rows: ComplianceCounts[]): ComplianceSummary {
+export function summarizeCounts(rows: ComplianceCounts[]): ComplianceSummary {
   const score = calculateScore(rows);
   const lateCount = sumField(rows, 'lateCount');
   return {

@@ -3,14 +3,14 @@ import { addCalendarDays } from '../../utils/time.js';
 import { MODULE_KEYS } from '../modules/moduleKeys.js';
 import { type GroupedCounts, listGroupedCounts } from './queries.js';
 import type { ComplianceBreakdown, ModuleCompliance } from './schemas.js';
-import { calculateScore, compareWorstFirst, summariseCounts } from './score.js';
+import { calculateScore, compareWorstFirst, summarizeCounts } from './score.js';
 import { COMPLIANCE_WINDOW_DAYS, getComplianceWindow } from './window.js';
 
 /** Returns the modules that have a scored task in `rows`, worst first. */
-function summariseModules(rows: GroupedCounts[]): ModuleCompliance[] {
+function summarizeModules(rows: GroupedCounts[]): ModuleCompliance[] {
   return MODULE_KEYS.map(moduleKey => ({
     moduleKey,
-    ...summariseCounts(rows.filter(row => row.moduleKey === moduleKey)),
+    ...summarizeCounts(rows.filter(row => row.moduleKey === moduleKey)),
   }))
     .filter(summary => summary.scoredCount > 0)
     .sort(compareWorstFirst);
@@ -27,6 +27,6 @@ export async function getComplianceBreakdown(
     const date = addCalendarDays(range.startsOn, dayIndex);
     return { date, ...calculateScore(rows.filter(row => row.dueOn === date)) };
   });
-  const modules = summariseModules(rows);
-  return { ...range, total: summariseCounts(modules), days, modules };
+  const modules = summarizeModules(rows);
+  return { ...range, total: summarizeCounts(modules), days, modules };
 }

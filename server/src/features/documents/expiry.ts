@@ -10,7 +10,7 @@ export const expiryCountsSchema = z
   .object({ expired: z.int(), expiring: z.int(), valid: z.int() })
   .meta({ id: 'ExpiryCounts' });
 
-export type ExpiryStatus = z.output<typeof expiryStatusSchema>;
+type ExpiryStatus = z.output<typeof expiryStatusSchema>;
 
 export interface StatusCount<Status = ExpiryStatus> {
   status: Status;

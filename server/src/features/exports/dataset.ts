@@ -11,7 +11,7 @@ export const exportScopeSchema = reportScopeSchema.partial();
 export type ExportScope = z.output<typeof exportScopeSchema>;
 
 /** A number is written as a numeric cell, and a string is never written as a formula. */
-export type CsvValue = string | number | null | undefined;
+type CsvValue = string | number | null | undefined;
 
 /** Maps each column's title to its cell. */
 export type Columns<Row> = Record<string, (row: Row) => CsvValue>;

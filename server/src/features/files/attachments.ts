@@ -4,7 +4,7 @@ import type { ActorContext } from '../auth/actor.js';
 
 export type FileOwnerType = 'asset' | 'check_record' | 'incident' | 'job' | 'document';
 
-export interface FileOwner {
+interface FileOwner {
   type: FileOwnerType;
   id: string;
   parkId: string;

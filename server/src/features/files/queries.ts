@@ -2,7 +2,7 @@ import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/q
 import type { FileOwnerType } from './attachments.js';
 import type { MimeType } from './schemas.js';
 
-export interface NewFile {
+interface NewFile {
   id: string;
   parkId: string;
   uploadedBy: string;

@@ -15,7 +15,7 @@ import {
 } from './schemas.js';
 import { validateOccurredAt } from './service.js';
 
-function authoriseUpdate(actor: Actor, incident: IncidentRow, body: UpdateIncidentBody): void {
+function authorizeUpdate(actor: Actor, incident: IncidentRow, body: UpdateIncidentBody): void {
   if (Object.keys(body).every(fieldName => fieldName in reportFieldsSchema.shape)) {
     requireCreatorOrManager(actor, incident.reportedBy);
   } else {
@@ -41,7 +41,7 @@ export async function updateIncident(
 ): Promise<Incident> {
   const { db, actor, now } = context;
   const before = await requireIncident(context, incidentId, { shouldLock: true });
-  authoriseUpdate(actor, before, body);
+  authorizeUpdate(actor, before, body);
   const current = applyReopening(before, body);
   requireWritableIncident(actor, current);
 

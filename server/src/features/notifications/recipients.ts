@@ -1,6 +1,6 @@
 import { type Database, queryRows } from '../../db/query.js';
 
-export interface Recipient {
+interface Recipient {
   userId: string;
   email: string;
 }

@@ -1,6 +1,6 @@
 import { type Database, queryRows } from '../../db/query.js';
 
-export interface SummaryRecipient {
+interface SummaryRecipient {
   email: string;
   /** The parks that the recipient manages, by name. */
   parks: { id: string; name: string }[];

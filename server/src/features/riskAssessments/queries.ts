@@ -24,7 +24,7 @@ const FROM_VERSIONS = `
 /** Expects `includesDrafts` as $1. */
 const DEFAULT_VERSION = 'CASE WHEN $1 THEN latest_version ELSE approved_version END';
 
-export interface ListScope {
+interface ListScope {
   includesDrafts: boolean;
   parkIds: string[];
   today: string;

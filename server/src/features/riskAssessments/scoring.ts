@@ -2,7 +2,7 @@ const MAX_LOW_SCORE = 6;
 const MAX_MEDIUM_SCORE = 12;
 const RATINGS = [1, 2, 3, 4, 5];
 
-export type RiskLevel = 'low' | 'medium' | 'high';
+type RiskLevel = 'low' | 'medium' | 'high';
 
 export function getRiskLevel(score: number): RiskLevel {
   if (score <= MAX_LOW_SCORE) {

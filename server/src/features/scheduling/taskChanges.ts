@@ -12,7 +12,7 @@ export interface ExistingTask {
   availableAt: Date;
 }
 
-export interface PlannedTask extends Occurrence {
+interface PlannedTask extends Occurrence {
   templateId: string;
   templateVersion: number;
   assetId: string | null;

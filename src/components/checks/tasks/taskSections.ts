@@ -29,7 +29,7 @@ export interface OnDemandEntry {
 
 export type WorkEntry = TaskEntry | OnDemandEntry;
 
-export interface DayPlan {
+interface DayPlan {
   /** Most recent first, as is `finished`. */
   overdue: TaskEntry[];
   dueSections: ListSection<TaskEntry>[];

@@ -41,13 +41,13 @@ export function useDaySections(
     .flatMap(entry => entry.tasks)
     .filter(task => isTaskOverdue(task, now)).length;
   const overdueAction = {
-    label: hasOlderOverdue ? t('records.seeAll') : t('tasks.sections.seeAll', { count }),
+    label: hasOlderOverdue ? t('common.actions.seeAll') : t('tasks.sections.seeAll', { count }),
     onPress: () => navigation.navigate('TaskList', { ...overdueScope, filter: 'overdue' }),
   };
   const isFinishedTruncated =
     overdueScope && !showsAllFinished && finished.length > MAX_FINISHED_ROW_COUNT;
   const finishedAction = {
-    label: t('tasks.sections.showAll'),
+    label: t('common.actions.showAll'),
     onPress: () => setShowsAllFinished(true),
   };
 

@@ -3,7 +3,7 @@ import type { CheckRoutes } from '../../../navigation/groups/checkScreens';
 import type { LocalTask } from '../../../sync/parkWork/localTasks';
 
 /** Returns undefined for a task with no record. */
-export function getRecordParams({
+function getRecordParams({
   completedRecordId,
   outboxItem,
 }: LocalTask): CheckRoutes['CheckRecordDetail'] | undefined {

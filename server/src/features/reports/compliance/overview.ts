@@ -9,10 +9,10 @@ import { formatCount } from '../formatting.js';
 import type { CheckGroup, ModuleSection } from './checkGroups.js';
 import { listFailureNotes } from './entryNotes.js';
 import type { Entry } from './entryQueries.js';
-import { BREAKDOWN, formatPercent, summariseEntries } from './summary.js';
+import { BREAKDOWN, formatPercent, summarizeEntries } from './summary.js';
 
 function getCountCells({ entries }: CheckGroup): Cell[] {
-  const summary = summariseEntries(entries);
+  const summary = summarizeEntries(entries);
   const counts = BREAKDOWN.map<Cell>(({ field, tone }) =>
     summary[field] > 0
       ? { text: formatCount(summary[field]), tone, isBold: true }

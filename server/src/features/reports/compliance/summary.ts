@@ -2,7 +2,7 @@ import { addCaption, addParagraph, drawTiles, type Tile } from '../../../pdf/blo
 import type { PageLayout } from '../../../pdf/PageLayout.js';
 import { drawText } from '../../../pdf/text.js';
 import { COLORS, PAGE, TEXT_STYLES, type Tone, TONES } from '../../../pdf/theme.js';
-import { summariseCounts } from '../../compliance/score.js';
+import { summarizeCounts } from '../../compliance/score.js';
 import { formatCount, formatQuantity } from '../formatting.js';
 import type { Entry } from './entryQueries.js';
 
@@ -22,7 +22,7 @@ export const BREAKDOWN = [
 ] as const;
 
 /** Counts the printed rows instead of the dashboard's rollup, which has no counts by asset. */
-export function summariseEntries(entries: Entry[]) {
+export function summarizeEntries(entries: Entry[]) {
   const counts = entries.map(({ outcome, isLate, hasFailed }) => ({
     doneCount: Number(outcome === 'done'),
     lateCount: Number(outcome === 'done' && isLate),
@@ -31,7 +31,7 @@ export function summariseEntries(entries: Entry[]) {
     skippedCount: Number(outcome === 'skipped'),
   }));
   return {
-    ...summariseCounts(counts),
+    ...summarizeCounts(counts),
     deletedCount: entries.filter(entry => entry.deletedAt).length,
   };
 }
@@ -81,7 +81,7 @@ function addUnscoredFailureCount(layout: PageLayout, entries: Entry[]): void {
 
 export function addSummary(layout: PageLayout, entries: Entry[]): void {
   const { document } = layout;
-  const summary = summariseEntries(entries);
+  const summary = summarizeEntries(entries);
   const headline =
     summary.scoredCount === 0
       ? 'No checks were due in this period'

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useMembership } from '../../hooks/useMembership';
-import { IconButton } from '../common/IconButton';
-import { ListControls } from '../common/ListControls';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { SearchField } from '../common/SearchField';
+import { IconButton } from './IconButton';
+import { ListControls } from './ListControls';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { SearchField } from './SearchField';
 import { ParkSwitcher } from '../parks/ParkSwitcher';
 
 export interface SearchState {
