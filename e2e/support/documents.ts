@@ -1,10 +1,16 @@
 import { addCalendarDays, getParkDate } from '../../server/src/utils/time';
+import type { TestUser } from './Accounts';
 import { samplePdf } from './sampleFiles';
 
-export const getDateInDays = dayCount => addCalendarDays(getParkDate(new Date()), dayCount);
+export const getDateInDays = (dayCount: number) =>
+  addCalendarDays(getParkDate(new Date()), dayCount);
 
 /** Adds a gas record that has 25 days left. */
-export async function createDocument(member, parkId, { file = samplePdf, ...overrides } = {}) {
+export async function createDocument(
+  member: TestUser,
+  parkId: string,
+  { file = samplePdf, ...overrides } = {},
+) {
   return member.api.post('/documents', {
     parkId,
     moduleKey: 'gas',

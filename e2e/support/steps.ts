@@ -12,7 +12,3 @@ export function chainSteps(...steps: Step[]) {
     }
   };
 }
-
-export function createTabNavigation(tabName: string, ...steps: Step[]) {
-  return chainSteps(({ page }) => page.getByRole('tab', { name: tabName }).click(), ...steps);
-}
