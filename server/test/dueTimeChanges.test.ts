@@ -86,6 +86,20 @@ describe('changing a due time', () => {
     },
   );
 
+  it('makes the second check of a day due at 23:59 if its new time has passed', async () => {
+    const { template, tasks } = await createTemplate({
+      dueTimes: ['10:00', '17:00'],
+      startsOn: '2027-07-01',
+    });
+    await completeTask(tasks[0]);
+    clock.advanceBy({ hours: 3 });
+
+    await editTemplate(template, { dueTimes: ['10:00', '11:00'] });
+    await reconcileTasks(pool, park.id, clock.now);
+
+    expect(await describeTasksOn(template, TODAY)).toEqual(['10:00 done', '23:59 open']);
+  });
+
   it('adds no 23:59 task when the day’s later due time is removed', async () => {
     const { template, tasks } = await createTemplate({
       dueTimes: ['10:00', '17:00'],

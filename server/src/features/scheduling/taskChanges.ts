@@ -44,16 +44,28 @@ function isHistory(task: ExistingTask, now: Date): boolean {
   return task.status === 'open' ? task.dueAt <= now : task.status !== 'removed';
 }
 
-/** Drops each substitute occurrence whose check already has a task in `history`. */
-function omitRedundantTasks(plannedTasks: PlannedTask[], history: ExistingTask[]): PlannedTask[] {
+function isUpcoming(task: ExistingTask, now: Date): boolean {
+  return task.status === 'open' && task.dueAt > now;
+}
+
+/**
+ * Drops each substitute occurrence whose check is already in the history, unless the check has
+ * several due times and one of that date's tasks is still open.
+ */
+function omitRedundantTasks(plannedTasks: PlannedTask[], existingTasks: ExistingTask[], now: Date) {
+  const history = existingTasks.filter(task => isHistory(task, now));
   const historyBySeries = groupBy(history, getSeriesKey);
+  const openDayKeys = new Set(existingTasks.filter(task => isUpcoming(task, now)).map(getDayKey));
   return plannedTasks.filter(task => {
-    const { replacedDate, dueOn } = task;
+    const { replacedDate, dueOn, dueTimeCount } = task;
+    if (replacedDate === undefined) {
+      return true;
+    }
+    const pastTaskCount = (historyBySeries.get(getSeriesKey(task)) ?? []).filter(
+      pastTask => replacedDate <= pastTask.dueOn && pastTask.dueOn <= dueOn,
+    ).length;
     return (
-      replacedDate === undefined ||
-      !historyBySeries
-        .get(getSeriesKey(task))
-        ?.some(pastTask => replacedDate <= pastTask.dueOn && pastTask.dueOn <= dueOn)
+      pastTaskCount === 0 || (pastTaskCount < dueTimeCount && openDayKeys.has(getDayKey(task)))
     );
   });
 }
@@ -94,9 +106,8 @@ export function computeTaskChanges(
   existingTasks: ExistingTask[],
   now: Date,
 ): TaskChanges {
-  const history = existingTasks.filter(task => isHistory(task, now));
   const requiredTasks = omitSurplusTasks(
-    omitRedundantTasks(plannedTasks, history),
+    omitRedundantTasks(plannedTasks, existingTasks, now),
     existingTasks,
     now,
   );
@@ -116,7 +127,7 @@ export function computeTaskChanges(
   }
 
   const removedIds = [...unmatchedTasks.values()]
-    .filter(task => task.status === 'open' && !isHistory(task, now))
+    .filter(task => isUpcoming(task, now))
     .map(task => task.id);
   return { insertions, updates, removedIds };
 }
