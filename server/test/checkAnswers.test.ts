@@ -4,7 +4,10 @@ import { evaluateAnswers } from '../src/features/checkRecords/evaluation.js';
 const PHOTO_ID = '3f1c2b9e-0a4d-4c55-9d7e-6b1a2c3d4e5f';
 
 function evaluateAnswer(item, answer) {
-  return evaluateAnswers([{ id: 'item', label: 'pH', ...item }], [{ itemId: 'item', ...answer }])[0];
+  return evaluateAnswers(
+    [{ id: 'item', label: 'pH', ...item }],
+    [{ itemId: 'item', ...answer }],
+  )[0];
 }
 
 describe('evaluateAnswers', () => {
@@ -23,7 +26,10 @@ describe('evaluateAnswers', () => {
   });
 
   it('passes "not applicable" where the item allows it', () => {
-    const answer = evaluateAnswer({ kind: 'bool', allowNotApplicable: true }, { notApplicable: true });
+    const answer = evaluateAnswer(
+      { kind: 'bool', allowNotApplicable: true },
+      { notApplicable: true },
+    );
 
     expect(answer).toMatchObject({ value: null, failed: false, notApplicable: true });
   });

@@ -22,7 +22,9 @@ describe('reading check records', () => {
     const { staff } = await createHistoryFixture([7.3, 7.4, 7.5]);
 
     const { body: firstPage } = await staff.client.get('/check-records?limit=2');
-    const { body: lastPage } = await staff.client.get(`/check-records?cursor=${firstPage.nextCursor}`);
+    const { body: lastPage } = await staff.client.get(
+      `/check-records?cursor=${firstPage.nextCursor}`,
+    );
 
     expect([firstPage, lastPage].map(getPhValues)).toEqual([[7.5, 7.4], [7.3]]);
   });

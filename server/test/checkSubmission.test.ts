@@ -33,7 +33,10 @@ describe('POST /check-records', () => {
 
     const { body } = await postRecord(manager, { taskId: task.id, answers }).expect(201);
 
-    const { rows } = await pool.query('SELECT user_id, kind FROM notifications WHERE target_id = $1', [body.id]);
+    const { rows } = await pool.query(
+      'SELECT user_id, kind FROM notifications WHERE target_id = $1',
+      [body.id],
+    );
     expect(rows).toEqual([{ user_id: admin.userId, kind: 'failed_check' }]);
   });
 
@@ -118,7 +121,9 @@ describe('completion time', () => {
 
     const response = await postRecord(staff, body).expect(422);
 
-    expect(response.body.message).toBe('This check can’t be signed off before 17 Jul 2027 at 00:00.');
+    expect(response.body.message).toBe(
+      'This check can’t be signed off before 17 Jul 2027 at 00:00.',
+    );
   });
 
   it('judges availability by completedAt, not by receipt', async () => {
@@ -145,7 +150,10 @@ describe('completion time', () => {
   it('never stores a completedAt later than receipt', async () => {
     const { staff, task } = await createCheckFixture();
 
-    const { body } = await postRecord(staff, { taskId: task.id, completedAt: '2027-07-17T08:00:00Z' });
+    const { body } = await postRecord(staff, {
+      taskId: task.id,
+      completedAt: '2027-07-17T08:00:00Z',
+    });
 
     expect(body.completedAt).toBe(START_TIME.toISOString());
   });
@@ -158,7 +166,9 @@ describe('on-demand records', () => {
     const { staff, manager, park, template } = await createCheckFixture(ON_DEMAND);
     const asset = await createAssetFixture(manager.client, { parkId: park.id });
 
-    const { body } = await postRecord(staff, { templateId: template.id, assetId: asset.id }).expect(201);
+    const { body } = await postRecord(staff, { templateId: template.id, assetId: asset.id }).expect(
+      201,
+    );
 
     expect(body).toMatchObject({ taskId: null, isExtra: false, assetName: asset.name });
   });
@@ -167,7 +177,9 @@ describe('on-demand records', () => {
     const { admin, otherPark, template } = await createCheckFixture(ON_DEMAND);
     const asset = await createAssetFixture(admin.client, { parkId: otherPark.id });
 
-    const { body } = await postRecord(admin, { templateId: template.id, assetId: asset.id }).expect(422);
+    const { body } = await postRecord(admin, { templateId: template.id, assetId: asset.id }).expect(
+      422,
+    );
 
     expect(body.fieldErrors).toHaveProperty('assetId');
   });

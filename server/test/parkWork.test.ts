@@ -4,7 +4,8 @@ import { createCheckFixture, postOneOffTask, postRecord } from './support/checkF
 import { clock } from './support/testServer.js';
 
 async function getParkWork({ staff, park }, syncToken?) {
-  return (await staff.client.get('/park-work').query({ parkId: park.id, syncToken }).expect(200)).body;
+  return (await staff.client.get('/park-work').query({ parkId: park.id, syncToken }).expect(200))
+    .body;
 }
 
 describe('GET /park-work', () => {
@@ -27,13 +28,17 @@ describe('GET /park-work', () => {
   it('holds the checklist of an on-demand check', async () => {
     const fixture = await createCheckFixture({ recurrence: 'on_demand', dueTimes: [] });
 
-    expect((await getParkWork(fixture)).versions).toMatchObject([{ templateId: fixture.template.id }]);
+    expect((await getParkWork(fixture)).versions).toMatchObject([
+      { templateId: fixture.template.id },
+    ]);
   });
 
   it('holds the earlier version that an overdue task answers', async () => {
     const fixture = await createCheckFixture();
     clock.advanceBy({ days: 1 });
-    await fixture.manager.client.patch(`/check-templates/${fixture.template.id}`).send({ title: 'Pool test' });
+    await fixture.manager.client
+      .patch(`/check-templates/${fixture.template.id}`)
+      .send({ title: 'Pool test' });
 
     const work = await getParkWork(fixture);
 
@@ -48,7 +53,10 @@ describe('GET /park-work', () => {
 
     const update = await getParkWork(fixture, syncToken);
 
-    expect(update).toMatchObject({ tasks: [{ id: fixture.task.id, status: 'done' }], versions: [] });
+    expect(update).toMatchObject({
+      tasks: [{ id: fixture.task.id, status: 'done' }],
+      versions: [],
+    });
     expect(update.reference).toBeUndefined();
   });
 
@@ -58,7 +66,10 @@ describe('GET /park-work', () => {
     const { body: task } = await postOneOffTask(fixture.manager, { parkId: fixture.park.id });
     await fixture.manager.client.delete(`/tasks/${task.id}`).expect(204);
 
-    expect((await getParkWork(fixture, syncToken)).tasks).toContainEqual({ ...task, status: 'removed' });
+    expect((await getParkWork(fixture, syncToken)).tasks).toContainEqual({
+      ...task,
+      status: 'removed',
+    });
   });
 
   it.each([
@@ -82,6 +93,8 @@ describe('GET /park-progress', () => {
 
     const { body } = await staff.client.get('/park-progress').expect(200);
 
-    expect(body.items).toEqual([{ parkId: park.id, openCount: 1, doneCount: 1, skippedCount: 0, overdueCount: 2 }]);
+    expect(body.items).toEqual([
+      { parkId: park.id, openCount: 1, doneCount: 1, skippedCount: 0, overdueCount: 2 },
+    ]);
   });
 });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createAssetFixture } from './support/assetFixtures.js';
-import { createCheckFixture, getTask, postOneOffTask, postRecord } from './support/checkFixtures.js';
+import {
+  createCheckFixture,
+  getTask,
+  postOneOffTask,
+  postRecord,
+} from './support/checkFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { clock } from './support/testServer.js';
 
@@ -36,12 +41,16 @@ describe('GET /tasks', () => {
     const { body } = await admin.client.get('/tasks?limit=1&includeCount=true').expect(200);
 
     expect(body.totalCount).toBe(tasks.length + 1);
-    expect(await listTaskIds(admin, { limit: 2, cursor: body.nextCursor })).toEqual([oneOff.id, tasks[1].id]);
+    expect(await listTaskIds(admin, { limit: 2, cursor: body.nextCursor })).toEqual([
+      oneOff.id,
+      tasks[1].id,
+    ]);
   });
 
   it('limits "missed" to 30 days, but not "overdue"', async () => {
     const { manager, park } = await createOrganisationFixture();
-    const addTask = async dueAt => (await postOneOffTask(manager, { parkId: park.id, dueAt })).body.id;
+    const addTask = async dueAt =>
+      (await postOneOffTask(manager, { parkId: park.id, dueAt })).body.id;
     const insideId = await addTask('2027-06-17T00:00:00+01:00');
     const outsideId = await addTask('2027-06-16T23:59:00+01:00');
 
@@ -65,7 +74,12 @@ describe('skipping', () => {
 
     const { body } = await postSkip(staff, task.id, { clientId }).expect(200);
 
-    expect(body).toMatchObject({ clientId, status: 'skipped', skipReason: 'Pool closed', skippedByName: 'Lena Górska' });
+    expect(body).toMatchObject({
+      clientId,
+      status: 'skipped',
+      skipReason: 'Pool closed',
+      skippedByName: 'Lena Górska',
+    });
   });
 
   it('keeps the first reason when a second person skips the task', async () => {
@@ -127,23 +141,34 @@ describe('assigning and one-off tasks', () => {
   it('notifies the assignee', async () => {
     const { manager, staff, task } = await createCheckFixture();
 
-    await manager.client.patch(`/tasks/${task.id}`).send({ assigneeId: staff.memberId }).expect(200);
+    await manager.client
+      .patch(`/tasks/${task.id}`)
+      .send({ assigneeId: staff.memberId })
+      .expect(200);
 
     const { body } = await staff.client.get('/notifications');
-    expect(body.items).toContainEqual(expect.objectContaining({ kind: 'assignment', targetId: task.id }));
+    expect(body.items).toContainEqual(
+      expect.objectContaining({ kind: 'assignment', targetId: task.id }),
+    );
   });
 
   it('refuses an assignee who cannot access the park', async () => {
     const { admin, staff, otherPark } = await createOrganisationFixture();
 
-    const { body } = await postOneOffTask(admin, { parkId: otherPark.id, assigneeId: staff.memberId });
+    const { body } = await postOneOffTask(admin, {
+      parkId: otherPark.id,
+      assigneeId: staff.memberId,
+    });
 
     expect(body.fieldErrors).toHaveProperty('assigneeId');
   });
 
   it('changes only the fields of a one-off task that are sent', async () => {
     const { manager, staff, park } = await createOrganisationFixture();
-    const { body: task } = await postOneOffTask(manager, { parkId: park.id, assigneeId: staff.memberId });
+    const { body: task } = await postOneOffTask(manager, {
+      parkId: park.id,
+      assigneeId: staff.memberId,
+    });
 
     const { body } = await manager.client.patch(`/tasks/${task.id}`).send({ title: 'Paint it' });
 
@@ -154,7 +179,9 @@ describe('assigning and one-off tasks', () => {
     const { manager, staff, park } = await createOrganisationFixture();
     const { body: task } = await postOneOffTask(manager, { parkId: park.id }).expect(201);
 
-    const { body } = await postRecord(staff, { taskId: task.id, answers: [], note: 'Done' }).expect(201);
+    const { body } = await postRecord(staff, { taskId: task.id, answers: [], note: 'Done' }).expect(
+      201,
+    );
 
     expect(body).toMatchObject({ title: task.title, note: 'Done', templateId: null });
   });

@@ -31,7 +31,11 @@ export async function getParkWorkUpdate(
   now: Date,
 ): Promise<ParkWorkUpdate> {
   const { referenceHash, pendingXids, overdueCount } = await getSyncState(db, parkId, now);
-  const state = { syncToken: [referenceHash, ...pendingXids].join('.'), syncedAt: now, overdueCount };
+  const state = {
+    syncToken: [referenceHash, ...pendingXids].join('.'),
+    syncedAt: now,
+    overdueCount,
+  };
 
   const [previousHash, ...xids] = syncToken.split('.');
   if (previousHash === referenceHash) {
