@@ -1,3 +1,4 @@
+import { scheduleWaterTest } from '../support/checks';
 import { deleteOnlyPark } from '../support/parks';
 import { defineScenes } from '../support/scenes';
 
@@ -15,6 +16,13 @@ async function addParks({ user }) {
   }
 }
 
+async function closeParkToday({ user }) {
+  await scheduleWaterTest(user, []);
+  const { parks } = await user.api.get('/me');
+  const { endsOn: today } = await user.api.get('/compliance');
+  await user.api.post('/closed-periods', { parkId: parks[0].id, startsOn: today, endsOn: today });
+}
+
 const openBreakdown = ({ page }) =>
   page.getByRole('button', { name: 'Compliance, last 30 days' }).click();
 
@@ -22,6 +30,7 @@ defineScenes('dashboard', [
   { name: 'all-parks', role: 'admin' },
   { name: 'one-park', role: 'staff' },
   { name: 'new-park', role: 'emptyOrganisation' },
+  { name: 'closed-park', role: 'emptyOrganisation', prepare: closeParkToday },
   { name: 'no-parks', role: 'emptyOrganisation', prepare: deleteOnlyPark },
   { name: 'many-parks', role: 'emptyOrganisation', prepare: addParks },
   {

@@ -45,7 +45,15 @@ defineScenes('documents', [
     },
   },
   { name: 'viewer', role: 'manager', navigate: openGasRecord() },
-  { name: 'viewer-photo', role: 'staff', navigate: openList(/^Test kit/), isOffline: true },
+  {
+    name: 'viewer-photo',
+    role: 'staff',
+    async navigate({ page }) {
+      await navigateFromMore(page, /^Documents/, /^Test kit/);
+      await page.getByRole('button', { name: 'Share', disabled: false }).waitFor();
+    },
+    isOffline: true,
+  },
   {
     name: 'viewer-downloading',
     role: 'staff',

@@ -1,3 +1,4 @@
+import { scheduleWaterTest } from '../support/checks';
 import { openModule, openModuleGrid } from '../support/moduleNavigation';
 import { defineScenes } from '../support/scenes';
 
@@ -8,12 +9,24 @@ async function openOverdueFilter({ page }) {
   await page.getByRole('checkbox', { name: 'Needs attention' }).click();
 }
 
+async function scheduleCheckOfInactiveAsset({ user }) {
+  await scheduleWaterTest(user, ['Indoor pool']);
+  const [asset] = (await user.api.get('/assets')).items;
+  await user.api.patch(`/assets/${asset.id}`, { active: false });
+}
+
 // The grid falls back on the park's offline work, so both sources must be withheld.
 const GRID_PATHS = ['/modules', '/park-work'];
 
 defineScenes('modules', [
   { name: 'grid', role: 'admin', navigate: openGrid },
   { name: 'grid-new-park', role: 'emptyOrganisation', navigate: openGrid },
+  {
+    name: 'grid-no-assets',
+    role: 'emptyOrganisation',
+    prepare: scheduleCheckOfInactiveAsset,
+    navigate: openGrid,
+  },
   { name: 'grid-filtered', role: 'staff', navigate: openOverdueFilter },
   { name: 'grid-no-results', role: 'emptyOrganisation', navigate: openOverdueFilter },
   {

@@ -14,7 +14,7 @@ const selectOption =
 
 const openList = chainSteps(/^Birch Park/, /^Pools/, /^Schedule/);
 const openActions = chainSteps(openList, /^Hot tub water test/);
-const openEditor = chainSteps(openActions, 'Edit');
+const openEditor = chainSteps(openActions, 'Edit check');
 const openOptions = chainSteps(openEditor, scrollToText('Changes apply to future tasks'));
 const openLibrary = chainSteps(openList, /^Ready-made checks/);
 const openClosedPeriods = chainSteps(openList, /^Closed periods/);
@@ -45,8 +45,8 @@ defineScenes('templates', [
       'Back',
       /^Schedule/,
       /^Hot tub lab samples/,
-      'Delete',
       'Delete check',
+      'Delete',
     ),
   },
   { name: 'actions', role: 'manager', navigate: openActions },
@@ -55,7 +55,7 @@ defineScenes('templates', [
     role: 'admin',
     navigate: chainSteps(openActions, 'Copy to another park'),
   },
-  { name: 'delete', role: 'manager', navigate: chainSteps(openActions, 'Delete') },
+  { name: 'delete', role: 'manager', navigate: chainSteps(openActions, 'Delete check') },
   {
     name: 'new',
     role: 'manager',

@@ -33,6 +33,7 @@ export function ActionSheet({ sheet, title, actions }: ActionSheetProps) {
               title={label}
               subtitle={description}
               leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+              hasChevron={false}
               onPress={() => sheet.closeThen(onPress)}
             />
           ))}

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useContentMargin } from '../../hooks/useContentMargin';
 import { SCREEN_PADDING } from '../../theme/layout';
 import { FLOATING_SHADOW } from '../../theme/shadows';
 import { AppText } from './AppText';
@@ -14,11 +15,9 @@ interface FloatingButtonProps {
 /** Render last in a Screen, and pass `hasFloatingButton` to the list beneath it. */
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
   const bottom = useBottomInset() + SCREEN_PADDING;
+  const right = useContentMargin() + SCREEN_PADDING;
   return (
-    <View
-      className="absolute right-4 rounded-full bg-surface"
-      style={[FLOATING_SHADOW, { bottom }]}
-    >
+    <View className="absolute rounded-full bg-surface" style={[FLOATING_SHADOW, { bottom, right }]}>
       <Pressable
         role="button"
         aria-label={label}

@@ -15,6 +15,8 @@ interface ListRowProps extends PropsWithChildren {
   badge?: ReactNode;
   /** A control or value that always stays at the end of the row. It replaces the chevron. */
   trailing?: ReactNode;
+  /** False for a row that runs an action instead of opening a screen. */
+  hasChevron?: boolean;
   onPress?(): void;
 }
 
@@ -25,6 +27,7 @@ export function ListRow({
   leading,
   badge,
   trailing,
+  hasChevron = true,
   onPress,
   children,
 }: ListRowProps) {
@@ -46,7 +49,7 @@ export function ListRow({
       </View>
       {!isCompact && badge}
       {trailing}
-      {onPress && !badge && !trailing && <Icon name="chevron-right" />}
+      {onPress && hasChevron && !badge && !trailing && <Icon name="chevron-right" />}
     </>
   );
 

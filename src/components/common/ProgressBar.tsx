@@ -17,7 +17,7 @@ export function ProgressBar({ fraction, label }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-1.5 overflow-hidden rounded-full bg-surface-muted"
+      className="h-1.5 overflow-hidden rounded-full bg-border"
     >
       <View className="h-full rounded-full bg-action" style={{ width: `${percent}%` }} />
     </View>

@@ -34,7 +34,7 @@ export function StatStrip({ stats }: { stats: Stat[] }) {
             aria-label={`${label}: ${value}`}
             onPress={onPress}
             className={clsx(
-              'flex-1 px-1 py-3',
+              'flex-1 px-0.5 py-3',
               onPress && 'active:bg-surface-muted',
               isSelected && 'bg-primary-subtle',
             )}

@@ -33,9 +33,9 @@ export function ChoiceButton({ choice, isSelected, isTile, onPress }: ChoiceButt
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'grow items-center justify-center rounded-control border-2 px-1.5 active:opacity-70',
+        'grow items-center rounded-control border-2 px-1.5 active:opacity-70',
         fontScale > LARGE_FONT_SCALE ? 'basis-[45%]' : 'basis-[28%]',
-        isTile ? 'min-h-[68px] gap-0.5 py-2' : 'min-h-touch flex-row gap-1.5 py-1',
+        isTile ? 'min-h-[68px] gap-0.5 py-2.5' : 'min-h-touch flex-row justify-center gap-1.5 py-1',
         background,
         isSelected ? border : 'border-transparent',
       )}

@@ -50,13 +50,14 @@ export type EmptyIllustrationName = keyof typeof SCENES;
 
 interface EmptyIllustrationProps {
   name: EmptyIllustrationName;
+  scale?: number;
 }
 
 /** The 160 × 120 scene for the empty state `name`. */
-export function EmptyIllustration({ name }: EmptyIllustrationProps) {
+export function EmptyIllustration({ name, scale = 1 }: EmptyIllustrationProps) {
   const Scene = SCENES[name];
   return (
-    <Svg width={160} height={120} viewBox="0 0 160 120" aria-hidden>
+    <Svg width={160 * scale} height={120 * scale} viewBox="0 0 160 120" aria-hidden>
       <Placement x={0} y={0}>
         <Scene />
       </Placement>

@@ -58,7 +58,7 @@ export function ModuleSettingsForm({ park }: { park: Park }) {
       form={form}
       title={t('modules.settings.title')}
       subtitle={park.name}
-      submitLabel={t('common.actions.save')}
+      submitLabel={t('modules.settings.save')}
       background="background"
     >
       <AppText color="foreground-muted">{t('modules.settings.introduction')}</AppText>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useContentMargin } from '../../hooks/useContentMargin';
 import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { getSuggestedAssetTypes } from '../../utils/assets';
 import { ModuleAssetsTab } from '../assets/ModuleAssetsTab';
@@ -25,7 +26,6 @@ const SCREEN_OPTIONS: BottomTabNavigationOptions = {
   tabBarPosition: 'top',
   tabBarLabelPosition: 'below-icon',
   tabBarIconStyle: { display: 'none' },
-  tabBarStyle: { height: 49, elevation: 0 },
   tabBarLabel: ({ children, focused }) => <ModuleTabLabel label={children} isFocused={focused} />,
 };
 
@@ -43,11 +43,12 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeader: ReactNode }) {
   const { t } = useTranslation();
+  const tabBarStyle = { height: 49, elevation: 0, paddingHorizontal: useContentMargin() };
   return (
     <Tabs.Navigator
       backBehavior="none"
       safeAreaInsets={SAFE_AREA_INSETS}
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={{ ...SCREEN_OPTIONS, tabBarStyle }}
       tabBar={renderTabBar}
     >
       <Tabs.Screen name="ModuleTasks" options={{ title: t('modules.tabs.tasks') }}>

@@ -60,7 +60,7 @@ export function TemplateActions({ sheet, template }: TemplateActionsProps) {
         title={title}
         actions={[
           {
-            label: t('common.actions.edit'),
+            label: t('templates.actions.edit'),
             icon: 'pencil-outline',
             onPress: () =>
               navigation.navigate('TemplateEdit', { parkId, moduleKey, templateId: id }),
@@ -84,7 +84,7 @@ export function TemplateActions({ sheet, template }: TemplateActionsProps) {
             onPress: parkSheet.open,
           },
           {
-            label: t('common.actions.delete'),
+            label: t('templates.actions.delete'),
             icon: 'trash-can-outline',
             isDestructive: true,
             onPress: deleteSheet.open,
@@ -102,7 +102,7 @@ export function TemplateActions({ sheet, template }: TemplateActionsProps) {
         sheet={deleteSheet}
         title={t('templates.actions.deleteTitle', { title })}
         message={t('templates.actions.deleteMessage')}
-        confirmLabel={t('templates.actions.deleteConfirm')}
+        confirmLabel={t('common.actions.delete')}
         onConfirm={() => deleteTemplate({ id }).unwrap()}
         onConfirmed={() => showSuccessToast(t('templates.actions.deleted'))}
       />

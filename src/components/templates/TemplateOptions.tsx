@@ -34,7 +34,7 @@ export function TemplateOptions({
   isInitiallyExpanded,
 }: TemplateOptionsProps) {
   const { t } = useTranslation();
-  const recurrence = useWatch({ control, name: 'recurrence' });
+  const [recurrence, interval] = useWatch({ control, name: ['recurrence', 'recurrenceInterval'] });
   const { errors } = useFormState({ control, name: VALIDATED_FIELD_NAMES });
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (!isExpanded && VALIDATED_FIELD_NAMES.some(name => errors[name])) {
@@ -59,7 +59,7 @@ export function TemplateOptions({
             selectTextOnFocus
             trailing={
               <AppText color="foreground-muted" className="pr-4">
-                {t(`templates.editor.intervalUnits.${recurrence}`)}
+                {t(`templates.editor.intervalUnits.${recurrence}`, { count: Number(interval) })}
               </AppText>
             }
           />

@@ -50,6 +50,7 @@ export const modules = {
     stopped: 'Its checks are stopped',
     restarting: 'Its checks will start again',
     incidentsNote: 'Anyone can still report an incident',
+    save: 'Save modules',
     saved: 'Modules saved',
   },
 } as const;

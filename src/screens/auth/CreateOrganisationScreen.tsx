@@ -12,7 +12,9 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { FormBody } from '../../components/form/FormBody';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
+import { EmptyIllustration } from '../../components/illustrations/EmptyIllustration';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
 import { organisationSchema } from './organisationSchema';
@@ -22,6 +24,7 @@ const INVITATION_POLLING_INTERVAL_MS = 15_000;
 
 export function CreateOrganisationScreen({ navigation }: ScreenProps<'CreateOrganisation'>) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const meQuery = useApiQuery(api.endpoints.getMe, undefined, {
     pollingInterval: INVITATION_POLLING_INTERVAL_MS,
   });
@@ -38,7 +41,7 @@ export function CreateOrganisationScreen({ navigation }: ScreenProps<'CreateOrga
 
   const header = (
     <HeaderBar>
-      <View className="min-h-16 flex-row items-center pl-4 pr-1">
+      <View className="min-h-16 flex-row items-center py-2 pl-4 pr-1">
         <AppText
           role="heading"
           variant="figure"
@@ -64,7 +67,12 @@ export function CreateOrganisationScreen({ navigation }: ScreenProps<'CreateOrga
   return (
     <Screen background="surface" header={header}>
       <FormBody footer={<SubmitButton form={form} label={t('auth.organisation.submit')} />}>
-        <AppText color="foreground-muted">{t('auth.organisation.introduction')}</AppText>
+        <View className="flex-row items-center gap-4">
+          {!isCompact && <EmptyIllustration name="parks" scale={0.8} />}
+          <AppText color="foreground-muted" className="flex-1">
+            {t('auth.organisation.introduction')}
+          </AppText>
+        </View>
         <ConnectionNotice />
         <TextField
           control={form.control}

@@ -109,7 +109,7 @@ describe('ModuleSettingsScreen', () => {
     const { user, api } = await renderWithData(ModuleSettingsScreen);
 
     await user.press(screen.getByRole('switch', { name: 'Fire safety' }));
-    await user.press(await findButton('Save'));
+    await user.press(await findButton('Save modules'));
 
     expect(await findSubmittedBody(api, 'PATCH /parks/park-1')).toEqual({
       enabledModules: MODULE_KEYS.filter(key => key !== 'fire'),
