@@ -44,8 +44,8 @@ export function AuditEventRow({ event, showsPark }: AuditEventRowProps) {
         <IconTile {...ACTION_STYLES[event.action]} />
       </View>
       <View className="flex-1 gap-0.5">
-        <AppText>
-          <AppText variant="bodyStrong">{event.actorName}</AppText> {event.actionText}{' '}
+        <AppText color="foreground-muted">
+          {event.actorName} {event.actionText}{' '}
           <AppText variant="bodyStrong">{event.entityLabel}</AppText>
         </AppText>
         {event.detail ? <AppText variant="caption">{event.detail}</AppText> : null}

@@ -4,6 +4,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { Avatar } from '../common/Avatar';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
+import { IconTile } from '../common/IconTile';
 import { MenuChip } from '../common/MenuChip';
 
 export type AuditFilters = Pick<ListAuditEventsApiArg, 'actorId' | 'action'>;
@@ -21,6 +22,7 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
       <MenuChip
         label={t('audit.filters.person')}
         anyLabel={t('audit.filters.anyPerson')}
+        anyLeading={<IconTile icon="account-group-outline" />}
         options={actors.map(({ id, displayName, isRemoved }) => ({
           value: id,
           label: displayName,

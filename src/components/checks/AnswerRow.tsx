@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { type AnsweredItem, formatAnswer, formatRange } from '../../utils/answers';
 import { AppText } from '../common/AppText';
 import { PhotoGallery } from '../photos/PhotoGallery';
@@ -13,6 +14,7 @@ interface AnswerRowProps {
 /** A read-only answer beside its question and limits. */
 export function AnswerRow({ answeredItem, showsPhotos = false }: AnswerRowProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { item, answer, failure } = answeredItem;
   const range = formatRange(item);
   const isLongText = item.kind === 'text' && Boolean(answer?.value);
@@ -32,9 +34,14 @@ export function AnswerRow({ answeredItem, showsPhotos = false }: AnswerRowProps)
           <AppText variant="bodyStrong" color={failure ? 'danger' : passingColor}>
             {formatAnswer(answeredItem)}
           </AppText>
-          {failure && <AnswerBadge {...answeredItem} />}
+          {failure && !isCompact && <AnswerBadge {...answeredItem} />}
         </View>
       </View>
+      {failure && isCompact && (
+        <View className="flex-row">
+          <AnswerBadge {...answeredItem} />
+        </View>
+      )}
       {answer?.actionNote ? (
         <View className="rounded-control bg-surface-muted px-3 py-2">
           <AppText variant="caption">

@@ -12,7 +12,7 @@ export function TextLink({ label, onPress }: TextLinkProps) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="-my-3 min-h-touch min-w-touch items-end justify-center active:opacity-50"
+      className="-my-3 min-h-touch min-w-touch items-end justify-center py-3 active:opacity-50"
     >
       <AppText variant="bodyStrong" color="primary">
         {label}

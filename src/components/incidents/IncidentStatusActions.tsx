@@ -27,15 +27,6 @@ export function IncidentStatusActions({ incident }: { incident: Incident }) {
     <>
       <ConnectionNotice message={t('incidents.detail.offline')} />
       <View className="flex-row flex-wrap gap-2">
-        {status === 'open' && (
-          <Button
-            icon="magnify"
-            label={t('incidents.detail.investigate')}
-            isBusy={investigation.isBusy}
-            onPress={investigation.run}
-            {...buttonProps}
-          />
-        )}
         {status === 'closed' ? (
           <Button
             variant="secondary"
@@ -50,6 +41,15 @@ export function IncidentStatusActions({ incident }: { incident: Incident }) {
             icon="check"
             label={t('incidents.close.action')}
             onPress={closeSheet.open}
+            {...buttonProps}
+          />
+        )}
+        {status === 'open' && (
+          <Button
+            icon="magnify"
+            label={t('incidents.detail.investigate')}
+            isBusy={investigation.isBusy}
+            onPress={investigation.run}
             {...buttonProps}
           />
         )}

@@ -39,7 +39,7 @@ export function CsvExportList({ busyDataset, onPress }: CsvExportListProps) {
               <IconTile icon="clipboard-check-outline" tone="primary" />
             )
           }
-          trailing={
+          badge={
             dataset === busyDataset ? (
               <ActivityIndicator aria-hidden color={colors.primary} />
             ) : (

@@ -15,6 +15,7 @@ import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import type { SearchState } from '../common/SearchableScreen';
 import { StatStrip } from '../common/StatStrip';
+import { ExpiryListSkeleton } from '../documents/ExpiryListSkeleton';
 import { AssessmentRow } from './AssessmentRow';
 
 const FILTERS = [
@@ -73,7 +74,10 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
           </Card>
         </ListControls>
       )}
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={isManager && !unfilteredPage ? <ExpiryListSkeleton /> : undefined}
+      >
         {({ items }) => (
           <GroupedList
             query={query}

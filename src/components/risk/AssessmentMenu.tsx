@@ -54,7 +54,7 @@ export function AssessmentMenu({ assessment }: { assessment: RiskAssessment }) {
               onPress: discardSheet.open,
             },
           version === latestVersion && {
-            label: t('common.actions.delete'),
+            label: t('risk.delete.action'),
             icon: 'trash-can-outline',
             isDestructive: true,
             onPress: deleteSheet.open,

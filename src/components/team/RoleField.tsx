@@ -1,10 +1,11 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconTile } from '../common/IconTile';
 import { OptionRow } from '../common/OptionRow';
 import { RowGroup } from '../common/RowGroup';
 import { type BoundFieldProps, Field } from '../form/Field';
-import { ROLES } from './roles';
+import { ROLE_ICONS, ROLES } from './roles';
 
 export function RoleField<Values extends FieldValues>(
   props: Omit<BoundFieldProps<Values>, 'label'>,
@@ -22,6 +23,7 @@ export function RoleField<Values extends FieldValues>(
               option={{
                 label: t(`common.roles.${role}`),
                 description: t(`team.roleDescriptions.${role}`),
+                leading: <IconTile icon={ROLE_ICONS[role]} tone="primary" />,
               }}
               isSelected={field.value === role}
               onPress={() => field.onChange(role)}

@@ -4,7 +4,7 @@ export const jobs = {
   reportFault: 'Report a fault',
   overdue: 'Overdue',
   dueIn: 'Due in {{duration}}',
-  overdueBy: '{{duration}} overdue',
+  overdueBy: '{{duration}} late',
   priorities: { low: 'Low', normal: 'Normal', urgent: 'Urgent' },
   priorityLabels: { low: 'Low priority', normal: 'Normal priority', urgent: 'Urgent' },
   statuses: { open: 'Open', in_progress: 'In progress', done: 'Done' },
@@ -28,7 +28,7 @@ export const jobs = {
   },
   fields: {
     title: 'Title',
-    titlePlaceholder: 'Such as leaking tap in shower block B',
+    titlePlaceholder: 'Such as a leaking tap',
     description: 'Details',
     descriptionPlaceholder: 'Where is it, and what’s wrong?',
     priority: 'Priority',

@@ -2,6 +2,7 @@ export const parks = {
   title: 'Parks',
   search: 'Search name or postcode',
   moduleCount: '{{enabledCount}} of {{totalCount}} modules',
+  allModules: 'All {{totalCount}} modules',
   empty: {
     adminTitle: 'Add your first park',
     adminMessage: 'Each park has its own checks, incidents and documents.',
@@ -12,7 +13,12 @@ export const parks = {
     title: 'Incidents from deleted parks',
     subtitle: 'Closed incidents are kept for audit',
   },
-  add: { action: 'Add park', title: 'Add a park', done: '{{name}} added' },
+  add: {
+    action: 'Add park',
+    title: 'Add a park',
+    introduction: 'Once it’s added, you can set up its checks and choose who works there.',
+    done: '{{name}} added',
+  },
   edit: { title: 'Edit park', action: 'Save changes', done: '{{name}} saved' },
   sections: { checks: 'Checks and modules', team: 'Who works here' },
   links: {

@@ -13,7 +13,7 @@ export const risk = {
     dueSoon: 'Due soon',
   },
   filters: {
-    overdue: 'Review overdue',
+    overdue: 'Overdue',
     dueSoon: 'Due soon',
     draft: 'Drafts',
   },
@@ -96,7 +96,7 @@ export const risk = {
     openApproved: 'Read the approved version',
     export: 'Export as PDF',
     copy: 'Make a copy',
-    copyHint: 'Start a new one from this, for any of your parks',
+    copyHint: 'Reuse it at any of your parks',
   },
   discard: {
     action: 'Discard draft',
@@ -105,6 +105,7 @@ export const risk = {
     done: 'Draft discarded',
   },
   delete: {
+    action: 'Delete assessment',
     title: 'Delete this risk assessment?',
     message: 'Nobody will be able to read any version of it, and its review reminders will stop.',
     done: 'Risk assessment deleted',

@@ -6,6 +6,7 @@ export const tasks = {
   oneOff: 'One-off',
   search: 'Search by asset or check',
   due: 'Due {{time}}',
+  dueAtTime: 'Due\u00a0{{time}}',
   doneAt: 'Done {{time}}',
   assignedToYou: 'Yours',
   progress: {
@@ -108,6 +109,7 @@ export const tasks = {
     select: 'Choose checks to skip',
     warning: 'Skipped checks count against compliance.',
     reason: 'Reason',
+    reasonPlaceholder: 'Choose one above, or write your own',
     reasonMissing: 'Say why this is being skipped.',
     presets: { notInUse: 'Not in use', noAccess: 'No access', weather: 'Bad weather' },
     submit: 'Skip',
@@ -116,7 +118,7 @@ export const tasks = {
   },
   assign: {
     action: 'Assign',
-    title: 'Assign to',
+    title: 'Assign this check',
     current: 'Assigned to {{name}}',
     removed: 'No longer assigned',
   },
@@ -124,6 +126,7 @@ export const tasks = {
     addTitle: 'Add a one-off task',
     editTitle: 'Edit task',
     title: 'What needs doing?',
+    titlePlaceholder: 'Such as grit the main path',
     titleMissing: 'Say what needs doing.',
     dueAt: 'Due',
     submit: 'Save task',

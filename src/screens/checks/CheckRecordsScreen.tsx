@@ -4,13 +4,14 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { usePark } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
+import { joinDetails } from '../../utils/text';
 
 export function CheckRecordsScreen({ route }: ScreenProps<'CheckRecords'>) {
   const { parkId, moduleKey, assetId } = route.params;
   const { t } = useTranslation();
-  const park = usePark(parkId);
+  const subtitle = joinDetails(usePark(parkId)?.name, t(`moduleNames.${moduleKey}`));
   return (
-    <Screen header={<ScreenHeader title={t(`moduleNames.${moduleKey}`)} subtitle={park?.name} />}>
+    <Screen header={<ScreenHeader title={t('records.title')} subtitle={subtitle} />}>
       <ModuleRecordsTab parkId={parkId} moduleKey={moduleKey} initialAssetId={assetId} />
     </Screen>
   );

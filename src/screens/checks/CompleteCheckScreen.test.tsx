@@ -172,6 +172,7 @@ it('starts an on-demand check for the chosen asset', async () => {
 
 it.each([
   ['You can do this check from today 11:00.', { availableAt: '2027-07-16T10:00:00.000Z' }],
+  ['You can do this check from tomorrow.', { availableAt: '2027-07-16T23:00:00.000Z' }],
   ['Signed off by Tom Braithwaite, today 08:30.', DONE_FIELDS],
   [
     'Tom skipped this check: “Closed”',

@@ -64,7 +64,12 @@ export function TaskEditScreen({ route: { params }, navigation }: ScreenProps<'T
       subtitle={usePark(scope.parkId)?.name}
       submitLabel={t('tasks.edit.submit')}
     >
-      <TextField control={control} name="title" label={t('tasks.edit.title')} />
+      <TextField
+        control={control}
+        name="title"
+        label={t('tasks.edit.title')}
+        placeholder={t('tasks.edit.titlePlaceholder')}
+      />
       {!scope.parkId && <ParkField control={control} name="parkId" />}
       <DateTimeField control={control} name="dueAt" mode="datetime" label={t('tasks.edit.dueAt')} />
       <AssigneeField control={control} name="assigneeId" parkId={parkId} />

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCreateParkMutation, useUpdateParkMutation } from '../../api/generatedApi';
+import { AppText } from '../../components/common/AppText';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { EmptyIllustration } from '../../components/illustrations/EmptyIllustration';
 import { usePark } from '../../hooks/useMembership';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -39,6 +42,14 @@ export function ParkEditScreen({ navigation, route }: ScreenProps<'ParkEdit'>) {
       form={form}
       submitLabel={t(`parks.${mode}.action`)}
     >
+      {mode === 'add' && (
+        <View className="items-center gap-3 py-2">
+          <EmptyIllustration name="parks" />
+          <AppText color="foreground-muted" className="text-center">
+            {t('parks.add.introduction')}
+          </AppText>
+        </View>
+      )}
       <TextField
         control={form.control}
         name="name"

@@ -65,7 +65,7 @@ export function AssessmentFormScreen({ editor, onOpenHazard }: AssessmentFormScr
   );
 
   return (
-    <Screen header={header}>
+    <Screen background="surface" header={header}>
       <FormBody footer={footer}>
         <ConnectionNotice message={t('risk.editor.offline')} />
         {isRestored && <Notice icon="history" message={t('risk.editor.restored')} />}

@@ -4,15 +4,17 @@ import type { LocalTask } from '../../../sync/parkWork/localTasks';
 import { formatRange } from '../../../utils/answers';
 import { isTaskAvailable, isTaskOpen } from '../../../utils/tasks';
 import { EmptyState } from '../../common/EmptyState';
+import { IconTile } from '../../common/IconTile';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
 import { RowGroup } from '../../common/RowGroup';
 import { Screen } from '../../common/Screen';
 import { ScrollContent } from '../../common/ScrollContent';
 import { SectionHeading } from '../../common/SectionHeading';
+import { ITEM_KIND_ICONS } from '../../templates/ItemRow';
 import { RefusedItemNotice } from '../RefusedItemNotice';
 import { TaskMenu } from '../tasks/TaskMenu';
-import { formatInlineDateTime } from '../tasks/taskText';
+import { formatAvailableTime, formatInlineDateTime } from '../tasks/taskText';
 import { useOpenTask } from '../tasks/useOpenTask';
 import type { Check } from './check';
 import { CheckHeader } from './CheckHeader';
@@ -65,7 +67,7 @@ export function TaskStatusView({ check, task, now, onStart }: TaskStatusViewProp
               icon="clock-outline"
               title={t('tasks.status.unavailableTitle')}
               message={t('tasks.status.unavailableMessage', {
-                time: formatInlineDateTime(task.availableAt, now),
+                time: formatAvailableTime(task.availableAt, now),
               })}
             />
             <SectionHeading title={t('tasks.status.checklist')} />
@@ -73,7 +75,14 @@ export function TaskStatusView({ check, task, now, onStart }: TaskStatusViewProp
               {check.items.map(item => {
                 const range = formatRange(item);
                 const subtitle = range && t('checks.range.expected', { range });
-                return <ListRow key={item.id} title={item.label} subtitle={subtitle} />;
+                return (
+                  <ListRow
+                    key={item.id}
+                    title={item.label}
+                    subtitle={subtitle}
+                    leading={<IconTile icon={ITEM_KIND_ICONS[item.kind]} />}
+                  />
+                );
               })}
             </RowGroup>
           </>

@@ -59,7 +59,13 @@ export function SkipSheet({ sheet, title, needsConnection, onSkip, onSkipped }: 
         value={reason}
         onSelect={preset => form.setValue('reason', preset, { shouldValidate: true })}
       />
-      <TextField control={form.control} name="reason" label={t('tasks.skip.reason')} multiline />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('tasks.skip.reason')}
+        placeholder={t('tasks.skip.reasonPlaceholder')}
+        multiline
+      />
     </Sheet>
   );
 }

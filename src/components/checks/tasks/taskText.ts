@@ -16,6 +16,11 @@ export function formatShortDateTime(instant: string, now: Date): string {
     : formatInlineDateTime(instant, now);
 }
 
+/** Like formatInlineDateTime, but omits the time if `availableAt` is midnight. */
+export function formatAvailableTime(availableAt: string, now: Date): string {
+  return formatInlineDateTime(availableAt, now).replace(/,? 00:00$/, '');
+}
+
 export function formatDueTime(dueAt: string, now: Date): string {
   return t('tasks.due', { time: formatInlineDateTime(dueAt, now) });
 }

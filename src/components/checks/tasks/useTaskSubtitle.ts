@@ -33,7 +33,7 @@ export function useTaskSubtitle(task: LocalTask, options: TaskRowOptions): strin
   const dueTime =
     showsDueTime &&
     (hidesDueDate
-      ? t('tasks.due', { time: formatTime(task.dueAt) })
+      ? t('tasks.dueAtTime', { time: formatTime(task.dueAt) })
       : formatDueTime(task.dueAt, now));
   if (task.skipReason) {
     return joinDetails(location, dueTime, task.skipReason);

@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { parkSelected, parkUsed } from '../../../store/slices/preferencesSlice';
 import { Badge } from '../../common/Badge';
 import { GroupedList } from '../../common/GroupedList';
+import { IconTile } from '../../common/IconTile';
 import { ListRow } from '../../common/ListRow';
 import { AddTaskButton } from '../tasks/AddTaskButton';
 import { TaskProgressBar } from '../tasks/TaskProgressBar';
@@ -44,13 +45,14 @@ export function ParkProgressList({ query, progressList }: ParkProgressListProps)
           <ListRow
             title={name}
             subtitle={hasTasks ? formatProgress(counts) : t('tasks.today.emptyTitle')}
+            leading={<IconTile icon="pine-tree" tone="success" />}
             badge={
               count > 0 && <Badge tone="danger" label={t('tasks.badges.overdueCount', { count })} />
             }
             onPress={() => selectPark(id)}
           >
             {hasTasks && (
-              <View aria-hidden className="mt-1.5 max-w-52">
+              <View aria-hidden className="mt-1.5">
                 <TaskProgressBar counts={counts} />
               </View>
             )}
