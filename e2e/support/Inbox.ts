@@ -1,13 +1,9 @@
-import { listMessages, waitForMessage } from '../../dev/inboxClient';
+import { waitForMessage } from '../../dev/inboxClient';
 import type { InboxMessage } from '../../server/dev/InboxMessage';
 
-/** Reads the mail that the server has sent by SMTP, newest first. */
+/** Reads the mail that the server has sent by SMTP. */
 export class Inbox {
   constructor(private readonly origin: string) {}
-
-  listMessages(recipient: string): Promise<InboxMessage[]> {
-    return listMessages(this.origin, recipient);
-  }
 
   waitForMessage(recipient: string, subjectPattern: RegExp): Promise<InboxMessage> {
     return waitForMessage(this.origin, recipient, ({ subject }) => subjectPattern.test(subject));

@@ -17,13 +17,10 @@ function matchApiPath(pathPrefix: string): (url: URL) => boolean {
 
 /** Operates the preview's stand-ins for the device. Settings apply before or after `openApp`. */
 export class Phone {
-  /** The system notification banners. */
-  readonly alerts: Locator;
   private readonly pendingRequests = new Set<Request>();
   private requestCount = 0;
 
   constructor(readonly page: Page) {
-    this.alerts = page.getByRole('region', { name: 'System alerts' });
     page.on('request', request => {
       this.requestCount++;
       if (request.isNavigationRequest()) {
