@@ -5,6 +5,7 @@ import {
   buildParkSummary,
 } from '../../../jest/dashboardFactories';
 import { buildMe, buildPark } from '../../../jest/factories';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { createSyncFixture } from '../../../jest/sync/FakePhone';
 import { PARK_WORK } from '../../../jest/sync/submissions';
@@ -30,7 +31,7 @@ describe('DashboardScreen', () => {
   ])('navigates from %s to %s', async (buttonName, name, params) => {
     const { user, navigations } = await renderDashboard();
 
-    await user.press(await screen.findByRole('button', { name: buttonName }));
+    await user.press(await findButton(buttonName));
 
     expect(navigations).toMatchObject([{ name, params: { parkId, ...params } }]);
   });
@@ -46,7 +47,7 @@ describe('DashboardScreen', () => {
     await renderDashboard(undefined, { services: phone.services });
     act(() => phone.services.networkMonitor.setOnline(true));
 
-    expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
+    expect(await findButton(expectedName)).toBeVisible();
   });
 
   it.each([
@@ -73,7 +74,7 @@ describe('DashboardScreen', () => {
     await renderDashboard(undefined, { services: phone.services, handlers });
     act(() => phone.services.networkMonitor.setOnline(true));
 
-    expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
+    expect(await findButton(expectedName)).toBeVisible();
   });
 
   it.each([
@@ -97,7 +98,7 @@ describe('DashboardScreen', () => {
 
     await user.paste(screen.getByLabelText('Search parks'), 'tr594as');
 
-    expect(await screen.findByRole('button', { name: /^Park \d+,/ })).toHaveTextContent(/Park 59/);
+    expect(await findButton(/^Park \d+,/)).toHaveTextContent(/Park 59/);
   });
 });
 
@@ -116,7 +117,7 @@ describe('ComplianceScreen', () => {
   it('opens the list behind a count', async () => {
     const { user, navigations } = await renderBreakdown();
 
-    await user.press(await screen.findByRole('button', { name: /^Overdue/ }));
+    await user.press(await findButton(/^Overdue/));
 
     expect(navigations).toMatchObject([{ name: 'TaskList', params: { parkId, filter: 'missed' } }]);
   });
