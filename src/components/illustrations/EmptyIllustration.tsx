@@ -4,7 +4,6 @@ import { AllDoneScene } from './scenes/AllDoneScene';
 import { AssetsScene } from './scenes/AssetsScene';
 import { ChecksScene } from './scenes/ChecksScene';
 import { ClosedSeasonScene } from './scenes/ClosedSeasonScene';
-import { CommentsScene } from './scenes/CommentsScene';
 import { DocumentsScene } from './scenes/DocumentsScene';
 import { ErrorScene } from './scenes/ErrorScene';
 import { IncidentsScene } from './scenes/IncidentsScene';
@@ -17,7 +16,6 @@ import { ParksScene } from './scenes/ParksScene';
 import { RecordsScene } from './scenes/RecordsScene';
 import { ReportsScene } from './scenes/ReportsScene';
 import { RiskScene } from './scenes/RiskScene';
-import { SupportScene } from './scenes/SupportScene';
 import { SyncedScene } from './scenes/SyncedScene';
 import { TeamScene } from './scenes/TeamScene';
 import { TrainingScene } from './scenes/TrainingScene';
@@ -34,10 +32,8 @@ const SCENES = {
   training: TrainingScene,
   team: TeamScene,
   notifications: NotificationsScene,
-  support: SupportScene,
   assets: AssetsScene,
   reports: ReportsScene,
-  comments: CommentsScene,
   closedSeason: ClosedSeasonScene,
   noResults: NoResultsScene,
   offline: OfflineScene,
