@@ -11,7 +11,7 @@ export function NoResults({ onClear }: { onClear?(): void }) {
       message={t('common.noResults.message')}
       action={
         onClear && {
-          label: t('common.actions.clearFilters'),
+          label: t('common.actions.showAll'),
           variant: 'secondary',
           onPress: onClear,
         }

@@ -6,7 +6,7 @@ export const closedPeriods = {
   emptyTitle: 'Open all year',
   emptyMessage: 'If the park shuts for winter, add the dates so that checks don’t go overdue.',
   explanation:
-    'Daily and weekly checks stop. Monthly and rarer ones move to the day you reopen. Checks set to keep going when closed carry on.',
+    'Daily and weekly checks stop. Monthly and rarer ones move to the day you reopen. Checks marked “Keep going when closed” run as usual.',
   current: 'Now and coming up',
   past: 'Past',
   closedNow: 'Closed now',

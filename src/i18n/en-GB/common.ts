@@ -16,7 +16,6 @@ export const common = {
     choose: 'Choose',
     clear: 'Clear {{label}}',
     clearSearch: 'Clear search',
-    clearFilters: 'Clear filters',
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
@@ -52,7 +51,7 @@ export const common = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
-  noResults: { title: 'No results', message: 'Nothing matches. Try a different search or filter.' },
+  noResults: { title: 'No results', message: 'Try a different search or filter.' },
   errors: {
     title: 'That didn’t load',
     unavailableTitle: 'Not available',

@@ -35,7 +35,7 @@ export const documents = {
   file: {
     label: 'File',
     choose: 'Choose a file',
-    limits: 'PDF, JPEG or PNG, up to 20 MB',
+    limits: 'PDF, JPEG or PNG, up to 20\u00A0MB',
     gallery: 'Gallery',
     attached: 'File attached',
     remove: 'Remove file',
@@ -69,7 +69,7 @@ export const documents = {
     renewed: 'Document renewed',
   },
   viewer: {
-    opening: 'Opening',
+    opening: 'Opening…',
     unreadableTitle: 'This file can’t be shown here',
     unreadableMessage: 'It may have a password or be damaged. Share it to try another app.',
     shareInstead: 'Share to another app',

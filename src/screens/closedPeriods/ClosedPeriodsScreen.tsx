@@ -19,6 +19,11 @@ export function ClosedPeriodsScreen({ navigation, route }: ScreenProps<'ClosedPe
   const park = usePark(parkId);
   const today = useToday();
   const query = usePagedQuery(api.endpoints.listClosedPeriods, { parkId });
+  const addAction = {
+    icon: 'plus',
+    label: t('closedPeriods.add'),
+    onPress: () => navigation.navigate('ClosedPeriodEdit', { parkId }),
+  } as const;
 
   return (
     <Screen header={<ScreenHeader title={t('closedPeriods.title')} subtitle={park?.name} />}>
@@ -44,6 +49,7 @@ export function ClosedPeriodsScreen({ navigation, route }: ScreenProps<'ClosedPe
                 illustration="closedSeason"
                 title={t('closedPeriods.emptyTitle')}
                 message={t('closedPeriods.emptyMessage')}
+                action={addAction}
               />
             }
             footer={
@@ -53,11 +59,7 @@ export function ClosedPeriodsScreen({ navigation, route }: ScreenProps<'ClosedPe
           />
         )}
       </QueryView>
-      <FloatingButton
-        icon="plus"
-        label={t('closedPeriods.add')}
-        onPress={() => navigation.navigate('ClosedPeriodEdit', { parkId })}
-      />
+      {query.data?.items.length !== 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }
