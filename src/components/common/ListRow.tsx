@@ -5,7 +5,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+const ROW_CLASSES = 'min-h-14 justify-center gap-2 px-4 py-3';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
@@ -15,6 +15,8 @@ interface ListRowProps extends PropsWithChildren {
   badge?: ReactNode;
   /** A control or value that always stays at the end of the row. It replaces the chevron. */
   trailing?: ReactNode;
+  /** Appears at the bottom, across the full width of the row. */
+  footer?: ReactNode;
   /** False for a row that runs an action instead of opening a screen. */
   hasChevron?: boolean;
   onPress?(): void;
@@ -27,6 +29,7 @@ export function ListRow({
   leading,
   badge,
   trailing,
+  footer,
   hasChevron = true,
   onPress,
   children,
@@ -34,22 +37,25 @@ export function ListRow({
   const isCompact = useIsCompact();
   const content = (
     <>
-      {leading}
-      <View className="flex-1">
-        <AppText variant="row" numberOfLines={isCompact ? 3 : 2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="foreground-muted" numberOfLines={isCompact ? 3 : 2}>
-            {subtitle}
+      <View className="flex-row items-center gap-3">
+        {leading}
+        <View className="flex-1">
+          <AppText variant="row" numberOfLines={isCompact ? 3 : 2}>
+            {title}
           </AppText>
-        ) : null}
-        {children}
-        {isCompact && badge ? <View className="mt-1 flex-row">{badge}</View> : null}
+          {subtitle ? (
+            <AppText variant="caption" color="foreground-muted" numberOfLines={isCompact ? 3 : 2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+          {isCompact && badge ? <View className="mt-1 flex-row">{badge}</View> : null}
+        </View>
+        {!isCompact && badge}
+        {trailing}
+        {onPress && hasChevron && !badge && !trailing && <Icon name="chevron-right" />}
       </View>
-      {!isCompact && badge}
-      {trailing}
-      {onPress && hasChevron && !badge && !trailing && <Icon name="chevron-right" />}
+      {footer}
     </>
   );
 

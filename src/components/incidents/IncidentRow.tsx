@@ -42,12 +42,15 @@ export function IncidentRow({ incident, now, showsPark }: IncidentRowProps) {
         formatRelativeDateTime(incident.occurredAt, now),
         showsPark && incident.parkName,
       )}
+      footer={
+        <>
+          <AppText variant="caption" numberOfLines={2}>
+            {incident.description}
+          </AppText>
+          <IncidentBadges incident={incident} riddorBadge={deadlineBadge} />
+        </>
+      }
       onPress={openIncident}
-    >
-      <AppText variant="caption" numberOfLines={1} className="mb-1.5">
-        {incident.description}
-      </AppText>
-      <IncidentBadges incident={incident} riddorBadge={deadlineBadge} />
-    </ListRow>
+    />
   );
 }

@@ -48,16 +48,21 @@ export function JobRow({ job, now, showsPark = false }: JobRowProps) {
         completedAt && formatRelativeDay(completedAt, now),
         showsPark && park?.name,
       )}
+      footer={
+        (hasStatusBadge || dueLabel !== undefined) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {hasStatusBadge && <JobStatusBadge job={job} />}
+            {dueLabel !== undefined && (
+              <Badge
+                icon="clock-outline"
+                tone={isOverdue ? 'danger' : 'neutral'}
+                label={dueLabel}
+              />
+            )}
+          </View>
+        )
+      }
       onPress={openJob}
-    >
-      {(hasStatusBadge || dueLabel !== undefined) && (
-        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-          {hasStatusBadge && <JobStatusBadge job={job} />}
-          {dueLabel !== undefined && (
-            <Badge icon="clock-outline" tone={isOverdue ? 'danger' : 'neutral'} label={dueLabel} />
-          )}
-        </View>
-      )}
-    </ListRow>
+    />
   );
 }
