@@ -16,13 +16,14 @@ CREATE FUNCTION to_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
       ELSE translate(normalize(source, NFD), 'łŁøØđĐ', 'lLoOdD') END,
     '[\u0300-\u036f''‘’"“”–-]', '', 'g');
 
+-- Splits the "%…%" `pattern` into one lower-case LIKE pattern for each word.
+CREATE FUNCTION to_search_patterns(pattern text) RETURNS text[] LANGUAGE sql IMMUTABLE
+  RETURN string_to_array(lower(to_search_text(regexp_replace(pattern, '[\s–-]+', '% %', 'g'))), ' ');
+
 -- True if `source` holds every word of the "%…%" `pattern`, in any order and letter case.
 -- Without `coalesce` the planner expects no match, and tests every row before it takes a page.
 CREATE FUNCTION matches_search(source text, pattern text) RETURNS boolean LANGUAGE sql IMMUTABLE
-  RETURN coalesce(
-    to_search_text(source) ILIKE ALL (
-      string_to_array(to_search_text(regexp_replace(pattern, '[\s–-]+', '% %', 'g')), ' ')),
-    false);
+  RETURN coalesce(lower(to_search_text(source)) LIKE ALL (to_search_patterns(pattern)), false);
 
 CREATE TABLE documents (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -139,6 +139,7 @@ describe('listing', () => {
     { status: 'investigating' },
     { riddor: true },
     { search: 'BIN STORE' },
+    { search: 'birch store' },
     { search: '100%' },
   ])('filters by %j', async query => {
     const { manager } = await createIncidentFixture();

@@ -1,70 +1,21 @@
-import { buildParkPageSql } from '../../db/parkPage.js';
-import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
-import { isManager } from '../auth/access.js';
+import { type Database, queryOptionalRow, queryRow } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
-import type { CreateIncidentBody, IncidentRow, ListIncidentsQuery } from './schemas.js';
+import type { CreateIncidentBody, IncidentRow } from './schemas.js';
 
-const INCIDENT_COLUMNS = 'incidents.*, parks.name AS park_name';
+/** Every column except the search text. */
+export const INCIDENT_COLUMNS = `incidents.id, park_id, type, occurred_at, location, description,
+  people, severity, riddor, is_over_seven_day_injury, riddor_reported_on, riddor_reference, actions,
+  photo_ids, status, closure_note, was_ever_closed, reported_by, reported_by_name,
+  incidents.client_id, incidents.created_at, incidents.deleted_at`;
 
 const SELECT_INCIDENTS = `
-  SELECT ${INCIDENT_COLUMNS} FROM incidents JOIN parks ON parks.id = incidents.park_id`;
+  SELECT ${INCIDENT_COLUMNS}, parks.name AS park_name
+  FROM incidents JOIN parks ON parks.id = incidents.park_id`;
 
 /** Only an incident that has been closed outlives its park. */
-const IS_INCIDENT_RETAINED = `
+export const IS_INCIDENT_RETAINED = `
   incidents.deleted_at IS NULL AND (parks.deleted_at IS NULL OR was_ever_closed)`;
-
-/**
- * Returns up to `limit + 1` rows, newest first. `search` matches the people involved only where
- * the actor may read them.
- */
-export function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
-  const pageSql = buildParkPageSql({
-    parks: `(
-      SELECT * FROM parks
-      WHERE ${IS_PARK_VISIBLE}
-        AND ($4::uuid IS NULL OR id = $4)
-        AND ($5::boolean IS NULL OR (deleted_at IS NOT NULL) = $5)
-    ) AS parks`,
-    parkCount: query.parkId ? 1 : context.actor.parkIds.length,
-    parkRows: `
-      SELECT * FROM incidents
-      WHERE park_id = parks.id AND ${IS_INCIDENT_RETAINED}
-        AND ($6::text IS NULL OR status = $6)
-        AND ($7::boolean IS NULL OR (status <> 'closed') = $7)
-        AND ($8::text IS NULL OR type = $8)
-        AND ($9::text IS NULL OR severity = $9)
-        AND ($10::boolean IS NULL OR riddor = $10)
-        AND ($11::text IS NULL OR matches_search(
-          concat_ws(' ', replace(type, '_', ' '), location, description, actions, reported_by_name,
-            riddor_reference, parks.name, CASE WHEN $14 OR reported_by = $15 THEN people END),
-          $11))
-        AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))`,
-    order: 'occurred_at DESC, id DESC',
-    rowCount: query.limit + 1,
-  });
-  return queryRows<IncidentRow>(
-    context.db,
-    `SELECT ${INCIDENT_COLUMNS}
-     FROM (${pageSql}) AS incidents JOIN parks ON parks.id = incidents.park_id
-     ORDER BY occurred_at DESC, incidents.id DESC`,
-    [
-      ...getParkVisibilityValues(context),
-      query.parkId,
-      query.isParkDeleted,
-      query.status,
-      query.isOpen,
-      query.type,
-      query.severity,
-      query.riddor,
-      query.search,
-      query.cursor?.sortKey,
-      query.cursor?.id,
-      isManager(context.actor),
-      context.actor.userId,
-    ],
-  );
-}
 
 export function findVisibleIncident(context: ActorContext, incidentId: string, shouldLock = false) {
   return queryOptionalRow<IncidentRow>(
@@ -105,7 +56,7 @@ export function insertIncident(
        riddor, actions, photo_ids, reported_by, reported_by_name, client_id, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      ON CONFLICT (reported_by, client_id) DO NOTHING
-     RETURNING *, (SELECT name FROM parks WHERE id = park_id) AS park_name`,
+     RETURNING ${INCIDENT_COLUMNS}, (SELECT name FROM parks WHERE id = park_id) AS park_name`,
     [
       body.parkId,
       body.type,

@@ -8,11 +8,11 @@ import { attachFiles } from '../files/attachments.js';
 import { requireIncident, toIncident } from './access.js';
 import { alertManagers } from './alerts.js';
 import { auditIncident, listIncidentEvents } from './history.js';
+import { listVisibleIncidents } from './list.js';
 import {
   getIncidentByClientId,
   insertIncident,
   isParkVisible,
-  listVisibleIncidents,
   markIncidentDeleted,
 } from './queries.js';
 import type {

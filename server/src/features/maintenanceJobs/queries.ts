@@ -1,16 +1,45 @@
 import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
+import { buildSearchIndexFilter } from '../../db/search.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CreateJobBody, Job, JobDetail, ListJobsQuery } from './schemas.js';
 
-const JOB_COLUMNS = `jobs.*,
+/** Omits the search text. */
+const JOB_COLUMNS = `jobs.id, jobs.park_id, jobs.module_key, jobs.title, jobs.description,
+  jobs.priority, jobs.status, jobs.sort_rank, jobs.assignee_id, jobs.due_at, jobs.asset_id,
+  jobs.source_record_id, jobs.source_record_client_id, jobs.source_incident_id, jobs.photo_ids,
+  jobs.created_by, jobs.created_by_name, jobs.completed_by_name, jobs.completed_at, jobs.client_id,
+  jobs.created_at, jobs.deleted_at,
   (SELECT display_name FROM members WHERE id = jobs.assignee_id) AS assignee_name,
   (SELECT name FROM assets WHERE id = jobs.asset_id) AS asset_name`;
 
 const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
 
 /** Returns up to `limit + 1` rows: unfinished jobs by priority, then done ones, newest first. */
-export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
+export async function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
+  const values = [
+    parkIds,
+    query.status,
+    query.isOpen,
+    query.priority,
+    query.moduleKey,
+    query.assigneeId,
+    query.assetId,
+    query.sourceRecordId,
+    query.sourceIncidentId,
+    query.search,
+    query.cursor?.sortKey.sortRank,
+    query.cursor?.sortKey.createdAt,
+    query.cursor?.id,
+  ];
+  const indexFilter = await buildSearchIndexFilter(db, {
+    search: query.search,
+    indexedText: 'search_text',
+    relatedTable: 'assets',
+    relatedCondition: 'park_id = ANY ($1)',
+    relatedValue: parkIds,
+    parameterCount: values.length,
+  });
   const pageSql = buildParkPageSql({
     parks: 'unnest($1::uuid[]) AS parks (id)',
     parkCount: parkIds.length,
@@ -25,8 +54,11 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
         AND ($7::uuid IS NULL OR asset_id = $7)
         AND ($8::uuid IS NULL OR source_record_id = $8)
         AND ($9::uuid IS NULL OR source_incident_id = $9)
-        AND ($10::text IS NULL OR matches_search(
-          concat_ws(' ', title, description, (SELECT name FROM assets WHERE id = asset_id)), $10))
+        ${indexFilter.sql}
+        AND ($10::text IS NULL OR coalesce(
+          concat_ws(' ', search_text,
+            (SELECT lower(to_search_text(name)) FROM assets WHERE id = asset_id)
+          ) LIKE ALL (to_search_patterns($10)), false))
         AND ($11::integer IS NULL
           OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))`,
     order: LIST_ORDER,
@@ -35,21 +67,7 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
   return queryRows<Job & { sortRank: number }>(
     db,
     `SELECT ${JOB_COLUMNS} FROM (${pageSql}) AS jobs ORDER BY ${LIST_ORDER}`,
-    [
-      parkIds,
-      query.status,
-      query.isOpen,
-      query.priority,
-      query.moduleKey,
-      query.assigneeId,
-      query.assetId,
-      query.sourceRecordId,
-      query.sourceIncidentId,
-      query.search,
-      query.cursor?.sortKey.sortRank,
-      query.cursor?.sortKey.createdAt,
-      query.cursor?.id,
-    ],
+    [...values, ...indexFilter.values],
   );
 }
 
