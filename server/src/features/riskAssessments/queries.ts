@@ -9,16 +9,14 @@ import type {
 
 const DUE_SOON_DAY_COUNT = 30;
 
-const ASSESSMENT_COLUMNS = `id, park_id, latest_version, approved_version, selected.version,
-  selected.title, selected.hazards, selected.status, selected.review_on, selected.approved_by,
-  selected.approved_by_name, selected.approved_at, selected.updated_by_name, selected.updated_at,
-  approved.review_on AS approved_review_on`;
+const ASSESSMENT_COLUMNS = `id, park_id, latest_version, approved_version, approved_review_on,
+  version, title, hazards, status, review_on, approved_by, approved_by_name, approved_at,
+  updated_by_name, updated_at`;
 
-const FROM_VERSIONS = `
+const SELECT_ASSESSMENTS = `
+  SELECT id, park_id, latest_version, approved_version, review_on AS approved_review_on
   FROM risk_assessments
-  JOIN risk_assessment_versions selected ON selected.assessment_id = id
-  LEFT JOIN risk_assessment_versions approved
-    ON approved.assessment_id = id AND approved.version = approved_version
+  LEFT JOIN risk_assessment_versions ON assessment_id = id AND version = approved_version
   WHERE deleted_at IS NULL`;
 
 /** Expects `includesDrafts` as $1. */
@@ -43,19 +41,28 @@ export function listRiskAssessments(
   const { status, reviewStatus, search, cursor, limit } = query;
   return queryRows<RiskAssessment>(
     db,
-    `SELECT ${ASSESSMENT_COLUMNS} ${FROM_VERSIONS}
-       AND park_id = ANY ($2) AND selected.version = ${DEFAULT_VERSION}
-       AND ($5::text IS NULL OR selected.status = $5)
+    // The subquery is sorted so that only the rows of the page are joined to their version.
+    `SELECT ${ASSESSMENT_COLUMNS}
+     FROM (
+       SELECT *, coalesce(approved_review_on, $3) AS sort_date
+       FROM (${SELECT_ASSESSMENTS} AND park_id = ANY ($2)) AS assessments
+       ORDER BY sort_date, id
+     ) AS sorted_assessments,
+     LATERAL (
+       SELECT * FROM risk_assessment_versions
+       WHERE assessment_id = id AND version = ${DEFAULT_VERSION} LIMIT 1
+     ) AS selected
+     WHERE ($5::text IS NULL OR status = $5)
        AND CASE $6::text
-         WHEN 'overdue' THEN approved.review_on < $3
-         WHEN 'due_soon' THEN approved.review_on BETWEEN $3 AND $4
+         WHEN 'overdue' THEN approved_review_on < $3
+         WHEN 'due_soon' THEN approved_review_on BETWEEN $3 AND $4
          ELSE true END
        AND ($7::text IS NULL OR matches_search(
-         selected.title || ' ' || array_to_string(
-           ARRAY(SELECT item ->> 'hazard' FROM jsonb_array_elements(selected.hazards) item), ' '),
+         title || ' ' || array_to_string(
+           ARRAY(SELECT item ->> 'hazard' FROM jsonb_array_elements(hazards) item), ' '),
          $7))
-       AND ($8::date IS NULL OR (coalesce(approved.review_on, $3), id) > ($8, $9::uuid))
-     ORDER BY coalesce(approved.review_on, $3), id
+       AND ($8::date IS NULL OR (sort_date, id) > ($8, $9::uuid))
+     ORDER BY sort_date, id
      LIMIT $10`,
     [...toScopeValues(scope), status, reviewStatus, search, cursor?.sortKey, cursor?.id, limit + 1],
   );
@@ -64,10 +71,10 @@ export function listRiskAssessments(
 export function countRiskAssessments(db: Database, scope: ListScope) {
   return queryRow<RiskAssessmentCounts>(
     db,
-    `SELECT count(*) FILTER (WHERE approved.review_on < $3) AS overdue_count,
-       count(*) FILTER (WHERE approved.review_on BETWEEN $3 AND $4) AS due_soon_count,
-       count(*) FILTER (WHERE selected.status = 'draft') AS draft_count
-     ${FROM_VERSIONS} AND park_id = ANY ($2) AND selected.version = ${DEFAULT_VERSION}`,
+    `SELECT count(*) FILTER (WHERE approved_review_on < $3) AS overdue_count,
+       count(*) FILTER (WHERE approved_review_on BETWEEN $3 AND $4) AS due_soon_count,
+       count(*) FILTER (WHERE $1 AND latest_version IS DISTINCT FROM approved_version) AS draft_count
+     FROM (${SELECT_ASSESSMENTS} AND park_id = ANY ($2)) AS assessments`,
     toScopeValues(scope),
   );
 }
@@ -80,9 +87,10 @@ export function findRiskAssessment(
 ) {
   return queryOptionalRow<RiskAssessment>(
     db,
-    `SELECT ${ASSESSMENT_COLUMNS} ${FROM_VERSIONS}
-       AND id = $2 AND selected.version = coalesce($3, ${DEFAULT_VERSION})
-       AND ($1 OR selected.status = 'approved')`,
+    `SELECT ${ASSESSMENT_COLUMNS}
+     FROM (${SELECT_ASSESSMENTS} AND id = $2) AS assessments
+     JOIN risk_assessment_versions ON assessment_id = id
+     WHERE version = coalesce($3, ${DEFAULT_VERSION}) AND ($1 OR status = 'approved')`,
     [includesDrafts, id, version],
   );
 }
