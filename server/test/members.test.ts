@@ -51,6 +51,41 @@ describe('GET /members', () => {
     ]);
   });
 
+  it('pages by name after the pending invitations', async () => {
+    await postInvitation(admin, { email: 'zoe@example.com', displayName: 'Zoe Hart' }).expect(201);
+
+    const { body } = await admin.client.get('/members?limit=2').expect(200);
+
+    expect(body.items.map(member => member.displayName)).toEqual(['Kofi Mensah', 'Zoe Hart']);
+    expect(await listNames(admin, { limit: 2, cursor: body.nextCursor })).toEqual([
+      'Lena Górska',
+      'Ruth Okafor',
+    ]);
+  });
+
+  it('counts the active members beyond the first page', async () => {
+    const { body } = await admin.client.get('/members?limit=1').expect(200);
+
+    expect(body.activeCount).toBe(3);
+  });
+
+  it('filters by role', async () => {
+    expect(await listNames(admin, { role: 'admin' })).toEqual(['Ruth Okafor']);
+  });
+
+  it('searches the name without accents, the address and the role', async () => {
+    const [{ email }] = await listMembers(staff);
+
+    expect(await listNames(admin, { search: `GORSKA staff ${email}` })).toEqual(['Lena Górska']);
+  });
+
+  it('searches the names of only the parks that the actor can access', async () => {
+    const query = { search: otherPark.name, status: 'active' };
+
+    expect(await listNames(admin, query)).toEqual(['Ruth Okafor', 'Sam Taylor']);
+    expect(await listNames(staff, query)).toEqual([]);
+  });
+
   it('lists removed members for admins only', async () => {
     expect(await listNames(admin, { status: 'removed' })).toEqual(['Dylan Morgan']);
     await staff.client.get('/members?status=removed').expect(403);

@@ -112,6 +112,10 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/members`,
           params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            role: queryArg.role,
+            search: queryArg.search,
             parkId: queryArg.parkId,
             status: queryArg.status,
           },
@@ -930,8 +934,15 @@ export type DeleteParkApiArg = {
 export type ListMembersApiResponse = /** status 200 Success */ {
   items: Member[];
   nextCursor: string | null;
+  /** Matching active members on this page and later ones */
+  activeCount: number;
 };
 export type ListMembersApiArg = {
+  cursor?: string;
+  /** Defaults to 50, or with parkId to the whole team of that park */
+  limit?: number;
+  role?: Role;
+  search?: string;
   /** Keeps the members who can access this park */
   parkId?: string;
   /** Defaults to active, plus invited for an admin who gives no parkId */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './schemas.js';
 
-const DEFAULT_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 500;
 
 /** The sort key and id of the last row of the previous page. */

@@ -24,10 +24,11 @@ export function AccountSection() {
   const [deleteAccount] = useDeleteAccountMutation();
   const leaveSheet = useSheet();
   const deleteSheet = useSheet();
-  const teamQuery = useApiQuery(api.endpoints.listMembers, membership?.isAdmin ? {} : skipToken);
-  const hasColleagues = teamQuery.data?.items.some(
-    ({ id, status }) => status === 'active' && id !== membership?.member.id,
+  const teamQuery = useApiQuery(
+    api.endpoints.listMembers,
+    membership?.isAdmin ? { status: 'active', limit: 2 } : skipToken,
   );
+  const hasColleagues = teamQuery.data?.items.some(({ id }) => id !== membership?.member.id);
 
   async function eraseAccount() {
     await deleteAccount().unwrap();

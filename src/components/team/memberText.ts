@@ -1,6 +1,5 @@
 import type { Member, Park } from '../../api/generatedApi';
 import { t } from '../../i18n';
-import { joinDetails, matchesSearch } from '../../utils/text';
 
 const MAX_NAMED_PARK_COUNT = 3;
 
@@ -21,15 +20,4 @@ export function formatParkNames(parks: Park[]): string {
     return t('team.parkCount', { count: parks.length });
   }
   return parks.map(park => park.name).join(', ') || t('team.noParks');
-}
-
-/** Searches the name, address, role and accessible parks of `member`. */
-export function matchesMemberSearch(member: Member, parks: Park[], searchText: string): boolean {
-  const text = joinDetails(
-    member.displayName,
-    member.email,
-    t(`common.roles.${member.role}`),
-    ...getAccessibleParks(member, parks).map(park => park.name),
-  );
-  return matchesSearch(text, searchText);
 }

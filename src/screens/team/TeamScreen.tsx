@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, type Member } from '../../api/generatedApi';
+import { api, type ListMembersApiResponse } from '../../api/generatedApi';
 import { Chip } from '../../components/common/Chip';
 import { ChipBar } from '../../components/common/ChipBar';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -13,10 +13,10 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
 import { MemberRow } from '../../components/team/MemberRow';
-import { matchesMemberSearch } from '../../components/team/memberText';
 import { ROLES } from '../../components/team/roles';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 const FILTERS = ['all', ...ROLES, 'removed'] as const;
@@ -24,29 +24,26 @@ const STATUSES = ['invited', 'active', 'removed'] as const;
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const { t } = useTranslation();
-  const { organisation, parks, isAdmin } = useMembership();
+  const { organisation, isAdmin } = useMembership();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const query = useApiQuery(
-    api.endpoints.listMembers,
-    filter === 'removed' ? { status: filter } : {},
-  );
+  const search = useDebouncedValue(searchText.trim()) || undefined;
   const selectedRole = ROLES.find(role => role === filter);
+  const query = usePagedQuery(api.endpoints.listMembers, {
+    status: filter === 'removed' ? filter : undefined,
+    role: selectedRole,
+    search,
+  });
 
   function clearFilters() {
     setSearchText('');
     setFilter('all');
   }
 
-  function buildSections(members: Member[]) {
-    const matchingMembers = members.filter(
-      member =>
-        (!selectedRole || member.role === selectedRole) &&
-        matchesMemberSearch(member, parks, searchText),
-    );
+  function buildSections(page: ListMembersApiResponse) {
     return STATUSES.map(status => {
-      const items = matchingMembers.filter(member => member.status === status);
-      const title = t(`team.sections.${status}`, { count: items.length });
+      const items = page.items.filter(member => member.status === status);
+      const title = t(`team.sections.${status}`, { count: page.activeCount });
       return { key: status, heading: { title }, items };
     });
   }
@@ -77,20 +74,20 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
         </ChipBar>
       </ListControls>
       <QueryView query={query}>
-        {({ items }) => (
+        {page => (
           <GroupedList
             query={query}
-            sections={buildSections(items)}
+            sections={buildSections(page)}
             renderItem={member => <MemberRow member={member} />}
             footer={
               isAdmin &&
-              items.length === 1 &&
+              page.items.length === 1 &&
               filter === 'all' &&
-              !searchText &&
+              !search &&
               renderEmptyState('alone')
             }
             empty={
-              items.length > 0 ? (
+              selectedRole || search ? (
                 <NoResults onClear={clearFilters} />
               ) : (
                 renderEmptyState(filter === 'removed' ? 'noneRemoved' : 'empty')

@@ -23,7 +23,10 @@ const colleague = buildMember({
 });
 
 const handlers = {
-  'GET /members': buildPage([buildMember(), colleague]),
+  'GET /members': ({ query }) => {
+    const members = query.search === 'gorska' ? [buildMember()] : [buildMember(), colleague];
+    return { ...buildPage(members), activeCount: members.length };
+  },
   'GET /members/member-2': colleague,
   'POST /members': colleague,
   'PATCH /members/member-2': colleague,
@@ -39,12 +42,13 @@ const renderAsAdmin = (component, params?) =>
   renderScreen(component, { role: 'admin', handlers, params });
 
 describe('team', () => {
-  it('searches names without accents', async () => {
+  it('sends the search text to the server', async () => {
     const { user } = await renderAsAdmin(TeamScreen);
     await screen.findByText('Tom Hart');
 
     await user.paste(screen.getByLabelText(/^Search/), 'gorska');
 
+    await screen.findByText('1 person');
     expect(screen.getByText('Lena Górska (you)')).toBeOnTheScreen();
     expect(screen.queryByText('Tom Hart')).toBeNull();
   });

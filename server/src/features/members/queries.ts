@@ -61,24 +61,6 @@ export function findMemberByUser(db: Database, orgId: string, userId: string) {
   ]);
 }
 
-interface MemberFilter {
-  orgId: string;
-  statuses: Member['status'][];
-  /** Keeps the members who can access any of these parks. Null keeps everyone. */
-  parkIds: string[] | null;
-}
-
-export function listMembers(db: Database, { orgId, statuses, parkIds }: MemberFilter) {
-  return queryRows<Member>(
-    db,
-    `${SELECT_MEMBERS}
-     WHERE org_id = $1 AND status = ANY ($2)
-       AND ($3::uuid[] IS NULL OR role = 'admin' OR park_ids && $3)
-     ORDER BY lower(display_name), members.id`,
-    [orgId, statuses, parkIds],
-  );
-}
-
 export async function updateMember(db: Database, member: Member) {
   const { id, displayName, role, parkIds, status, isWelcomePending, invitedAt } = member;
   await db.query(

@@ -1,5 +1,4 @@
 import { runInTransaction } from '../../db/transaction.js';
-import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { requireAdmin } from '../auth/access.js';
@@ -9,28 +8,28 @@ import {
   requireInvitedEmail,
   resendInvitation,
 } from './invitations.js';
+import { listVisibleMembers } from './list.js';
 import { removeMember } from './removal.js';
 import {
   inviteMemberBodySchema,
   listMembersQuerySchema,
+  memberPageSchema,
   memberSchema,
   updateMemberBodySchema,
 } from './schemas.js';
-import { editMember, getVisibleMember, listVisibleMembers } from './service.js';
+import { editMember, getVisibleMember } from './service.js';
 
 export const memberRoutes = [
   defineRoute({
     method: 'get',
     path: '/members',
     operationId: 'listMembers',
-    summary: 'List the team by name, in one page',
+    summary: 'List the team by name, pending invitations first',
     tags: ['Members'],
     access: 'member',
     query: listMembersQuerySchema,
-    response: createPageSchema(memberSchema),
-    async handler(context) {
-      return { items: await listVisibleMembers(context, context.query), nextCursor: null };
-    },
+    response: memberPageSchema,
+    handler: context => listVisibleMembers(context, context.query),
   }),
 
   defineRoute({

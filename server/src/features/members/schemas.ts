@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, createTextSchema, idSchema } from '../../http/schemas.js';
+import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  searchPatternSchema,
+} from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
 import { emailSchema } from '../auth/schemas.js';
 
@@ -28,7 +34,21 @@ export const memberSchema = z
   })
   .meta({ id: 'Member' });
 
-export const listMembersQuerySchema = z.object({
+export const memberPageSchema = createPageSchema(memberSchema).extend({
+  activeCount: z.number().int().describe('Matching active members on this page and later ones'),
+});
+
+const pageQuerySchema = createPageQuerySchema(
+  z.object({ status: memberStatusSchema, displayName: createTextSchema('name') }),
+);
+
+export const listMembersQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit
+    .unwrap()
+    .optional()
+    .describe('Defaults to 50, or with parkId to the whole team of that park'),
+  role: roleSchema.optional(),
+  search: searchPatternSchema,
   parkId: idSchema.optional().describe('Keeps the members who can access this park'),
   status: memberStatusSchema
     .optional()

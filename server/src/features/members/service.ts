@@ -1,12 +1,12 @@
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
-import { requireAdmin, resolveParkIds } from '../auth/access.js';
+import { requireAdmin } from '../auth/access.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
 import { lockOrganisation } from '../organisations/queries.js';
 import { unassignOpenWork } from './assignees.js';
-import { countOtherMembers, findMember, listMembers, lockMember, updateMember } from './queries.js';
-import type { ListMembersQuery, Member, UpdateMemberBody } from './schemas.js';
+import { countOtherMembers, findMember, lockMember, updateMember } from './queries.js';
+import type { Member, UpdateMemberBody } from './schemas.js';
 
 export function recordMemberEvent(
   context: ActorContext,
@@ -38,7 +38,7 @@ function isVisibleTo(actor: Actor, member: Member): boolean {
   return member.status === 'active' && (member.role === 'admin' || sharesPark);
 }
 
-function omitInaccessibleParks(actor: Actor, member: Member): Member {
+export function omitInaccessibleParks(actor: Actor, member: Member): Member {
   return { ...member, parkIds: member.parkIds.filter(parkId => actor.parkIds.includes(parkId)) };
 }
 
@@ -48,18 +48,6 @@ export async function getVisibleMember({ db, actor }: ActorContext, memberId: st
     throw createNotFoundError('team member');
   }
   return omitInaccessibleParks(actor, member);
-}
-
-export async function listVisibleMembers({ db, actor }: ActorContext, query: ListMembersQuery) {
-  const isWholeTeam = actor.role === 'admin' && query.parkId === undefined;
-  const parkIds = isWholeTeam ? null : resolveParkIds(actor, query.parkId);
-  if (query.status && query.status !== 'active') {
-    requireAdmin(actor);
-  }
-  const defaultStatuses: Member['status'][] = isWholeTeam ? ['active', 'invited'] : ['active'];
-  const statuses = query.status ? [query.status] : defaultStatuses;
-  const members = await listMembers(db, { orgId: actor.orgId, statuses, parkIds });
-  return members.map(member => omitInaccessibleParks(actor, member));
 }
 
 /**
