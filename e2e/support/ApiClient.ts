@@ -24,6 +24,10 @@ export class ApiClient {
     return this.fetchJson(path, { method: 'POST', data });
   }
 
+  patch(path: string, data: object) {
+    return this.fetchJson(path, { method: 'PATCH', data });
+  }
+
   delete(path: string, data?: object) {
     return this.fetchJson(path, { method: 'DELETE', data });
   }

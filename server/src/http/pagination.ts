@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from './schemas.js';
 
-export const DEFAULT_PAGE_SIZE = 50;
+/** About three phone screens of rows. A page's cost grows with its row count. */
+export const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 500;
 
 /** The sort key and id of the last row of the previous page. */

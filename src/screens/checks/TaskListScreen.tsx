@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BulkSkipFooter } from '../../components/checks/tasks/BulkSkipFooter';
 import { SelectableTaskRow } from '../../components/checks/tasks/SelectableTaskRow';
@@ -15,6 +15,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { toggleItem } from '../../utils/collections';
 import { buildDaySections } from '../../utils/daySections';
 import { joinDetails } from '../../utils/text';
+
+const MAX_PRELOADED_TASK_COUNT = 500;
 
 export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   const { parkId, moduleKey, filter } = route.params;
@@ -37,6 +39,13 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
     park?.name ?? t('common.allParks'),
     filter !== 'overdue' && filter !== 'dueToday' && t('tasks.list.window'),
   );
+
+  // "Select all" covers the loaded rows, so selection mode loads the following pages.
+  useEffect(() => {
+    if (selectedIds && !query.error && (tasks?.length ?? 0) < MAX_PRELOADED_TASK_COUNT) {
+      query.fetchNextPage();
+    }
+  });
 
   function toggleTask(taskId: string) {
     setSelectedIds((ids = []) => toggleItem(ids, taskId));
