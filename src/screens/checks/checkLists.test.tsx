@@ -127,6 +127,20 @@ describe('managing tasks', () => {
     },
   };
 
+  it('loads the following pages when selection starts', async () => {
+    const listTasks = ({ query }) =>
+      query.cursor ? buildPage([tasks[1]]) : buildPage([tasks[0]], { nextCursor: 'page-2' });
+    const { user } = await renderScreen(TaskListScreen, {
+      ...listOptions,
+      role: 'manager',
+      handlers: { 'GET /tasks': listTasks },
+    });
+
+    await user.press(await findButton('Choose checks to skip'));
+
+    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
+  });
+
   it('lets a manager skip every overdue task at once', async () => {
     const { user, api } = await renderScreen(TaskListScreen, { ...listOptions, role: 'manager' });
     for (const name of ['Choose checks to skip', 'Select all', 'Skip 2 checks']) {
