@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import type { Page } from '../api/pagedApi';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
+import { useRemainingPages } from './useRemainingPages';
 
 const MAX_PAGE_SIZE = 500;
 
@@ -11,12 +11,6 @@ export function useAllPages<
   Args extends { cursor?: string; limit?: number },
 >(endpoint: QueryEndpoint<Data, Args>, args: NoInfer<Args>): QueryResult<Data> {
   const query = usePagedQuery(endpoint, { ...args, limit: MAX_PAGE_SIZE });
-
-  useEffect(() => {
-    if (!query.error) {
-      query.fetchNextPage();
-    }
-  }, [query]);
-
+  useRemainingPages(query);
   return query;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BulkSkipFooter } from '../../components/checks/tasks/BulkSkipFooter';
 import { SelectableTaskRow } from '../../components/checks/tasks/SelectableTaskRow';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
+import { useRemainingPages } from '../../hooks/useRemainingPages';
 import type { ScreenProps } from '../../navigation/types';
 import { toggleItem } from '../../utils/collections';
 import { buildDaySections } from '../../utils/daySections';
@@ -41,11 +42,10 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   );
 
   // "Select all" covers the loaded rows, so selection mode loads the following pages.
-  useEffect(() => {
-    if (selectedIds && !query.error && (tasks?.length ?? 0) < MAX_PRELOADED_TASK_COUNT) {
-      query.fetchNextPage();
-    }
-  });
+  useRemainingPages(
+    query,
+    selectedIds !== undefined && (tasks?.length ?? 0) < MAX_PRELOADED_TASK_COUNT,
+  );
 
   function toggleTask(taskId: string) {
     setSelectedIds((ids = []) => toggleItem(ids, taskId));
