@@ -939,7 +939,7 @@ export type ListMembersApiResponse = /** status 200 Success */ {
 };
 export type ListMembersApiArg = {
   cursor?: string;
-  /** Defaults to 50, or with parkId to the whole team of that park */
+  /** Defaults to 25, or with parkId to the whole team of that park */
   limit?: number;
   role?: Role;
   search?: string;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  DEFAULT_PAGE_SIZE,
+} from '../../http/pagination.js';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -46,7 +50,7 @@ export const listMembersQuerySchema = pageQuerySchema.extend({
   limit: pageQuerySchema.shape.limit
     .unwrap()
     .optional()
-    .describe('Defaults to 50, or with parkId to the whole team of that park'),
+    .describe(`Defaults to ${DEFAULT_PAGE_SIZE}, or with parkId to the whole team of that park`),
   role: roleSchema.optional(),
   search: searchPatternSchema,
   parkId: idSchema.optional().describe('Keeps the members who can access this park'),
