@@ -147,6 +147,21 @@ describe('the module summaries', () => {
   });
 
   it.each([
+    ['closed', false],
+    ['recurring', true],
+  ])(
+    'report %s in a closed period if runsDuringClosedPeriod is %s',
+    async (expectedSchedule, runsDuringClosedPeriod) => {
+      await createTemplateFixture(manager.client, { parkId: park.id, runsDuringClosedPeriod });
+      const period = { parkId: park.id, startsOn: '2027-07-16', endsOn: '2027-07-20' };
+
+      await manager.client.post('/closed-periods').send(period).expect(201);
+
+      expect(await getPoolSchedule()).toBe(expectedSchedule);
+    },
+  );
+
+  it.each([
     ['no_assets', 1],
     ['recurring', 2],
   ])('report %s when one of %i assets is inactive', async (expectedSchedule, assetCount) => {
@@ -157,6 +172,21 @@ describe('the module summaries', () => {
 
     expect(await getPoolSchedule()).toBe(expectedSchedule);
   });
+
+  it.each([
+    ['closed', false],
+    ['recurring', true],
+  ])(
+    'report %s in a closed period if runsDuringClosedPeriod is %s',
+    async (expectedSchedule, runsDuringClosedPeriod) => {
+      await createTemplateFixture(manager.client, { parkId: park.id, runsDuringClosedPeriod });
+      const period = { parkId: park.id, startsOn: '2027-07-16', endsOn: '2027-07-20' };
+
+      await manager.client.post('/closed-periods').send(period).expect(201);
+
+      expect(await getPoolSchedule()).toBe(expectedSchedule);
+    },
+  );
 });
 
 it('lists the scored modules of the breakdown worst first', async () => {

@@ -5,24 +5,24 @@ import { queryRow, queryRows } from '../src/db/query.js';
 import { runInTransaction } from '../src/db/transaction.js';
 import { pool } from './support/testServer.js';
 
-const PARK_COUNT = 20;
+const PARK_IDS = fc.sample(fc.noBias(fc.uuid()), { seed: 2027, numRuns: 20 });
 
 it('pages across parks in order, however unevenly the rows are spread', async () => {
-  const parkIdArbitrary = fc.oneof(fc.constant(1), fc.integer({ min: 1, max: PARK_COUNT }));
+  const parkIdArbitrary = fc.oneof(fc.constant(PARK_IDS[0]), fc.constantFrom(...PARK_IDS));
   const property = fc.asyncProperty(
     fc.array(parkIdArbitrary, { maxLength: 200, size: 'max' }),
     fc.integer({ min: 1, max: 60 }),
     async (rowParkIds, rowCount) => {
       const sql = buildParkPageSql({
-        parks: `generate_series(1, ${PARK_COUNT}) AS parks (id)`,
-        parkCount: PARK_COUNT,
-        parkRows: `SELECT * FROM unnest($1::int[]) WITH ORDINALITY AS items (park_id, id)
-          WHERE park_id = parks.id`,
+        table: 'unnest($1::uuid[]) WITH ORDINALITY AS items (park_id, id)',
+        parkIds: '$2',
+        parkCount: PARK_IDS.length,
+        condition: 'true',
         order: 'id',
         rowCount,
       });
 
-      const rows = await queryRows(pool, sql, [rowParkIds]);
+      const rows = await queryRows(pool, sql, [rowParkIds, PARK_IDS]);
 
       const allRows = rowParkIds.map((parkId, index) => ({ parkId, id: index + 1 }));
       expect(rows).toEqual(allRows.slice(0, rowCount));

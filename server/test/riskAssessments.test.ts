@@ -170,6 +170,14 @@ describe('versions', () => {
   });
 });
 
+it('summarises the hazards of each listed assessment', async () => {
+  await createAssessment({ hazards: [buildHazard(), buildHazard({ severity: 3, residual: 8 })] });
+
+  const { body } = await manager.client.get('/risk-assessments').expect(200);
+
+  expect(body.items).toMatchObject([{ hazardCount: 2, highestScore: 16, highestResidual: 8 }]);
+});
+
 describe('GET /risk-assessments', () => {
   beforeEach(async () => {
     await createAssessment({ title: 'In 31 days', reviewOn: '2027-08-16' });

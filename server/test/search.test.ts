@@ -49,3 +49,27 @@ describe.each([
     expect(await listItems(manager, path, { search })).toEqual([]);
   });
 });
+
+describe('search by a related name', () => {
+  it.each(['/maintenance-jobs', '/documents'])('follows a renamed asset in %s', async path => {
+    const { manager, park } = await createOrganisationFixture();
+    const asset = await createAssetFixture(manager.client, { parkId: park.id, name: 'Lodge 4' });
+    await postJob(manager, { assetId: asset.id });
+    await createDocumentFixture(manager, park.id, { assetId: asset.id });
+
+    await manager.client.patch(`/assets/${asset.id}`).send({ name: 'Tŷ Gwyn' }).expect(200);
+
+    expect(await listItems(manager, path, { search: 'ty gwyn' })).toHaveLength(1);
+    expect(await listItems(manager, path, { search: 'lodge 4' })).toEqual([]);
+  });
+
+  it('follows a renamed park in /incidents', async () => {
+    const { admin, manager, park } = await createOrganisationFixture();
+    await postIncident(manager);
+
+    await admin.client.patch(`/parks/${park.id}`).send({ name: 'Alder Wood' }).expect(200);
+
+    expect(await listItems(manager, '/incidents', { search: 'alder' })).toHaveLength(1);
+    expect(await listItems(manager, '/incidents', { search: 'birch' })).toEqual([]);
+  });
+});

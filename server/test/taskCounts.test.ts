@@ -4,9 +4,10 @@ import { expect, it } from 'vitest';
 import { queryRows } from '../src/db/query.js';
 import { runInTransaction } from '../src/db/transaction.js';
 import { claimTaskGroups } from '../src/features/notifications/taskAlertQueries.js';
+import { mergeRollupsJob } from '../src/worker/rollups.js';
 import { insertTaskRows } from './support/complianceFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
-import { clock, pool } from './support/testServer.js';
+import { clock, dependencies, pool } from './support/testServer.js';
 
 const HALF_HOUR_MS = 1_800_000;
 const DAY_MS = 86_400_000;
@@ -86,7 +87,7 @@ const nowArbitrary = fc
   .map(([date, offset]) => Date.parse(date) + offset * HALF_HOUR_MS);
 
 const statementArbitrary = fc.record({
-  kind: fc.constantFrom('insert', 'update', 'reschedule', 'alert', 'delete'),
+  kind: fc.constantFrom('insert', 'update', 'reschedule', 'alert', 'merge', 'delete'),
   target: taskArbitrary,
   values: taskArbitrary,
 });
@@ -125,6 +126,8 @@ function runStatement(kind, target, values) {
       );
     case 'alert':
       return claimTaskGroups(pool, 'overdue', min([values.dueAt, clock.now]), 10_000);
+    case 'merge':
+      return mergeRollupsJob.run(dependencies);
     default:
       return runOnTarget('DELETE FROM tasks');
   }

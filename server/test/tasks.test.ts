@@ -19,8 +19,8 @@ function postSkip(member, taskId, overrides = {}) {
   return member.client.post(`/tasks/${taskId}/skip`).send({ reason: 'Pool closed', ...overrides });
 }
 
-function postBulkSkip(member, tasks) {
-  const body = { taskIds: tasks.map(task => task.id), reason: 'Pool closed' };
+function postBulkSkip(member, tasks, clientId?) {
+  const body = { taskIds: tasks.map(task => task.id), reason: 'Pool closed', clientId };
   return member.client.post('/tasks/skip').send(body);
 }
 
@@ -119,6 +119,18 @@ describe('skipping', () => {
 
     expect(body.skippedCount).toBe(2);
     expect(await listTaskIds(manager, { status: 'skipped' })).toEqual([tasks[1].id, tasks[2].id]);
+  });
+
+  it('acknowledges a repeated bulk skip without skipping a reopened task', async () => {
+    const { manager, task } = await createCheckFixture();
+    const clientId = randomUUID();
+    await postBulkSkip(manager, [task], clientId).expect(200);
+    const { body: record } = await postRecord(manager, { taskId: task.id }).expect(201);
+    await manager.client.delete(`/check-records/${record.id}`).expect(204);
+
+    const { body } = await postBulkSkip(manager, [task], clientId).expect(200);
+
+    expect(body).toEqual({ skippedCount: 0, clientId });
   });
 
   it('refuses a bulk skip by staff', async () => {

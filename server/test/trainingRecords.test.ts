@@ -131,14 +131,28 @@ describe('listing training', () => {
     expect(await listRecords(manager, { search: 'gorska first aid' })).toEqual([record]);
   });
 
-  it('lists people who have no training', async () => {
+  it('lists people with expired training first, then by name', async () => {
     await createTrainingFixture(manager, staff, { expiresOn: '2027-03-01' });
 
     expect(await listEveryPage(manager, '/trainees', { limit: 1 })).toMatchObject([
-      { displayName: 'Dylan Morgan' },
       { displayName: 'Lena Górska', counts: { expired: 1, expiring: 0, valid: 0 } },
+      { displayName: 'Dylan Morgan' },
       { displayName: 'Ruth Okafor' },
       { displayName: 'Sam Taylor', counts: { expired: 0, expiring: 0, valid: 0 } },
+    ]);
+  });
+
+  it('counts the people on every page, and those who have no training', async () => {
+    await createTrainingFixture(manager, staff);
+
+    const { body } = await manager.client.get('/trainees').query({ limit: 1 }).expect(200);
+
+    expect(body).toMatchObject({ totalCount: 4, untrainedCount: 3 });
+  });
+
+  it('searches people by name', async () => {
+    expect(await listEveryPage(manager, '/trainees', { search: 'gorska' })).toMatchObject([
+      { displayName: 'Lena Górska' },
     ]);
   });
 });

@@ -678,6 +678,8 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             parkId: queryArg.parkId,
+            memberId: queryArg.memberId,
+            search: queryArg.search,
           },
         }),
         providesTags: ['Training', 'Members'],
@@ -905,11 +907,12 @@ export type ListParksApiResponse = /** status 200 Success */ {
   nextCursor: string | null;
 };
 export type ListParksApiArg = void;
-export type CreateParkApiResponse = /** status 201 Success */ Park;
+export type CreateParkApiResponse = /** status 200 Success */ Park | /** status 201 Success */ Park;
 export type CreateParkApiArg = {
   body: {
     name: string;
     postcode: string;
+    clientId?: string;
   };
 };
 export type GetParkApiResponse = /** status 200 Success */ Park;
@@ -1317,11 +1320,13 @@ export type SkipTaskApiArg = {
 };
 export type SkipTasksApiResponse = /** status 200 Success */ {
   skippedCount: number;
+  clientId: string | null;
 };
 export type SkipTasksApiArg = {
   body: {
-    taskIds: string[];
     reason: string;
+    clientId?: string;
+    taskIds: string[];
   };
 };
 export type ListCheckRecordsApiResponse = /** status 200 Success */ {
@@ -1556,7 +1561,7 @@ export type RenewDocumentApiArg = {
   };
 };
 export type ListRiskAssessmentsApiResponse = /** status 200 Success */ {
-  items: RiskAssessment[];
+  items: RiskAssessmentSummary[];
   nextCursor: string | null;
   /** Covers the parks, whatever the other filters are */
   counts: {
@@ -1573,7 +1578,8 @@ export type ListRiskAssessmentsApiArg = {
   reviewStatus?: 'overdue' | 'due_soon';
   search?: string;
 };
-export type CreateRiskAssessmentApiResponse = /** status 201 Success */ RiskAssessment;
+export type CreateRiskAssessmentApiResponse =
+  /** status 200 Success */ RiskAssessment | /** status 201 Success */ RiskAssessment;
 export type CreateRiskAssessmentApiArg = {
   body: {
     title: string;
@@ -1589,6 +1595,7 @@ export type CreateRiskAssessmentApiArg = {
     }[];
     status?: 'draft' | 'approved';
     reviewOn?: string | null;
+    clientId?: string;
     parkId: string;
   };
 };
@@ -1656,11 +1663,15 @@ export type CreateTrainingRecordApiArg = {
 export type ListTraineesApiResponse = /** status 200 Success */ {
   items: Trainee[];
   nextCursor: string | null;
+  totalCount: number;
+  untrainedCount: number;
 };
 export type ListTraineesApiArg = {
   cursor?: string;
   limit?: number;
   parkId?: string;
+  memberId?: string;
+  search?: string;
 };
 export type GetTrainingRecordApiResponse = /** status 200 Success */ TrainingRecord;
 export type GetTrainingRecordApiArg = {
@@ -1999,7 +2010,7 @@ export type ModuleSummary = {
   /** Open tasks that are due later today. */
   dueTodayCount: number;
   /** The first of these that describes any of the module’s templates. */
-  schedule: 'recurring' | 'on_demand' | 'no_assets' | 'paused' | 'none';
+  schedule: 'recurring' | 'closed' | 'on_demand' | 'no_assets' | 'paused' | 'none';
 };
 export type Asset = {
   id: string;
@@ -2488,6 +2499,25 @@ export type DocumentDetail = {
   createdAt: string;
   /** Newest first, this one included. */
   versions: Document[];
+};
+export type RiskAssessmentSummary = {
+  id: string;
+  parkId: string;
+  title: string;
+  status: 'draft' | 'approved';
+  reviewOn: string | null;
+  approvedBy: string | null;
+  approvedByName: string | null;
+  approvedAt: string | null;
+  updatedByName: string;
+  updatedAt: string;
+  version: number;
+  latestVersion: number;
+  approvedVersion: number | null;
+  approvedReviewOn: string | null;
+  hazardCount: number;
+  highestScore: number | null;
+  highestResidual: number | null;
 };
 export type Hazard = {
   hazard: string;

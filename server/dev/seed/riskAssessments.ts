@@ -44,7 +44,7 @@ export async function seedRiskAssessments({ db, now, parks, actors }: SeedContex
   const traffic = await addApproved(birch.id, 'Vehicles on the park', TRAFFIC_HAZARDS, 64);
 
   const draftContext = { db, actor: actors.manager, now: subDays(now, 3) };
-  await editRiskAssessment(draftContext, traffic.id, {
+  await editRiskAssessment(draftContext, traffic.assessment.id, {
     hazards: [...TRAFFIC_HAZARDS, CHARGING_CABLE_HAZARD],
   });
   await createRiskAssessment(draftContext, {

@@ -2,12 +2,15 @@
 const SAMPLE_FACTOR = 3;
 
 interface ParkPageOptions {
-  /** A FROM item named `parks`, with an `id` column. */
-  parks: string;
-  /** The approximate number of rows in `parks`. It affects only the speed. */
+  /** A table with a `park_id` column, and an index that returns a park's rows in `order`. */
+  table: string;
+  /** An SQL expression for the array of park ids. */
+  parkIds: string;
+  /** The approximate length of `parkIds`. It affects only the speed. */
   parkCount: number;
-  /** A SELECT of the rows of `parks.id`, which an index returns in `order`. */
-  parkRows: string;
+  condition: string;
+  /** True if the indexes that suit `condition` span all parks. It affects only the speed. */
+  isIndexedAcrossParks?: boolean;
   /** An ORDER BY list that is unique across parks. */
   order: string;
   rowCount: number;
@@ -20,23 +23,28 @@ interface ParkPageOptions {
  * sample of each. Only a park whose whole sample reached that page can have more rows on it.
  */
 export function buildParkPageSql(options: ParkPageOptions): string {
-  const { parks, parkCount, parkRows, order, rowCount } = options;
+  const { table, parkIds, parkCount, condition, order, rowCount } = options;
   const orderAndLimit = `ORDER BY ${order} LIMIT ${rowCount}`;
+  const selectRows = (parkId: string) =>
+    `SELECT * FROM ${table} WHERE park_id = ${parkId} AND ${condition} ${orderAndLimit}`;
+  if (options.isIndexedAcrossParks && parkCount > 1) {
+    return selectRows(`ANY (${parkIds}::uuid[])`);
+  }
+
+  // The subquery hides the array's length, so that a prepared statement settles on one plan.
+  const parks = `unnest((SELECT ${parkIds}::uuid[])) AS listed_park_id`;
   const selectPage = (parkSource: string, parkLimit: string | number) => `
     SELECT park_rows.* FROM ${parkSource}, LATERAL (
-      SELECT * FROM (${parkRows} ${orderAndLimit}) AS ordered_rows LIMIT ${parkLimit}
+      SELECT * FROM (${selectRows('listed_park_id')}) AS ordered_rows LIMIT ${parkLimit}
     ) AS park_rows
     ${orderAndLimit}`;
-
   const sampleSize = SAMPLE_FACTOR * Math.ceil(rowCount / parkCount);
   if (sampleSize >= rowCount) {
     return selectPage(parks, rowCount);
   }
   return selectPage(
-    `${parks} JOIN (
-       SELECT park_id, count(*) AS row_count FROM (${selectPage(parks, sampleSize)}) AS sample
-       GROUP BY park_id
-     ) AS shares ON shares.park_id = parks.id`,
+    `(SELECT park_id AS listed_park_id, count(*) AS row_count
+      FROM (${selectPage(parks, sampleSize)}) AS sample GROUP BY park_id) AS shares`,
     `nullif(shares.row_count, ${sampleSize})`,
   );
 }

@@ -3,18 +3,24 @@ import type pg from 'pg';
 /** The pool, or the client of an open transaction. */
 export type Database = pg.Pool | pg.PoolClient;
 
-type Statement = string | { name: string; text: string };
+export type Statement = string | { name: string; text: string };
+
+/** Bounds the memory that each connection spends on plans. */
+const MAX_PREPARED_STATEMENT_COUNT = 200;
 
 const statementNames = new Map<string, string>();
+const keysByColumnName = new Map<string, string>();
 
 /**
  * Lets each connection reuse its plan for `text`. Use it only where one plan suits all values, so
- * never with an optional filter. `text` must name its result columns: a migration can change `*`.
+ * never with "$1 IS NULL OR …". `text` must name its result columns: a migration can change `*`.
  */
 export function prepareStatement(text: string): Statement {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
-  return { name, text };
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  const name = statementNames.get(text);
+  return name ? { name, text } : text;
 }
 
 function toQueryConfig(sql: Statement): pg.QueryConfig {
@@ -22,7 +28,12 @@ function toQueryConfig(sql: Statement): pg.QueryConfig {
 }
 
 function toCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  let key = keysByColumnName.get(columnName);
+  if (key === undefined) {
+    key = columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return key;
 }
 
 /** Runs `sql` and returns its rows with camelCase keys. */

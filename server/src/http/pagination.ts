@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { prepareStatement, type Statement } from '../db/query.js';
 import { idSchema } from './schemas.js';
 
 /** About three phone screens of rows. A page's cost grows with its row count. */
@@ -45,6 +46,14 @@ export function createPageQuerySchema<SortKey>(sortKeySchema: z.ZodType<SortKey>
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Prepares a list's statement, unless it has an unusual page size or a search, whose plan varies. */
+export function prepareListStatement(
+  text: string,
+  { limit, search }: { limit: number; search?: string[] },
+): Statement {
+  return search || limit !== DEFAULT_PAGE_SIZE ? text : prepareStatement(text);
 }
 
 /** Builds a page from `rows` selected with `LIMIT limit + 1`; the extra row signals a next page. */

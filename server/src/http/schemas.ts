@@ -18,7 +18,10 @@ export const photoIdsSchema = z
 /** A calendar date, "YYYY-MM-DD", in a request or a response. */
 export const dateSchema = z.iso.date().refine(isInYearRange, YEAR_RANGE_MESSAGE);
 
-/** An ISO 8601 instant in a request, parsed to a Date. Responses use `z.date()`. */
+/** An instant in a response. JSON.stringify takes twice as long to format a Date itself. */
+export const timestampSchema = z.date().transform(instant => instant.toISOString());
+
+/** An ISO 8601 instant in a request, parsed to a Date. */
 export const timestampInputSchema = z.iso
   .datetime({ offset: true })
   .refine(isInYearRange, YEAR_RANGE_MESSAGE)
@@ -47,7 +50,7 @@ export function createRequiredTextSchema(label: string, maxLength = MAX_NAME_LEN
   return createTextSchema(label, maxLength).min(1, `Enter the ${label}.`);
 }
 
-/** A search query, parsed to a pattern for the SQL function matches_search. % and _ are literal. */
-export const searchPatternSchema = createTextSchema('search')
-  .transform(text => `%${text.replace(/[\\%_]/g, '\\$&')}%`)
+/** A search query, parsed to one LIKE pattern for each word. % and _ are literal. */
+export const searchPatternsSchema = createTextSchema('search')
+  .transform(text => text.match(/[^\s–-]+/g)?.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`))
   .optional();

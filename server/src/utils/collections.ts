@@ -9,3 +9,10 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   }
   return groups;
 }
+
+export function sumField<Field extends string>(
+  rows: Record<Field, number>[],
+  field: Field,
+): number {
+  return rows.reduce((total, row) => total + row[field], 0);
+}

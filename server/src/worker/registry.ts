@@ -5,11 +5,13 @@ import { sendMailJob } from '../mail/queue.js';
 import { unlockAbandonedJobsJob } from './abandonedJobs.js';
 import type { BackgroundJob } from './backgroundJob.js';
 import { purgeExpiredRowsJob } from './expiredRows.js';
+import { mergeRollupsJob } from './rollups.js';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   sendMailJob,
   unlockAbandonedJobsJob,
   purgeExpiredRowsJob,
+  mergeRollupsJob,
   ...fileBackgroundJobs,
   ...notificationBackgroundJobs,
   ...schedulingBackgroundJobs,

@@ -1,32 +1,31 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
+import { buildSearchCondition } from '../../db/search.js';
 import type { Asset, AssetBatchBody, AssetListQuery } from './schemas.js';
 
 const ASSET_COLUMNS = 'id, park_id, module_key, name, type, location_note, photo_id, active';
+const SEARCH_TEXT = `lower(to_search_text(name || ' ' || type || ' ' || location_note))`;
 
 /** Returns up to `limit + 1` assets in natural name order. */
 export function listAssets(db: Database, parkIds: string[], query: AssetListQuery) {
+  const { cursor } = query;
+  const { values, bind } = createParameters(parkIds, query.limit + 1);
+  const condition = joinConditions([
+    query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
+    query.active !== undefined && `active = ${bind(query.active)}`,
+    buildSearchCondition(query.search, bind, pattern => `${SEARCH_TEXT} LIKE ${pattern}`),
+    cursor &&
+      `(sort_name, id) > (to_natural_sort_key(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
+  ]);
   return queryRows<Asset>(
     db,
     `SELECT ${ASSET_COLUMNS}
      FROM unnest($1::uuid[]) AS listed_park_id, LATERAL (
-       SELECT * FROM assets
-       WHERE park_id = listed_park_id AND deleted_at IS NULL
-         AND ($2::text IS NULL OR module_key = $2)
-         AND ($3::boolean IS NULL OR active = $3)
-         AND ($4::text IS NULL OR matches_search(concat_ws(' ', name, type, location_note), $4))
-         AND ($5::text IS NULL OR (sort_name, id) > (to_natural_sort_key($5), $6))
-       ORDER BY sort_name, id LIMIT $7
+       SELECT * FROM assets WHERE park_id = listed_park_id AND deleted_at IS NULL AND ${condition}
+       ORDER BY sort_name, id LIMIT $2
      ) AS park_assets
-     ORDER BY sort_name, id LIMIT $7`,
-    [
-      parkIds,
-      query.moduleKey,
-      query.active,
-      query.search,
-      query.cursor?.sortKey,
-      query.cursor?.id,
-      query.limit + 1,
-    ],
+     ORDER BY sort_name, id LIMIT $2`,
+    values,
   );
 }
 

@@ -5,7 +5,7 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
@@ -34,7 +34,7 @@ export const assetListQuerySchema = createPageQuerySchema(createTextSchema('name
   parkId: idSchema.optional(),
   moduleKey: moduleKeySchema.optional(),
   active: booleanQuerySchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
 const editableFields = {

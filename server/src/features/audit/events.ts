@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { prepareStatement } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 
 export const auditActionSchema = z.enum([
@@ -52,9 +53,9 @@ export interface AuditEventInput {
 /** Call in the transaction that makes the change. */
 export async function recordAuditEvent({ db, actor, now }: ActorContext, event: AuditEventInput) {
   await db.query(
-    `INSERT INTO audit_events (org_id, park_id, actor_id, actor_name, action, entity_type,
+    prepareStatement(`INSERT INTO audit_events (org_id, park_id, actor_id, actor_name, action, entity_type,
        entity_id, entity_label, detail, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`),
     [
       actor.orgId,
       event.parkId,

@@ -1,4 +1,6 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { queryRows } from '../../db/query.js';
+import { prepareListStatement } from '../../http/pagination.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import type { AuditActor, AuditEvent, ListAuditEventsQuery } from './schemas.js';
@@ -11,13 +13,6 @@ const IS_ORGANISATION_EVENT_IN_SCOPE =
 function getAuditScopeValues(context: ActorContext, parkId?: string) {
   return [...getParkVisibilityValues(context), parkId];
 }
-
-const NEWEST_FIRST = 'ORDER BY created_at DESC, sequence_number DESC LIMIT $9';
-
-const SELECT_MATCHING_KEYS = `
-  SELECT id, created_at, sequence_number FROM audit_events
-  WHERE ($5::uuid IS NULL OR actor_id = $5) AND ($6::text IS NULL OR action = $6)
-    AND ($7::timestamptz IS NULL OR (created_at, sequence_number) < ($7, $8::bigint))`;
 
 const ENTITY_TARGET = `jsonb_build_object('type', entity_type, 'id', entity_id)`;
 
@@ -53,27 +48,35 @@ const TARGET = `
 /** Returns up to `limit + 1` rows, newest first. */
 export function listAuditEvents(context: ActorContext, query: ListAuditEventsQuery) {
   const { parkId, actorId, action, cursor, limit } = query;
+  const { values, bind } = createParameters(...getAuditScopeValues(context, parkId));
+  const newestFirst = `ORDER BY created_at DESC, sequence_number DESC LIMIT ${limit + 1}`;
+  const condition = joinConditions([
+    actorId && `actor_id = ${bind(actorId)}`,
+    action && `action = ${bind(action)}`,
+    // Implies the predicate of the index audit_events_by_action.
+    action && action !== 'completed' && `action <> 'completed'`,
+    cursor &&
+      `(created_at, sequence_number) <
+        (${bind(cursor.sortKey.createdAt)}, ${bind(cursor.sortKey.sequenceNumber)})`,
+  ]);
+  const selectKeys = `SELECT id, created_at, sequence_number FROM audit_events WHERE ${condition}`;
+  const sql = `
+    WITH page AS (
+      SELECT latest.* FROM parks
+      CROSS JOIN LATERAL (${selectKeys} AND park_id = parks.id ${newestFirst}) AS latest
+      WHERE ${IS_PARK_IN_SCOPE}
+      UNION ALL (${selectKeys} AND ${IS_ORGANISATION_EVENT_IN_SCOPE} ${newestFirst})
+      ${newestFirst})
+    SELECT events.id, events.sequence_number, park_id, park.name AS park_name, actor_id, actor_name,
+      action, entity_type, entity_id, entity_label, detail, events.created_at, ${TARGET} AS target
+    FROM page
+    JOIN audit_events AS events ON events.id = page.id
+    LEFT JOIN parks AS park ON park.id = events.park_id
+    ${newestFirst}`;
   return queryRows<Omit<AuditEvent, 'actionText'> & { sequenceNumber: number }>(
     context.db,
-    `WITH page AS (
-       SELECT latest.* FROM parks
-       CROSS JOIN LATERAL (${SELECT_MATCHING_KEYS} AND park_id = parks.id ${NEWEST_FIRST}) AS latest
-       WHERE ${IS_PARK_IN_SCOPE}
-       UNION ALL (${SELECT_MATCHING_KEYS} AND ${IS_ORGANISATION_EVENT_IN_SCOPE} ${NEWEST_FIRST})
-       ${NEWEST_FIRST})
-     SELECT events.*, park.name AS park_name, ${TARGET} AS target
-     FROM page
-     JOIN audit_events AS events ON events.id = page.id
-     LEFT JOIN parks AS park ON park.id = events.park_id
-     ${NEWEST_FIRST}`,
-    [
-      ...getAuditScopeValues(context, parkId),
-      actorId,
-      action,
-      cursor?.sortKey.createdAt,
-      cursor?.sortKey.sequenceNumber,
-      limit + 1,
-    ],
+    prepareListStatement(sql, query),
+    values,
   );
 }
 
@@ -81,18 +84,20 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
 export function listAuditActors(context: ActorContext) {
   return queryRows<AuditActor>(
     context.db,
-    `SELECT user_id AS id, display_name, status = 'removed' AS is_removed
-     FROM members
-     CROSS JOIN LATERAL (
-       SELECT FROM parks CROSS JOIN LATERAL (
-         SELECT FROM audit_events WHERE park_id = parks.id AND actor_id = user_id LIMIT 1
-       ) AS park_event
-       WHERE ${IS_PARK_IN_SCOPE}
+    // The recursion steps through each park's index from one actor to the next.
+    `WITH RECURSIVE park_actors (listed_park_id, last_actor_id) AS (
+       SELECT id, '00000000-0000-0000-0000-000000000000'::uuid FROM parks WHERE ${IS_PARK_IN_SCOPE}
        UNION ALL
-       SELECT FROM audit_events WHERE ${IS_ORGANISATION_EVENT_IN_SCOPE} AND actor_id = user_id
-       LIMIT 1
-     ) AS event
-     WHERE members.org_id = $1
+       SELECT park_id, actor_id FROM park_actors, LATERAL (
+         SELECT park_id, actor_id FROM audit_events
+         WHERE park_id = listed_park_id AND actor_id > last_actor_id ORDER BY actor_id LIMIT 1
+       ) AS next_event
+     )
+     SELECT user_id AS id, display_name, status = 'removed' AS is_removed
+     FROM members
+     WHERE org_id = $1 AND user_id IN (
+       SELECT last_actor_id FROM park_actors
+       UNION ALL SELECT actor_id FROM audit_events WHERE ${IS_ORGANISATION_EVENT_IN_SCOPE})
      ORDER BY lower(display_name), user_id`,
     getAuditScopeValues(context),
   );

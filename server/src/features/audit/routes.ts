@@ -22,7 +22,7 @@ export const auditRoutes = [
       }
       requireManager(actor);
       const rows = await listAuditEvents(context, query);
-      const events = rows.map(row => ({ ...row, ...describeAuditEvent(row) }));
+      const events = rows.map(row => Object.assign(row, describeAuditEvent(row)));
       return toPage(events, query.limit, ({ createdAt, sequenceNumber }) => ({
         createdAt,
         sequenceNumber,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { idSchema, timestampInputSchema } from '../../http/schemas.js';
+import { idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 import { auditActionSchema, auditEntityTypeSchema } from './events.js';
 
@@ -21,7 +21,7 @@ export const auditEventSchema = z
       .object({ type: auditEntityTypeSchema, id: idSchema, moduleKey: moduleKeySchema.optional() })
       .nullable()
       .describe('The record that shows the entity. Null if it no longer exists.'),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'AuditEvent' });
 
@@ -37,6 +37,6 @@ export const listAuditEventsQuerySchema = createPageQuerySchema(
   action: auditActionSchema.optional(),
 });
 
-export type AuditEvent = z.output<typeof auditEventSchema>;
-export type AuditActor = z.output<typeof auditActorSchema>;
+export type AuditEvent = z.input<typeof auditEventSchema>;
+export type AuditActor = z.input<typeof auditActorSchema>;
 export type ListAuditEventsQuery = z.output<typeof listAuditEventsQuerySchema>;

@@ -1,6 +1,7 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
-import { toPage } from '../../http/pagination.js';
+import { prepareListStatement, toPage } from '../../http/pagination.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { getPeriodStart } from '../tasks/periods.js';
@@ -40,33 +41,27 @@ export async function listCheckRecords(
   query: ListCheckRecordsQuery,
   now: Date,
 ) {
+  const { cursor } = query;
+  const { values, bind } = createParameters();
   const order = 'completed_at DESC, id DESC';
   const pageSql = buildParkPageSql({
-    parks: 'unnest($1::uuid[]) AS parks (id)',
+    table: 'check_records',
+    parkIds: bind(parkIds),
     parkCount: parkIds.length,
-    parkRows: `
-      SELECT * FROM check_records
-      WHERE park_id = parks.id AND deleted_at IS NULL AND completed_at >= $2
-        AND ($3::text IS NULL OR module_key = $3)
-        AND ($4::uuid IS NULL OR asset_id = $4)
-        AND ($5::boolean IS NOT TRUE OR failed_count > 0)
-        AND ($6::timestamptz IS NULL OR (completed_at, id) < ($6, $7::uuid))`,
+    condition: joinConditions([
+      'deleted_at IS NULL',
+      query.isFailedOnly && 'failed_count > 0',
+      query.dayCount !== undefined &&
+        `completed_at >= ${bind(getPeriodStart(query.dayCount, now))}`,
+      query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
+      query.assetId && `asset_id = ${bind(query.assetId)}`,
+      cursor && `(completed_at, id) < (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
+    ]),
     order,
     rowCount: query.limit + 1,
   });
-  const rows = await queryRows<CheckRecord>(
-    db,
-    `SELECT ${RECORD_COLUMNS} FROM (${pageSql}) AS records ORDER BY ${order}`,
-    [
-      parkIds,
-      getPeriodStart(query.dayCount, now),
-      query.moduleKey,
-      query.assetId,
-      query.isFailedOnly,
-      query.cursor?.sortKey,
-      query.cursor?.id,
-    ],
-  );
+  const sql = `SELECT ${RECORD_COLUMNS} FROM (${pageSql}) AS records ORDER BY ${order}`;
+  const rows = await queryRows<CheckRecord>(db, prepareListStatement(sql, query), values);
   return toPage(rows, query.limit, record => record.completedAt);
 }
 

@@ -8,6 +8,7 @@ import {
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
   timestampInputSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { checkItemSchema, MAX_ITEM_COUNT } from '../checkTemplates/itemSchemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
@@ -51,7 +52,7 @@ export const checkRecordSchema = z
     moduleKey: moduleKeySchema,
     /** Null for an on-demand or extra record, as is `dueAt`. */
     taskId: idSchema.nullable(),
-    dueAt: z.date().nullable(),
+    dueAt: timestampSchema.nullable(),
     isExtra: z.boolean(),
     templateId: idSchema.nullable(),
     templateVersion: z.int().nullable(),
@@ -66,8 +67,8 @@ export const checkRecordSchema = z
     hasJob: z.boolean(),
     completedBy: idSchema,
     completedByName: z.string(),
-    completedAt: z.date(),
-    receivedAt: z.date(),
+    completedAt: timestampSchema,
+    receivedAt: timestampSchema,
     clientId: idSchema,
   })
   .meta({ id: 'CheckRecord' });
@@ -118,14 +119,16 @@ export const readingSeriesSchema = z
     /** The item as of the latest reading. */
     item: checkItemSchema,
     /** Oldest first. `failed` is judged by the limits of that day. */
-    readings: z.array(z.object({ completedAt: z.date(), value: z.number(), failed: z.boolean() })),
+    readings: z.array(
+      z.object({ completedAt: timestampSchema, value: z.number(), failed: z.boolean() }),
+    ),
   })
   .meta({ id: 'ReadingSeries' });
 
-export type CheckAnswer = z.output<typeof answerSchema>;
+export type CheckAnswer = z.input<typeof answerSchema>;
 export type CheckAnswerInput = z.output<typeof answerInputSchema>;
-export type CheckRecord = z.output<typeof checkRecordSchema>;
+export type CheckRecord = z.input<typeof checkRecordSchema>;
 export type CreateCheckRecordBody = z.output<typeof createCheckRecordBodySchema>;
 export type ListCheckRecordsQuery = z.output<typeof listCheckRecordsQuerySchema>;
 export type ListReadingsQuery = z.output<typeof listReadingsQuerySchema>;
-export type ReadingSeries = z.output<typeof readingSeriesSchema>;
+export type ReadingSeries = z.input<typeof readingSeriesSchema>;

@@ -5,6 +5,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 import { checkItemSchema, itemsInputSchema } from './itemSchemas.js';
@@ -39,8 +40,8 @@ export const checkTemplateSchema = z
     runsDuringClosedPeriod: z.boolean(),
     active: z.boolean(),
     starterKey: z.string().nullable(),
-    nextDueAt: z.date().nullable().describe('Null while the template generates no tasks.'),
-    createdAt: z.date(),
+    nextDueAt: timestampSchema.nullable().describe('Null while the template generates no tasks.'),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'CheckTemplate' });
 
@@ -90,8 +91,8 @@ export const listCheckTemplatesQuerySchema = createPageQuerySchema(
   moduleKey: moduleKeySchema.optional(),
 });
 
-export type Recurrence = z.output<typeof recurrenceSchema>;
-export type CheckTemplate = z.output<typeof checkTemplateSchema>;
+export type Recurrence = z.input<typeof recurrenceSchema>;
+export type CheckTemplate = z.input<typeof checkTemplateSchema>;
 export type CreateCheckTemplateBody = z.output<typeof createCheckTemplateBodySchema>;
 export type UpdateCheckTemplateBody = z.output<typeof updateCheckTemplateBodySchema>;
 export type ListCheckTemplatesQuery = z.output<typeof listCheckTemplatesQuerySchema>;

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { createRequiredTextSchema, idSchema, MAX_LONG_TEXT_LENGTH } from '../../http/schemas.js';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  MAX_LONG_TEXT_LENGTH,
+  timestampSchema,
+} from '../../http/schemas.js';
 
 const MAX_MENTION_COUNT = 50;
 
@@ -21,8 +26,8 @@ export const commentSchema = parentReferenceSchema
     body: z.string(),
     mentions: z.array(mentionSchema),
     clientId: idSchema,
-    createdAt: z.date(),
-    editedAt: z.date().nullable(),
+    createdAt: timestampSchema,
+    editedAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Comment' });
 
@@ -44,9 +49,9 @@ export const listCommentsQuerySchema = createPageQuerySchema(z.int()).extend(
   parentReferenceSchema.shape,
 );
 
-export type ParentReference = z.output<typeof parentReferenceSchema>;
-export type Mention = z.output<typeof mentionSchema>;
-export type Comment = z.output<typeof commentSchema>;
+export type ParentReference = z.input<typeof parentReferenceSchema>;
+export type Mention = z.input<typeof mentionSchema>;
+export type Comment = z.input<typeof commentSchema>;
 export type CreateCommentBody = z.output<typeof createCommentBodySchema>;
 export type UpdateCommentBody = z.output<typeof updateCommentBodySchema>;
 export type ListCommentsQuery = z.output<typeof listCommentsQuerySchema>;

@@ -1,12 +1,9 @@
+import { sumField } from '../../utils/collections.js';
 import type { ComplianceCounts, ComplianceScore, ComplianceSummary } from './schemas.js';
 
 export type ScoredCounts = Pick<ComplianceCounts, 'doneCount' | 'overdueCount' | 'skippedCount'>;
 
 type RankedScore = Pick<ComplianceSummary, 'compliancePercent' | 'overdueCount'>;
-
-function sumField<Field extends string>(rows: Record<Field, number>[], field: Field): number {
-  return rows.reduce((total, row) => total + row[field], 0);
-}
 
 /** Returns done ÷ (done + overdue + skipped) × 100, rounded, over the summed counts of `rows`. */
 export function calculateScore(rows: ScoredCounts[]): ComplianceScore {

@@ -4,7 +4,7 @@ import { MODULE_KEYS } from '../modules/moduleKeys.js';
 import { type GroupedCounts, listGroupedCounts } from './queries.js';
 import type { ComplianceBreakdown, ModuleCompliance } from './schemas.js';
 import { calculateScore, compareWorstFirst, summarizeCounts } from './score.js';
-import { COMPLIANCE_WINDOW_DAYS, getComplianceWindow } from './window.js';
+import { getComplianceWindow, WINDOW_DAY_INDEXES } from './window.js';
 
 /** Returns the modules that have a scored task in `rows`, worst first. */
 function summarizeModules(rows: GroupedCounts[]): ModuleCompliance[] {
@@ -23,7 +23,7 @@ export async function getComplianceBreakdown(
 ): Promise<ComplianceBreakdown> {
   const range = getComplianceWindow(now);
   const rows = await listGroupedCounts(db, parkIds, range, now);
-  const days = Array.from({ length: COMPLIANCE_WINDOW_DAYS }, (_, dayIndex) => {
+  const days = WINDOW_DAY_INDEXES.map(dayIndex => {
     const date = addCalendarDays(range.startsOn, dayIndex);
     return { date, ...calculateScore(rows.filter(row => row.dueOn === date)) };
   });

@@ -1,6 +1,7 @@
 import { addCalendarDays, getParkDate } from '../../utils/time.js';
 
 export const COMPLIANCE_WINDOW_DAYS = 30;
+export const WINDOW_DAY_INDEXES = [...Array(COMPLIANCE_WINDOW_DAYS).keys()];
 
 /** Inclusive calendar dates. */
 export interface DateRange {

@@ -1,39 +1,33 @@
 import type { ActorContext } from '../auth/actor.js';
 import { calculateScore, compareWorstFirst, type ScoredCounts } from '../compliance/score.js';
-import { COMPLIANCE_WINDOW_DAYS } from '../compliance/window.js';
-import { listParkCounts, type ParkCounts } from './queries.js';
-import type { Dashboard, ParkSummary } from './schemas.js';
+import { WINDOW_DAY_INDEXES } from '../compliance/window.js';
+import { type DailyCounts, listParkCounts } from './queries.js';
+import type { Dashboard } from './schemas.js';
 
-interface DayCounts extends ScoredCounts {
-  dayIndex: number;
-}
-
-function toDayCounts({ dayRows }: ParkCounts): DayCounts[] {
-  return (dayRows ?? []).map(([dayIndex, doneCount, skippedCount, overdueCount]) => ({
-    dayIndex,
-    doneCount,
-    skippedCount,
-    overdueCount,
-  }));
-}
-
-function calculateScoreWithTrend(days: DayCounts[]) {
-  const countsByDay = Array.from({ length: COMPLIANCE_WINDOW_DAYS }, (): DayCounts[] => []);
-  for (const day of days) {
-    countsByDay[day.dayIndex]?.push(day);
+/** Returns the total of `parks` on each day of the compliance window. */
+function sumByDay(parks: DailyCounts[]): ScoredCounts[] {
+  const days = WINDOW_DAY_INDEXES.map(() => ({ doneCount: 0, skippedCount: 0, overdueCount: 0 }));
+  for (const { dayIndexes, doneCounts, skippedCounts, overdueCounts } of parks) {
+    dayIndexes.forEach((dayIndex, rowIndex) => {
+      const day = days[dayIndex];
+      if (day) {
+        day.doneCount += doneCounts[rowIndex] ?? 0;
+        day.skippedCount += skippedCounts[rowIndex] ?? 0;
+        day.overdueCount += overdueCounts[rowIndex] ?? 0;
+      }
+    });
   }
-  const trend = countsByDay.map(counts => calculateScore(counts).compliancePercent);
-  return { trend, ...calculateScore(days) };
+  return days;
 }
 
-function toParkSummary(park: ParkCounts): ParkSummary {
-  return { ...park, ...calculateScoreWithTrend(toDayCounts(park)) };
+function calculateScoreWithTrend(parks: DailyCounts[]) {
+  const days = sumByDay(parks);
+  const trend = days.map(day => calculateScore([day]).compliancePercent);
+  return { trend, ...calculateScore(days) };
 }
 
 export async function getDashboard(context: ActorContext, parkIds: string[]): Promise<Dashboard> {
   const parks = await listParkCounts(context, parkIds);
-  return {
-    parks: parks.map(toParkSummary).sort(compareWorstFirst),
-    ...calculateScoreWithTrend(parks.flatMap(toDayCounts)),
-  };
+  const summaries = parks.map(park => Object.assign(park, calculateScoreWithTrend([park])));
+  return { parks: summaries.sort(compareWorstFirst), ...calculateScoreWithTrend(parks) };
 }

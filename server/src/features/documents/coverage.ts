@@ -1,18 +1,12 @@
 import { z } from 'zod';
-import { queryRows } from '../../db/query.js';
+import { queryRow, queryRows } from '../../db/query.js';
 import { createPageQuerySchema, createPageSchema, toPage } from '../../http/pagination.js';
 import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { getParkDate } from '../../utils/time.js';
 import { requirePark } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
-import {
-  expiryCountsSchema,
-  expiryStatusSchema,
-  type StatusCount,
-  sumStatus,
-  toExpiryCounts,
-} from './expiry.js';
+import { expiryCountsSchema, expiryStatusSchema } from './expiry.js';
 
 /** In list order. */
 const statusSchema = z.enum(['missing', ...expiryStatusSchema.options]);
@@ -52,6 +46,10 @@ const WITH_COVERAGE = `
     WHERE park_id = $1 AND module_key = $2 AND active AND deleted_at IS NULL
   )`;
 
+const STATUS_COUNTS = statusSchema.options
+  .map(status => `count(*) FILTER (WHERE status = '${status}') AS ${status}`)
+  .join(', ');
+
 /** Returns a module's in-service assets with the state of their certificates, gaps first. */
 export async function listAssetCoverage(
   { db, actor, now }: ActorContext,
@@ -59,9 +57,9 @@ export async function listAssetCoverage(
 ) {
   requirePark(actor, parkId);
   const values = [parkId, moduleKey, getParkDate(now)];
-  const counts = await queryRows<StatusCount<z.output<typeof statusSchema>>>(
+  const counts = await queryRow<z.output<typeof coveragePageSchema>['counts']>(
     db,
-    `${WITH_COVERAGE} SELECT status, count(*) FROM coverage GROUP BY status`,
+    `${WITH_COVERAGE} SELECT ${STATUS_COUNTS} FROM coverage`,
     values,
   );
   const rows = await queryRows<z.output<typeof assetCoverageSchema>>(
@@ -82,6 +80,6 @@ export async function listAssetCoverage(
   );
   return {
     ...toPage(rows, limit, ({ status, name }) => ({ status, name })),
-    counts: { ...toExpiryCounts(counts), missing: sumStatus(counts, 'missing') },
+    counts,
   };
 }

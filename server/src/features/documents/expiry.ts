@@ -11,22 +11,32 @@ export const expiryCountsSchema = z
   .meta({ id: 'ExpiryCounts' });
 
 type ExpiryStatus = z.output<typeof expiryStatusSchema>;
+export type ExpiryCounts = z.output<typeof expiryCountsSchema>;
 
-export interface StatusCount<Status = ExpiryStatus> {
-  status: Status;
-  count: number;
-}
+/** Sorts a record that never expires last. */
+export const EXPIRY_KEY = `coalesce(expires_on, 'infinity')`;
 
-export function sumStatus<Status>(rows: StatusCount<Status>[], status: NoInfer<Status>): number {
-  return rows.reduce((sum, row) => (row.status === status ? sum + row.count : sum), 0);
-}
-
-export function toExpiryCounts(rows: StatusCount<string>[]): z.output<typeof expiryCountsSchema> {
-  return {
-    expired: sumStatus(rows, 'expired'),
-    expiring: sumStatus(rows, 'expiring'),
-    valid: sumStatus(rows, 'valid'),
+/**
+ * Returns the range of the SQL function get_expiry_status for `status`, which an index can use.
+ * `today` is an SQL expression.
+ */
+export function buildExpiryCondition(status: ExpiryStatus, today: string) {
+  const ranges = {
+    expired: `< ${today}`,
+    expiring: `BETWEEN ${today} AND get_expiry_horizon(${today})`,
+    valid: `> get_expiry_horizon(${today})`,
   };
+  return `${EXPIRY_KEY} ${ranges[status]}`;
+}
+
+/** Returns the columns of an ExpiryCounts: `aggregate` over the rows of each status. */
+export function buildExpiryCounts(aggregate: string, today: string): string {
+  return expiryStatusSchema.options
+    .map(status => {
+      const condition = buildExpiryCondition(status, today);
+      return `coalesce(${aggregate} FILTER (WHERE ${condition}), 0) AS ${status}`;
+    })
+    .join(', ');
 }
 
 /** `startLabel` is the user's word for `startsOn`, such as "issue date". */

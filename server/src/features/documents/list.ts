@@ -1,87 +1,120 @@
+import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
 import { buildParkPageSql } from '../../db/parkPage.js';
-import { queryRows } from '../../db/query.js';
-import { toPage } from '../../http/pagination.js';
+import { type Database, prepareStatement, queryRows } from '../../db/query.js';
+import { buildSearchCondition } from '../../db/search.js';
+import { prepareListStatement, toPage } from '../../http/pagination.js';
+import { sumField } from '../../utils/collections.js';
 import { getParkDate } from '../../utils/time.js';
 import { resolveParkIds } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { MODULE_KEYS, type ModuleKey } from '../modules/moduleKeys.js';
-import { expiryStatusSchema, type StatusCount, toExpiryCounts } from './expiry.js';
+import {
+  buildExpiryCondition,
+  buildExpiryCounts,
+  EXPIRY_KEY,
+  type ExpiryCounts,
+} from './expiry.js';
 import { selectDocuments } from './queries.js';
 import type { Document, DocumentListQuery } from './schemas.js';
 
-type ModuleCount = StatusCount & { moduleKey: ModuleKey };
+type ModuleCounts = ExpiryCounts & { moduleKey: ModuleKey };
+type ListRequest = DocumentListQuery & { parkIds: string[]; today: string };
 
-const MATCHES_FILTERS = `
-  ($3::uuid IS NULL OR asset_id = $3)
-  AND ($4::text IS NULL OR category = $4)
-  AND ($5::text IS NULL OR matches_search(
-    title || ' ' || coalesce((SELECT name FROM assets WHERE assets.id = asset_id), ''), $5))`;
+const SORT_KEY = `${EXPIRY_KEY}, sort_title`;
 
-const SELECT_COUNTS = `
-  SELECT module_key, get_expiry_status(expires_on, $2) AS status, count(*)
-  FROM current_documents
-  WHERE park_id = ANY ($1) AND ${MATCHES_FILTERS} AND ($6::text IS NULL OR module_key = $6)
-  GROUP BY module_key, status`;
-
-const SORT_KEY = `coalesce(expires_on, 'infinity'), sort_title`;
-
-/** Reads the modules $6 in order. The cursor ($8 to $10) lies in the first of them. */
-function buildPageSql(parkCount: number, rowCount: number): string {
-  const modulePageSql = buildParkPageSql({
-    parks: 'unnest($1::uuid[]) AS parks (id)',
-    parkCount,
-    parkRows: `
-      SELECT * FROM current_documents
-      WHERE park_id = parks.id AND module_key = listed_module_key AND ${MATCHES_FILTERS}
-        AND ($7::text IS NULL OR get_expiry_status(expires_on, $2) = $7)
-        AND ($10::uuid IS NULL OR module_index > 1
-          OR (${SORT_KEY}, id) > (coalesce($8::date, 'infinity'), to_natural_sort_key($9), $10))`,
-    order: `${SORT_KEY}, id`,
-    rowCount,
-  });
-  return `
-    WITH page AS (
-      SELECT module_documents.*, module_index
-      FROM unnest($6::text[]) WITH ORDINALITY AS modules (listed_module_key, module_index),
-        LATERAL (${modulePageSql}) AS module_documents
-      ORDER BY module_index, ${SORT_KEY}, id LIMIT ${rowCount}
-    ) ${selectDocuments('page')}
-    ORDER BY module_index, ${SORT_KEY}, document.id`;
+function buildCondition(request: ListRequest, bind: SqlParameters['bind']): string {
+  return joinConditions([
+    request.moduleKey && `module_key = ${bind(request.moduleKey)}`,
+    request.category && `category = ${bind(request.category)}`,
+    request.assetId && `asset_id = ${bind(request.assetId)}`,
+    buildSearchCondition(request.search, bind),
+  ]);
 }
 
 /** Modules with an expired document come first, then those with one expiring. */
-function orderModules(counts: ModuleCount[]): ModuleKey[] {
-  const moduleKeys = expiryStatusSchema.options.flatMap(status =>
-    MODULE_KEYS.filter(key => counts.some(row => row.moduleKey === key && row.status === status)),
+async function listModuleCounts(db: Database, request: ListRequest) {
+  const { values, bind } = createParameters(request.parkIds, request.today);
+  const source =
+    request.search || request.assetId
+      ? 'SELECT *, 1 AS row_count FROM current_documents WHERE park_id = ANY ($1)'
+      : `SELECT *, weight * document_count AS row_count
+         FROM list_count_scopes($1) AS scopes JOIN document_counts ON scope_id = scopes.id`;
+  const sql = `
+    SELECT module_key, ${buildExpiryCounts('sum(row_count)', '$2')}
+    FROM (${source}) AS counts WHERE ${buildCondition(request, bind)}
+    GROUP BY module_key HAVING sum(row_count) > 0`;
+  const rows = await queryRows<ModuleCounts>(
+    db,
+    request.search ? sql : prepareStatement(sql),
+    values,
   );
-  return [...new Set(moduleKeys)];
+  const getUrgency = ({ expired, expiring }: ModuleCounts) =>
+    expired > 0 ? 2 : Math.sign(expiring);
+  return rows.sort(
+    (first, second) =>
+      getUrgency(second) - getUrgency(first) ||
+      MODULE_KEYS.indexOf(first.moduleKey) - MODULE_KEYS.indexOf(second.moduleKey),
+  );
+}
+
+/** Returns the modules that the page can draw on, in order. The first holds the cursor, if any. */
+function getPageModuleKeys(modules: ModuleCounts[], { cursor, expiryStatus }: ListRequest) {
+  const cursorKey = cursor?.sortKey.moduleKey;
+  const laterKeys = modules
+    .slice(modules.findIndex(counts => counts.moduleKey === cursorKey) + 1)
+    .filter(counts => !expiryStatus || counts[expiryStatus] > 0)
+    .map(counts => counts.moduleKey);
+  return cursorKey ? [cursorKey, ...laterKeys] : laterKeys;
+}
+
+function listPageRows(db: Database, moduleKeys: ModuleKey[], request: ListRequest) {
+  const { parkIds, today, expiryStatus, cursor, limit } = request;
+  const { values, bind } = createParameters(moduleKeys);
+  const modulePageSql = buildParkPageSql({
+    table: 'current_documents',
+    parkIds: bind(parkIds),
+    parkCount: parkIds.length,
+    condition: joinConditions([
+      'module_key = listed_module_key',
+      buildCondition(request, bind),
+      expiryStatus && buildExpiryCondition(expiryStatus, bind(today)),
+      cursor &&
+        `(module_index > 1 OR (${SORT_KEY}, id) > (${bind(cursor.sortKey.expiresOn ?? 'infinity')},
+          to_natural_sort_key(${bind(cursor.sortKey.title)}), ${bind(cursor.id)}))`,
+    ]),
+    isIndexedAcrossParks: request.search !== undefined,
+    order: `${SORT_KEY}, id`,
+    rowCount: limit + 1,
+  });
+  const sql = `
+    WITH page AS (
+      SELECT module_documents.*, module_index
+      FROM unnest((SELECT $1::text[])) WITH ORDINALITY AS modules (listed_module_key, module_index),
+        LATERAL (${modulePageSql}) AS module_documents
+      ORDER BY module_index, ${SORT_KEY}, id LIMIT ${limit + 1}
+    ) ${selectDocuments('page')}
+    ORDER BY module_index, ${SORT_KEY}, document.id`;
+  return queryRows<Document>(db, prepareListStatement(sql, request), values);
 }
 
 /** Returns current documents grouped by module, then by expiry date and title. */
 export async function listDocuments({ db, actor, now }: ActorContext, query: DocumentListQuery) {
-  const { cursor, limit } = query;
-  const parkIds = resolveParkIds(actor, query.parkId);
-  const filterValues = [parkIds, getParkDate(now), query.assetId, query.category, query.search];
-  const counts = await queryRows<ModuleCount>(db, SELECT_COUNTS, [
-    ...filterValues,
-    query.moduleKey,
-  ]);
-
-  let moduleKeys = orderModules(counts);
-  if (cursor) {
-    const { moduleKey } = cursor.sortKey;
-    moduleKeys = [moduleKey, ...moduleKeys.slice(moduleKeys.indexOf(moduleKey) + 1)];
-  }
-  const rows = await queryRows<Document>(db, buildPageSql(parkIds.length, limit + 1), [
-    ...filterValues,
-    moduleKeys,
-    query.expiryStatus,
-    cursor?.sortKey.expiresOn,
-    cursor?.sortKey.title,
-    cursor?.id,
-  ]);
-  return {
-    ...toPage(rows, limit, ({ moduleKey, expiresOn, title }) => ({ moduleKey, expiresOn, title })),
-    counts: toExpiryCounts(counts),
+  const request = {
+    parkIds: resolveParkIds(actor, query.parkId),
+    today: getParkDate(now),
+    ...query,
   };
+  const modules = await listModuleCounts(db, request);
+  const rows = await listPageRows(db, getPageModuleKeys(modules, request), request);
+  const getSortKey = ({ moduleKey, expiresOn, title }: Document) => ({
+    moduleKey,
+    expiresOn,
+    title,
+  });
+  const counts = {
+    expired: sumField(modules, 'expired'),
+    expiring: sumField(modules, 'expiring'),
+    valid: sumField(modules, 'valid'),
+  };
+  return { counts, ...toPage(rows, query.limit, getSortKey) };
 }

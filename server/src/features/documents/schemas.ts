@@ -6,7 +6,8 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { mimeTypeSchema } from '../files/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
@@ -35,7 +36,7 @@ export const documentSchema = z
     supersededBy: idSchema.nullable(),
     uploadedBy: idSchema,
     uploadedByName: z.string(),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'Document' });
 
@@ -57,7 +58,7 @@ export const documentListQuerySchema = createPageQuerySchema(sortKeySchema).exte
   assetId: idSchema.optional(),
   category: categorySchema.optional(),
   expiryStatus: expiryStatusSchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
 export const documentPageSchema = createPageSchema(documentSchema).extend({
@@ -86,7 +87,7 @@ export const renewDocumentBodySchema = z
 
 export const deleteDocumentQuerySchema = z.object({ allVersions: booleanQuerySchema.optional() });
 
-export type Document = z.output<typeof documentSchema>;
+export type Document = z.input<typeof documentSchema>;
 export type DocumentListQuery = z.output<typeof documentListQuerySchema>;
 export type CreateDocumentBody = z.output<typeof createDocumentBodySchema>;
 export type UpdateDocumentBody = z.output<typeof updateDocumentBodySchema>;

@@ -1,73 +1,56 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { buildParkPageSql } from '../../db/parkPage.js';
 import { queryRows } from '../../db/query.js';
-import { buildSearchIndexFilter } from '../../db/search.js';
+import { buildSearchCondition } from '../../db/search.js';
+import { prepareListStatement } from '../../http/pagination.js';
 import { isManager } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import { INCIDENT_COLUMNS, IS_INCIDENT_RETAINED } from './queries.js';
 import type { IncidentRow, ListIncidentsQuery } from './schemas.js';
 
-/**
- * Returns up to `limit + 1` rows, newest first. `search` matches the people involved only where
- * the actor may read them.
- */
-export async function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
-  const values = [
-    ...getParkVisibilityValues(context),
-    query.parkId,
-    query.isParkDeleted,
-    query.status,
-    query.isOpen,
-    query.type,
-    query.severity,
-    query.riddor,
-    query.search,
-    query.cursor?.sortKey,
-    query.cursor?.id,
-    isManager(context.actor),
-    context.actor.userId,
-  ];
-  const indexFilter = await buildSearchIndexFilter(context.db, {
-    search: query.search,
-    indexedText: "search_text || ' ' || people_search_text",
-    relatedTable: 'parks',
-    relatedCondition: 'org_id = $1',
-    relatedValue: context.actor.orgId,
-    parameterCount: values.length,
-  });
+const LIST_ORDER = 'occurred_at DESC, id DESC';
+const IS_OPEN = `status <> 'closed'`;
+
+/** Returns up to `limit + 1` rows, newest first. */
+export function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
+  const { db, actor } = context;
+  const { cursor } = query;
+  const { values, bind } = createParameters(...getParkVisibilityValues(context));
+
+  /** Matches the people involved only where the actor may read them. */
+  function buildSearchMatch(pattern: string): string {
+    return joinConditions([
+      `search_text || ' ' || people_search_text LIKE ${pattern}`,
+      !isManager(actor) && `(reported_by = ${bind(actor.userId)} OR search_text LIKE ${pattern})`,
+    ]);
+  }
+
+  const parkCondition = joinConditions([
+    IS_PARK_VISIBLE,
+    query.parkId && `id = ${bind(query.parkId)}`,
+    query.isParkDeleted !== undefined && `(deleted_at IS NOT NULL) = ${bind(query.isParkDeleted)}`,
+  ]);
   const pageSql = buildParkPageSql({
-    parks: 'listed_parks AS parks',
-    parkCount: query.parkId ? 1 : context.actor.parkIds.length,
-    parkRows: `
-      SELECT * FROM incidents
-      WHERE park_id = parks.id AND ${IS_INCIDENT_RETAINED}
-        AND ($6::text IS NULL OR status = $6)
-        AND ($7::boolean IS NULL OR (status <> 'closed') = $7)
-        AND ($8::text IS NULL OR type = $8)
-        AND ($9::text IS NULL OR severity = $9)
-        AND ($10::boolean IS NULL OR riddor = $10)
-        ${indexFilter.sql}
-        AND ($11::text IS NULL OR coalesce(
-          concat_ws(' ', search_text, parks.search_name,
-            CASE WHEN $14 OR reported_by = $15 THEN people_search_text END
-          ) LIKE ALL (to_search_patterns($11)), false))
-        AND ($12::timestamptz IS NULL OR (occurred_at, id) < ($12, $13::uuid))`,
-    order: 'occurred_at DESC, id DESC',
+    table: 'incidents',
+    parkIds: `ARRAY(SELECT id FROM parks WHERE ${parkCondition})`,
+    parkCount: query.parkId ? 1 : actor.parkIds.length,
+    condition: joinConditions([
+      IS_INCIDENT_RETAINED,
+      // A prepared statement uses a partial index only if its text implies the index's predicate.
+      query.isOpen !== undefined && (query.isOpen ? IS_OPEN : `NOT ${IS_OPEN}`),
+      query.riddor !== undefined && (query.riddor ? 'riddor' : 'NOT riddor'),
+      query.status && query.status !== 'closed' && IS_OPEN,
+      query.status && `status = ${bind(query.status)}`,
+      query.type && `type = ${bind(query.type)}`,
+      query.severity && `severity = ${bind(query.severity)}`,
+      buildSearchCondition(query.search, bind, buildSearchMatch),
+      cursor && `(occurred_at, id) < (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
+    ]),
+    isIndexedAcrossParks: query.search !== undefined,
+    order: LIST_ORDER,
     rowCount: query.limit + 1,
   });
-  return queryRows<IncidentRow>(
-    context.db,
-    `WITH listed_parks AS MATERIALIZED (
-       SELECT id, deleted_at,
-         CASE WHEN $11::text IS NOT NULL THEN lower(to_search_text(name)) END AS search_name
-       FROM parks
-       WHERE ${IS_PARK_VISIBLE}
-         AND ($4::uuid IS NULL OR id = $4)
-         AND ($5::boolean IS NULL OR (deleted_at IS NOT NULL) = $5)
-     )
-     SELECT ${INCIDENT_COLUMNS}, parks.name AS park_name
-     FROM (${pageSql}) AS incidents JOIN parks ON parks.id = incidents.park_id
-     ORDER BY occurred_at DESC, incidents.id DESC`,
-    [...values, ...indexFilter.values],
-  );
+  const sql = `SELECT ${INCIDENT_COLUMNS} FROM (${pageSql}) AS incidents ORDER BY ${LIST_ORDER}`;
+  return queryRows<IncidentRow>(db, prepareListStatement(sql, query), values);
 }

@@ -1,21 +1,21 @@
-import { type Database, queryOptionalRow, queryRow } from '../../db/query.js';
+import { type Database, prepareStatement, queryOptionalRow, queryRow } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import type { CreateIncidentBody, IncidentRow } from './schemas.js';
 
-/** Every column except the search text. */
+/** Selects an IncidentRow from a relation named `incidents`. */
 export const INCIDENT_COLUMNS = `incidents.id, park_id, type, occurred_at, location, description,
   people, severity, riddor, is_over_seven_day_injury, riddor_reported_on, riddor_reference, actions,
   photo_ids, status, closure_note, was_ever_closed, reported_by, reported_by_name,
-  incidents.client_id, incidents.created_at, incidents.deleted_at`;
+  incidents.client_id, incidents.created_at,
+  (SELECT name FROM parks WHERE id = park_id) AS park_name`;
 
 const SELECT_INCIDENTS = `
-  SELECT ${INCIDENT_COLUMNS}, parks.name AS park_name
-  FROM incidents JOIN parks ON parks.id = incidents.park_id`;
+  SELECT ${INCIDENT_COLUMNS} FROM incidents JOIN parks ON parks.id = incidents.park_id`;
 
-/** Only an incident that has been closed outlives its park. */
+/** Only an incident that has been closed outlives its park. $2 is the actor's undeleted parks. */
 export const IS_INCIDENT_RETAINED = `
-  incidents.deleted_at IS NULL AND (parks.deleted_at IS NULL OR was_ever_closed)`;
+  incidents.deleted_at IS NULL AND (was_ever_closed OR park_id = ANY ($2))`;
 
 export function findVisibleIncident(context: ActorContext, incidentId: string, shouldLock = false) {
   return queryOptionalRow<IncidentRow>(
@@ -31,7 +31,7 @@ export function findVisibleIncident(context: ActorContext, incidentId: string, s
 export function getIncidentByClientId({ db, actor }: ActorContext, clientId: string) {
   return queryRow<IncidentRow>(
     db,
-    `${SELECT_INCIDENTS} WHERE reported_by = $1 AND client_id = $2`,
+    `${SELECT_INCIDENTS} WHERE reported_by = $1 AND incidents.client_id = $2`,
     [actor.userId, clientId],
   );
 }
@@ -52,11 +52,11 @@ export function insertIncident(
 ) {
   return queryOptionalRow<IncidentRow>(
     db,
-    `INSERT INTO incidents (park_id, type, occurred_at, location, description, people, severity,
+    prepareStatement(`INSERT INTO incidents (park_id, type, occurred_at, location, description, people, severity,
        riddor, actions, photo_ids, reported_by, reported_by_name, client_id, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      ON CONFLICT (reported_by, client_id) DO NOTHING
-     RETURNING ${INCIDENT_COLUMNS}, (SELECT name FROM parks WHERE id = park_id) AS park_name`,
+     RETURNING ${INCIDENT_COLUMNS}`),
     [
       body.parkId,
       body.type,

@@ -7,8 +7,9 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
   timestampInputSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 
 const MIN_DESCRIPTION_LENGTH = 10;
@@ -29,7 +30,7 @@ export const incidentSchema = z
     parkId: idSchema,
     parkName: z.string(),
     type: incidentTypeSchema,
-    occurredAt: z.date(),
+    occurredAt: timestampSchema,
     location: z.string(),
     description: z.string(),
     people: z.string(),
@@ -48,7 +49,7 @@ export const incidentSchema = z
     reportedBy: idSchema,
     reportedByName: z.string(),
     clientId: idSchema,
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'Incident' });
 
@@ -58,7 +59,7 @@ const incidentEventSchema = z
     kind: z.enum([...statusSchema.options, 'reopened', 'edited', 'riddor_reported']),
     note: z.string().nullable(),
     actorName: z.string(),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'IncidentEvent' });
 
@@ -115,13 +116,13 @@ export const listIncidentsQuerySchema = createPageQuerySchema(timestampInputSche
   type: incidentTypeSchema.optional(),
   severity: severitySchema.optional(),
   riddor: booleanQuerySchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
-export type Incident = z.output<typeof incidentSchema>;
+export type Incident = z.input<typeof incidentSchema>;
 export type IncidentRow = Omit<Incident, 'riddorDueOn' | 'isRedacted'>;
-export type IncidentEvent = z.output<typeof incidentEventSchema>;
-export type IncidentDetail = z.output<typeof incidentDetailSchema>;
+export type IncidentEvent = z.input<typeof incidentEventSchema>;
+export type IncidentDetail = z.input<typeof incidentDetailSchema>;
 export type CreateIncidentBody = z.output<typeof createIncidentBodySchema>;
 export type UpdateIncidentBody = z.output<typeof updateIncidentBodySchema>;
 export type ListIncidentsQuery = z.output<typeof listIncidentsQuerySchema>;

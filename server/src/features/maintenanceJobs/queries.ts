@@ -1,75 +1,15 @@
-import { buildParkPageSql } from '../../db/parkPage.js';
-import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
-import { buildSearchIndexFilter } from '../../db/search.js';
+import { type Database, prepareStatement, queryOptionalRow, queryRow } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
-import type { CreateJobBody, Job, JobDetail, ListJobsQuery } from './schemas.js';
+import type { CreateJobBody, Job, JobDetail } from './schemas.js';
 
 /** Omits the search text. */
-const JOB_COLUMNS = `jobs.id, jobs.park_id, jobs.module_key, jobs.title, jobs.description,
+export const JOB_COLUMNS = `jobs.id, jobs.park_id, jobs.module_key, jobs.title, jobs.description,
   jobs.priority, jobs.status, jobs.sort_rank, jobs.assignee_id, jobs.due_at, jobs.asset_id,
   jobs.source_record_id, jobs.source_record_client_id, jobs.source_incident_id, jobs.photo_ids,
   jobs.created_by, jobs.created_by_name, jobs.completed_by_name, jobs.completed_at, jobs.client_id,
   jobs.created_at, jobs.deleted_at,
   (SELECT display_name FROM members WHERE id = jobs.assignee_id) AS assignee_name,
   (SELECT name FROM assets WHERE id = jobs.asset_id) AS asset_name`;
-
-const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
-
-/** Returns up to `limit + 1` rows: unfinished jobs by priority, then done ones, newest first. */
-export async function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
-  const values = [
-    parkIds,
-    query.status,
-    query.isOpen,
-    query.priority,
-    query.moduleKey,
-    query.assigneeId,
-    query.assetId,
-    query.sourceRecordId,
-    query.sourceIncidentId,
-    query.search,
-    query.cursor?.sortKey.sortRank,
-    query.cursor?.sortKey.createdAt,
-    query.cursor?.id,
-  ];
-  const indexFilter = await buildSearchIndexFilter(db, {
-    search: query.search,
-    indexedText: 'search_text',
-    relatedTable: 'assets',
-    relatedCondition: 'park_id = ANY ($1)',
-    relatedValue: parkIds,
-    parameterCount: values.length,
-  });
-  const pageSql = buildParkPageSql({
-    parks: 'unnest($1::uuid[]) AS parks (id)',
-    parkCount: parkIds.length,
-    parkRows: `
-      SELECT * FROM maintenance_jobs
-      WHERE park_id = parks.id AND deleted_at IS NULL
-        AND ($2::text IS NULL OR status = $2)
-        AND ($3::boolean IS NULL OR (sort_rank > 0) = $3)
-        AND ($4::text IS NULL OR priority = $4)
-        AND ($5::text IS NULL OR module_key = $5)
-        AND ($6::uuid IS NULL OR assignee_id = $6)
-        AND ($7::uuid IS NULL OR asset_id = $7)
-        AND ($8::uuid IS NULL OR source_record_id = $8)
-        AND ($9::uuid IS NULL OR source_incident_id = $9)
-        ${indexFilter.sql}
-        AND ($10::text IS NULL OR coalesce(
-          concat_ws(' ', search_text,
-            (SELECT lower(to_search_text(name)) FROM assets WHERE id = asset_id)
-          ) LIKE ALL (to_search_patterns($10)), false))
-        AND ($11::integer IS NULL
-          OR (sort_rank, created_at, id) < ($11, $12::timestamptz, $13::uuid))`,
-    order: LIST_ORDER,
-    rowCount: query.limit + 1,
-  });
-  return queryRows<Job & { sortRank: number }>(
-    db,
-    `SELECT ${JOB_COLUMNS} FROM (${pageSql}) AS jobs ORDER BY ${LIST_ORDER}`,
-    [...values, ...indexFilter.values],
-  );
-}
 
 export function findJob(db: Database, jobId: string, shouldLock = false) {
   return queryOptionalRow<JobDetail>(
@@ -99,14 +39,14 @@ export function findJobByClientId({ db, actor }: ActorContext, clientId: string)
 export function insertJob({ db, actor, now }: ActorContext, body: CreateJobBody, clientId: string) {
   return queryOptionalRow<Job>(
     db,
-    `INSERT INTO maintenance_jobs AS jobs (park_id, created_by, created_by_name, client_id,
+    prepareStatement(`INSERT INTO maintenance_jobs AS jobs (park_id, created_by, created_by_name, client_id,
        created_at, module_key, title, description, priority, assignee_id, due_at, asset_id,
        photo_ids, source_incident_id, source_record_id, source_record_client_id)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, coalesce($15::uuid, (
        SELECT id FROM check_records WHERE completed_by = $2 AND client_id = $16 AND park_id = $1)),
        $16)
      ON CONFLICT (created_by, client_id) DO NOTHING
-     RETURNING ${JOB_COLUMNS}`,
+     RETURNING ${JOB_COLUMNS}`),
     [
       body.parkId,
       actor.userId,

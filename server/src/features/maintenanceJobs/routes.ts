@@ -2,7 +2,7 @@ import { createPageSchema, toPage } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { resolveParkIds } from '../auth/access.js';
-import { listJobs } from './queries.js';
+import { listJobs } from './list.js';
 import {
   createJobBodySchema,
   jobDetailSchema,

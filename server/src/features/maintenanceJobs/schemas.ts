@@ -7,8 +7,9 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
   timestampInputSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { incidentTypeSchema } from '../incidents/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
@@ -28,7 +29,7 @@ export const jobSchema = z
     status: statusSchema,
     assigneeId: idSchema.nullable(),
     assigneeName: z.string().nullable(),
-    dueAt: z.date().nullable(),
+    dueAt: timestampSchema.nullable(),
     assetId: idSchema.nullable(),
     assetName: z.string().nullable(),
     sourceRecordId: idSchema.nullable(),
@@ -36,9 +37,9 @@ export const jobSchema = z
     photoIds: z.array(idSchema),
     createdBy: idSchema,
     createdByName: z.string(),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
     completedByName: z.string().nullable(),
-    completedAt: z.date().nullable(),
+    completedAt: timestampSchema.nullable(),
     clientId: idSchema,
   })
   .meta({ id: 'MaintenanceJob' });
@@ -96,11 +97,11 @@ export const listJobsQuerySchema = createPageQuerySchema(sortKeySchema).extend({
   assetId: idSchema.optional(),
   sourceRecordId: idSchema.optional(),
   sourceIncidentId: idSchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
-export type Job = z.output<typeof jobSchema>;
-export type JobDetail = z.output<typeof jobDetailSchema>;
+export type Job = z.input<typeof jobSchema>;
+export type JobDetail = z.input<typeof jobDetailSchema>;
 export type CreateJobBody = z.output<typeof createJobBodySchema>;
 export type UpdateJobBody = z.output<typeof updateJobBodySchema>;
 export type ListJobsQuery = z.output<typeof listJobsQuerySchema>;

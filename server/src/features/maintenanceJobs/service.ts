@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '../../http/errors.js';
 import { requireCreatorOrManager, requirePark, requireVisible } from '../auth/access.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
 import { attachFiles } from '../files/attachments.js';
@@ -35,19 +36,10 @@ async function notifyAssignee(context: ActorContext, job: Job, assignee?: Member
   });
 }
 
-/** Returns undefined if a concurrent request with the same `clientId` committed first. */
-async function createNewJob(context: ActorContext, body: CreateJobBody) {
-  const { db } = context;
-  const { parkId, assigneeId } = body;
-  await validateReferences(db, parkId, body);
-  const assignee = assigneeId ? await requireAssignee(db, parkId, assigneeId) : undefined;
-  const job = await insertJob(context, body, body.clientId ?? randomUUID());
-  if (job) {
-    await attachFiles(context, { type: 'job', id: job.id, parkId }, job.photoIds);
-    await auditJob(context, job, 'created');
-    await notifyAssignee(context, job, assignee);
-  }
-  return job;
+/** Validates the ids in `body`, and returns its assignee if it has one. */
+async function resolveReferences({ db }: ActorContext, body: CreateJobBody) {
+  await validateReferences(db, body.parkId, body);
+  return body.assigneeId ? requireAssignee(db, body.parkId, body.assigneeId) : undefined;
 }
 
 /** A repeated `clientId` returns the existing job, even if `body` is no longer valid. */
@@ -55,14 +47,24 @@ export async function createJob(
   context: ActorContext,
   body: CreateJobBody,
 ): Promise<{ job: Job; isCreated: boolean }> {
-  requirePark(context.actor, body.parkId);
-  const findExistingJob = () =>
-    body.clientId ? findJobByClientId(context, body.clientId) : undefined;
+  const { parkId, clientId = randomUUID() } = body;
+  requirePark(context.actor, parkId);
+  const assignee = await resolveReferences(context, body).catch(async (error: unknown) => {
+    if (error instanceof ApiError && (await findJobByClientId(context, clientId))) {
+      return undefined;
+    }
+    throw error;
+  });
 
-  const existingJob = await findExistingJob();
-  const newJob = existingJob ? undefined : await createNewJob(context, body);
-  const job = newJob ?? existingJob ?? (await findExistingJob());
-  return { job: requireVisible(context.actor, job, 'job'), isCreated: newJob !== undefined };
+  const job = await insertJob(context, body, clientId);
+  if (!job) {
+    const existingJob = await findJobByClientId(context, clientId);
+    return { job: requireVisible(context.actor, existingJob, 'job'), isCreated: false };
+  }
+  await attachFiles(context, { type: 'job', id: job.id, parkId }, job.photoIds);
+  await auditJob(context, job, 'created');
+  await notifyAssignee(context, job, assignee);
+  return { job, isCreated: true };
 }
 
 /** Anyone at the park may change a job's status, take it if unassigned, or hand back their own. */

@@ -1,4 +1,4 @@
-import { type Database, queryRow } from '../../db/query.js';
+import { type Database, prepareStatement, queryRow } from '../../db/query.js';
 import { MEMBER_COLUMNS } from '../members/queries.js';
 import type { Member } from '../members/schemas.js';
 
@@ -15,12 +15,12 @@ interface Profile extends Member, Preferences {
 export function getProfile(db: Database, memberId: string) {
   return queryRow<Profile>(
     db,
-    `SELECT ${MEMBER_COLUMNS}, wants_summary_email, organisations.name AS organisation_name,
+    prepareStatement(`SELECT ${MEMBER_COLUMNS}, wants_summary_email, organisations.name AS organisation_name,
        organisations.created_at AS organisation_created_at
      FROM members
      JOIN users ON users.id = members.user_id
      JOIN organisations ON organisations.id = members.org_id
-     WHERE members.id = $1`,
+     WHERE members.id = $1`),
     [memberId],
   );
 }

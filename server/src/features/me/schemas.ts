@@ -23,5 +23,5 @@ export const updateMeBodySchema = z
   })
   .partial();
 
-export type Me = z.output<typeof meSchema>;
+export type Me = z.input<typeof meSchema>;
 export type UpdateMeBody = z.output<typeof updateMeBodySchema>;

@@ -1,8 +1,15 @@
-import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
+import {
+  type Database,
+  prepareStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../../db/query.js';
 import type { Member } from './schemas.js';
 
-export const MEMBER_COLUMNS = `members.id, org_id, user_id, email, display_name, role, park_ids,
-  status, is_welcome_pending, invited_at`;
+// pg parses JSON several times faster than an array.
+export const MEMBER_COLUMNS = `members.id, org_id, user_id, email, display_name, role,
+  to_json(park_ids) AS park_ids, status, is_welcome_pending, invited_at`;
 
 const SELECT_MEMBERS = `
   SELECT ${MEMBER_COLUMNS}
@@ -91,10 +98,10 @@ export async function markAllMembersRemoved(db: Database, orgId: string) {
 export function listMembersWithParkAccess(db: Database, parkId: string, memberIds: string[]) {
   return queryRows<Member>(
     db,
-    `${SELECT_MEMBERS}
+    prepareStatement(`${SELECT_MEMBERS}
      WHERE members.id = ANY ($2) AND status = 'active'
        AND org_id = (SELECT org_id FROM parks WHERE id = $1)
-       AND (role = 'admin' OR $1 = ANY (park_ids))`,
+       AND (role = 'admin' OR $1 = ANY (park_ids))`),
     [parkId, memberIds],
   );
 }

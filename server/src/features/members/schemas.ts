@@ -8,7 +8,8 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
 import { emailSchema } from '../auth/schemas.js';
@@ -34,7 +35,7 @@ export const memberSchema = z
     parkIds: z.array(idSchema),
     status: memberStatusSchema,
     isWelcomePending: z.boolean(),
-    invitedAt: z.date().nullable(),
+    invitedAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Member' });
 
@@ -52,7 +53,7 @@ export const listMembersQuerySchema = pageQuerySchema.extend({
     .optional()
     .describe(`Defaults to ${DEFAULT_PAGE_SIZE}, or with parkId to the whole team of that park`),
   role: roleSchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
   parkId: idSchema.optional().describe('Keeps the members who can access this park'),
   status: memberStatusSchema
     .optional()
@@ -74,7 +75,7 @@ export const updateMemberBodySchema = z
   })
   .partial();
 
-export type Member = z.output<typeof memberSchema>;
+export type Member = z.input<typeof memberSchema>;
 export type ListMembersQuery = z.output<typeof listMembersQuerySchema>;
 export type InviteMemberBody = z.output<typeof inviteMemberBodySchema>;
 export type UpdateMemberBody = z.output<typeof updateMemberBodySchema>;

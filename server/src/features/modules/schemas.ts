@@ -15,7 +15,7 @@ export const moduleSummarySchema = z
     name: z.string(),
     ...openTaskCountsSchema.shape,
     schedule: z
-      .enum(['recurring', 'on_demand', 'no_assets', 'paused', 'none'])
+      .enum(['recurring', 'closed', 'on_demand', 'no_assets', 'paused', 'none'])
       .meta({ description: 'The first of these that describes any of the module’s templates.' }),
   })
   .meta({ id: 'ModuleSummary' });

@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
+import { type Database, prepareStatement, queryOptionalRow, queryRows } from '../../db/query.js';
 import type { Session } from '../auth/actor.js';
 import { type ListNotificationsQuery, MAX_UNREAD_COUNT, type Notification } from './schemas.js';
 
@@ -37,7 +37,10 @@ export async function insertNotificationBatch(
   now: Date,
 ): Promise<void> {
   if (notifications.length > 0) {
-    await db.query(`${INSERT_FROM_JSON} DO NOTHING`, [JSON.stringify(notifications), now]);
+    await db.query(prepareStatement(`${INSERT_FROM_JSON} DO NOTHING`), [
+      JSON.stringify(notifications),
+      now,
+    ]);
   }
 }
 

@@ -1,4 +1,4 @@
-import { type Database, queryRows } from '../../db/query.js';
+import { type Database, prepareStatement, queryRows } from '../../db/query.js';
 
 interface Recipient {
   userId: string;
@@ -9,7 +9,9 @@ interface Recipient {
 export function listParkManagers(db: Database, parkId: string): Promise<Recipient[]> {
   return queryRows<Recipient>(
     db,
-    'SELECT user_id, email FROM park_managers JOIN users ON users.id = user_id WHERE park_id = $1',
+    prepareStatement(
+      'SELECT user_id, email FROM park_managers JOIN users ON users.id = user_id WHERE park_id = $1',
+    ),
     [parkId],
   );
 }

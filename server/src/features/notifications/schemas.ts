@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
-import { idSchema, timestampInputSchema } from '../../http/schemas.js';
+import { idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
 export const MAX_UNREAD_COUNT = 100;
@@ -41,9 +41,9 @@ export const notificationSchema = z
     moduleKey: moduleKeySchema.or(z.null()),
     title: z.string(),
     body: z.string(),
-    dueAt: z.date().nullable().describe('Set for the kinds `due` and `overdue`.'),
+    dueAt: timestampSchema.nullable().describe('Set for the kinds `due` and `overdue`.'),
     read: z.boolean(),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'Notification' });
 
@@ -59,5 +59,5 @@ export const markReadBodySchema = z.object({
   targetId: idSchema.optional().describe('Marks only the notifications about this record.'),
 });
 
-export type Notification = z.output<typeof notificationSchema>;
+export type Notification = z.input<typeof notificationSchema>;
 export type ListNotificationsQuery = z.output<typeof listNotificationsQuerySchema>;

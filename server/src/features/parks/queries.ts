@@ -1,7 +1,9 @@
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../db/query.js';
-import type { Park } from './schemas.js';
+import type { CreateParkBody, Park } from './schemas.js';
 
-const PARK_COLUMNS = 'id, org_id, name, postcode, enabled_modules, created_at';
+// pg parses JSON several times faster than an array.
+const PARK_COLUMNS = `id, org_id, name, postcode, to_json(enabled_modules) AS enabled_modules,
+  created_at`;
 
 export function listParks(db: Database, parkIds: string[]) {
   return queryRows<Park>(
@@ -16,13 +18,22 @@ export function getPark(db: Database, parkId: string) {
   return queryRow<Park>(db, `SELECT ${PARK_COLUMNS} FROM parks WHERE id = $1`, [parkId]);
 }
 
-export function insertPark(db: Database, park: Omit<Park, 'id'>) {
+/** Also returns a deleted park, so that a replay restores nothing. */
+export function findParkByClientId(db: Database, orgId: string, clientId: string | undefined) {
+  return queryOptionalRow<Park>(
+    db,
+    `SELECT ${PARK_COLUMNS} FROM parks WHERE org_id = $1 AND client_id = $2`,
+    [orgId, clientId],
+  );
+}
+
+export function insertPark(db: Database, park: Omit<Park, 'id'> & CreateParkBody) {
   return queryRow<Park>(
     db,
-    `INSERT INTO parks (org_id, name, postcode, enabled_modules, created_at)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO parks (org_id, name, postcode, enabled_modules, created_at, client_id)
+     VALUES ($1, $2, $3, $4, $5, $6)
      RETURNING ${PARK_COLUMNS}`,
-    [park.orgId, park.name, park.postcode, park.enabledModules, park.createdAt],
+    [park.orgId, park.name, park.postcode, park.enabledModules, park.createdAt, park.clientId],
   );
 }
 

@@ -9,7 +9,7 @@ import {
   parkSchema,
   updateParkBodySchema,
 } from './schemas.js';
-import { createPark, deletePark, editPark } from './service.js';
+import { createParkOnce, deletePark, editPark } from './service.js';
 
 export const parkRoutes = [
   defineRoute({
@@ -34,10 +34,12 @@ export const parkRoutes = [
     access: 'member',
     body: createParkBodySchema,
     response: parkSchema,
-    statuses: [201],
-    handler(context) {
+    statuses: [201, 200],
+    async handler(context) {
       requireAdmin(context.actor);
-      return createPark(context, context.body);
+      const { park, isCreated } = await createParkOnce(context, context.body);
+      context.response.status(isCreated ? 201 : 200);
+      return park;
     },
   }),
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema } from '../../http/schemas.js';
+import { createRequiredTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 import { MODULE_KEYS, moduleKeySchema } from '../modules/moduleKeys.js';
 
 const MAX_MODULE_KEY_COUNT = 100;
@@ -21,16 +21,18 @@ export const parkSchema = z
     name: z.string(),
     postcode: z.string(),
     enabledModules: z.array(moduleKeySchema),
-    createdAt: z.date(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'Park' });
 
-export const createParkBodySchema = z.object({
+export const parkDetailsSchema = z.object({
   name: createRequiredTextSchema('park name'),
   postcode: postcodeSchema,
 });
 
-export const updateParkBodySchema = createParkBodySchema
+export const createParkBodySchema = parkDetailsSchema.extend({ clientId: idSchema.optional() });
+
+export const updateParkBodySchema = parkDetailsSchema
   .extend({
     enabledModules: z
       .array(moduleKeySchema)
@@ -44,5 +46,5 @@ export const deleteParkQuerySchema = z.object({
 });
 
 export type UpdateParkBody = z.output<typeof updateParkBodySchema>;
-export type Park = z.output<typeof parkSchema>;
+export type Park = z.input<typeof parkSchema>;
 export type CreateParkBody = z.output<typeof createParkBodySchema>;

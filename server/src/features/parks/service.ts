@@ -6,7 +6,13 @@ import { addMemberPark, removeParkFromMembers } from '../members/queries.js';
 import { MODULE_KEYS, MODULE_NAMES } from '../modules/moduleKeys.js';
 import { lockOrganisation } from '../organisations/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
-import { insertPark, lockUndeletedPark, markParkDeleted, updatePark } from './queries.js';
+import {
+  findParkByClientId,
+  insertPark,
+  lockUndeletedPark,
+  markParkDeleted,
+  updatePark,
+} from './queries.js';
 import type { CreateParkBody, Park, UpdateParkBody } from './schemas.js';
 
 /** Ignores case, accents, spaces and punctuation, which phone keyboards change while typing. */
@@ -48,6 +54,14 @@ export async function createPark(context: ActorContext, body: CreateParkBody): P
   await addMemberPark(db, actor.memberId, park.id);
   await recordParkEvent(context, 'created', park);
   return park;
+}
+
+/** A repeated `clientId` returns the existing park. */
+export async function createParkOnce(context: ActorContext, body: CreateParkBody) {
+  const { db, actor } = context;
+  await lockOrganisation(db, actor.orgId);
+  const existingPark = await findParkByClientId(db, actor.orgId, body.clientId);
+  return { park: existingPark ?? (await createPark(context, body)), isCreated: !existingPark };
 }
 
 /** Returns the names of the modules that are enabled in `park` and not in `otherPark`. */

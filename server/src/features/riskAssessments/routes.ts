@@ -1,9 +1,8 @@
-import { toPage } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { getParkDate } from '../../utils/time.js';
-import { isManager, requireManager, requirePark, resolveParkIds } from '../auth/access.js';
-import { countRiskAssessments, listRiskAssessments, listVersionSummaries } from './queries.js';
+import { isManager, requireManager, requirePark } from '../auth/access.js';
+import { listRiskAssessments } from './list.js';
+import { listVersionSummaries } from './queries.js';
 import {
   createRiskAssessmentBodySchema,
   getRiskAssessmentQuerySchema,
@@ -31,18 +30,7 @@ export const riskAssessmentRoutes = [
     access: 'member',
     query: listRiskAssessmentsQuerySchema,
     response: riskAssessmentPageSchema,
-    async handler({ db, actor, query, now }) {
-      const scope = {
-        includesDrafts: isManager(actor),
-        parkIds: resolveParkIds(actor, query.parkId),
-        today: getParkDate(now),
-      };
-      const [rows, counts] = await Promise.all([
-        listRiskAssessments(db, scope, query),
-        countRiskAssessments(db, scope),
-      ]);
-      return { ...toPage(rows, query.limit, row => row.approvedReviewOn ?? scope.today), counts };
-    },
+    handler: context => listRiskAssessments(context, context.query),
   }),
 
   defineRoute({
@@ -74,11 +62,13 @@ export const riskAssessmentRoutes = [
     access: 'member',
     body: createRiskAssessmentBodySchema,
     response: riskAssessmentSchema,
-    statuses: [201],
-    handler(context) {
+    statuses: [201, 200],
+    async handler(context) {
       requirePark(context.actor, context.body.parkId);
       requireManager(context.actor);
-      return createRiskAssessment(context, context.body);
+      const { assessment, isCreated } = await createRiskAssessment(context, context.body);
+      context.response.status(isCreated ? 201 : 200);
+      return assessment;
     },
   }),
 

@@ -4,7 +4,8 @@ import {
   createRequiredTextSchema,
   dateSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { hazardInputSchema, hazardSchema } from './hazards.js';
 
@@ -24,9 +25,9 @@ export const riskAssessmentSchema = z
     reviewOn: dateSchema.nullable(),
     approvedBy: idSchema.nullable(),
     approvedByName: z.string().nullable(),
-    approvedAt: z.date().nullable(),
+    approvedAt: timestampSchema.nullable(),
     updatedByName: z.string(),
-    updatedAt: z.date(),
+    updatedAt: timestampSchema,
     version: z.int(),
     latestVersion: z.int(),
     approvedVersion: z.int().nullable(),
@@ -43,13 +44,24 @@ export const riskAssessmentDetailSchema = z
   .object({ ...riskAssessmentSchema.shape, versions: z.array(versionSummarySchema) })
   .meta({ id: 'RiskAssessmentDetail' });
 
+const summarySchema = z
+  .object(riskAssessmentSchema.shape)
+  .omit({ hazards: true })
+  .extend({
+    hazardCount: z.int(),
+    /** Both are null if there are no hazards. */
+    highestScore: z.int().nullable(),
+    highestResidual: z.int().nullable(),
+  })
+  .meta({ id: 'RiskAssessmentSummary' });
+
 const countsSchema = z.object({
   overdueCount: z.int(),
   dueSoonCount: z.int(),
   draftCount: z.int(),
 });
 
-export const riskAssessmentPageSchema = createPageSchema(riskAssessmentSchema).extend({
+export const riskAssessmentPageSchema = createPageSchema(summarySchema).extend({
   counts: countsSchema.describe('Covers the parks, whatever the other filters are'),
 });
 
@@ -57,7 +69,7 @@ export const listRiskAssessmentsQuerySchema = createPageQuerySchema(dateSchema).
   parkId: idSchema.optional(),
   status: statusSchema.optional(),
   reviewStatus: z.enum(['overdue', 'due_soon']).optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
 export const getRiskAssessmentQuerySchema = z.object({
@@ -82,13 +94,15 @@ export const updateRiskAssessmentBodySchema = z
   .partial();
 
 export const createRiskAssessmentBodySchema = updateRiskAssessmentBodySchema.extend({
+  clientId: idSchema.optional(),
   parkId: idSchema,
   title: createRequiredTextSchema('title'),
 });
 
-export type RiskAssessment = z.output<typeof riskAssessmentSchema>;
-export type RiskAssessmentCounts = z.output<typeof countsSchema>;
-export type VersionSummary = z.output<typeof versionSummarySchema>;
+export type RiskAssessment = z.input<typeof riskAssessmentSchema>;
+export type RiskAssessmentSummary = z.input<typeof summarySchema>;
+export type RiskAssessmentCounts = z.input<typeof countsSchema>;
+export type VersionSummary = z.input<typeof versionSummarySchema>;
 export type ListRiskAssessmentsQuery = z.output<typeof listRiskAssessmentsQuerySchema>;
 export type CreateRiskAssessmentBody = z.output<typeof createRiskAssessmentBodySchema>;
 export type UpdateRiskAssessmentBody = z.output<typeof updateRiskAssessmentBodySchema>;

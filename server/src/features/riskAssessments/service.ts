@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { formatCalendarDate } from '../../utils/time.js';
 import { describeChanges } from '../audit/changes.js';
@@ -100,12 +101,18 @@ async function approveDraft(context: ActorContext, draft: RiskAssessment): Promi
   return assessment;
 }
 
+/** A repeated `clientId` returns the existing assessment. */
 export async function createRiskAssessment(
   context: ActorContext,
-  { status, ...content }: CreateRiskAssessmentBody,
+  { status, clientId, ...content }: CreateRiskAssessmentBody,
 ) {
+  const id = randomUUID();
+  const savedId = await insertRiskAssessment(context.db, { id, clientId, ...content }, context.now);
+  if (savedId !== id) {
+    return { assessment: await getVisibleRiskAssessment(context, savedId), isCreated: false };
+  }
   const draft: RiskAssessment = {
-    id: await insertRiskAssessment(context.db, content.parkId, context.now),
+    id,
     hazards: [],
     reviewOn: null,
     approvedVersion: null,
@@ -114,7 +121,8 @@ export async function createRiskAssessment(
     ...createDraftFields(context, 1),
   };
   await recordAssessmentEvent(context, 'created', draft);
-  return status === 'approved' ? approveDraft(context, draft) : saveDraft(context, draft);
+  const saveVersion = status === 'approved' ? approveDraft : saveDraft;
+  return { assessment: await saveVersion(context, draft), isCreated: true };
 }
 
 /** An approved version is never changed: an edit starts the next version, as a draft. */

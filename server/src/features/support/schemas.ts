@@ -6,6 +6,7 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   timestampInputSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 
 const ticketStatusSchema = z.enum(['open', 'closed']);
@@ -41,8 +42,8 @@ export const ticketSchema = z
     messages: z.array(messageSchema).describe('Oldest first.'),
     device: deviceSchema.or(z.null()),
     hasUnreadReply: z.boolean(),
-    createdAt: z.date(),
-    lastMessageAt: z.date(),
+    createdAt: timestampSchema,
+    lastMessageAt: timestampSchema,
   })
   .meta({ id: 'SupportTicket' });
 
@@ -71,8 +72,8 @@ export const replyFormSchema = z.object({
   formId: idSchema.optional(),
 });
 
-export type SupportTicket = z.output<typeof ticketSchema>;
-export type SupportMessage = z.output<typeof messageSchema>;
+export type SupportTicket = z.input<typeof ticketSchema>;
+export type SupportMessage = z.input<typeof messageSchema>;
 export type CreateTicketBody = z.output<typeof createTicketBodySchema>;
 export type CreateMessageBody = z.output<typeof createMessageBodySchema>;
 export type ListTicketsQuery = z.output<typeof listTicketsQuerySchema>;

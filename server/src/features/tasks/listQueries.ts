@@ -1,94 +1,86 @@
+import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
 import { buildParkPageSql } from '../../db/parkPage.js';
-import { type Database, queryRow, queryRows } from '../../db/query.js';
-import { toPage } from '../../http/pagination.js';
-import { getParkDate } from '../../utils/time.js';
+import { type Database, queryRows } from '../../db/query.js';
+import { buildSearchCondition } from '../../db/search.js';
+import { prepareListStatement, toPage } from '../../http/pagination.js';
+import { addCalendarDays, getParkDate } from '../../utils/time.js';
 import { FILTERS, STATUS_CONDITIONS } from './filters.js';
 import { getPeriodStart, getStartOfDay } from './periods.js';
 import { TASK_COLUMNS } from './queries.js';
 import type { ListTasksQuery, Task } from './schemas.js';
 
-/** Returns the FROM and WHERE clauses for the tasks of `parks.id`, with values $1 to $9. */
-function buildTaskSource(parkIds: string[], query: ListTasksQuery, now: Date) {
-  const { condition, dayCount, direction } = FILTERS[query.filter ?? 'all'];
-  return {
-    direction,
-    sql: `
-      FROM tasks
-      WHERE park_id = parks.id AND due_at >= $3 AND due_at < $4 AND ${condition}
-        AND ${query.status ? STATUS_CONDITIONS[query.status] : `status <> 'removed'`}
-        AND ($5::text IS NULL OR module_key = $5)
-        AND ($6::uuid IS NULL OR template_id = $6)
-        AND ($7::uuid IS NULL OR asset_id = $7)
-        AND ($8::uuid IS NULL OR assignee_id = $8)
-        AND ($9::text IS NULL OR matches_search(
-          concat_ws(' ', title, (SELECT name FROM assets WHERE id = asset_id)), $9))`,
-    values: [
-      now,
-      parkIds,
-      getPeriodStart(dayCount, now),
-      dayCount ? getStartOfDay(now, 1) : 'infinity',
-      query.moduleKey,
-      query.templateId,
-      query.assetId,
-      query.assigneeId,
-      query.search,
-    ],
-  };
+// In this file's SQL, $1 is the current time and $2 the park ids.
+
+type Bind = SqlParameters['bind'];
+
+/** Tasks far outnumber their titles and assets, so each of those is matched only once. */
+function buildSearchMatch(pattern: string): string {
+  return `
+    title IN (
+      SELECT title FROM check_templates JOIN check_template_versions ON template_id = id
+      WHERE park_id = ANY ($2) AND search_title LIKE ${pattern})
+    OR (template_id IS NULL AND lower(to_search_text(title)) LIKE ${pattern})
+    OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($2) AND search_name LIKE ${pattern})`;
+}
+
+function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): string {
+  const { condition, dayCount } = FILTERS[query.filter ?? 'all'];
+  return joinConditions([
+    condition,
+    query.status ? STATUS_CONDITIONS[query.status] : `status <> 'removed'`,
+    dayCount !== undefined &&
+      `due_at >= ${bind(getPeriodStart(dayCount, now))} AND due_at < ${bind(getStartOfDay(now, 1))}`,
+    query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
+    query.templateId && `template_id = ${bind(query.templateId)}`,
+    query.assetId && `asset_id = ${bind(query.assetId)}`,
+    query.assigneeId && `assignee_id = ${bind(query.assigneeId)}`,
+    buildSearchCondition(query.search, bind, buildSearchMatch),
+  ]);
+}
+
+/** Selects the number of tasks on all pages, from the rollup unless a filter needs their rows. */
+function selectTotalCount(query: ListTasksQuery, now: Date, bind: Bind): string {
+  const { status, moduleKey, templateId, assetId, assigneeId, search } = query;
+  if ([status, templateId, assetId, assigneeId, search].some(Boolean)) {
+    return `SELECT count(*) FROM tasks
+      WHERE park_id = ANY ($2) AND ${buildTaskCondition(query, now, bind)}`;
+  }
+  const { rollupCount, dayCount } = FILTERS[query.filter ?? 'all'];
+  const today = getParkDate(now);
+  const keyConditions = dayCount
+    ? [
+        `due_on BETWEEN ${bind(addCalendarDays(today, 1 - dayCount))} AND ${bind(today)}`,
+        `module_key = ${moduleKey ? bind(moduleKey) : `'all'`}`,
+      ]
+    : [`due_on = '-infinity'`, moduleKey && `module_key = ${bind(moduleKey)}`];
+  return `SELECT sum(${rollupCount}) FROM list_combined_task_counts($2, $1)
+    WHERE ${joinConditions(keyConditions)}`;
 }
 
 export async function listTasks(db: Database, parkIds: string[], query: ListTasksQuery, now: Date) {
-  const { sql, values, direction } = buildTaskSource(parkIds, query, now);
+  const { cursor, limit } = query;
+  const { direction } = FILTERS[query.filter ?? 'all'];
+  const { values, bind } = createParameters(now, parkIds);
   const order = `due_at ${direction}, id ${direction}`;
+  const cursorOperator = direction === 'ASC' ? '>' : '<';
   const pageSql = buildParkPageSql({
-    parks: 'unnest($2::uuid[]) AS parks (id)',
+    table: 'tasks',
+    parkIds: '$2',
     parkCount: parkIds.length,
-    parkRows: `
-      SELECT * ${sql} AND ($10::timestamptz IS NULL
-        OR (due_at, id) ${direction === 'ASC' ? '>' : '<'} ($10, $11::uuid))`,
+    condition: joinConditions([
+      buildTaskCondition(query, now, bind),
+      cursor && `(due_at, id) ${cursorOperator} (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
+    ]),
     order,
-    rowCount: query.limit + 1,
+    rowCount: limit + 1,
   });
-  const rows = await queryRows<Task>(
-    db,
-    `SELECT ${TASK_COLUMNS} FROM (${pageSql}) AS tasks ORDER BY ${order}`,
-    [...values, query.cursor?.sortKey, query.cursor?.id],
-  );
-  return toPage(rows, query.limit, task => task.dueAt);
-}
-
-function countFromRollup(db: Database, parkIds: string[], query: ListTasksQuery, now: Date) {
-  const { rollupCount, dayCount } = FILTERS[query.filter ?? 'all'];
-  return queryRow<{ taskCount: number }>(
-    db,
-    `SELECT coalesce(sum(${rollupCount}), 0) AS task_count
-     FROM list_task_counts($1)
-     WHERE park_id = ANY ($2) AND CASE
-       WHEN $4::int IS NULL THEN due_on = '-infinity' AND ($3::text IS NULL OR module_key = $3)
-       ELSE due_on > $5::date - $4 AND due_on <= $5 AND module_key = coalesce($3, 'all')
-     END`,
-    [now, parkIds, query.moduleKey, dayCount, getParkDate(now)],
-  );
-}
-
-function countFromTasks(db: Database, parkIds: string[], query: ListTasksQuery, now: Date) {
-  const { sql, values } = buildTaskSource(parkIds, query, now);
-  // Selecting $1 gives it a type for the filters that do not use the current time.
-  return queryRow<{ taskCount: number }>(
-    db,
-    `SELECT $1::timestamptz AS counted_at, coalesce(sum(task_count), 0)::bigint AS task_count
-     FROM unnest($2::uuid[]) AS parks (id), LATERAL (SELECT count(*) AS task_count ${sql}) AS counts`,
-    values,
-  );
-}
-
-export async function countTasks(
-  db: Database,
-  parkIds: string[],
-  query: ListTasksQuery,
-  now: Date,
-) {
-  const { status, templateId, assetId, assigneeId, search } = query;
-  const hasRowFilter = [status, templateId, assetId, assigneeId, search].some(Boolean);
-  const countMatches = hasRowFilter ? countFromTasks : countFromRollup;
-  return (await countMatches(db, parkIds, query, now)).taskCount;
+  const shouldCount = query.includeCount && !cursor;
+  const sql = `
+    SELECT ${TASK_COLUMNS},
+      (${shouldCount ? selectTotalCount(query, now, bind) : 'NULL'}) AS total_count
+    FROM (${pageSql}) AS tasks ORDER BY ${order}`;
+  const statement = prepareListStatement(sql, query);
+  const rows = await queryRows<Task & { totalCount: number | null }>(db, statement, values);
+  const totalCount = shouldCount ? (rows[0]?.totalCount ?? 0) : undefined;
+  return { totalCount, ...toPage(rows, limit, task => task.dueAt) };
 }

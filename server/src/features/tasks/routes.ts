@@ -4,13 +4,14 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { requireManager, requirePark, resolveParkIds } from '../auth/access.js';
 import { listVersionItems } from '../checkRecords/queries.js';
 import { checkItemSchema } from '../checkTemplates/schemas.js';
-import { countTasks, listTasks } from './listQueries.js';
+import { listTasks } from './listQueries.js';
 import { parkWorkRoutes } from './parkWork/routes.js';
 import { findTask } from './queries.js';
 import {
   createTaskBodySchema,
   listTasksQuerySchema,
   skippedTaskSchema,
+  skippedTasksSchema,
   skipTaskBodySchema,
   skipTasksBodySchema,
   taskPageSchema,
@@ -32,17 +33,8 @@ export const taskRoutes = [
     access: 'member',
     query: listTasksQuerySchema,
     response: taskPageSchema,
-    async handler({ db, actor, query, now }) {
-      const parkIds = resolveParkIds(actor, query.parkId);
-      const page = await listTasks(db, parkIds, query, now);
-      if (!query.includeCount || query.cursor) {
-        return page;
-      }
-      const totalCount = page.nextCursor
-        ? await countTasks(db, parkIds, query, now)
-        : page.items.length;
-      return { ...page, totalCount };
-    },
+    handler: ({ db, actor, query, now }) =>
+      listTasks(db, resolveParkIds(actor, query.parkId), query, now),
   }),
 
   defineRoute({
@@ -125,7 +117,10 @@ export const taskRoutes = [
     tags: ['Tasks'],
     access: 'member',
     body: skipTasksBodySchema,
-    response: z.object({ skippedCount: z.int() }),
-    handler: async context => ({ skippedCount: await skipTasks(context, context.body) }),
+    response: skippedTasksSchema,
+    async handler(context) {
+      const skippedCount = await skipTasks(context, context.body);
+      return { skippedCount, clientId: context.body.clientId ?? null };
+    },
   }),
 ];

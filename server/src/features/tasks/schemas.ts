@@ -4,8 +4,9 @@ import {
   booleanQuerySchema,
   createRequiredTextSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
   timestampInputSchema,
+  timestampSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
@@ -25,19 +26,19 @@ export const taskSchema = z
     assetId: idSchema.nullable(),
     assetName: z.string().nullable(),
     title: z.string(),
-    availableAt: z.date(),
-    dueAt: z.date(),
+    availableAt: timestampSchema,
+    dueAt: timestampSchema,
     assigneeId: idSchema.nullable(),
     assigneeName: z.string().nullable(),
     /** A removed task appears only in park work changes and in the reply to a late skip. */
     status: z.enum([...listedStatusSchema.options, 'removed']),
     completedRecordId: idSchema.nullable(),
-    completedAt: z.date().nullable(),
+    completedAt: timestampSchema.nullable(),
     completedByName: z.string().nullable(),
     hasFailed: z.boolean(),
     skipReason: z.string().nullable(),
     skippedByName: z.string().nullable(),
-    skippedAt: z.date().nullable(),
+    skippedAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Task' });
 
@@ -53,7 +54,7 @@ export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema).
   assigneeId: idSchema.optional(),
   status: listedStatusSchema.optional(),
   filter: taskFilterSchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
   includeCount: booleanQuerySchema.optional(),
 });
 
@@ -73,24 +74,26 @@ export const createTaskBodySchema = z.object({
 
 export const updateTaskBodySchema = createTaskBodySchema.omit({ parkId: true }).partial();
 
-const skipReasonSchema = createRequiredTextSchema('reason', MAX_SKIP_REASON_LENGTH);
-
 export const skipTaskBodySchema = z.object({
-  reason: skipReasonSchema,
+  reason: createRequiredTextSchema('reason', MAX_SKIP_REASON_LENGTH),
   clientId: idSchema.optional(),
 });
 
 export const skippedTaskSchema = taskSchema.extend({ clientId: idSchema.nullable() });
 
-export const skipTasksBodySchema = z.object({
+export const skipTasksBodySchema = skipTaskBodySchema.extend({
   taskIds: z
     .array(idSchema)
     .min(1, 'Choose at least one task.')
     .max(MAX_BULK_TASK_COUNT, `Skip up to ${MAX_BULK_TASK_COUNT} tasks at a time.`),
-  reason: skipReasonSchema,
 });
 
-export type Task = z.output<typeof taskSchema>;
+export const skippedTasksSchema = z.object({
+  skippedCount: z.int(),
+  clientId: idSchema.nullable(),
+});
+
+export type Task = z.input<typeof taskSchema>;
 export type TaskFilter = z.output<typeof taskFilterSchema>;
 export type ListTasksQuery = z.output<typeof listTasksQuerySchema>;
 export type CreateTaskBody = z.output<typeof createTaskBodySchema>;

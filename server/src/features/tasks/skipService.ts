@@ -41,7 +41,7 @@ export async function skipTask(
 }
 
 /** Returns the number of tasks skipped. Those that are no longer open are left as they are. */
-export async function skipTasks(context: ActorContext, { taskIds, reason }: SkipTasksBody) {
+export async function skipTasks(context: ActorContext, { taskIds, ...skip }: SkipTasksBody) {
   const { db, actor, now } = context;
   const tasks = await lockTasks(db, taskIds, now);
   const visibleTasks = tasks.filter(task => actor.parkIds.includes(task.parkId));
@@ -49,5 +49,5 @@ export async function skipTasks(context: ActorContext, { taskIds, reason }: Skip
     throw createNotFoundError('task');
   }
   requireManager(actor);
-  return (await skipOpenTasks(context, taskIds, { reason })).length;
+  return (await skipOpenTasks(context, taskIds, skip)).length;
 }

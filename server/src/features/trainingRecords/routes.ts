@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listTrainingRecords } from './list.js';
 import {
   createTrainingBodySchema,
   traineeListQuerySchema,
-  traineeSchema,
+  traineePageSchema,
   trainingBatchBodySchema,
   trainingListQuerySchema,
   trainingPageSchema,
@@ -43,7 +42,7 @@ export const trainingRecordRoutes = [
     tags: ['Training', 'Members'],
     access: 'member',
     query: traineeListQuerySchema,
-    response: createPageSchema(traineeSchema),
+    response: traineePageSchema,
     handler: context => listTrainees(context, context.query),
   }),
 

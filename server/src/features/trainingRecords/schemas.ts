@@ -5,7 +5,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  searchPatternSchema,
+  searchPatternsSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
 import { expiryCountsSchema, expiryStatusSchema } from '../documents/expiry.js';
@@ -39,7 +39,7 @@ export const trainingListQuerySchema = createPageQuerySchema(sortKeySchema).exte
   parkId: idSchema.optional(),
   memberId: idSchema.optional(),
   expiryStatus: expiryStatusSchema.optional(),
-  search: searchPatternSchema,
+  search: searchPatternsSchema,
 });
 
 export const trainingPageSchema = createPageSchema(trainingRecordSchema).extend({
@@ -56,8 +56,18 @@ export const traineeSchema = z
   })
   .meta({ id: 'Trainee' });
 
-export const traineeListQuerySchema = createPageQuerySchema(createTextSchema('name')).extend({
+export const traineeListQuerySchema = createPageQuerySchema(
+  z.object({ expired: z.int(), expiring: z.int(), displayName: createTextSchema('name') }),
+).extend({
   parkId: idSchema.optional(),
+  memberId: idSchema.optional(),
+  search: searchPatternsSchema,
+});
+
+export const traineePageSchema = createPageSchema(traineeSchema).extend({
+  /** Both cover every page. */
+  totalCount: z.int(),
+  untrainedCount: z.int(),
 });
 
 const editableFields = {

@@ -1,8 +1,11 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { queryOptionalRow, queryRows } from '../../db/query.js';
+import { buildSearchCondition } from '../../db/search.js';
 import { toPage } from '../../http/pagination.js';
 import { getParkDate } from '../../utils/time.js';
 import { requirePark } from '../auth/access.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
+import { buildExpiryCounts } from '../documents/expiry.js';
 import type { Member } from '../members/schemas.js';
 import type { Trainee, TraineeListQuery } from './schemas.js';
 
@@ -33,26 +36,42 @@ export function findVisibleTrainee({ db, actor }: ActorContext, memberId: string
   );
 }
 
-/** Returns the people in scope by name, with their current courses counted by status. */
-export async function listTrainees(
-  { db, actor, now }: ActorContext,
-  { parkId, cursor, limit }: TraineeListQuery,
-) {
-  const rows = await queryRows<Trainee>(
+const SORT_KEY = '-expired, -expiring, lower(display_name), id';
+
+/** Returns the people in scope with their current courses counted by status, the most urgent first. */
+export async function listTrainees({ db, actor, now }: ActorContext, query: TraineeListQuery) {
+  const { parkId, memberId, search, cursor, limit } = query;
+  const { values, bind } = createParameters(...getScopeValues(actor, parkId));
+  const condition = joinConditions([
+    `${IS_TRAINEE_IN_SCOPE} AND status <> 'removed'`,
+    memberId && `members.id = ${bind(memberId)}`,
+    buildSearchCondition(search, bind, pattern => `search_name LIKE ${pattern}`),
+  ]);
+  const isAfterCursor =
+    cursor &&
+    `(${SORT_KEY}) > (${bind(-cursor.sortKey.expired)}, ${bind(-cursor.sortKey.expiring)},
+      lower(${bind(cursor.sortKey.displayName)}), ${bind(cursor.id)})`;
+  const rows = await queryRows<Trainee & { totalCount: number; untrainedCount: number }>(
     db,
-    `SELECT id, display_name, role, (
-         SELECT json_build_object(
-           'expired', count(*) FILTER (WHERE expiry_status = 'expired'),
-           'expiring', count(*) FILTER (WHERE expiry_status = 'expiring'),
-           'valid', count(*) FILTER (WHERE expiry_status = 'valid'))
-         FROM current_training_records, get_expiry_status(expires_on, $6) AS expiry_status
-         WHERE member_id = members.id
-       ) AS counts
-     FROM members
-     WHERE ${IS_TRAINEE_IN_SCOPE} AND status <> 'removed'
-       AND ($7::text IS NULL OR (lower(display_name), id) > (lower($7), $8))
-     ORDER BY lower(display_name), id LIMIT $9`,
-    [...getScopeValues(actor, parkId), getParkDate(now), cursor?.sortKey, cursor?.id, limit + 1],
+    `WITH trainees AS (
+       SELECT members.id, display_name, role,
+         ${buildExpiryCounts('count(member_id)', bind(getParkDate(now)))}
+       FROM members LEFT JOIN current_training_records ON member_id = members.id
+       WHERE ${condition}
+       GROUP BY members.id
+     )
+     SELECT id, display_name, role,
+       json_build_object('expired', expired, 'expiring', expiring, 'valid', valid) AS counts,
+       (SELECT count(*) FROM trainees) AS total_count,
+       (SELECT count(*) FROM trainees WHERE expired + expiring + valid = 0) AS untrained_count
+     FROM (
+       SELECT * FROM trainees WHERE ${isAfterCursor ?? 'true'}
+       ORDER BY ${SORT_KEY} LIMIT ${bind(limit + 1)}
+     ) AS page
+     ORDER BY ${SORT_KEY}`,
+    values,
   );
-  return toPage(rows, limit, trainee => trainee.displayName);
+  const { totalCount = 0, untrainedCount = 0 } = rows[0] ?? {};
+  const page = toPage(rows, limit, ({ counts, displayName }) => ({ displayName, ...counts }));
+  return { totalCount, untrainedCount, ...page };
 }

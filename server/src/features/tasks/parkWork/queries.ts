@@ -113,14 +113,14 @@ export function listTemplateVersions(db: Database, versionKeys: string[]) {
 export function listParkProgress(db: Database, parkIds: string[], now: Date) {
   return queryRows<ParkProgress>(
     db,
-    `SELECT park.id AS park_id, today.*,
+    prepareStatement(`SELECT park.id AS park_id, today.*,
        (${selectOverdueCount('park.id', '$2')}) AS overdue_count
      FROM unnest($1::uuid[]) AS park (id), LATERAL (
        SELECT coalesce(sum(open_count), 0) AS open_count,
          coalesce(sum(done_count), 0) AS done_count,
          coalesce(sum(skipped_count), 0) AS skipped_count
-       FROM list_task_counts($2) WHERE park_id = park.id AND module_key = 'all' AND due_on = $3
-     ) AS today`,
+       FROM list_park_task_counts(park.id, $2) WHERE module_key = 'all' AND due_on = $3
+     ) AS today`),
     [parkIds, now, getParkDate(now)],
   );
 }

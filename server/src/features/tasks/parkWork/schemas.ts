@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../../http/schemas.js';
+import { idSchema, timestampSchema } from '../../../http/schemas.js';
 import { assetSchema } from '../../assets/schemas.js';
 import { checkItemSchema, checkTemplateSchema } from '../../checkTemplates/schemas.js';
 import { memberSchema } from '../../members/schemas.js';
@@ -28,7 +28,7 @@ const memberSummarySchema = memberSchema
 export const parkWorkUpdateSchema = z
   .object({
     syncToken: z.string(),
-    syncedAt: z.date(),
+    syncedAt: timestampSchema,
     /** Includes the overdue tasks that are too old to be in a snapshot. */
     overdueCount: z.int(),
     tasks: z.array(taskSchema),
@@ -56,8 +56,8 @@ export const parkProgressSchema = z
   .meta({ id: 'ParkProgress' });
 
 export type ParkWorkQuery = z.output<typeof parkWorkQuerySchema>;
-export type ParkWorkUpdate = z.output<typeof parkWorkUpdateSchema>;
-export type TemplateSummary = z.output<typeof templateSummarySchema>;
-export type TemplateVersion = z.output<typeof templateVersionSchema>;
-export type MemberSummary = z.output<typeof memberSummarySchema>;
-export type ParkProgress = z.output<typeof parkProgressSchema>;
+export type ParkWorkUpdate = z.input<typeof parkWorkUpdateSchema>;
+export type TemplateSummary = z.input<typeof templateSummarySchema>;
+export type TemplateVersion = z.input<typeof templateVersionSchema>;
+export type MemberSummary = z.input<typeof memberSummarySchema>;
+export type ParkProgress = z.input<typeof parkProgressSchema>;

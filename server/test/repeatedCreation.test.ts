@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createOrganisationFixture } from './support/fixtures.js';
+
+const { admin, park } = await createOrganisationFixture();
+
+it.each([
+  ['/parks', { name: 'Alder Wood', postcode: 'LA23 1LF' }],
+  ['/risk-assessments', { parkId: park.id, title: 'Play area' }],
+])('POST %s creates one record for concurrent requests with one clientId', async (path, fields) => {
+  const body = { ...fields, clientId: randomUUID() };
+
+  const responses = await Promise.all([1, 2, 3].map(() => admin.client.post(path).send(body)));
+
+  expect(responses.map(response => response.status).sort()).toEqual([200, 200, 201]);
+  expect(new Set(responses.map(response => response.body.id)).size).toBe(1);
+});
