@@ -1,6 +1,7 @@
-import type { ModuleKey, Task } from '../api/generatedApi';
+import type { ModuleKey } from '../api/generatedApi';
 import { addCalendarDays, getParkDate, getParkInstant } from '../utils/time';
 import { filterByKind } from './selectors';
+import { isTaskItem, listClosedTasks } from './taskItems';
 import type { OutboxItem } from './types';
 
 export interface CountScope {
@@ -18,10 +19,6 @@ interface OutboxCounts {
   incidentCount: number;
 }
 
-function getClosedTask(item: OutboxItem): Task | undefined {
-  return item.kind === 'checkRecord' || item.kind === 'skip' ? item.task : undefined;
-}
-
 /** Returns what `items` change in counts that the server computed at `countedAt`. */
 export function countItems(
   items: OutboxItem[],
@@ -32,16 +29,19 @@ export function countItems(
     item =>
       item.status !== 'refused' &&
       !countedClientIds.includes(item.clientId) &&
-      (!parkId || item.parkId === parkId) &&
-      (!moduleKey || item.moduleKey === moduleKey),
+      (!parkId || item.parkId === parkId),
   );
+  const isInModule = (record: { moduleKey: ModuleKey }) =>
+    !moduleKey || record.moduleKey === moduleKey;
   const dayEnd = getParkInstant(addCalendarDays(getParkDate(countedAt), 1)).getTime();
   const dueTimes = uncountedItems
-    .flatMap(item => getClosedTask(item) ?? [])
+    .filter(isTaskItem)
+    .flatMap(listClosedTasks)
+    .filter(isInModule)
     .map(task => Date.parse(task.dueAt));
   return {
     closedOverdueCount: dueTimes.filter(dueAt => dueAt < countedAt).length,
     closedDueTodayCount: dueTimes.filter(dueAt => dueAt >= countedAt && dueAt < dayEnd).length,
-    incidentCount: filterByKind(uncountedItems, 'incident').length,
+    incidentCount: filterByKind(uncountedItems, 'incident').filter(isInModule).length,
   };
 }

@@ -7,6 +7,7 @@ import {
   type CreateIncidentApiArg,
   type CreateMaintenanceJobApiArg,
   type SkipTaskApiArg,
+  type SkipTasksApiArg,
 } from '../api/generatedApi';
 import type { AppThunk } from '../store/store';
 import type { ItemKind, OutboxItem } from './types';
@@ -14,6 +15,7 @@ import type { ItemKind, OutboxItem } from './types';
 const ENDPOINT_NAMES: Record<ItemKind, keyof typeof api.endpoints> = {
   checkRecord: 'createCheckRecord',
   skip: 'skipTask',
+  bulkSkip: 'skipTasks',
   incident: 'createIncident',
   job: 'createMaintenanceJob',
 };
@@ -29,12 +31,19 @@ const { postOutboxItem } = api.injectEndpoints({
 
 function getEndpointArgs(
   item: OutboxItem,
-): CreateCheckRecordApiArg | SkipTaskApiArg | CreateIncidentApiArg | CreateMaintenanceJobApiArg {
+):
+  | CreateCheckRecordApiArg
+  | SkipTaskApiArg
+  | SkipTasksApiArg
+  | CreateIncidentApiArg
+  | CreateMaintenanceJobApiArg {
   switch (item.kind) {
     case 'checkRecord':
       return { body: item.body };
     case 'skip':
       return { id: item.task.id, body: item.body };
+    case 'bulkSkip':
+      return { body: item.body };
     case 'incident':
       return { createIncidentBody: item.body };
     case 'job':

@@ -10,10 +10,14 @@ import type {
   ModuleKey,
   SkipTaskApiArg,
   SkipTaskApiResponse,
+  SkipTasksApiArg,
+  SkipTasksApiResponse,
   Task,
 } from '../api/generatedApi';
 
 // Draft and OutboxItem are stored on the phone. See FORMAT_VERSION before changing either.
+
+export type TaskReference = Pick<Task, 'id' | 'moduleKey' | 'dueAt'>;
 
 interface PayloadByKind {
   checkRecord: {
@@ -25,6 +29,7 @@ interface PayloadByKind {
     items?: CheckItem[];
   };
   skip: { body: SkipTaskApiArg['body']; task: Task };
+  bulkSkip: { body: SkipTasksApiArg['body']; tasks: TaskReference[] };
   incident: { body: CreateIncidentBody };
   job: { body: CreateMaintenanceJobBody };
 }
@@ -32,6 +37,7 @@ interface PayloadByKind {
 interface ResultByKind {
   checkRecord: CreateCheckRecordApiResponse;
   skip: SkipTaskApiResponse;
+  bulkSkip: SkipTasksApiResponse;
   incident: CreateIncidentApiResponse;
   job: CreateMaintenanceJobApiResponse;
 }

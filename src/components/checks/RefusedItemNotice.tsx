@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { keepAsExtraRecord } from '../../sync/outboxActions';
-import type { TaskOutboxItem } from '../../sync/parkWork/localTasks';
+import type { TaskOutboxItem } from '../../sync/taskItems';
 import { canKeepAsExtraRecord } from '../../sync/selectors';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

@@ -20,6 +20,7 @@ export function useOpenItem({ kind, clientId, result }: OutboxItem): (() => void
         ? () => navigate('JobDetail', { jobId: result.id })
         : () => navigate('UnsentJob', { clientId });
     case 'skip':
+    case 'bulkSkip':
       return undefined;
   }
 }

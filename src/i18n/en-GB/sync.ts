@@ -18,7 +18,13 @@ export const sync = {
     waiting: 'Work is sent automatically while the app is open and you have signal.',
     refused: 'Nothing is removed unless you say so.',
   },
-  kinds: { checkRecord: 'Check', skip: 'Skipped check', incident: 'Incident', job: 'Job' },
+  kinds: {
+    checkRecord: 'Check',
+    skip: 'Skipped check',
+    bulkSkip: 'Skipped checks',
+    incident: 'Incident',
+    job: 'Job',
+  },
   states: {
     waiting: 'Waiting',
     sending: 'Sending',

@@ -126,7 +126,7 @@ export function CheckRoundScreen({ route: { params } }: ScreenProps<'CheckRound'
           />
         </ScreenFooter>
       )}
-      <BulkSkipSheet sheet={skipSheet} taskIds={openTasks.map(task => task.id)} />
+      <BulkSkipSheet sheet={skipSheet} tasks={openTasks} />
     </Screen>
   );
 }

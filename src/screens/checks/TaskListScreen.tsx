@@ -82,7 +82,7 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
       </QueryView>
       {isManager && isOpenFilter(filter) && (
         <BulkSkipFooter
-          taskIds={tasks?.map(task => task.id) ?? []}
+          tasks={tasks ?? []}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
         />

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCheckRecord,
   buildParkWork,
@@ -123,7 +123,7 @@ describe('managing tasks', () => {
     params: { filter: 'overdue' },
     handlers: {
       'GET /tasks': buildPage(tasks, { totalCount: 2 }),
-      'POST /tasks/skip': { skippedCount: 2 },
+      'POST /tasks/skip': ({ body }) => ({ skippedCount: 2, clientId: body.clientId }),
     },
   };
 
@@ -141,17 +141,35 @@ describe('managing tasks', () => {
     await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(2));
   });
 
-  it('lets a manager skip every overdue task at once', async () => {
-    const { user, api } = await renderScreen(TaskListScreen, { ...listOptions, role: 'manager' });
+  async function skipAllTasks(user) {
     for (const name of ['Choose checks to skip', 'Select all', 'Skip 2 checks']) {
       await user.press(await findButton(name));
     }
     await user.type(await screen.findByLabelText('Reason'), 'Closed');
-
     await user.press(screen.getByRole('button', { name: 'Skip' }));
-
     await screen.findByText('2 checks skipped');
+  }
+
+  it('lets a manager skip every overdue task at once', async () => {
+    const { user, api } = await renderScreen(TaskListScreen, { ...listOptions, role: 'manager' });
+
+    await skipAllTasks(user);
+
     expect(api.getRequests('POST /tasks/skip')[0].body.taskIds).toEqual(tasks.map(({ id }) => id));
+  });
+
+  it('queues a bulk skip as one item while offline', async () => {
+    const { user, services } = await renderScreen(TaskListScreen, {
+      ...listOptions,
+      role: 'manager',
+    });
+    await findButton('Choose checks to skip');
+    await act(() => services.networkMonitor.setOnline(false));
+
+    await skipAllTasks(user);
+
+    expect(screen.getByText('Offline – 1 item waiting')).toBeOnTheScreen();
+    expect(screen.getByText('0 checks · Birch Park')).toBeOnTheScreen();
   });
 
   it('offers staff no bulk skip', async () => {

@@ -4,10 +4,9 @@ import type { ParkWork } from '../../store/slices/parkWorkSlice';
 import type { RootState } from '../../store/store';
 import { isTaskOpen } from '../../utils/tasks';
 import { isNewerThan, selectOutboxItems } from '../selectors';
+import { isTaskItem, listClosedTasks, type TaskOutboxItem } from '../taskItems';
 import type { OutboxItem } from '../types';
 import { selectParkWork } from './selectors';
-
-export type TaskOutboxItem = OutboxItem<'checkRecord' | 'skip'>;
 
 /** A task as this phone knows it: with any sign-off or skip that its server copy may lack. */
 export type LocalTask = Task & { outboxItem?: TaskOutboxItem };
@@ -19,7 +18,7 @@ function getTaskChanges(task: Task, item: TaskOutboxItem): Partial<Task> {
     return {};
   }
   const submittedAt = new Date(item.submittedAt).toISOString();
-  if (item.kind === 'skip') {
+  if (item.kind !== 'checkRecord') {
     return { status: 'skipped', skipReason: item.body.reason, skippedAt: submittedAt };
   }
   return {
@@ -36,10 +35,10 @@ export function applyOutboxItems(
   items: OutboxItem[],
   fetchedAt: number | undefined,
 ): LocalTask[] {
-  const latestItemByTaskId = new Map<string | undefined, TaskOutboxItem>();
+  const latestItemByTaskId = new Map<string, TaskOutboxItem>();
   for (const item of [...items].reverse()) {
-    if ((item.kind === 'checkRecord' || item.kind === 'skip') && isNewerThan(item, fetchedAt)) {
-      latestItemByTaskId.set(item.task?.id, item);
+    if (isTaskItem(item) && isNewerThan(item, fetchedAt)) {
+      listClosedTasks(item).forEach(task => latestItemByTaskId.set(task.id, item));
     }
   }
   return tasks

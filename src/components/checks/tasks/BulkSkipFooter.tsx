@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Task } from '../../../api/generatedApi';
 import { useSheet } from '../../../hooks/useSheet';
 import { Button } from '../../common/Button';
 import { ScreenFooter } from '../../common/ScreenFooter';
@@ -8,23 +9,23 @@ import { BulkSkipSheet } from './BulkSkipSheet';
 
 interface BulkSkipFooterProps {
   /** Every listed task. */
-  taskIds: string[];
+  tasks: Task[];
   /** Undefined outside selection mode. */
   selectedIds: string[] | undefined;
   onSelectionChange(selectedIds: string[] | undefined): void;
 }
 
-export function BulkSkipFooter({ taskIds, selectedIds, onSelectionChange }: BulkSkipFooterProps) {
+export function BulkSkipFooter({ tasks, selectedIds, onSelectionChange }: BulkSkipFooterProps) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const selection = new Set(selectedIds);
-  const skippedIds = taskIds.filter(taskId => selection.has(taskId));
-  const isAllSelected = skippedIds.length === taskIds.length;
+  const selectedTasks = tasks.filter(task => selection.has(task.id));
+  const isAllSelected = selectedTasks.length === tasks.length;
   const endSelection = () => onSelectionChange(undefined);
 
   return (
     <>
-      {taskIds.length > 0 && (
+      {tasks.length > 0 && (
         <ScreenFooter>
           {selectedIds ? (
             <>
@@ -33,13 +34,13 @@ export function BulkSkipFooter({ taskIds, selectedIds, onSelectionChange }: Bulk
                   label={t(
                     isAllSelected ? 'common.actions.selectNone' : 'common.actions.selectAll',
                   )}
-                  onPress={() => onSelectionChange(isAllSelected ? [] : taskIds)}
+                  onPress={() => onSelectionChange(isAllSelected ? [] : tasks.map(task => task.id))}
                 />
                 <TextLink label={t('common.actions.cancel')} onPress={endSelection} />
               </View>
               <Button
-                label={t('tasks.skip.bulkAction', { count: skippedIds.length })}
-                isDisabled={skippedIds.length === 0}
+                label={t('tasks.skip.bulkAction', { count: selectedTasks.length })}
+                isDisabled={selectedTasks.length === 0}
                 onPress={sheet.open}
               />
             </>
@@ -53,7 +54,7 @@ export function BulkSkipFooter({ taskIds, selectedIds, onSelectionChange }: Bulk
           )}
         </ScreenFooter>
       )}
-      <BulkSkipSheet sheet={sheet} taskIds={skippedIds} onSkipped={endSelection} />
+      <BulkSkipSheet sheet={sheet} tasks={selectedTasks} onSkipped={endSelection} />
     </>
   );
 }

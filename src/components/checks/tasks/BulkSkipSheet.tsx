@@ -1,35 +1,38 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSkipTasksMutation } from '../../../api/generatedApi';
+import type { Task } from '../../../api/generatedApi';
 import type { SheetController } from '../../../hooks/useSheet';
+import { useAppDispatch } from '../../../store/hooks';
+import { submitItem } from '../../../sync/outboxActions';
+import { buildBulkSkips } from './bulkSkips';
 import { SkipSheet } from './SkipSheet';
-
-/** The server's limit for one request. */
-const MAX_BATCH_SIZE = 500;
 
 interface BulkSkipSheetProps {
   sheet: SheetController;
-  taskIds: string[];
+  tasks: Task[];
   onSkipped?(): void;
 }
 
-export function BulkSkipSheet({ taskIds, ...sheetProps }: BulkSkipSheetProps) {
+export function BulkSkipSheet({ tasks, ...sheetProps }: BulkSkipSheetProps) {
   const { t } = useTranslation();
-  const [skipTasks] = useSkipTasksMutation();
+  const dispatch = useAppDispatch();
+  // `tasks` empties as soon as the skip is saved, while the sheet is still closing.
+  const [titleCount, setTitleCount] = useState(tasks.length);
+  if (tasks.length > 0 && tasks.length !== titleCount) {
+    setTitleCount(tasks.length);
+  }
 
-  async function skipInBatches(reason: string) {
-    let skippedCount = 0;
-    for (let startIndex = 0; startIndex < taskIds.length; startIndex += MAX_BATCH_SIZE) {
-      const body = { taskIds: taskIds.slice(startIndex, startIndex + MAX_BATCH_SIZE), reason };
-      skippedCount += (await skipTasks({ body }).unwrap()).skippedCount;
+  async function skipTasks(reason: string) {
+    for (const submission of buildBulkSkips(tasks, reason)) {
+      await dispatch(submitItem(submission));
     }
-    return skippedCount;
+    return tasks.length;
   }
 
   return (
     <SkipSheet
-      needsConnection
-      title={t('tasks.skip.bulkTitle', { count: taskIds.length })}
-      onSkip={skipInBatches}
+      title={t('tasks.skip.bulkTitle', { count: titleCount })}
+      onSkip={skipTasks}
       {...sheetProps}
     />
   );

@@ -6,7 +6,6 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { t as translate } from '../../../i18n';
 import { showSuccessToast } from '../../../utils/toast';
 import { createRequiredTextSchema } from '../../../utils/validation';
-import { ConnectionNotice } from '../../common/ConnectionNotice';
 import { IconTile } from '../../common/IconTile';
 import { Sheet } from '../../common/Sheet';
 import { SubmitButton } from '../../form/SubmitButton';
@@ -23,14 +22,13 @@ const schema = z.object({
 interface SkipSheetProps {
   sheet: SheetController;
   title: string;
-  needsConnection?: boolean;
   /** Resolves with the number of tasks skipped. */
   onSkip(reason: string): Promise<number>;
   /** Runs once the sheet has gone. */
   onSkipped?(): void;
 }
 
-export function SkipSheet({ sheet, title, needsConnection, onSkip, onSkipped }: SkipSheetProps) {
+export function SkipSheet({ sheet, title, onSkip, onSkipped }: SkipSheetProps) {
   const { t } = useTranslation();
   const form = useZodForm({
     schema,
@@ -53,7 +51,6 @@ export function SkipSheet({ sheet, title, needsConnection, onSkip, onSkipped }: 
       leading={<IconTile icon="debug-step-over" tone="warning" />}
       footer={<SubmitButton form={form} label={t('tasks.skip.submit')} />}
     >
-      {needsConnection && <ConnectionNotice />}
       <SuggestionChips
         suggestions={PRESET_KEYS.map(key => t(`tasks.skip.presets.${key}`))}
         value={reason}
