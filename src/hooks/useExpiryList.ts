@@ -5,15 +5,13 @@ import { type ExpiringItem, filterByExpiry } from '../utils/expiry';
 import type { QueryEndpoint } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
-import { type PagedQueryResult, usePagedQuery } from './usePagedQuery';
-
-const PAGE_SIZE = 100;
+import { MAX_SAVED_ITEM_COUNT, type PagedQueryResult, usePagedQuery } from './usePagedQuery';
+import { useRemainingPages } from './useRemainingPages';
 
 type ExpiryPage<Item> = Page<Item> & { counts: ExpiryCounts };
 
 interface ListArgs {
   cursor?: string;
-  limit?: number;
   search?: string;
   expiryStatus?: ExpiryStatus;
 }
@@ -30,7 +28,8 @@ interface ExpiryListOptions<Item, Args> {
 
 /**
  * Filters the unfiltered list on the phone, so that filters respond at once and work offline.
- * The server filters too when the list is longer than one page, and its result takes over.
+ * A list that is short enough to save is loaded in full. For any other the server filters too, and
+ * its result takes over.
  */
 export function useExpiryList<Item extends ExpiringItem & { id: string }, Args extends ListArgs>(
   endpoint: QueryEndpoint<ExpiryPage<Item>, Args>,
@@ -44,13 +43,12 @@ export function useExpiryList<Item extends ExpiringItem & { id: string }, Args e
 ): PagedQueryResult<ExpiryPage<Item>> {
   const isOnline = useIsOnline();
   const search = useDebouncedValue(filters.search?.trim() || undefined);
-  const scopeArgs = { ...scope, limit: PAGE_SIZE };
-  const unfiltered = usePagedQuery(endpoint, scopeArgs);
+  const unfiltered = usePagedQuery(endpoint, scope);
+  const { expired = 0, expiring = 0, valid = 0 } = unfiltered.data?.counts ?? {};
+  const minItemCount = Math.max(expired + expiring + valid, unfiltered.data?.items.length ?? 0);
+  useRemainingPages(unfiltered, minItemCount <= MAX_SAVED_ITEM_COUNT);
   const hasMorePages = Boolean(unfiltered.data?.nextCursor);
-  const query = usePagedQuery(
-    endpoint,
-    hasMorePages ? { ...scopeArgs, ...filters, search } : scopeArgs,
-  );
+  const query = usePagedQuery(endpoint, hasMorePages ? { ...scope, ...filters, search } : scope);
 
   const isUnavailable = !isOnline || (Boolean(query.error) && !isAccessError(query.error));
   const isComplete = unfiltered.data?.nextCursor === null;

@@ -1,5 +1,5 @@
 /** Increase when a cached response changes shape. Entries of other versions are never read. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 /** Every `cacheStorage` key with this prefix is erased when a session ends. */
 export const SESSION_CACHE_PREFIX = 'session:';

@@ -44,7 +44,8 @@ export function ModuleSettingsForm({ park }: { park: Park }) {
     if (moduleKey === 'incidents' && !isEnabled(moduleKey)) {
       return t('modules.settings.incidentsNote');
     }
-    if (summaries?.find(({ key }) => key === moduleKey)?.schedule !== 'recurring') {
+    const schedule = summaries?.find(({ key }) => key === moduleKey)?.schedule;
+    if (schedule !== 'recurring' && schedule !== 'closed') {
       return undefined;
     }
     if (wasEnabled(moduleKey)) {

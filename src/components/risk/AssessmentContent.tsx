@@ -14,7 +14,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { AssessmentStatusBadge } from './AssessmentStatusBadge';
 import { HazardCard } from './HazardCard';
-import { HighestRisk } from './HighestRisk';
+import { RiskChange } from './RiskChange';
 import { VersionRow } from './VersionRow';
 
 interface AssessmentContentProps {
@@ -51,7 +51,12 @@ export function AssessmentContent({ assessment, onOpenVersion }: AssessmentConte
             <AppText role="heading" variant="heading">
               {assessment.title}
             </AppText>
-            <HighestRisk hazards={hazards} />
+            {hazards.length > 0 && (
+              <RiskChange
+                score={Math.max(...hazards.map(hazard => hazard.score))}
+                residual={Math.max(...hazards.map(hazard => hazard.residual))}
+              />
+            )}
           </View>
         </View>
         <VersionRow summary={assessment} approvedVersion={approvedVersion} />

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { RiskAssessment } from '../../api/generatedApi';
+import type { RiskAssessmentSummary } from '../../api/generatedApi';
 import { usePark } from '../../hooks/useMembership';
 import { getReviewStatus } from '../../utils/risk';
 import { joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 import { ListRow } from '../common/ListRow';
 import { AssessmentStatusBadge } from './AssessmentStatusBadge';
-import { HighestRisk } from './HighestRisk';
+import { RiskChange } from './RiskChange';
 
 interface AssessmentRowProps {
-  assessment: RiskAssessment;
+  assessment: RiskAssessmentSummary;
   now: Date;
   showsPark: boolean;
 }
@@ -18,7 +18,8 @@ interface AssessmentRowProps {
 export function AssessmentRow({ assessment, now, showsPark }: AssessmentRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, parkId, title, hazards, status, approvedReviewOn } = assessment;
+  const { id, parkId, title, status, approvedReviewOn } = assessment;
+  const { hazardCount, highestScore, highestResidual } = assessment;
   const park = usePark(parkId);
   const reviewStatus = getReviewStatus(approvedReviewOn, now);
   const subtitle = joinDetails(
@@ -26,7 +27,7 @@ export function AssessmentRow({ assessment, now, showsPark }: AssessmentRowProps
     reviewStatus && status === 'draft' && t('risk.statuses.draft'),
     approvedReviewOn
       ? t('risk.reviewBy', { date: formatDate(approvedReviewOn) })
-      : t('risk.hazardCount', { count: hazards.length }),
+      : t('risk.hazardCount', { count: hazardCount }),
   );
   return (
     <ListRow
@@ -35,7 +36,9 @@ export function AssessmentRow({ assessment, now, showsPark }: AssessmentRowProps
       badge={<AssessmentStatusBadge status={reviewStatus ?? status} />}
       onPress={() => navigation.navigate('RiskAssessmentDetail', { assessmentId: id })}
     >
-      <HighestRisk hazards={hazards} />
+      {highestScore !== null && highestResidual !== null && (
+        <RiskChange score={highestScore} residual={highestResidual} />
+      )}
     </ListRow>
   );
 }

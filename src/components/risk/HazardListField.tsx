@@ -6,7 +6,7 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Field } from '../form/Field';
 import type { AssessmentFormValues } from './assessmentForm';
-import { HighestRisk } from './HighestRisk';
+import { RiskChange } from './RiskChange';
 
 interface HazardListFieldProps {
   control: Control<AssessmentFormValues>;
@@ -25,7 +25,7 @@ export function HazardListField({ control, onOpenHazard }: HazardListFieldProps)
           <RowGroup>
             {hazards.map((hazard, index) => (
               <ListRow key={index} title={hazard.hazard} onPress={() => onOpenHazard(index)}>
-                <HighestRisk hazards={[hazard]} />
+                <RiskChange score={hazard.score} residual={hazard.residual} />
               </ListRow>
             ))}
           </RowGroup>

@@ -21,3 +21,10 @@ export function formatParkNames(parks: Park[]): string {
   }
   return parks.map(park => park.name).join(', ') || t('team.noParks');
 }
+
+/** Returns the text that the server's team search matches. */
+export function getMemberSearchText(member: Member, parks: Park[]): string {
+  const { displayName, role, email } = member;
+  const memberParks = getAccessibleParks(member, parks);
+  return [displayName, role, email, ...memberParks.map(park => park.name)].join(' ');
+}

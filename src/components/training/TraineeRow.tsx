@@ -6,7 +6,10 @@ import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
-import { countCourses } from './trainees';
+
+function countCourses({ counts }: Trainee): number {
+  return counts.expired + counts.expiring + counts.valid;
+}
 
 const ALERT_STATUSES = ['expired', 'expiring'] as const;
 

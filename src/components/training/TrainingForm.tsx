@@ -71,7 +71,9 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
           label={t('training.form.people')}
           placeholder={t('training.form.peoplePlaceholder')}
           hint={trainees.error && !trainees.data ? getErrorMessage(trainees.error) : undefined}
-          options={trainees.data?.items.map(toMemberOption) ?? []}
+          options={(trainees.data?.items ?? [])
+            .map(toMemberOption)
+            .sort((first, second) => first.label.localeCompare(second.label))}
         />
       )}
       <View className="gap-2.5">

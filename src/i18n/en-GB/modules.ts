@@ -12,6 +12,7 @@ export const modules = {
     overdue: '{{count, number}} overdue',
     dueToday: '{{count, number}} due today',
     recurring: 'Up to date',
+    closed: 'Park closed',
     on_demand: 'When needed',
     no_assets: 'No assets in service',
     paused: 'Paused',

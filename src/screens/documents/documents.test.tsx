@@ -52,12 +52,33 @@ describe('the list', () => {
     expect(api.getRequests('GET /documents')).toHaveLength(1);
   });
 
-  it('asks the server to filter a list that has more pages', async () => {
+  it('saves every page of a short list for offline use', async () => {
+    const listDocuments = ({ query }) =>
+      query.cursor
+        ? buildExpiryPage([dataSheet])
+        : buildExpiryPage([gasRecord], { nextCursor: 'next' });
+    const { services } = await renderDocumentScreen(DocumentsScreen, {
+      handlers: { 'GET /documents': listDocuments },
+    });
+    await screen.findByText(dataSheet.title);
+    screen.unmount();
+    services.networkMonitor.setOnline(false);
+
+    await renderDocumentScreen(DocumentsScreen, {
+      services,
+      handlers: { 'GET /documents': undefined },
+    });
+
+    expect(await screen.findByText(dataSheet.title)).toBeOnTheScreen();
+  });
+
+  it('asks the server to filter a list that is too long to save', async () => {
     const listDocuments = ({ query }) =>
       query.category
         ? buildExpiryPage([dataSheet])
-        : buildExpiryPage(query.cursor ? [] : [gasRecord], {
-            nextCursor: query.cursor ? null : 'next',
+        : buildExpiryPage([gasRecord], {
+            nextCursor: 'next',
+            counts: buildExpiryCounts({ valid: 101 }),
           });
     const { user } = await renderDocumentScreen(DocumentsScreen, {
       handlers: { 'GET /documents': listDocuments },

@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCreateParkMutation, useUpdateParkMutation } from '../../api/generatedApi';
+import {
+  type CreateParkApiArg,
+  useCreateParkMutation,
+  useUpdateParkMutation,
+} from '../../api/generatedApi';
 import { AppText } from '../../components/common/AppText';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { EmptyIllustration } from '../../components/illustrations/EmptyIllustration';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { usePark } from '../../hooks/useMembership';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,6 +24,9 @@ export function ParkEditScreen({ navigation, route }: ScreenProps<'ParkEdit'>) {
   const park = usePark(parkId);
   const mode = parkId ? 'edit' : 'add';
   const [createPark] = useCreateParkMutation();
+  const createParkOnce = useIdempotentRequest((body: CreateParkApiArg['body'], clientId) =>
+    createPark({ body: { ...body, clientId } }).unwrap(),
+  );
   const [updatePark] = useUpdateParkMutation();
   const [defaultValues] = useState({ name: park?.name ?? '', postcode: park?.postcode ?? '' });
   const form = useZodForm({
@@ -28,7 +36,7 @@ export function ParkEditScreen({ navigation, route }: ScreenProps<'ParkEdit'>) {
       if (parkId) {
         await updatePark({ id: parkId, body: pickChangedFields(defaultValues, values) }).unwrap();
       } else {
-        await createPark({ body: values }).unwrap();
+        await createParkOnce(values);
       }
       showSuccessToast(t(`parks.${mode}.done`, { name: values.name }));
       navigation.goBack();

@@ -38,9 +38,12 @@ const assessment = {
 const PATCH_ROUTE = 'PATCH /risk-assessments/assessment-1';
 
 const handlers = {
-  'GET /risk-assessments': buildPage([assessment], {
-    counts: { overdueCount: 1, dueSoonCount: 0, draftCount: 0 },
-  }),
+  'GET /risk-assessments': buildPage(
+    [{ ...assessment, hazardCount: 1, highestScore: 12, highestResidual: 6 }],
+    {
+      counts: { overdueCount: 1, dueSoonCount: 0, draftCount: 0 },
+    },
+  ),
   'GET /risk-assessments/assessment-1': assessment,
   [PATCH_ROUTE]: assessment,
 };

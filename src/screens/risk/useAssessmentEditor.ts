@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  type CreateRiskAssessmentApiArg,
   type Hazard,
   type RiskAssessment,
   useCreateRiskAssessmentMutation,
@@ -13,6 +14,7 @@ import {
 } from '../../components/risk/assessmentForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftAutosave } from '../../hooks/useDraftAutosave';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -41,6 +43,10 @@ export function useAssessmentEditor({ navigation, route: { params } }: EditorScr
   const getNow = useGetNow();
   const { assessment, copySource } = params;
   const [createAssessment] = useCreateRiskAssessmentMutation();
+  const createAssessmentOnce = useIdempotentRequest(
+    (body: CreateRiskAssessmentApiArg['body'], clientId) =>
+      createAssessment({ body: { ...body, clientId } }).unwrap(),
+  );
   const [updateAssessment] = useUpdateRiskAssessmentMutation();
   const requestedStatus = useRef<RiskAssessment['status']>('draft');
   const localDraft = useDraft<AssessmentFormValues>(
@@ -52,14 +58,14 @@ export function useAssessmentEditor({ navigation, route: { params } }: EditorScr
     status: RiskAssessment['status'],
   ) {
     if (!assessment) {
-      return createAssessment({ body: { ...content, parkId, status } });
+      return createAssessmentOnce({ ...content, parkId, status });
     }
     // An approval sends every field, so that it never signs off a colleague's concurrent edit.
     const changes =
       status === 'approved'
         ? content
         : pickChangedFields<Partial<RiskAssessment>>(assessment, content);
-    return updateAssessment({ id: assessment.id, body: { ...changes, status } });
+    return updateAssessment({ id: assessment.id, body: { ...changes, status } }).unwrap();
   }
 
   const form = useZodForm({
@@ -67,7 +73,7 @@ export function useAssessmentEditor({ navigation, route: { params } }: EditorScr
     defaultValues: localDraft.initialValues ?? getInitialValues(params, getNow()),
     async onSubmit(values) {
       const status = requestedStatus.current;
-      const { id } = await sendValues(values, status).unwrap();
+      const { id } = await sendValues(values, status);
       await localDraft.discard();
       showSuccessToast(t(status === 'draft' ? 'risk.editor.draftSaved' : 'risk.approval.done'));
       if (assessment) {

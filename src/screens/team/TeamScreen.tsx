@@ -13,26 +13,34 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
 import { MemberRow } from '../../components/team/MemberRow';
+import { getMemberSearchText } from '../../components/team/memberText';
 import { ROLES } from '../../components/team/roles';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useFilteredList } from '../../hooks/useFilteredList';
 import { useMembership } from '../../hooks/useMembership';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
+import { matchesSearch } from '../../utils/text';
 
 const FILTERS = ['all', ...ROLES, 'removed'] as const;
 const STATUSES = ['invited', 'active', 'removed'] as const;
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const { t } = useTranslation();
-  const { organisation, isAdmin } = useMembership();
+  const { organisation, isAdmin, parks } = useMembership();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const selectedRole = ROLES.find(role => role === filter);
-  const query = usePagedQuery(api.endpoints.listMembers, {
-    status: filter === 'removed' ? filter : undefined,
-    role: selectedRole,
-    search,
+  const query = useFilteredList(api.endpoints.listMembers, {
+    scope: { status: filter === 'removed' ? filter : undefined },
+    filters: { role: selectedRole, search },
+    filterPage(page) {
+      const items = page.items
+        .filter(member => !selectedRole || member.role === selectedRole)
+        .filter(member => matchesSearch(getMemberSearchText(member, parks), searchText));
+      const activeCount = items.filter(member => member.status === 'active').length;
+      return { ...page, items, activeCount };
+    },
   });
 
   function clearFilters() {
@@ -83,11 +91,11 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
               isAdmin &&
               page.items.length === 1 &&
               filter === 'all' &&
-              !search &&
+              !searchText &&
               renderEmptyState('alone')
             }
             empty={
-              selectedRole || search ? (
+              selectedRole || searchText ? (
                 <NoResults onClear={clearFilters} />
               ) : (
                 renderEmptyState(filter === 'removed' ? 'noneRemoved' : 'empty')

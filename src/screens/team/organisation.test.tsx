@@ -23,10 +23,7 @@ const colleague = buildMember({
 });
 
 const handlers = {
-  'GET /members': ({ query }) => {
-    const members = query.search === 'gorska' ? [buildMember()] : [buildMember(), colleague];
-    return { ...buildPage(members), activeCount: members.length };
-  },
+  'GET /members': buildPage([buildMember(), colleague], { activeCount: 2 }),
   'GET /members/member-2': colleague,
   'POST /members': colleague,
   'PATCH /members/member-2': colleague,
@@ -42,7 +39,23 @@ const renderAsAdmin = (component, params?) =>
   renderScreen(component, { role: 'admin', handlers, params });
 
 describe('team', () => {
-  it('sends the search text to the server', async () => {
+  it('asks the server to search a list that has more pages', async () => {
+    const listMembers = ({ query }) =>
+      query.search === 'hart'
+        ? buildPage([colleague], { activeCount: 1 })
+        : buildPage([buildMember()], { activeCount: 40, nextCursor: 'next' });
+    const { user } = await renderScreen(TeamScreen, {
+      role: 'admin',
+      handlers: { 'GET /members': listMembers },
+    });
+    await screen.findByText('40 people');
+
+    await user.paste(screen.getByLabelText(/^Search/), 'hart');
+
+    expect(await screen.findByText('Tom Hart')).toBeOnTheScreen();
+  });
+
+  it('searches a complete list on the phone', async () => {
     const { user } = await renderAsAdmin(TeamScreen);
     await screen.findByText('Tom Hart');
 

@@ -1,8 +1,9 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api/generatedApi';
 import { SearchableScreen } from '../../components/common/SearchableScreen';
 import { TrainingList } from '../../components/training/TrainingList';
-import { useAllPages } from '../../hooks/useAllPages';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMembership, usePark } from '../../hooks/useMembership';
 import { useSelectedPark } from '../../hooks/useSelectedPark';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,8 +15,11 @@ export function TrainingScreen({ route }: ScreenProps<'Training'>) {
   const selectedPark = useSelectedPark();
   const memberId = isManager ? route.params?.memberId : member.id;
   const parkId = memberId ? undefined : (routePark ?? selectedPark)?.id;
-  const trainees = useAllPages(api.endpoints.listTrainees, { parkId }).data?.items;
-  const holderName = trainees?.find(trainee => trainee.id === memberId)?.displayName ?? '';
+  const holderPage = useApiQuery(
+    api.endpoints.listTrainees,
+    memberId ? { memberId } : skipToken,
+  ).data;
+  const holderName = holderPage?.items[0]?.displayName ?? '';
   return (
     <SearchableScreen
       title={t(memberId === member.id ? 'training.ownTitle' : 'training.title')}

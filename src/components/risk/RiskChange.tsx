@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Hazard } from '../../api/generatedApi';
 import { formatRiskScore } from '../../utils/risk';
 import { Icon } from '../common/Icon';
 import { RiskBadge } from './RiskBadge';
 
-/** The highest score of `hazards` before controls, then the highest after them. */
-export function HighestRisk({ hazards }: { hazards: Hazard[] }) {
+/** A risk's score before controls, then after them. */
+export function RiskChange({ score, residual }: { score: number; residual: number }) {
   const { t } = useTranslation();
-  if (hazards.length === 0) {
-    return null;
-  }
-  const score = Math.max(...hazards.map(hazard => hazard.score));
-  const residual = Math.max(...hazards.map(hazard => hazard.residual));
   return (
     <View
       accessible
