@@ -1,7 +1,7 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
 import { queryRow, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
-import { toPage } from '../../http/pagination.js';
+import { prepareListStatement, toPage } from '../../http/pagination.js';
 import { getParkDate } from '../../utils/time.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../documents/expiry.js';
 import { SELECT_TRAINING_RECORDS } from './queries.js';
 import type { TrainingListQuery, TrainingRecord } from './schemas.js';
-import { getScopeValues, IS_TRAINEE_IN_SCOPE } from './trainees.js';
+import { buildTraineeScope } from './trainees.js';
 
 const SORT_KEY = `is_superseded, ${EXPIRY_KEY}, display_name, record.id`;
 
@@ -28,9 +28,9 @@ function buildSearchMatch(pattern: string): string {
 
 /** A removed member's records are listed only when asked for by `memberId`. */
 function buildFilter(actor: Actor, { parkId, memberId, search }: TrainingListQuery) {
-  const { values, bind } = createParameters(...getScopeValues(actor, parkId));
+  const { values, bind } = createParameters();
   const condition = joinConditions([
-    IS_TRAINEE_IN_SCOPE,
+    buildTraineeScope(actor, bind, parkId),
     memberId ? `members.id = ${bind(memberId)}` : `members.status <> 'removed'`,
     buildSearchCondition(search, bind, buildSearchMatch),
   ]);
@@ -39,13 +39,11 @@ function buildFilter(actor: Actor, { parkId, memberId, search }: TrainingListQue
 
 function countCurrentRecords({ db, actor, now }: ActorContext, query: TrainingListQuery) {
   const { condition, values, bind } = buildFilter(actor, query);
-  return queryRow<ExpiryCounts>(
-    db,
-    `SELECT ${buildExpiryCounts('count(*)', bind(getParkDate(now)))}
-     FROM current_training_records JOIN members ON members.id = member_id
-     WHERE ${condition}`,
-    values,
-  );
+  const sql = `
+    SELECT ${buildExpiryCounts('count(*)', bind(getParkDate(now)))}
+    FROM current_training_records JOIN members ON members.id = member_id
+    WHERE ${condition}`;
+  return queryRow<ExpiryCounts>(db, prepareListStatement(sql, query), values);
 }
 
 function listPageRows({ db, actor, now }: ActorContext, query: TrainingListQuery) {
@@ -60,11 +58,9 @@ function listPageRows({ db, actor, now }: ActorContext, query: TrainingListQuery
         ${bind(cursor.sortKey.expiresOn ?? 'infinity')}, ${bind(cursor.sortKey.memberName)},
         ${bind(cursor.id)})`,
   ]);
-  return queryRows<TrainingRecord>(
-    db,
-    `${SELECT_TRAINING_RECORDS} AND ${pageCondition} ORDER BY ${SORT_KEY} LIMIT ${bind(limit + 1)}`,
-    values,
-  );
+  const sql = `${SELECT_TRAINING_RECORDS} AND ${pageCondition}
+    ORDER BY ${SORT_KEY} LIMIT ${limit + 1}`;
+  return queryRows<TrainingRecord>(db, prepareListStatement(sql, query), values);
 }
 
 /** Returns records by expiry date, so that expired ones come first, and superseded ones last. */
