@@ -1,6 +1,7 @@
 -- Up Migration
 
--- Normalising a row's text costs far more than matching it, so searched tables store the result.
+-- Normalising a row's text costs far more than matching it, so the tables that the app searches
+-- across parks store the result.
 
 ALTER TABLE assets
   ADD search_name text NOT NULL GENERATED ALWAYS AS (lower(to_search_text(name))) STORED;
@@ -26,7 +27,8 @@ CREATE FUNCTION join_hazard_names(hazards jsonb) RETURNS text LANGUAGE sql IMMUT
 ALTER TABLE risk_assessment_versions ADD search_text text NOT NULL
   GENERATED ALWAYS AS (lower(to_search_text(title || ' ' || join_hazard_names(hazards)))) STORED;
 
--- Jobs and documents are also found by their asset's name, which two triggers copy to them.
+-- Jobs and documents are also found by their asset's name, which a trigger copies to them.
+-- After a rename, a background job refreshes the copies.
 ALTER TABLE maintenance_jobs DROP search_text, ADD asset_search_name text;
 ALTER TABLE documents ADD asset_search_name text;
 UPDATE maintenance_jobs SET asset_search_name = search_name FROM assets WHERE assets.id = asset_id;
@@ -54,19 +56,7 @@ CREATE TRIGGER maintenance_jobs_copy_asset_name BEFORE INSERT OR UPDATE OF asset
 CREATE TRIGGER documents_copy_asset_name BEFORE INSERT OR UPDATE OF asset_id
   ON documents FOR EACH ROW EXECUTE FUNCTION copy_asset_search_name();
 
-CREATE FUNCTION propagate_asset_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  UPDATE maintenance_jobs SET asset_search_name = NEW.search_name WHERE asset_id = NEW.id;
-  -- Every writer of a document series locks its first version first.
-  UPDATE documents SET asset_search_name = NEW.search_name
-  WHERE id IN (SELECT id FROM documents WHERE asset_id = NEW.id ORDER BY version FOR NO KEY UPDATE);
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER assets_propagate_name AFTER UPDATE OF name ON assets
-  FOR EACH ROW WHEN (NEW.name <> OLD.name) EXECUTE FUNCTION propagate_asset_search_name();
-
--- An incident is also found by its park's name.
+-- An incident is likewise found by its park's name.
 ALTER TABLE incidents DROP search_text, ADD park_search_name text;
 UPDATE incidents SET park_search_name = search_name FROM parks WHERE parks.id = park_id;
 ALTER TABLE incidents ADD search_text text NOT NULL GENERATED ALWAYS AS (
@@ -84,15 +74,6 @@ END $$;
 
 CREATE TRIGGER incidents_copy_park_name BEFORE INSERT ON incidents
   FOR EACH ROW EXECUTE FUNCTION copy_park_search_name();
-
-CREATE FUNCTION propagate_park_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  UPDATE incidents SET park_search_name = NEW.search_name WHERE park_id = NEW.id;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER parks_propagate_name AFTER UPDATE OF name ON parks
-  FOR EACH ROW WHEN (NEW.name <> OLD.name) EXECUTE FUNCTION propagate_park_search_name();
 
 -- Overdue tasks are scattered across the heap, so a search reads them from the index alone.
 DROP INDEX tasks_open;

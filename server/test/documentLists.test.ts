@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { createDocumentFixture } from './support/documentFixtures.js';
+import { buildExpiryCondition } from '../src/features/documents/expiry.js';
+import { createDocumentFixture, renewDocumentFixture } from './support/documentFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { listEveryPage } from './support/pagination.js';
 import { createAssetFixture } from './support/assetFixtures.js';
-import { clock } from './support/testServer.js';
+import { clock, pool } from './support/testServer.js';
 
 const { manager, park } = await createOrganisationFixture();
 
@@ -88,3 +89,28 @@ describe('GET /document-coverage', () => {
     expect(response.body.counts).toEqual({ missing: 2, expired: 1, expiring: 0, valid: 1 });
   });
 });
+
+it('keeps the module order of the first page when a renewal changes it', async () => {
+  const { admin, otherPark } = await createOrganisationFixture();
+  const gasRecord = await createDocumentFixture(admin, otherPark.id, { expiresOn: '2027-07-15' });
+  await createDocumentFixture(admin, otherPark.id, { moduleKey: 'fire', title: 'Fire plan' });
+  const { body: firstPage } = await admin.client.get('/documents').query({ limit: 1 });
+
+  await renewDocumentFixture(admin, gasRecord);
+
+  const laterItems = await listEveryPage(admin, '/documents', { cursor: firstPage.nextCursor });
+  expect(laterItems.map(document => document.title)).toContain('Fire plan');
+});
+
+it.each(['expired', 'expiring', 'valid'])(
+  'agrees with get_expiry_status on which dates are %s',
+  async status => {
+    const { rows } = await pool.query(
+      `SELECT expires_on FROM (SELECT $1::date + generate_series(-2, 32) UNION SELECT NULL) AS dates (expires_on)
+     WHERE (${buildExpiryCondition(status, '$1')}) <> (get_expiry_status(expires_on, $1) = $2)`,
+      ['2027-07-16', status],
+    );
+
+    expect(rows).toEqual([]);
+  },
+);

@@ -1,10 +1,12 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { refreshSearchNamesJob } from '../src/worker/searchNames.js';
 import { createAssetFixture } from './support/assetFixtures.js';
 import { postOneOffTask } from './support/checkFixtures.js';
 import { createDocumentFixture, createTrainingFixture } from './support/documentFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { listItems, postIncident, postJob } from './support/incidentFixtures.js';
 import { createRiskAssessmentFixture } from './support/riskFixtures.js';
+import { dependencies, drainJobQueue, pool } from './support/testServer.js';
 
 const TEXT = 'Łukasz Górski’s café Wi-Fi mast';
 let manager;
@@ -58,9 +60,20 @@ describe('search by a related name', () => {
     await createDocumentFixture(manager, park.id, { assetId: asset.id });
 
     await manager.client.patch(`/assets/${asset.id}`).send({ name: 'Tŷ Gwyn' }).expect(200);
+    await drainJobQueue();
 
     expect(await listItems(manager, path, { search: 'ty gwyn' })).toHaveLength(1);
     expect(await listItems(manager, path, { search: 'lodge 4' })).toEqual([]);
+  });
+
+  it('is repaired by the scheduled job if a rename missed the record', async () => {
+    const { manager, park } = await createOrganisationFixture();
+    await postIncident(manager);
+    await pool.query(`UPDATE parks SET name = 'Alder Wood' WHERE id = $1`, [park.id]);
+
+    await refreshSearchNamesJob.run(dependencies);
+
+    expect(await listItems(manager, '/incidents', { search: 'alder' })).toHaveLength(1);
   });
 
   it('follows a renamed park in /incidents', async () => {
@@ -68,6 +81,7 @@ describe('search by a related name', () => {
     await postIncident(manager);
 
     await admin.client.patch(`/parks/${park.id}`).send({ name: 'Alder Wood' }).expect(200);
+    await drainJobQueue();
 
     expect(await listItems(manager, '/incidents', { search: 'alder' })).toHaveLength(1);
     expect(await listItems(manager, '/incidents', { search: 'birch' })).toEqual([]);

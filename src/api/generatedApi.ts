@@ -1319,6 +1319,7 @@ export type SkipTaskApiArg = {
   };
 };
 export type SkipTasksApiResponse = /** status 200 Success */ {
+  /** By this request, so 0 for a repeated `clientId`. */
   skippedCount: number;
   clientId: string | null;
 };
@@ -1663,7 +1664,9 @@ export type CreateTrainingRecordApiArg = {
 export type ListTraineesApiResponse = /** status 200 Success */ {
   items: Trainee[];
   nextCursor: string | null;
+  /** The people on all pages. */
   totalCount: number;
+  /** Those of them who have no course. */
   untrainedCount: number;
 };
 export type ListTraineesApiArg = {
@@ -2516,7 +2519,9 @@ export type RiskAssessmentSummary = {
   approvedVersion: number | null;
   approvedReviewOn: string | null;
   hazardCount: number;
+  /** Null if there are no hazards. */
   highestScore: number | null;
+  /** Null if there are no hazards. */
   highestResidual: number | null;
 };
 export type Hazard = {

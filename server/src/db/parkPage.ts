@@ -45,6 +45,7 @@ export function buildParkPageSql(options: ParkPageOptions): string {
   return selectPage(
     `(SELECT park_id AS listed_park_id, count(*) AS row_count
       FROM (${selectPage(parks, sampleSize)}) AS sample GROUP BY park_id) AS shares`,
+    // A park whose whole sample reached the page gets LIMIT NULL, which is no limit.
     `nullif(shares.row_count, ${sampleSize})`,
   );
 }

@@ -5,9 +5,6 @@ export type Database = pg.Pool | pg.PoolClient;
 
 export type Statement = string | { name: string; text: string };
 
-/** Bounds the memory that each connection spends on plans. */
-const MAX_PREPARED_STATEMENT_COUNT = 200;
-
 const statementNames = new Map<string, string>();
 const keysByColumnName = new Map<string, string>();
 
@@ -16,11 +13,9 @@ const keysByColumnName = new Map<string, string>();
  * never with "$1 IS NULL OR …". `text` must name its result columns: a migration can change `*`.
  */
 export function prepareStatement(text: string): Statement {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  const name = statementNames.get(text);
-  return name ? { name, text } : text;
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return { name, text };
 }
 
 function toQueryConfig(sql: Statement): pg.QueryConfig {

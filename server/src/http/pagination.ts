@@ -5,6 +5,10 @@ import { idSchema } from './schemas.js';
 /** About three phone screens of rows. A page's cost grows with its row count. */
 export const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 500;
+/** Each combination of filters is a statement, and each connection keeps a plan for it. */
+const MAX_PREPARED_LIST_COUNT = 200;
+
+const preparedListTexts = new Set<string>();
 
 /** The sort key and id of the last row of the previous page. */
 interface Cursor<SortKey> {
@@ -53,7 +57,10 @@ export function prepareListStatement(
   text: string,
   { limit, search }: { limit: number; search?: string[] },
 ): Statement {
-  return search || limit !== DEFAULT_PAGE_SIZE ? text : prepareStatement(text);
+  if (!search && limit === DEFAULT_PAGE_SIZE && preparedListTexts.size < MAX_PREPARED_LIST_COUNT) {
+    preparedListTexts.add(text);
+  }
+  return preparedListTexts.has(text) ? prepareStatement(text) : text;
 }
 
 /** Builds a page from `rows` selected with `LIMIT limit + 1`; the extra row signals a next page. */

@@ -6,12 +6,14 @@ import { unlockAbandonedJobsJob } from './abandonedJobs.js';
 import type { BackgroundJob } from './backgroundJob.js';
 import { purgeExpiredRowsJob } from './expiredRows.js';
 import { mergeRollupsJob } from './rollups.js';
+import { refreshSearchNamesJob } from './searchNames.js';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   sendMailJob,
   unlockAbandonedJobsJob,
   purgeExpiredRowsJob,
   mergeRollupsJob,
+  refreshSearchNamesJob,
   ...fileBackgroundJobs,
   ...notificationBackgroundJobs,
   ...schedulingBackgroundJobs,

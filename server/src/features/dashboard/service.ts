@@ -28,6 +28,7 @@ function calculateScoreWithTrend(parks: DailyCounts[]) {
 
 export async function getDashboard(context: ActorContext, parkIds: string[]): Promise<Dashboard> {
   const parks = await listParkCounts(context, parkIds);
+  // Extends each row in place, because V8 is slow to merge two spreads into a new object.
   const summaries = parks.map(park => Object.assign(park, calculateScoreWithTrend([park])));
   return { parks: summaries.sort(compareWorstFirst), ...calculateScoreWithTrend(parks) };
 }

@@ -1,4 +1,4 @@
-// Shared by documents and training records. The SQL function get_expiry_status holds the rule.
+// Shared by documents and training records.
 import { z } from 'zod';
 import { createFieldError } from '../../http/errors.js';
 

@@ -57,16 +57,7 @@ async function listModuleCounts(db: Database, request: ListRequest) {
   );
 }
 
-/** Returns the modules that the page can draw on, in order. The first holds the cursor, if any. */
-function getPageModuleKeys(modules: ModuleCounts[], { cursor, expiryStatus }: ListRequest) {
-  const cursorKey = cursor?.sortKey.moduleKey;
-  const laterKeys = modules
-    .slice(modules.findIndex(counts => counts.moduleKey === cursorKey) + 1)
-    .filter(counts => !expiryStatus || counts[expiryStatus] > 0)
-    .map(counts => counts.moduleKey);
-  return cursorKey ? [cursorKey, ...laterKeys] : laterKeys;
-}
-
+/** Reads `moduleKeys` in order. The cursor, if any, lies in the first of them. */
 function listPageRows(db: Database, moduleKeys: ModuleKey[], request: ListRequest) {
   const { parkIds, today, expiryStatus, cursor, limit } = request;
   const { values, bind } = createParameters(moduleKeys);
@@ -105,9 +96,14 @@ export async function listDocuments({ db, actor, now }: ActorContext, query: Doc
     ...query,
   };
   const modules = await listModuleCounts(db, request);
-  const rows = await listPageRows(db, getPageModuleKeys(modules, request), request);
+  const moduleKeys =
+    query.cursor?.sortKey.moduleKeys ??
+    modules
+      .filter(moduleCounts => !query.expiryStatus || moduleCounts[query.expiryStatus] > 0)
+      .map(moduleCounts => moduleCounts.moduleKey);
+  const rows = await listPageRows(db, moduleKeys, request);
   const getSortKey = ({ moduleKey, expiresOn, title }: Document) => ({
-    moduleKey,
+    moduleKeys: moduleKeys.slice(moduleKeys.indexOf(moduleKey)),
     expiresOn,
     title,
   });

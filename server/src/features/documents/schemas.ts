@@ -10,7 +10,7 @@ import {
   timestampSchema,
 } from '../../http/schemas.js';
 import { mimeTypeSchema } from '../files/schemas.js';
-import { moduleKeySchema } from '../modules/moduleKeys.js';
+import { MODULE_KEYS, moduleKeySchema } from '../modules/moduleKeys.js';
 import { expiryCountsSchema, expiryStatusSchema } from './expiry.js';
 
 const categorySchema = z
@@ -47,7 +47,8 @@ export const documentDetailSchema = documentSchema
   .meta({ id: 'DocumentDetail' });
 
 const sortKeySchema = z.object({
-  moduleKey: moduleKeySchema,
+  /** The cursor's module and those after it, whose order can change before the next request. */
+  moduleKeys: z.array(moduleKeySchema).max(MODULE_KEYS.length),
   expiresOn: dateSchema.nullable(),
   title: createTextSchema('title'),
 });

@@ -1,4 +1,6 @@
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
+import { enqueueBackgroundJob } from '../../worker/backgroundJob.js';
+import { refreshSearchNamesJob } from '../../worker/searchNames.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -91,6 +93,9 @@ export async function editPark(context: ActorContext, parkId: string, body: Upda
   if (detail) {
     await updatePark(context.db, after);
     await recordParkEvent(context, 'updated', after, detail);
+  }
+  if (after.name !== before.name) {
+    await enqueueBackgroundJob(context.db, refreshSearchNamesJob, { parkId });
   }
   if (body.enabledModules) {
     await reconcileTasks(context.db, parkId, context.now);

@@ -9,19 +9,25 @@ export const ASSESSMENT_COLUMNS = `id, park_id, latest_version, approved_version
 /** Expects `includesDrafts` as $1. */
 export const DEFAULT_VERSION = 'CASE WHEN $1 THEN latest_version ELSE approved_version END';
 
+interface FindOptions {
+  includesDrafts: boolean;
+  includesDeleted?: boolean;
+  version?: number;
+}
+
 /** Without `version`, returns the latest one if `includesDrafts`, otherwise the approved one. */
 export function findRiskAssessment(
   db: Database,
   id: string,
-  { includesDrafts, version }: { includesDrafts: boolean; version?: number },
+  { includesDrafts, includesDeleted = false, version }: FindOptions,
 ) {
   return queryOptionalRow<RiskAssessment>(
     db,
     `SELECT ${ASSESSMENT_COLUMNS}, hazards
      FROM risk_assessments JOIN risk_assessment_versions ON assessment_id = id
-     WHERE id = $2 AND deleted_at IS NULL
+     WHERE id = $2 AND ($4 OR deleted_at IS NULL)
        AND version = coalesce($3, ${DEFAULT_VERSION}) AND ($1 OR status = 'approved')`,
-    [includesDrafts, id, version],
+    [includesDrafts, id, version, includesDeleted],
   );
 }
 

@@ -49,9 +49,8 @@ const summarySchema = z
   .omit({ hazards: true })
   .extend({
     hazardCount: z.int(),
-    /** Both are null if there are no hazards. */
-    highestScore: z.int().nullable(),
-    highestResidual: z.int().nullable(),
+    highestScore: z.int().nullable().describe('Null if there are no hazards.'),
+    highestResidual: z.int().nullable().describe('Null if there are no hazards.'),
   })
   .meta({ id: 'RiskAssessmentSummary' });
 

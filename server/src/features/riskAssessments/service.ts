@@ -101,7 +101,7 @@ async function approveDraft(context: ActorContext, draft: RiskAssessment): Promi
   return assessment;
 }
 
-/** A repeated `clientId` returns the existing assessment. */
+/** A repeated `clientId` returns the existing assessment, even a deleted one. */
 export async function createRiskAssessment(
   context: ActorContext,
   { status, clientId, ...content }: CreateRiskAssessmentBody,
@@ -109,7 +109,12 @@ export async function createRiskAssessment(
   const id = randomUUID();
   const savedId = await insertRiskAssessment(context.db, { id, clientId, ...content }, context.now);
   if (savedId !== id) {
-    return { assessment: await getVisibleRiskAssessment(context, savedId), isCreated: false };
+    const options = { includesDrafts: true, includesDeleted: true };
+    const existing = await findRiskAssessment(context.db, savedId, options);
+    return {
+      assessment: requireVisible(context.actor, existing, 'risk assessment'),
+      isCreated: false,
+    };
   }
   const draft: RiskAssessment = {
     id,

@@ -11,7 +11,7 @@ export const STATUS_CONDITIONS = {
 
 interface FilterDefinition {
   condition: string;
-  /** The number of matching tasks in a row of list_task_counts. */
+  /** The number of matching tasks in a row of list_combined_task_counts. */
   rollupCount: string;
   /** Limits the list to tasks due in this many park days, ending today. */
   dayCount?: number;

@@ -89,7 +89,7 @@ export const skipTasksBodySchema = skipTaskBodySchema.extend({
 });
 
 export const skippedTasksSchema = z.object({
-  skippedCount: z.int(),
+  skippedCount: z.int().describe('By this request, so 0 for a repeated `clientId`.'),
   clientId: idSchema.nullable(),
 });
 

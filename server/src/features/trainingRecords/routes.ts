@@ -38,7 +38,7 @@ export const trainingRecordRoutes = [
     method: 'get',
     path: '/trainees',
     operationId: 'listTrainees',
-    summary: 'List the members whose training the caller can see, with course counts',
+    summary: 'List the members whose training the caller can see, the most urgent first',
     tags: ['Training', 'Members'],
     access: 'member',
     query: traineeListQuerySchema,

@@ -65,9 +65,8 @@ export const traineeListQuerySchema = createPageQuerySchema(
 });
 
 export const traineePageSchema = createPageSchema(traineeSchema).extend({
-  /** Both cover every page. */
-  totalCount: z.int(),
-  untrainedCount: z.int(),
+  totalCount: z.int().describe('The people on all pages.'),
+  untrainedCount: z.int().describe('Those of them who have no course.'),
 });
 
 const editableFields = {
