@@ -4,9 +4,11 @@ import type { Page } from '../api/pagedApi';
 import { type ExpiringItem, filterByExpiry } from '../utils/expiry';
 import type { QueryEndpoint } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useFilteredList } from './useFilteredList';
 import { useIsOnline } from './useIsOnline';
-import { MAX_SAVED_ITEM_COUNT, type PagedQueryResult, usePagedQuery } from './usePagedQuery';
-import { useRemainingPages } from './useRemainingPages';
+import type { PagedQueryResult } from './usePagedQuery';
+
+const EMPTY_PAGE = { nextCursor: null, counts: { expired: 0, expiring: 0, valid: 0 } };
 
 type ExpiryPage<Item> = Page<Item> & { counts: ExpiryCounts };
 
@@ -26,11 +28,7 @@ interface ExpiryListOptions<Item, Args> {
   savedItems?: Item[];
 }
 
-/**
- * Filters the unfiltered list on the phone, so that filters respond at once and work offline.
- * A list that is short enough to save is loaded in full. For any other the server filters too, and
- * its result takes over.
- */
+/** Like useFilteredList, for a list whose items are counted by expiry status. */
 export function useExpiryList<Item extends ExpiringItem & { id: string }, Args extends ListArgs>(
   endpoint: QueryEndpoint<ExpiryPage<Item>, Args>,
   {
@@ -43,26 +41,21 @@ export function useExpiryList<Item extends ExpiringItem & { id: string }, Args e
 ): PagedQueryResult<ExpiryPage<Item>> {
   const isOnline = useIsOnline();
   const search = useDebouncedValue(filters.search?.trim() || undefined);
-  const unfiltered = usePagedQuery(endpoint, scope);
-  const { expired = 0, expiring = 0, valid = 0 } = unfiltered.data?.counts ?? {};
-  const minItemCount = Math.max(expired + expiring + valid, unfiltered.data?.items.length ?? 0);
-  useRemainingPages(unfiltered, minItemCount <= MAX_SAVED_ITEM_COUNT);
-  const hasMorePages = Boolean(unfiltered.data?.nextCursor);
-  const query = usePagedQuery(endpoint, hasMorePages ? { ...scope, ...filters, search } : scope);
 
+  function filterPage(page: ExpiryPage<Item>): ExpiryPage<Item> {
+    const matches = filterByExpiry(page.items.filter(matchesFilters), filters.expiryStatus, today);
+    // Counting part of a list would understate what has expired.
+    return page.nextCursor ? { ...page, items: matches.items } : { ...page, ...matches };
+  }
+
+  const query = useFilteredList(endpoint, { scope, filters: { ...filters, search }, filterPage });
   const isUnavailable = !isOnline || (Boolean(query.error) && !isAccessError(query.error));
-  const isComplete = unfiltered.data?.nextCursor === null;
-  const listedItems = (query.data ?? unfiltered.data)?.items;
-  const listedIds = new Set(listedItems?.map(item => item.id));
-  const addedItems =
-    isUnavailable && !isComplete ? savedItems.filter(item => !listedIds.has(item.id)) : [];
-  if (addedItems.length === 0 && (!listedItems || (hasMorePages && query.data))) {
+  const isIncomplete = query.data ? query.isTruncated : isUnavailable;
+  if (!isIncomplete || savedItems.length === 0) {
     return query;
   }
-  const items = [...(listedItems ?? []), ...addedItems].filter(matchesFilters);
-  return {
-    ...query,
-    fetchedAt: unfiltered.fetchedAt,
-    data: { nextCursor: null, ...filterByExpiry(items, filters.expiryStatus, today) },
-  };
+  const listedItems = query.data?.items ?? [];
+  const addedItems = savedItems.filter(({ id }) => !listedItems.some(item => item.id === id));
+  const items = [...listedItems, ...addedItems];
+  return { ...query, data: filterPage({ ...EMPTY_PAGE, ...query.data, items }) };
 }

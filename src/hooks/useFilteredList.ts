@@ -9,13 +9,26 @@ interface FilteredListOptions<Data, Args> {
   filterPage(page: Data): Data;
 }
 
-/** Filters on the phone, at once and offline, if it has the whole list. Otherwise the server does. */
+/**
+ * Preloads the list and filters it on the phone, so that filters respond at once and work offline.
+ * If the phone has only part of the list, the server filters too, and its result takes over.
+ */
 export function useFilteredList<Data extends Page<unknown>, Args extends { cursor?: string }>(
   endpoint: QueryEndpoint<Data, Args>,
   { scope, filters, filterPage }: NoInfer<FilteredListOptions<Data, Args>>,
 ): PagedQueryResult<Data> {
-  const unfiltered = usePagedQuery(endpoint, scope);
-  const hasMorePages = Boolean(unfiltered.data?.nextCursor);
-  const query = usePagedQuery(endpoint, hasMorePages ? { ...scope, ...filters } : scope);
-  return hasMorePages ? query : { ...query, data: query.data && filterPage(query.data) };
+  const unfiltered = usePagedQuery(endpoint, scope, { shouldPreload: true });
+  const needsServer = Boolean(unfiltered.data?.nextCursor) && Object.values(filters).some(Boolean);
+  const query = usePagedQuery(endpoint, needsServer ? { ...scope, ...filters } : scope, {
+    shouldPreload: !needsServer,
+  });
+  if (needsServer && query.data) {
+    return query;
+  }
+  return {
+    ...query,
+    data: unfiltered.data && filterPage(unfiltered.data),
+    fetchedAt: unfiltered.fetchedAt,
+    isTruncated: unfiltered.isTruncated || (needsServer && Boolean(query.error)),
+  };
 }

@@ -1,13 +1,17 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { isAccessError } from '../api/errors';
 import { listPages, type Page } from '../api/pagedApi';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
+import { useIsOnline } from './useIsOnline';
 import { useSavedResponse } from './useSavedResponse';
 
-export const MAX_SAVED_ITEM_COUNT = 100;
+const MAX_SAVED_ITEM_COUNT = 100;
 
 export interface PagedQueryResult<Data> extends QueryResult<Data> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  /** True if the list has more items than `data`, and they cannot be loaded now. */
+  isTruncated: boolean;
   /** Does nothing on the last page or while a request is running. */
   fetchNextPage(): void;
 }
@@ -24,26 +28,44 @@ function mergeSavedPages<Data extends Page<unknown>>(pages: Data[] = []): Data |
   return mergePages(pages.slice(0, Math.max(1, Math.floor(MAX_SAVED_ITEM_COUNT / pageSize))));
 }
 
-/** Like useApiQuery, for a cursor list. `data` merges the pages that have been loaded. */
+/**
+ * Like useApiQuery, for a cursor list. `data` merges the pages that have been loaded. With
+ * `shouldPreload`, as many pages as can be saved are loaded without waiting for a scroll.
+ */
 export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?: string }>(
   endpoint: QueryEndpoint<Data, Args>,
   args: NoInfer<Args>,
+  { shouldPreload = false } = {},
 ): PagedQueryResult<Data> {
+  const isOnline = useIsOnline();
   const query = listPages.useInfiniteQuery({ endpointName: endpoint.name, args });
+  const { error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
   const pages = query.currentData?.pages as Data[] | undefined;
   const loadedData = useMemo(() => mergePages(pages), [pages]);
   const dataToSave = useMemo(() => mergeSavedPages(pages), [pages]);
-  const result = useSavedResponse(endpoint.name, args, dataToSave, query);
+
+  // An unfinished preload must not replace the longer list that an earlier one saved.
+  const isPreloading =
+    shouldPreload && hasNextPage && (loadedData?.items.length ?? 0) < MAX_SAVED_ITEM_COUNT;
+  const saved = useSavedResponse(endpoint.name, args, isPreloading ? undefined : dataToSave, query);
+  const data = isPreloading && error ? (saved.data ?? loadedData) : (loadedData ?? saved.data);
+
+  useEffect(() => {
+    if (isPreloading && !isFetching && !error) {
+      fetchNextPage();
+    }
+  }, [isPreloading, isFetching, error, pages, fetchNextPage]);
 
   return {
-    ...result,
-    data: result.data && (loadedData ?? result.data),
-    hasNextPage: query.hasNextPage,
-    isFetchingNextPage: query.isFetchingNextPage,
+    ...saved,
+    data: isAccessError(error) ? undefined : data,
+    hasNextPage,
+    isFetchingNextPage,
+    isTruncated: Boolean(data?.nextCursor) && (!isOnline || Boolean(error)),
     refetch: query.refetch,
     fetchNextPage() {
-      if (query.hasNextPage && !query.isFetching) {
-        query.fetchNextPage();
+      if (hasNextPage && !isFetching) {
+        fetchNextPage();
       }
     },
   };

@@ -9,6 +9,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useColors } from '../../theme/colors';
 import { Divider } from './Divider';
 import { ListCell } from './ListCell';
+import { Notice } from './Notice';
 import { SectionHeading, type SectionHeadingProps } from './SectionHeading';
 
 export interface ListSection<Item> {
@@ -96,11 +97,14 @@ export function GroupedList<Item extends { id: string }>({
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.type}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={query?.isTruncated ? null : empty}
       ListFooterComponent={
         <View className="gap-3">
           {query?.isFetchingNextPage && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          )}
+          {query?.isTruncated && (
+            <Notice icon="cloud-off-outline" message={t('common.offline.truncatedList')} />
           )}
           {footer}
         </View>

@@ -34,7 +34,7 @@ export function TraineeRow({ trainee }: { trainee: Trainee }) {
           />
         )
       }
-      onPress={() => navigation.navigate('Training', { memberId: id })}
+      onPress={() => navigation.navigate('Training', { memberId: id, memberName: displayName })}
     />
   );
 }

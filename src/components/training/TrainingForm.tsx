@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,6 +40,13 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
   const { t } = useTranslation();
   const today = useToday();
   const trainees = useAllPages(api.endpoints.listTrainees, { parkId: prefill.parkId });
+  const options = useMemo(
+    () =>
+      (trainees.data?.items ?? [])
+        .map(toMemberOption)
+        .sort((first, second) => first.label.localeCompare(second.label)),
+    [trainees.data],
+  );
   const { saveTraining, upload, canUpload } = useSaveTraining(record, onSaved);
   const initialMemberId = record?.memberId ?? prefill.memberId;
   const form = useZodForm({
@@ -71,9 +79,7 @@ export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProp
           label={t('training.form.people')}
           placeholder={t('training.form.peoplePlaceholder')}
           hint={trainees.error && !trainees.data ? getErrorMessage(trainees.error) : undefined}
-          options={(trainees.data?.items ?? [])
-            .map(toMemberOption)
-            .sort((first, second) => first.label.localeCompare(second.label))}
+          options={options}
         />
       )}
       <View className="gap-2.5">

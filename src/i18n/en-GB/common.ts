@@ -62,6 +62,8 @@ export const common = {
     title: 'You’re offline',
     notSaved: 'This isn’t saved on your phone yet. It will load when you have signal.',
     partialList: 'The rest of this list will load when you have signal.',
+    truncatedList:
+      'Only part of this list is saved on your phone. Connect to see or search the rest.',
     needsConnection: 'You’re offline. This needs a connection.',
     lastUpdated: 'Last updated {{age}} ago',
     refreshFailed: 'Couldn’t refresh. Last updated {{age}} ago.',

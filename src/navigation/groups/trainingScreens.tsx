@@ -6,7 +6,7 @@ import { TrainingRecordEditScreen } from '../../screens/training/TrainingRecordE
 import { Stack } from '../stack';
 
 export type TrainingRoutes = {
-  Training: { parkId?: string; memberId?: string } | undefined;
+  Training: { parkId?: string; memberId?: string; memberName?: string } | undefined;
   Trainees: { parkId?: string };
   TrainingRecordDetail: { trainingRecordId: string };
   TrainingRecordAdd: TrainingPrefill;

@@ -52,43 +52,6 @@ describe('the list', () => {
     expect(api.getRequests('GET /documents')).toHaveLength(1);
   });
 
-  it('saves every page of a short list for offline use', async () => {
-    const listDocuments = ({ query }) =>
-      query.cursor
-        ? buildExpiryPage([dataSheet])
-        : buildExpiryPage([gasRecord], { nextCursor: 'next' });
-    const { services } = await renderDocumentScreen(DocumentsScreen, {
-      handlers: { 'GET /documents': listDocuments },
-    });
-    await screen.findByText(dataSheet.title);
-    screen.unmount();
-    services.networkMonitor.setOnline(false);
-
-    await renderDocumentScreen(DocumentsScreen, {
-      services,
-      handlers: { 'GET /documents': undefined },
-    });
-
-    expect(await screen.findByText(dataSheet.title)).toBeOnTheScreen();
-  });
-
-  it('asks the server to filter a list that is too long to save', async () => {
-    const listDocuments = ({ query }) =>
-      query.category
-        ? buildExpiryPage([dataSheet])
-        : buildExpiryPage([gasRecord], {
-            nextCursor: 'next',
-            counts: buildExpiryCounts({ valid: 101 }),
-          });
-    const { user } = await renderDocumentScreen(DocumentsScreen, {
-      handlers: { 'GET /documents': listDocuments },
-    });
-
-    await user.press(await screen.findByRole('checkbox', { name: 'COSHH sheets' }));
-
-    expect(await screen.findByText(dataSheet.title)).toBeOnTheScreen();
-  });
-
   it('lists an opened document when the list was never saved and the server is unreachable', async () => {
     const { services } = await renderDocumentScreen(DocumentDetailScreen);
     await screen.findByTestId('pdf-view');

@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
+import { createErrorResponse } from '../../../jest/mockApi';
 import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { hazardFormSchema, toHazardFormValues } from '../../components/risk/hazardForm';
@@ -107,6 +108,26 @@ describe('RiskAssessmentEditScreen', () => {
     await result.user.press(await findButton(/Wet tiles/));
     return result;
   }
+
+  it('approves the draft that an attempt with a lost response created', async () => {
+    const createAssessment = jest
+      .fn(({ body }) => ({ ...assessment, ...body, status: 'draft' }))
+      .mockReturnValueOnce(createErrorResponse(504, 'timeout', 'No answer.'));
+    const { user, api } = await renderScreen(RiskAssessmentEditScreen, {
+      role: 'manager',
+      handlers: { ...handlers, 'POST /risk-assessments': createAssessment },
+      params: { copySource: assessment },
+    });
+    await user.press(await findButton('Save as draft'));
+
+    await user.press(await findButton('Approve'));
+
+    await waitFor(() =>
+      expect(api.getRequests(PATCH_ROUTE)).toMatchObject([{ body: { status: 'approved' } }]),
+    );
+    const [firstRequest, secondRequest] = api.getRequests('POST /risk-assessments');
+    expect(secondRequest.body.clientId).toBe(firstRequest.body.clientId);
+  });
 
   it('saves a rescored hazard in a draft', async () => {
     const { user, api } = await openHazard();

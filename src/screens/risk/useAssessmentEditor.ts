@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  type CreateRiskAssessmentApiArg,
   type Hazard,
   type RiskAssessment,
   useCreateRiskAssessmentMutation,
@@ -14,7 +13,6 @@ import {
 } from '../../components/risk/assessmentForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftAutosave } from '../../hooks/useDraftAutosave';
-import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useGetNow } from '../../hooks/useNow';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -43,29 +41,26 @@ export function useAssessmentEditor({ navigation, route: { params } }: EditorScr
   const getNow = useGetNow();
   const { assessment, copySource } = params;
   const [createAssessment] = useCreateRiskAssessmentMutation();
-  const createAssessmentOnce = useIdempotentRequest(
-    (body: CreateRiskAssessmentApiArg['body'], clientId) =>
-      createAssessment({ body: { ...body, clientId } }).unwrap(),
-  );
   const [updateAssessment] = useUpdateRiskAssessmentMutation();
   const requestedStatus = useRef<RiskAssessment['status']>('draft');
   const localDraft = useDraft<AssessmentFormValues>(
     ['riskAssessment', assessment?.id, copySource?.id, params.parkId].join(':'),
   );
 
-  function sendValues(
+  async function sendValues(
     { parkId, ...content }: AssessmentFormValues,
     status: RiskAssessment['status'],
   ) {
-    if (!assessment) {
-      return createAssessmentOnce({ ...content, parkId, status });
+    const body = { ...content, parkId, status, clientId: localDraft.clientId };
+    // After a lost response, this returns the earlier attempt, which later edits must update.
+    const saved = assessment ?? (await createAssessment({ body }).unwrap());
+    const changedFields = pickChangedFields<Partial<RiskAssessment>>(saved, content);
+    if (!assessment && saved.status === status && Object.keys(changedFields).length === 0) {
+      return saved;
     }
     // An approval sends every field, so that it never signs off a colleague's concurrent edit.
-    const changes =
-      status === 'approved'
-        ? content
-        : pickChangedFields<Partial<RiskAssessment>>(assessment, content);
-    return updateAssessment({ id: assessment.id, body: { ...changes, status } }).unwrap();
+    const changes = status === 'approved' ? content : changedFields;
+    return updateAssessment({ id: saved.id, body: { ...changes, status } }).unwrap();
   }
 
   const form = useZodForm({

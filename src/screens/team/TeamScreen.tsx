@@ -35,6 +35,9 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
     scope: { status: filter === 'removed' ? filter : undefined },
     filters: { role: selectedRole, search },
     filterPage(page) {
+      if (!selectedRole && !searchText.trim()) {
+        return page;
+      }
       const items = page.items
         .filter(member => !selectedRole || member.role === selectedRole)
         .filter(member => matchesSearch(getMemberSearchText(member, parks), searchText));

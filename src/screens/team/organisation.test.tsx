@@ -39,16 +39,17 @@ const renderAsAdmin = (component, params?) =>
   renderScreen(component, { role: 'admin', handlers, params });
 
 describe('team', () => {
-  it('asks the server to search a list that has more pages', async () => {
+  it('asks the server to search a list that is too long to save', async () => {
+    const members = Array.from({ length: 100 }, (_, index) => buildMember({ id: `id-${index}` }));
     const listMembers = ({ query }) =>
       query.search === 'hart'
         ? buildPage([colleague], { activeCount: 1 })
-        : buildPage([buildMember()], { activeCount: 40, nextCursor: 'next' });
+        : buildPage(members, { activeCount: 140, nextCursor: 'next' });
     const { user } = await renderScreen(TeamScreen, {
       role: 'admin',
       handlers: { 'GET /members': listMembers },
     });
-    await screen.findByText('40 people');
+    await screen.findByText('140 people');
 
     await user.paste(screen.getByLabelText(/^Search/), 'hart');
 

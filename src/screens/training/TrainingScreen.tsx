@@ -19,7 +19,7 @@ export function TrainingScreen({ route }: ScreenProps<'Training'>) {
     api.endpoints.listTrainees,
     memberId ? { memberId } : skipToken,
   ).data;
-  const holderName = holderPage?.items[0]?.displayName ?? '';
+  const holderName = holderPage?.items[0]?.displayName ?? route.params?.memberName ?? '';
   return (
     <SearchableScreen
       title={t(memberId === member.id ? 'training.ownTitle' : 'training.title')}

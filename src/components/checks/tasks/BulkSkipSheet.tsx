@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../../api/generatedApi';
+import { useMembership } from '../../../hooks/useMembership';
 import type { SheetController } from '../../../hooks/useSheet';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitItem } from '../../../sync/outboxActions';
@@ -16,6 +17,7 @@ interface BulkSkipSheetProps {
 export function BulkSkipSheet({ tasks, ...sheetProps }: BulkSkipSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { parks } = useMembership();
   // `tasks` empties as soon as the skip is saved, while the sheet is still closing.
   const [titleCount, setTitleCount] = useState(tasks.length);
   if (tasks.length > 0 && tasks.length !== titleCount) {
@@ -23,7 +25,7 @@ export function BulkSkipSheet({ tasks, ...sheetProps }: BulkSkipSheetProps) {
   }
 
   async function skipTasks(reason: string) {
-    for (const submission of buildBulkSkips(tasks, reason)) {
+    for (const submission of buildBulkSkips(tasks, reason, parks)) {
       await dispatch(submitItem(submission));
     }
     return tasks.length;

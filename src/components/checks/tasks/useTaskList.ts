@@ -53,6 +53,7 @@ function useHeldTasks(
       .filter(task => isTaskOverdue(task, now) === (filter === 'overdue'));
     return {
       data: { tasks: sortForFilter(tasks, filter) },
+      isTruncated: false,
       fetchedAt: Math.min(...workList.map(work => work.fetchedAt)),
     };
   }, [workByParkId, items, parkId, moduleKey, filter, now, isNeeded]);
