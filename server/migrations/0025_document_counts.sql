@@ -6,20 +6,19 @@ CREATE TABLE document_counts (
   scope_id uuid NOT NULL,
   module_key text NOT NULL,
   category text NOT NULL,
-  -- 'infinity' for documents that never expire.
+  -- A document is counted under its expiry date, if it has one, and also under '-infinity'.
   expires_on date NOT NULL,
   document_count integer NOT NULL,
   is_merged boolean NOT NULL DEFAULT false
 );
-CREATE INDEX document_counts_by_key ON document_counts (scope_id, module_key, category, expires_on)
+CREATE INDEX document_counts_by_key ON document_counts (scope_id, expires_on, module_key, category)
   INCLUDE (document_count);
 CREATE INDEX document_counts_unmerged ON document_counts (scope_id) WHERE NOT is_merged;
 
 CREATE FUNCTION add_document_count(document documents, delta int) RETURNS void LANGUAGE sql AS $$
   INSERT INTO document_counts (scope_id, module_key, category, expires_on, document_count)
-  SELECT unnest(ARRAY[id, org_id]), document.module_key, document.category,
-    coalesce(document.expires_on, 'infinity'), delta
-  FROM parks
+  SELECT unnest(ARRAY[id, org_id]), document.module_key, document.category, counted_date, delta
+  FROM parks, unnest(array_remove(ARRAY['-infinity', document.expires_on], NULL)) AS counted_date
   WHERE id = document.park_id AND document.deleted_at IS NULL AND document.superseded_by IS NULL
     AND document.holder_member_id IS NULL
 $$;

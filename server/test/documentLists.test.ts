@@ -114,3 +114,27 @@ it.each(['expired', 'expiring', 'valid'])(
     expect(rows).toEqual([]);
   },
 );
+
+describe('a list of over 200 documents', () => {
+  const getTitles = (moduleKey, count) =>
+    Array.from({ length: count }, (_, index) => `${moduleKey} record ${index + 1}`);
+
+  it.each([{}, { search: 'record' }])('pages in order across parks with %j', async query => {
+    const { admin, park, otherPark } = await createOrganisationFixture();
+    const { id } = await createDocumentFixture(admin, park.id, { expiresOn: '2027-07-15' });
+    await pool.query(
+      `INSERT INTO documents (park_id, module_key, title, category, file_id, issued_on, uploaded_by,
+         uploaded_by_name, created_at)
+       SELECT CASE WHEN number % 3 = 0 THEN $2 ELSE park_id END, key, key || ' record ' || number,
+         category, file_id, issued_on, uploaded_by, uploaded_by_name, created_at
+       FROM documents, generate_series(1, 110) AS number, unnest(ARRAY['fire', 'gas']) AS key
+       WHERE id = $1`,
+      [id, otherPark.id],
+    );
+
+    const documents = await listEveryPage(admin, '/documents', query);
+
+    const expectedTitles = ['Gas record', ...getTitles('gas', 110), ...getTitles('fire', 110)];
+    expect(documents.map(document => document.title)).toEqual(expectedTitles);
+  });
+});

@@ -94,8 +94,10 @@ describe('document counts', () => {
 
     await Promise.all([mergeRollupsJob.run(dependencies), mergeRollupsJob.run(dependencies)]);
 
-    const sql = 'SELECT expires_on, document_count FROM document_counts WHERE scope_id = $1';
+    const sql =
+      'SELECT expires_on, document_count FROM document_counts WHERE scope_id = $1 ORDER BY 1';
     expect(await queryRows(pool, sql, [park.id])).toEqual([
+      { expiresOn: '-infinity', documentCount: 2 },
       { expiresOn: '2028-07-16', documentCount: 2 },
     ]);
   });

@@ -9,6 +9,9 @@ const isInYearRange = (isoText: string) => isoText >= '1950' && isoText < '2100'
 
 export const idSchema = z.guid().toLowerCase();
 
+/** An id in a response. It comes from the database, so matching its format would only cost time. */
+export const storedIdSchema = z.string().meta({ format: 'uuid' });
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const photoIdsSchema = z

@@ -1,6 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 export const PARK_TIME_ZONE = 'Europe/London';
 
@@ -12,8 +12,18 @@ function toUtcDate(timestamp: number): string {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
+// tzOffset calls Intl. The clocks change only on the hour, and most calls are for the current one.
+let cachedOffset = { epochHour: NaN, offsetMs: 0 };
+
 function getParkOffsetMs(instant: Date): number {
-  return tzOffset(PARK_TIME_ZONE, instant) * millisecondsInMinute;
+  const epochHour = Math.floor(instant.getTime() / millisecondsInHour);
+  if (epochHour !== cachedOffset.epochHour) {
+    cachedOffset = {
+      epochHour,
+      offsetMs: tzOffset(PARK_TIME_ZONE, instant) * millisecondsInMinute,
+    };
+  }
+  return cachedOffset.offsetMs;
 }
 
 /** Formats `instant` as park time with a date-fns `pattern`. */

@@ -1,5 +1,5 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
-import { type Database, queryOptionalRow, queryRows } from '../../db/query.js';
+import { type Database, prepareStatement, queryOptionalRow, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
 import type { Asset, AssetBatchBody, AssetListQuery } from './schemas.js';
 
@@ -17,16 +17,14 @@ export function listAssets(db: Database, parkIds: string[], query: AssetListQuer
     cursor &&
       `(sort_name, id) > (to_natural_sort_key(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
   ]);
-  return queryRows<Asset>(
-    db,
-    `SELECT ${ASSET_COLUMNS}
-     FROM unnest($1::uuid[]) AS listed_park_id, LATERAL (
-       SELECT * FROM assets WHERE park_id = listed_park_id AND deleted_at IS NULL AND ${condition}
-       ORDER BY sort_name, id LIMIT $2
-     ) AS park_assets
-     ORDER BY sort_name, id LIMIT $2`,
-    values,
-  );
+  const sql = `
+    SELECT ${ASSET_COLUMNS}
+    FROM unnest($1::uuid[]) AS listed_park_id, LATERAL (
+      SELECT * FROM assets WHERE park_id = listed_park_id AND deleted_at IS NULL AND ${condition}
+      ORDER BY sort_name, id LIMIT $2
+    ) AS park_assets
+    ORDER BY sort_name, id LIMIT $2`;
+  return queryRows<Asset>(db, query.search ? sql : prepareStatement(sql), values);
 }
 
 /** Returns every undeleted asset of `parkId`, in or out of service. */

@@ -6,6 +6,7 @@ import {
   createTextSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
@@ -19,13 +20,13 @@ const NUMBER_MESSAGE = `Enter a whole number from 1 to ${MAX_ASSET_NUMBER}.`;
 
 export const assetSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
     name: z.string(),
     type: z.string(),
     locationNote: z.string(),
-    photoId: idSchema.nullable(),
+    photoId: storedIdSchema.nullable(),
     active: z.boolean(),
   })
   .meta({ id: 'Asset' });

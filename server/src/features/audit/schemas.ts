@@ -1,24 +1,33 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  idSchema,
+  storedIdSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 import { auditActionSchema, auditEntityTypeSchema } from './events.js';
 
 export const auditEventSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema.nullable(),
+    id: storedIdSchema,
+    parkId: storedIdSchema.nullable(),
     parkName: z.string().nullable(),
-    actorId: idSchema,
+    actorId: storedIdSchema,
     actorName: z.string(),
     action: auditActionSchema,
     actionText: z.string().describe('Forms a sentence between `actorName` and `entityLabel`.'),
     entityType: auditEntityTypeSchema,
-    entityId: idSchema,
+    entityId: storedIdSchema,
     entityLabel: z.string(),
     detail: z.string().nullable(),
     target: z
-      .object({ type: auditEntityTypeSchema, id: idSchema, moduleKey: moduleKeySchema.optional() })
+      .object({
+        type: auditEntityTypeSchema,
+        id: storedIdSchema,
+        moduleKey: moduleKeySchema.optional(),
+      })
       .nullable()
       .describe('The record that shows the entity. Null if it no longer exists.'),
     createdAt: timestampSchema,
@@ -26,7 +35,7 @@ export const auditEventSchema = z
   .meta({ id: 'AuditEvent' });
 
 export const auditActorSchema = z
-  .object({ id: idSchema, displayName: z.string(), isRemoved: z.boolean() })
+  .object({ id: storedIdSchema, displayName: z.string(), isRemoved: z.boolean() })
   .meta({ id: 'AuditActor' });
 
 export const listAuditEventsQuerySchema = createPageQuerySchema(

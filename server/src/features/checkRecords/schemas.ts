@@ -7,6 +7,7 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
+  storedIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -24,7 +25,7 @@ const answerSchema = z
     failed: z.boolean(),
     notApplicable: z.boolean().optional(),
     actionNote: z.string().optional(),
-    photoIds: z.array(idSchema).optional(),
+    photoIds: z.array(storedIdSchema).optional(),
   })
   .meta({ id: 'CheckAnswer' });
 
@@ -47,29 +48,29 @@ const answerInputSchema = z
 
 export const checkRecordSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
     /** Null for an on-demand or extra record, as is `dueAt`. */
-    taskId: idSchema.nullable(),
+    taskId: storedIdSchema.nullable(),
     dueAt: timestampSchema.nullable(),
     isExtra: z.boolean(),
-    templateId: idSchema.nullable(),
+    templateId: storedIdSchema.nullable(),
     templateVersion: z.int().nullable(),
-    assetId: idSchema.nullable(),
+    assetId: storedIdSchema.nullable(),
     assetName: z.string().nullable(),
     title: z.string(),
     answers: z.array(answerSchema),
     note: z.string(),
     /** Every photo of the record, including those of its answers. */
-    photoIds: z.array(idSchema),
+    photoIds: z.array(storedIdSchema),
     failedCount: z.int(),
     hasJob: z.boolean(),
-    completedBy: idSchema,
+    completedBy: storedIdSchema,
     completedByName: z.string(),
     completedAt: timestampSchema,
     receivedAt: timestampSchema,
-    clientId: idSchema,
+    clientId: storedIdSchema,
   })
   .meta({ id: 'CheckRecord' });
 

@@ -5,6 +5,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
+  storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
@@ -24,8 +25,8 @@ const recurrenceSchema = z
 
 export const checkTemplateSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
     version: z.int(),
     title: z.string(),
@@ -36,7 +37,7 @@ export const checkTemplateSchema = z
     recurrenceInterval: z.int(),
     dueTimes: z.array(z.string()),
     startsOn: dateSchema,
-    defaultAssigneeId: idSchema.nullable(),
+    defaultAssigneeId: storedIdSchema.nullable(),
     runsDuringClosedPeriod: z.boolean(),
     active: z.boolean(),
     starterKey: z.string().nullable(),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { createTextSchema, dateSchema, idSchema, storedIdSchema } from '../../http/schemas.js';
 
 export const closedPeriodSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     startsOn: dateSchema.describe('The first closed day.'),
     endsOn: dateSchema.describe('The last closed day.'),
     note: z.string(),

@@ -4,6 +4,7 @@ import {
   createRequiredTextSchema,
   idSchema,
   MAX_LONG_TEXT_LENGTH,
+  storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 
@@ -15,17 +16,17 @@ const parentReferenceSchema = z.object({
 });
 
 const mentionSchema = z
-  .object({ memberId: idSchema, displayName: z.string() })
+  .object({ memberId: storedIdSchema, displayName: z.string() })
   .meta({ id: 'Mention' });
 
 export const commentSchema = parentReferenceSchema
   .extend({
-    id: idSchema,
-    authorId: idSchema,
+    id: storedIdSchema,
+    authorId: storedIdSchema,
     authorName: z.string(),
     body: z.string(),
     mentions: z.array(mentionSchema),
-    clientId: idSchema,
+    clientId: storedIdSchema,
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
   })

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { storedIdSchema } from '../../http/schemas.js';
 import { complianceScoreSchema } from '../compliance/schemas.js';
 import { openTaskCountsSchema } from '../modules/schemas.js';
 
@@ -11,7 +11,7 @@ const scoreWithTrendSchema = complianceScoreSchema.extend({
 
 const parkSummarySchema = z
   .object({
-    id: idSchema,
+    id: storedIdSchema,
     name: z.string(),
     postcode: z.string(),
     ...scoreWithTrendSchema.shape,

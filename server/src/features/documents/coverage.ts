@@ -1,7 +1,13 @@
+import { createParameters } from '../../db/parameters.js';
 import { z } from 'zod';
-import { queryRow, queryRows } from '../../db/query.js';
-import { createPageQuerySchema, createPageSchema, toPage } from '../../http/pagination.js';
-import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import { queryRows } from '../../db/query.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  prepareListStatement,
+  toPage,
+} from '../../http/pagination.js';
+import { createTextSchema, dateSchema, idSchema, storedIdSchema } from '../../http/schemas.js';
 import { getParkDate } from '../../utils/time.js';
 import { requirePark } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -13,11 +19,13 @@ const statusSchema = z.enum(['missing', ...expiryStatusSchema.options]);
 
 const assetCoverageSchema = z
   .object({
-    id: idSchema.meta({ description: 'The id of the asset.' }),
+    id: storedIdSchema.meta({ description: 'The id of the asset.' }),
     name: z.string(),
     type: z.string(),
     status: statusSchema,
-    documentId: idSchema.nullable().meta({ description: 'The certificate that expires first.' }),
+    documentId: storedIdSchema
+      .nullable()
+      .meta({ description: 'The certificate that expires first.' }),
     expiresOn: dateSchema.nullable(),
   })
   .meta({ id: 'AssetCoverage' });
@@ -29,6 +37,9 @@ export const coverageQuerySchema = createPageQuerySchema(
 export const coveragePageSchema = createPageSchema(assetCoverageSchema).extend({
   counts: expiryCountsSchema.extend({ missing: z.int() }),
 });
+
+type CoverageRow = z.output<typeof assetCoverageSchema> &
+  z.output<typeof coveragePageSchema>['counts'];
 
 // Only a certificate counts, and the first to expire, so that a manual or a lifetime certificate
 // cannot hide a gas record that is missing or out of date.
@@ -46,6 +57,8 @@ const WITH_COVERAGE = `
     WHERE park_id = $1 AND module_key = $2 AND active AND deleted_at IS NULL
   )`;
 
+const SORT_KEY = 'array_position($4::text[], status), sort_name, id';
+
 const STATUS_COUNTS = statusSchema.options
   .map(status => `count(*) FILTER (WHERE status = '${status}') AS ${status}`)
   .join(', ');
@@ -56,30 +69,25 @@ export async function listAssetCoverage(
   { parkId, moduleKey, cursor, limit }: z.output<typeof coverageQuerySchema>,
 ) {
   requirePark(actor, parkId);
-  const values = [parkId, moduleKey, getParkDate(now)];
-  const counts = await queryRow<z.output<typeof coveragePageSchema>['counts']>(
-    db,
-    `${WITH_COVERAGE} SELECT ${STATUS_COUNTS} FROM coverage`,
-    values,
+  const { values, bind } = createParameters(
+    parkId,
+    moduleKey,
+    getParkDate(now),
+    statusSchema.options,
   );
-  const rows = await queryRows<z.output<typeof assetCoverageSchema>>(
-    db,
-    `${WITH_COVERAGE}
-     SELECT * FROM coverage
-     WHERE $7::uuid IS NULL OR (array_position($4::text[], status), sort_name, id)
-       > (array_position($4, $5::text), to_natural_sort_key($6), $7)
-     ORDER BY array_position($4, status), sort_name, id LIMIT $8`,
-    [
-      ...values,
-      statusSchema.options,
-      cursor?.sortKey.status,
-      cursor?.sortKey.name,
-      cursor?.id,
-      limit + 1,
-    ],
-  );
+  const isAfterCursor =
+    cursor &&
+    `(${SORT_KEY}) > (array_position($4, ${bind(cursor.sortKey.status)}::text),
+      to_natural_sort_key(${bind(cursor.sortKey.name)}), ${bind(cursor.id)})`;
+  const sql = `${WITH_COVERAGE}
+    SELECT id, name, type, status, document_id, expires_on, counts.*
+    FROM coverage, (SELECT ${STATUS_COUNTS} FROM coverage) AS counts
+    WHERE ${isAfterCursor ?? 'true'}
+    ORDER BY ${SORT_KEY} LIMIT ${limit + 1}`;
+  const rows = await queryRows<CoverageRow>(db, prepareListStatement(sql, { limit }), values);
+  const { missing = 0, expired = 0, expiring = 0, valid = 0 } = rows[0] ?? {};
   return {
+    counts: { missing, expired, expiring, valid },
     ...toPage(rows, limit, ({ status, name }) => ({ status, name })),
-    counts,
   };
 }

@@ -9,12 +9,12 @@ export type NewDocument = CreateDocumentBody &
 
 /** Selects a DocumentRow for each row of the table or CTE `source`, aliased `document`. */
 export const selectDocuments = (source: string) => `
-  SELECT document.id, document.park_id, document.module_key, asset_id, assets.name AS asset_name,
+  SELECT document.id, document.park_id, document.module_key, asset_id,
+    (SELECT name FROM assets WHERE assets.id = asset_id) AS asset_name,
     title, category, file_id, mime_type, byte_count, issued_on, expires_on, holder_member_id,
     series_id, version, superseded_by, document.uploaded_by, uploaded_by_name, document.created_at
   FROM ${source} AS document
-  JOIN files ON files.id = file_id
-  LEFT JOIN assets ON assets.id = asset_id`;
+  JOIN files ON files.id = file_id`;
 
 const SELECT_UNDELETED = `${selectDocuments('documents')} WHERE document.deleted_at IS NULL`;
 const IN_SAME_SERIES = 'series_id = (SELECT series_id FROM documents WHERE id = $1)';

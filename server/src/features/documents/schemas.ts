@@ -7,6 +7,7 @@ import {
   dateSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { mimeTypeSchema } from '../files/schemas.js';
@@ -19,22 +20,24 @@ const categorySchema = z
 
 export const documentSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
-    assetId: idSchema.nullable(),
+    assetId: storedIdSchema.nullable(),
     assetName: z.string().nullable(),
     title: z.string(),
     category: categorySchema,
-    fileId: idSchema,
+    fileId: storedIdSchema,
     mimeType: mimeTypeSchema,
     byteCount: z.int(),
     issuedOn: dateSchema,
     expiresOn: dateSchema.nullable(),
-    holderMemberId: idSchema.nullable().meta({ description: 'Set for a training certificate.' }),
+    holderMemberId: storedIdSchema
+      .nullable()
+      .meta({ description: 'Set for a training certificate.' }),
     version: z.int(),
-    supersededBy: idSchema.nullable(),
-    uploadedBy: idSchema,
+    supersededBy: storedIdSchema.nullable(),
+    uploadedBy: storedIdSchema,
     uploadedByName: z.string(),
     createdAt: timestampSchema,
   })

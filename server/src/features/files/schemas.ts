@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
+import { idSchema, storedIdSchema } from '../../http/schemas.js';
 import { TemporaryFile } from '../../storage/TemporaryFile.js';
 
 export const MAX_FILE_MEGABYTES = 20;
@@ -18,7 +18,12 @@ export const uploadBodySchema = z.object({
 });
 
 export const uploadedFileSchema = z
-  .object({ fileId: idSchema, clientId: idSchema, mimeType: mimeTypeSchema, byteCount: z.int() })
+  .object({
+    fileId: storedIdSchema,
+    clientId: storedIdSchema,
+    mimeType: mimeTypeSchema,
+    byteCount: z.int(),
+  })
   .meta({ id: 'UploadedFile' });
 
 export const downloadQuerySchema = z.object({

@@ -8,6 +8,7 @@ import {
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -26,8 +27,8 @@ const statusSchema = z.enum(['open', 'investigating', 'closed']).meta({ id: 'Inc
 
 export const incidentSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     parkName: z.string(),
     type: incidentTypeSchema,
     occurredAt: timestampSchema,
@@ -41,14 +42,14 @@ export const incidentSchema = z
     riddorReportedOn: dateSchema.nullable(),
     riddorReference: z.string().nullable(),
     actions: z.string(),
-    photoIds: z.array(idSchema),
+    photoIds: z.array(storedIdSchema),
     isRedacted: z.boolean().describe('True if people and photoIds are withheld from the caller.'),
     status: statusSchema,
     closureNote: z.string().nullable(),
     wasEverClosed: z.boolean(),
-    reportedBy: idSchema,
+    reportedBy: storedIdSchema,
     reportedByName: z.string(),
-    clientId: idSchema,
+    clientId: storedIdSchema,
     createdAt: timestampSchema,
   })
   .meta({ id: 'Incident' });

@@ -8,6 +8,7 @@ import {
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -20,27 +21,27 @@ const statusSchema = z.enum(['open', 'in_progress', 'done']).meta({ id: 'JobStat
 
 export const jobSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
     title: z.string(),
     description: z.string(),
     priority: prioritySchema,
     status: statusSchema,
-    assigneeId: idSchema.nullable(),
+    assigneeId: storedIdSchema.nullable(),
     assigneeName: z.string().nullable(),
     dueAt: timestampSchema.nullable(),
-    assetId: idSchema.nullable(),
+    assetId: storedIdSchema.nullable(),
     assetName: z.string().nullable(),
-    sourceRecordId: idSchema.nullable(),
-    sourceIncidentId: idSchema.nullable(),
-    photoIds: z.array(idSchema),
-    createdBy: idSchema,
+    sourceRecordId: storedIdSchema.nullable(),
+    sourceIncidentId: storedIdSchema.nullable(),
+    photoIds: z.array(storedIdSchema),
+    createdBy: storedIdSchema,
     createdByName: z.string(),
     createdAt: timestampSchema,
     completedByName: z.string().nullable(),
     completedAt: timestampSchema.nullable(),
-    clientId: idSchema,
+    clientId: storedIdSchema,
   })
   .meta({ id: 'MaintenanceJob' });
 

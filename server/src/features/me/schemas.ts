@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema } from '../../http/schemas.js';
+import { createRequiredTextSchema, storedIdSchema } from '../../http/schemas.js';
 import { memberSchema } from '../members/schemas.js';
 import { organisationSchema } from '../organisations/schemas.js';
 import { parkSchema } from '../parks/schemas.js';
 
 export const meSchema = z
   .object({
-    userId: idSchema,
+    userId: storedIdSchema,
     email: z.string(),
     wantsSummaryEmail: z.boolean(),
     member: memberSchema.or(z.null()),

@@ -9,6 +9,7 @@ import {
   createTextSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
@@ -25,14 +26,14 @@ const parkIdsSchema = z
 
 export const memberSchema = z
   .object({
-    id: idSchema,
-    orgId: idSchema,
-    userId: idSchema,
+    id: storedIdSchema,
+    orgId: storedIdSchema,
+    userId: storedIdSchema,
     /** Null once the account is deleted. */
     email: z.string().nullable(),
     displayName: z.string(),
     role: roleSchema,
-    parkIds: z.array(idSchema),
+    parkIds: z.array(storedIdSchema),
     status: memberStatusSchema,
     isWelcomePending: z.boolean(),
     invitedAt: timestampSchema.nullable(),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
-import { idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  idSchema,
+  storedIdSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
 
 export const MAX_UNREAD_COUNT = 100;
@@ -32,12 +37,12 @@ const notificationTargetTypeSchema = z.enum([
 
 export const notificationSchema = z
   .object({
-    id: idSchema,
-    userId: idSchema,
+    id: storedIdSchema,
+    userId: storedIdSchema,
     kind: notificationKindSchema,
     targetType: notificationTargetTypeSchema,
-    targetId: idSchema.describe('For `task_list`, the id of the park.'),
-    parkId: idSchema.nullable(),
+    targetId: storedIdSchema.describe('For `task_list`, the id of the park.'),
+    parkId: storedIdSchema.nullable(),
     moduleKey: moduleKeySchema.or(z.null()),
     title: z.string(),
     body: z.string(),

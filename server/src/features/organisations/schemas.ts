@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import { createRequiredTextSchema, storedIdSchema, timestampSchema } from '../../http/schemas.js';
 import { parkDetailsSchema } from '../parks/schemas.js';
 
 export const organisationSchema = z
-  .object({ id: idSchema, name: z.string(), createdAt: timestampSchema })
+  .object({ id: storedIdSchema, name: z.string(), createdAt: timestampSchema })
   .meta({ id: 'Organisation' });
 
 export const createOrganisationBodySchema = z.object({

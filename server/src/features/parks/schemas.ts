@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  storedIdSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { MODULE_KEYS, moduleKeySchema } from '../modules/moduleKeys.js';
 
 const MAX_MODULE_KEY_COUNT = 100;
@@ -16,8 +21,8 @@ const postcodeSchema = z
 
 export const parkSchema = z
   .object({
-    id: idSchema,
-    orgId: idSchema,
+    id: storedIdSchema,
+    orgId: storedIdSchema,
     name: z.string(),
     postcode: z.string(),
     enabledModules: z.array(moduleKeySchema),

@@ -5,6 +5,7 @@ import {
   dateSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { hazardInputSchema, hazardSchema } from './hazards.js';
@@ -17,13 +18,13 @@ const statusSchema = z.enum(['draft', 'approved']);
 /** One version of an assessment. */
 export const riskAssessmentSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     title: z.string(),
     hazards: z.array(hazardSchema),
     status: statusSchema,
     reviewOn: dateSchema.nullable(),
-    approvedBy: idSchema.nullable(),
+    approvedBy: storedIdSchema.nullable(),
     approvedByName: z.string().nullable(),
     approvedAt: timestampSchema.nullable(),
     updatedByName: z.string(),

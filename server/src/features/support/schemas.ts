@@ -5,6 +5,7 @@ import {
   createTextSchema,
   idSchema,
   MAX_LONG_TEXT_LENGTH,
+  storedIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -24,7 +25,7 @@ const deviceSchema = z
 
 const messageSchema = z
   .object({
-    id: idSchema,
+    id: storedIdSchema,
     author: z.enum(['user', 'support']),
     body: z.string(),
     at: z.iso.datetime(),
@@ -33,10 +34,10 @@ const messageSchema = z
 
 export const ticketSchema = z
   .object({
-    id: idSchema,
+    id: storedIdSchema,
     ticketNumber: z.int(),
-    orgId: idSchema.nullable(),
-    userId: idSchema,
+    orgId: storedIdSchema.nullable(),
+    userId: storedIdSchema,
     subject: z.string(),
     status: ticketStatusSchema,
     messages: z.array(messageSchema).describe('Oldest first.'),

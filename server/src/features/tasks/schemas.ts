@@ -5,6 +5,7 @@ import {
   createRequiredTextSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -17,22 +18,22 @@ const listedStatusSchema = z.enum(['open', 'done', 'overdue', 'skipped']);
 
 export const taskSchema = z
   .object({
-    id: idSchema,
-    parkId: idSchema,
+    id: storedIdSchema,
+    parkId: storedIdSchema,
     moduleKey: moduleKeySchema,
     /** Null for a one-off task. */
-    templateId: idSchema.nullable(),
+    templateId: storedIdSchema.nullable(),
     templateVersion: z.int().nullable(),
-    assetId: idSchema.nullable(),
+    assetId: storedIdSchema.nullable(),
     assetName: z.string().nullable(),
     title: z.string(),
     availableAt: timestampSchema,
     dueAt: timestampSchema,
-    assigneeId: idSchema.nullable(),
+    assigneeId: storedIdSchema.nullable(),
     assigneeName: z.string().nullable(),
     /** A removed task appears only in park work changes and in the reply to a late skip. */
     status: z.enum([...listedStatusSchema.options, 'removed']),
-    completedRecordId: idSchema.nullable(),
+    completedRecordId: storedIdSchema.nullable(),
     completedAt: timestampSchema.nullable(),
     completedByName: z.string().nullable(),
     hasFailed: z.boolean(),

@@ -6,6 +6,7 @@ import {
   dateSchema,
   idSchema,
   searchPatternsSchema,
+  storedIdSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
 import { expiryCountsSchema, expiryStatusSchema } from '../documents/expiry.js';
@@ -15,15 +16,15 @@ const MAX_BATCH_SIZE = 200;
 
 export const trainingRecordSchema = z
   .object({
-    id: idSchema,
-    memberId: idSchema,
+    id: storedIdSchema,
+    memberId: storedIdSchema,
     memberName: z.string(),
     course: z.string(),
     completedOn: dateSchema,
     expiresOn: dateSchema.nullable(),
-    documentId: idSchema.nullable(),
+    documentId: storedIdSchema.nullable(),
     certificate: z
-      .object({ fileId: idSchema, mimeType: mimeTypeSchema, byteCount: z.int() })
+      .object({ fileId: storedIdSchema, mimeType: mimeTypeSchema, byteCount: z.int() })
       .nullable(),
     isSuperseded: z.boolean().meta({ description: 'The member has taken the course again since.' }),
   })
@@ -49,7 +50,7 @@ export const trainingPageSchema = createPageSchema(trainingRecordSchema).extend(
 
 export const traineeSchema = z
   .object({
-    id: idSchema.meta({ description: 'The id of the member.' }),
+    id: storedIdSchema.meta({ description: 'The id of the member.' }),
     displayName: z.string(),
     role: roleSchema,
     counts: expiryCountsSchema,

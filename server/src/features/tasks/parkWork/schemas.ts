@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../../http/schemas.js';
+import { idSchema, storedIdSchema, timestampSchema } from '../../../http/schemas.js';
 import { assetSchema } from '../../assets/schemas.js';
 import { checkItemSchema, checkTemplateSchema } from '../../checkTemplates/schemas.js';
 import { memberSchema } from '../../members/schemas.js';
@@ -18,7 +18,7 @@ const templateSummarySchema = checkTemplateSchema
   .meta({ id: 'TemplateSummary' });
 
 const templateVersionSchema = z
-  .object({ templateId: idSchema, version: z.int(), items: z.array(checkItemSchema) })
+  .object({ templateId: storedIdSchema, version: z.int(), items: z.array(checkItemSchema) })
   .meta({ id: 'TemplateVersion' });
 
 const memberSummarySchema = memberSchema
@@ -46,7 +46,7 @@ export const parkWorkUpdateSchema = z
 
 export const parkProgressSchema = z
   .object({
-    parkId: idSchema,
+    parkId: storedIdSchema,
     /** These three count the tasks due today. */
     openCount: z.int(),
     doneCount: z.int(),
