@@ -57,6 +57,7 @@ export async function listCheckRecords(
       query.assetId && `asset_id = ${bind(query.assetId)}`,
       cursor && `(completed_at, id) < (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
     ]),
+    isIndexedAcrossParks: query.assetId !== undefined,
     order,
     rowCount: query.limit + 1,
   });

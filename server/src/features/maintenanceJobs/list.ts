@@ -31,7 +31,7 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
         `(sort_rank, created_at, id) <
           (${bind(cursor.sortKey.sortRank)}, ${bind(cursor.sortKey.createdAt)}, ${bind(cursor.id)})`,
     ]),
-    isIndexedAcrossParks: query.search !== undefined,
+    isIndexedAcrossParks: Boolean(query.search ?? query.assetId),
     order: LIST_ORDER,
     rowCount: query.limit + 1,
   });
