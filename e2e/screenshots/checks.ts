@@ -2,6 +2,7 @@ import { openWaterTest, scheduleWaterTest, signOffWaterTest } from '../support/c
 import { openAsset } from '../support/moduleNavigation';
 import { samplePhoto } from '../support/sampleFiles';
 import { defineScenes } from '../support/scenes';
+import { chainSteps } from '../support/steps';
 
 const FORM_ITEMS = [
   { id: 'ph', label: 'pH', kind: 'number', min: 7.2, max: 7.8 },
@@ -9,17 +10,6 @@ const FORM_ITEMS = [
   { label: 'Are all drain covers secure?', kind: 'bool', allowNotApplicable: true },
   { label: 'Photo of the test result', kind: 'photo' },
 ];
-
-/** Returns a step that runs `steps` in order. A name presses the first button that has it. */
-function chainSteps(...steps) {
-  return async context => {
-    for (const step of steps) {
-      await (typeof step === 'function'
-        ? step(context)
-        : context.page.getByRole('button', { name: step }).first().click());
-    }
-  };
-}
 
 const selectTab =
   name =>

@@ -67,6 +67,20 @@ async function completeTaskTwice({ page, phone, user }: SceneContext) {
   await pressButtons(page, '1 item needs attention');
 }
 
+async function skipOverdueTasksOffline({ page, phone, user }: SceneContext) {
+  const { parks } = await user?.api.get('/me');
+  const task = { parkId: parks[0].id, moduleKey: 'playground', title: 'Play area inspection' };
+  for (const dueAt of ['2026-01-05T09:00:00Z', '2026-01-06T09:00:00Z']) {
+    await user?.api.post('/tasks', { ...task, dueAt });
+  }
+  await page.reload();
+  await phone.waitUntilIdle();
+  await phone.setAirplaneMode(true);
+  await pressButtons(page, /^Overdue/, 'Choose checks to skip', 'Select all', 'Skip 2 checks');
+  await page.getByLabel('Reason').fill('Closed for resurfacing');
+  await pressButtons(page, 'Skip', 'Offline – 1 item waiting');
+}
+
 const openSyncScreen = createMoreNavigation(/^Sync/);
 
 const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> = {
@@ -88,6 +102,7 @@ const NAVIGATIONS: Record<string, (context: SceneContext) => Promise<unknown>> =
     await reportRefusedIncident(context);
     await openSyncScreen(context);
   },
+  'bulk-skip': skipOverdueTasksOffline,
   'already-completed': completeTaskTwice,
   async discard(context) {
     await reportRefusedIncident(context);

@@ -8,6 +8,23 @@ defineScenes('team', [
   { name: 'alone', role: 'emptyOrganisation', navigate: openTeam() },
   { name: 'offline', role: 'staff', navigate: openTeam(), isOffline: true },
   ...buildRequestScenes('/members', { role: 'admin', navigate: openTeam() }),
+  {
+    name: 'partly-saved',
+    role: 'admin',
+    // The first page has four members, and the second never loads.
+    prepare: ({ page }) =>
+      page.route('**/api/members*', async route => {
+        if (route.request().url().includes('cursor')) {
+          return route.abort();
+        }
+        const json = await (await route.fetch()).json();
+        return route.fulfill({
+          json: { ...json, items: json.items.slice(0, 4), nextCursor: 'next' },
+        });
+      }),
+    navigate: openTeam(),
+    isOffline: true,
+  },
   { name: 'invite', role: 'admin', navigate: openTeam('Invite') },
   { name: 'member', role: 'admin', navigate: openTeam(/^Dylan/) },
   { name: 'member-edit', role: 'admin', navigate: openTeam(/^Dylan/, 'Change') },

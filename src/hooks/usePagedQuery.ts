@@ -1,6 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { isAccessError } from '../api/errors';
 import { listPages, type Page } from '../api/pagedApi';
+import { useAppSelector } from '../store/hooks';
+import { getResponseKey } from '../store/slices/responsesSlice';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { useIsOnline } from './useIsOnline';
 import { useSavedResponse } from './useSavedResponse';
@@ -12,7 +14,7 @@ export interface PagedQueryResult<Data> extends QueryResult<Data> {
   isFetchingNextPage: boolean;
   /** True if the list has more items than `data`, and they cannot be loaded now. */
   isTruncated: boolean;
-  /** Does nothing on the last page or while a request is running. */
+  /** Does nothing on the last page, during a request, or after an error until a refetch succeeds. */
   fetchNextPage(): void;
 }
 
@@ -44,17 +46,30 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   const loadedData = useMemo(() => mergePages(pages), [pages]);
   const dataToSave = useMemo(() => mergeSavedPages(pages), [pages]);
 
+  const key = getResponseKey(endpoint.name, args);
+  const loadedCount = loadedData?.items.length ?? 0;
+  const isPreloading = shouldPreload && hasNextPage && loadedCount < MAX_SAVED_ITEM_COUNT;
   // An unfinished preload must not replace the longer list that an earlier one saved.
-  const isPreloading =
-    shouldPreload && hasNextPage && (loadedData?.items.length ?? 0) < MAX_SAVED_ITEM_COUNT;
-  const saved = useSavedResponse(endpoint.name, args, isPreloading ? undefined : dataToSave, query);
-  const data = isPreloading && error ? (saved.data ?? loadedData) : (loadedData ?? saved.data);
+  const hasLongerSavedList = useAppSelector(({ responses }) => {
+    const savedData = responses[key]?.data as Data | undefined;
+    return isPreloading && loadedCount < (savedData?.items.length ?? 0);
+  });
+  const saved = useSavedResponse(
+    endpoint.name,
+    args,
+    hasLongerSavedList ? undefined : dataToSave,
+    query,
+  );
+  const data = hasLongerSavedList && error ? saved.data : (loadedData ?? saved.data);
+
+  // A list asks for the next page on each render at its end, which would repeat a failure for ever.
+  const canFetchNextPage = hasNextPage && !isFetching && !error;
 
   useEffect(() => {
-    if (isPreloading && !isFetching && !error) {
+    if (isPreloading && canFetchNextPage) {
       fetchNextPage();
     }
-  }, [isPreloading, isFetching, error, pages, fetchNextPage]);
+  }, [isPreloading, canFetchNextPage, pages, fetchNextPage]);
 
   return {
     ...saved,
@@ -64,7 +79,7 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
     isTruncated: Boolean(data?.nextCursor) && (!isOnline || Boolean(error)),
     refetch: query.refetch,
     fetchNextPage() {
-      if (hasNextPage && !isFetching) {
+      if (canFetchNextPage) {
         fetchNextPage();
       }
     },
