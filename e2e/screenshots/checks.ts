@@ -86,11 +86,13 @@ defineScenes('checks', [
     navigate: chainSteps(openToday, /^Hot tub water test.*(done|to do)/),
   },
   defineCheckScene('form', fillForm, { items: FORM_ITEMS }),
-  defineCheckScene('form-errors', chainSteps(openCheck, 'Review'), { items: FORM_ITEMS }),
-  defineCheckScene('review', chainSteps(fillForm, 'Review'), { items: FORM_ITEMS }),
+  defineCheckScene('form-errors', chainSteps(openCheck, 'Review and sign off'), {
+    items: FORM_ITEMS,
+  }),
+  defineCheckScene('review', chainSteps(fillForm, 'Review and sign off'), { items: FORM_ITEMS }),
   defineCheckScene('signed-off', signOffCheck('7.4', 'Signed off')),
   defineCheckScene('raise-job', signOffCheck('8.1', 'Raise a maintenance job?')),
-  defineCheckScene('skip', chainSteps(openCheck, 'More actions', 'Skip this check')),
+  defineCheckScene('skip', chainSteps(openCheck, 'More actions', /^Skip this check/)),
   defineCheckScene('assign', chainSteps(openCheck, 'More actions', /^Assign/)),
   defineCheckScene('not-available', chainSteps(openPoolModule, /Due tomorrow/), {
     items: FORM_ITEMS,
@@ -107,7 +109,7 @@ defineScenes('checks', [
   {
     name: 'bulk-skip',
     role: 'manager',
-    navigate: chainSteps(openOverdueList, 'Choose checks', 'Select all'),
+    navigate: chainSteps(openOverdueList, 'Choose checks to skip', 'Select all'),
   },
   { name: 'module-tasks', role: 'staff', navigate: openPoolModule },
   { name: 'records', role: 'manager', navigate: openRecords },
