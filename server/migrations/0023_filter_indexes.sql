@@ -33,6 +33,9 @@ CREATE INDEX audit_events_by_action ON audit_events (park_id, action, created_at
 CREATE INDEX documents_current_across_parks ON documents
   (module_key, coalesce(expires_on, 'infinity'), sort_title, id)
   WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
+CREATE INDEX documents_current_by_category ON documents
+  (module_key, category, coalesce(expires_on, 'infinity'), sort_title, id)
+  WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
 
 -- The last date that counts as soon, for an expiry or a review.
 CREATE FUNCTION get_expiry_horizon(today date) RETURNS date LANGUAGE sql IMMUTABLE

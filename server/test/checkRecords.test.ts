@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildAnswers, createCheckFixture, getTask, postRecord } from './support/checkFixtures.js';
+import { createHotTubs } from './support/templateFixtures.js';
 import { clock } from './support/testServer.js';
 
 /** Completes one task a day, with these pH readings, and leaves the clock on the last day. */
@@ -65,6 +66,30 @@ describe('reading check records', () => {
         ],
       },
     ]);
+  });
+
+  it('charts each reading in the unit of the version that it answered', async () => {
+    const { manager, park, template } = await createHistoryFixture([7.4, 7.5]);
+    const items = [{ id: 'ph', label: 'Redox', kind: 'number', unit: 'mV' }];
+    await manager.client.patch(`/check-templates/${template.id}`).send({ items }).expect(200);
+    const answers = [{ itemId: 'ph', value: 700 }];
+    await postRecord(manager, { templateId: template.id, answers }).expect(201);
+
+    const { body } = await manager.client.get(`/readings?parkId=${park.id}`).expect(200);
+
+    const readingCounts = body.items.map(({ item, readings }) => [item.label, readings.length]);
+    expect(Object.fromEntries(readingCounts)).toEqual({ pH: 2, Redox: 1 });
+  });
+
+  it('lists an asset’s readings only under its own park', async () => {
+    const { admin, park, otherPark, template } = await createCheckFixture();
+    const [assetId] = await createHotTubs(admin.client, park.id, 1);
+    await postRecord(admin, { templateId: template.id, assetId }).expect(201);
+    const listSeries = async parkId =>
+      (await admin.client.get('/readings').query({ parkId, assetId })).body.items;
+
+    expect(await listSeries(park.id)).toHaveLength(1);
+    expect(await listSeries(otherPark.id)).toEqual([]);
   });
 });
 

@@ -1,61 +1,78 @@
+import { createParameters, joinConditions } from '../../db/parameters.js';
 import { type Database, queryRows } from '../../db/query.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { getPeriodStart } from '../tasks/periods.js';
-import type { ListReadingsQuery, ReadingSeries } from './schemas.js';
+import type { CheckRecord, ListReadingsQuery, ReadingSeries } from './schemas.js';
 
 /** More points than this cannot be told apart on a phone's chart. */
 const MAX_CHARTED_RECORD_COUNT = 300;
 /** The number of records of each check that are read when the query names no period. */
 const DEFAULT_RECORD_COUNT = 30;
 
-interface ReadingRow {
+const NEWEST_FIRST = 'ORDER BY completed_at DESC, id DESC';
+
+interface RecordRow extends Pick<CheckRecord, 'title' | 'completedAt' | 'answers'> {
   templateId: string;
-  checkTitle: string;
-  item: CheckItem;
-  completedAt: Date;
-  value: number;
-  failed: boolean;
+  templateVersion: number;
+  /** Null except on the latest record of each template version. */
+  items: CheckItem[] | null;
+}
+
+/** Returns the records to chart, newest first. */
+function listChartedRecords(db: Database, query: ListReadingsQuery, now: Date) {
+  const { parkId, moduleKey, assetId, dayCount } = query;
+  const { values, bind } = createParameters(parkId);
+  const condition = joinConditions([
+    // Given both ids on each record, the planner expects few rows and sorts the asset's history.
+    assetId
+      ? `asset_id = (SELECT id FROM assets WHERE id = ${bind(assetId)} AND park_id = $1)`
+      : 'asset_id IS NULL AND park_id = $1',
+    moduleKey && `module_key = ${bind(moduleKey)}`,
+    dayCount !== undefined && `completed_at >= ${bind(getPeriodStart(dayCount, now))}`,
+  ]);
+  return queryRows<RecordRow>(
+    db,
+    `SELECT template_id, template_version, title, completed_at, answers,
+       CASE version_rank WHEN 1 THEN (
+         SELECT items FROM check_template_versions
+         WHERE template_id = records.template_id AND version = template_version
+       ) END AS items
+     FROM (
+       SELECT *, row_number() OVER (PARTITION BY template_id ${NEWEST_FIRST}) AS template_rank,
+         row_number() OVER (PARTITION BY template_id, template_version ${NEWEST_FIRST})
+           AS version_rank
+       FROM (
+         SELECT * FROM check_records
+         WHERE deleted_at IS NULL AND template_id IS NOT NULL AND ${condition}
+         ${NEWEST_FIRST} LIMIT ${MAX_CHARTED_RECORD_COUNT}
+       ) AS recent_records
+     ) AS records
+     WHERE template_rank <= ${dayCount ? MAX_CHARTED_RECORD_COUNT : DEFAULT_RECORD_COUNT}
+     ${NEWEST_FIRST}`,
+    values,
+  );
 }
 
 /** Returns one series per numeric item, the most recently recorded check first. */
 export async function listReadingSeries(db: Database, query: ListReadingsQuery, now: Date) {
-  const rows = await queryRows<ReadingRow>(
-    db,
-    `SELECT records.template_id, records.title AS check_title, item, completed_at,
-       answer -> 'value' AS value, answer -> 'failed' AS failed
-     FROM (
-       SELECT *, row_number() OVER (PARTITION BY template_id ORDER BY completed_at DESC, id DESC)
-       FROM (
-         SELECT * FROM check_records
-         WHERE park_id = $1 AND deleted_at IS NULL AND completed_at >= $2
-           AND ($3::text IS NULL OR module_key = $3)
-           AND (asset_id = $4 OR ($4 IS NULL AND asset_id IS NULL))
-         ORDER BY completed_at DESC, id DESC LIMIT $5
-       ) AS recent_records
-     ) AS records
-     JOIN check_template_versions AS versions
-       ON (versions.template_id, versions.version) = (records.template_id, records.template_version),
-     jsonb_array_elements(answers) WITH ORDINALITY AS elements (answer, answer_index),
-     jsonb_path_query_first(items, '$[*] ? (@.id == $itemId)', answer) AS item
-     WHERE row_number <= $6 AND jsonb_typeof(answer -> 'value') = 'number'
-     ORDER BY completed_at DESC, records.id DESC, answer_index`,
-    [
-      query.parkId,
-      getPeriodStart(query.dayCount, now),
-      query.moduleKey,
-      query.assetId,
-      MAX_CHARTED_RECORD_COUNT,
-      query.dayCount ? MAX_CHARTED_RECORD_COUNT : DEFAULT_RECORD_COUNT,
-    ],
-  );
-
+  const itemsByVersionKey = new Map<string, CheckItem[]>();
   const seriesById = new Map<string, ReadingSeries>();
-  for (const { templateId, checkTitle, item, ...reading } of rows) {
-    // Readings in different units cannot share an axis.
-    const id = [templateId, item.id, item.unit].join(':');
-    const series = seriesById.get(id) ?? { id, checkTitle, item, readings: [] };
-    series.readings.unshift(reading);
-    seriesById.set(id, series);
+  for (const record of await listChartedRecords(db, query, now)) {
+    const { templateId, title: checkTitle, completedAt } = record;
+    const versionKey = `${templateId}:${record.templateVersion}`;
+    const items = record.items ?? itemsByVersionKey.get(versionKey) ?? [];
+    itemsByVersionKey.set(versionKey, items);
+
+    for (const { itemId, value, failed } of record.answers) {
+      const item = items.find(candidate => candidate.id === itemId);
+      if (item && typeof value === 'number') {
+        // Readings in different units cannot share an axis.
+        const id = [templateId, item.id, item.unit].join(':');
+        const series = seriesById.get(id) ?? { id, checkTitle, item, readings: [] };
+        series.readings.unshift({ completedAt, value, failed });
+        seriesById.set(id, series);
+      }
+    }
   }
   return [...seriesById.values()];
 }
