@@ -1,10 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { isAccessError } from '../api/errors';
 import { listPages, type Page } from '../api/pagedApi';
 import { useAppSelector } from '../store/hooks';
 import { getResponseKey } from '../store/slices/responsesSlice';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { useIsOnline } from './useIsOnline';
+import { useRemainingPages } from './useRemainingPages';
 import { useSavedResponse } from './useSavedResponse';
 
 const MAX_SAVED_ITEM_COUNT = 100;
@@ -65,13 +66,7 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   // A list asks for the next page on each render at its end, which would repeat a failure for ever.
   const canFetchNextPage = hasNextPage && !isFetching && !error;
 
-  useEffect(() => {
-    if (isPreloading && canFetchNextPage) {
-      fetchNextPage();
-    }
-  }, [isPreloading, canFetchNextPage, pages, fetchNextPage]);
-
-  return {
+  const result = {
     ...saved,
     data: isAccessError(error) ? undefined : data,
     hasNextPage,
@@ -84,4 +79,6 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
       }
     },
   };
+  useRemainingPages(result, isPreloading);
+  return result;
 }

@@ -5,8 +5,7 @@ export interface SqlParameters {
   bind(value: unknown): string;
 }
 
-export function createParameters(...initialValues: unknown[]): SqlParameters {
-  const values = initialValues;
+export function createParameters(...values: unknown[]): SqlParameters {
   return { values, bind: value => `$${values.push(value)}` };
 }
 

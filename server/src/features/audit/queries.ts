@@ -5,14 +5,8 @@ import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
 import type { AuditActor, AuditEvent, ListAuditEventsQuery } from './schemas.js';
 
-// $1 to $4 come from getAuditScopeValues. Only an admin reads the organisation's own events.
-const IS_PARK_IN_SCOPE = `${IS_PARK_VISIBLE} AND ($4::uuid IS NULL OR parks.id = $4)`;
-const IS_ORGANISATION_EVENT_IN_SCOPE =
-  'org_id = $1 AND park_id IS NULL AND $3 AND $4::uuid IS NULL';
-
-function getAuditScopeValues(context: ActorContext, parkId?: string) {
-  return [...getParkVisibilityValues(context), parkId];
-}
+// $1 to $3 come from getParkVisibilityValues. Only an admin reads the organisation's own events.
+const IS_ORGANISATION_EVENT_VISIBLE = 'org_id = $1 AND park_id IS NULL AND $3';
 
 const ENTITY_TARGET = `jsonb_build_object('type', entity_type, 'id', entity_id)`;
 
@@ -48,7 +42,7 @@ const TARGET = `
 /** Returns up to `limit + 1` rows, newest first. */
 export function listAuditEvents(context: ActorContext, query: ListAuditEventsQuery) {
   const { parkId, actorId, action, cursor, limit } = query;
-  const { values, bind } = createParameters(...getAuditScopeValues(context, parkId));
+  const { values, bind } = createParameters(...getParkVisibilityValues(context));
   const newestFirst = `ORDER BY created_at DESC, sequence_number DESC LIMIT ${limit + 1}`;
   const condition = joinConditions([
     actorId && `actor_id = ${bind(actorId)}`,
@@ -60,12 +54,14 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
         (${bind(cursor.sortKey.createdAt)}, ${bind(cursor.sortKey.sequenceNumber)})`,
   ]);
   const selectKeys = `SELECT id, created_at, sequence_number FROM audit_events WHERE ${condition}`;
+  const parkCondition = joinConditions([IS_PARK_VISIBLE, parkId && `parks.id = ${bind(parkId)}`]);
+  const organisationCondition = parkId ? 'false' : IS_ORGANISATION_EVENT_VISIBLE;
   const sql = `
     WITH page AS (
       SELECT latest.* FROM parks
       CROSS JOIN LATERAL (${selectKeys} AND park_id = parks.id ${newestFirst}) AS latest
-      WHERE ${IS_PARK_IN_SCOPE}
-      UNION ALL (${selectKeys} AND ${IS_ORGANISATION_EVENT_IN_SCOPE} ${newestFirst})
+      WHERE ${parkCondition}
+      UNION ALL (${selectKeys} AND ${organisationCondition} ${newestFirst})
       ${newestFirst})
     SELECT events.id, events.sequence_number, park_id, park.name AS park_name, actor_id, actor_name,
       action, entity_type, entity_id, entity_label, detail, events.created_at, ${TARGET} AS target
@@ -86,7 +82,7 @@ export function listAuditActors(context: ActorContext) {
     context.db,
     // The recursion steps through each park's index from one actor to the next.
     `WITH RECURSIVE park_actors (listed_park_id, last_actor_id) AS (
-       SELECT id, '00000000-0000-0000-0000-000000000000'::uuid FROM parks WHERE ${IS_PARK_IN_SCOPE}
+       SELECT id, '00000000-0000-0000-0000-000000000000'::uuid FROM parks WHERE ${IS_PARK_VISIBLE}
        UNION ALL
        SELECT park_id, actor_id FROM park_actors, LATERAL (
          SELECT park_id, actor_id FROM audit_events
@@ -97,8 +93,8 @@ export function listAuditActors(context: ActorContext) {
      FROM members
      WHERE org_id = $1 AND user_id IN (
        SELECT last_actor_id FROM park_actors
-       UNION ALL SELECT actor_id FROM audit_events WHERE ${IS_ORGANISATION_EVENT_IN_SCOPE})
+       UNION ALL SELECT actor_id FROM audit_events WHERE ${IS_ORGANISATION_EVENT_VISIBLE})
      ORDER BY lower(display_name), user_id`,
-    getAuditScopeValues(context),
+    getParkVisibilityValues(context),
   );
 }

@@ -34,3 +34,10 @@ export async function upsertClosedPeriod(db: Database, period: ClosedPeriod, now
 export async function markClosedPeriodDeleted(db: Database, id: string, now: Date) {
   await db.query('UPDATE closed_periods SET deleted_at = $2 WHERE id = $1', [id, now]);
 }
+
+/** True if a closed period of the park includes `date`. Both arguments are SQL expressions. */
+export function buildParkClosedCondition(parkId: string, date: string): string {
+  return `EXISTS (
+    SELECT FROM closed_periods
+    WHERE park_id = ${parkId} AND ${date} BETWEEN starts_on AND ends_on AND deleted_at IS NULL)`;
+}

@@ -1,5 +1,6 @@
 import { prepareStatement, queryRows } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
+import { buildParkClosedCondition } from '../closedPeriods/queries.js';
 import { selectOverdueCount } from '../compliance/queries.js';
 import { getComplianceWindow } from '../compliance/window.js';
 
@@ -36,10 +37,7 @@ export function listParkCounts({ db, actor, now }: ActorContext, parkIds: string
        open_incidents.open_incident_count, open_incidents.own_incident_client_ids,
        EXISTS (SELECT FROM check_templates WHERE park_id = parks.id AND deleted_at IS NULL)
          AS has_templates,
-       EXISTS (
-         SELECT FROM closed_periods
-         WHERE park_id = parks.id AND $3 BETWEEN starts_on AND ends_on AND deleted_at IS NULL
-       ) AS is_closed_today
+       ${buildParkClosedCondition('parks.id', '$3')} AS is_closed_today
      FROM parks,
        LATERAL (
          SELECT coalesce(json_agg(due_on - $2::date), '[]') AS day_indexes,

@@ -9,7 +9,7 @@ export type ModuleCounts = ExpiryCounts & { moduleKey: ModuleKey };
 // In this file's SQL, $1 is the park ids and $2 today's date.
 
 const selectFromDocuments = (condition: string) => `
-  SELECT module_key, ${buildExpiryCounts('count(*)', '$2')}
+  SELECT module_key, ${buildExpiryCounts('*', '$2')}
   FROM current_documents WHERE park_id = ANY ($1) AND ${condition}
   GROUP BY module_key`;
 

@@ -29,12 +29,12 @@ export function buildExpiryCondition(status: ExpiryStatus, today: string) {
   return `${EXPIRY_KEY} ${ranges[status]}`;
 }
 
-/** Returns the columns of an ExpiryCounts: `aggregate` over the rows of each status. */
-export function buildExpiryCounts(aggregate: string, today: string): string {
+/** Returns the columns of an ExpiryCounts: the count of `column` in each status. */
+export function buildExpiryCounts(column: string, today: string): string {
   return expiryStatusSchema.options
     .map(status => {
       const condition = buildExpiryCondition(status, today);
-      return `coalesce(${aggregate} FILTER (WHERE ${condition}), 0) AS ${status}`;
+      return `count(${column}) FILTER (WHERE ${condition}) AS ${status}`;
     })
     .join(', ');
 }

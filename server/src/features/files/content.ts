@@ -36,9 +36,14 @@ export async function detectMimeType(content: Buffer): Promise<MimeType> {
   return result.data;
 }
 
-function resizeImage(image: Buffer, failOn: 'error' | 'warning'): Promise<Buffer> {
+/** Returns an upright JPEG whose longer side is at most `sizePx`. */
+export function resizeImage(
+  image: Buffer,
+  sizePx: number,
+  failOn: 'error' | 'warning',
+): Promise<Buffer> {
   return sharp(image, { autoOrient: true, failOn })
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+    .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
@@ -55,7 +60,7 @@ export async function createThumbnail(image: Buffer): Promise<Buffer> {
     );
   }
   // Given an end marker, a JPEG that lacked only that decodes cleanly; a truncated one still warns.
-  return resizeImage(image, 'error')
-    .catch(() => resizeImage(Buffer.concat([image, JPEG_END_MARKER]), 'warning'))
+  return resizeImage(image, THUMBNAIL_SIZE_PX, 'error')
+    .catch(() => resizeImage(Buffer.concat([image, JPEG_END_MARKER]), THUMBNAIL_SIZE_PX, 'warning'))
     .catch(throwDamagedImageError);
 }

@@ -10,9 +10,6 @@ export const INCIDENT_COLUMNS = `incidents.id, park_id, type, occurred_at, locat
   incidents.client_id, incidents.created_at,
   (SELECT name FROM parks WHERE id = park_id) AS park_name`;
 
-const SELECT_INCIDENTS = `
-  SELECT ${INCIDENT_COLUMNS} FROM incidents JOIN parks ON parks.id = incidents.park_id`;
-
 /** Only an incident that has been closed outlives its park. $2 is the actor's undeleted parks. */
 export const IS_INCIDENT_RETAINED = `
   incidents.deleted_at IS NULL AND (was_ever_closed OR park_id = ANY ($2))`;
@@ -20,7 +17,7 @@ export const IS_INCIDENT_RETAINED = `
 export function findVisibleIncident(context: ActorContext, incidentId: string, shouldLock = false) {
   return queryOptionalRow<IncidentRow>(
     context.db,
-    `${SELECT_INCIDENTS}
+    `SELECT ${INCIDENT_COLUMNS} FROM incidents JOIN parks ON parks.id = incidents.park_id
      WHERE incidents.id = $4 AND ${IS_PARK_VISIBLE} AND ${IS_INCIDENT_RETAINED}
      ${shouldLock ? 'FOR NO KEY UPDATE OF incidents' : ''}`,
     [...getParkVisibilityValues(context), incidentId],
@@ -31,7 +28,7 @@ export function findVisibleIncident(context: ActorContext, incidentId: string, s
 export function getIncidentByClientId({ db, actor }: ActorContext, clientId: string) {
   return queryRow<IncidentRow>(
     db,
-    `${SELECT_INCIDENTS} WHERE reported_by = $1 AND incidents.client_id = $2`,
+    `SELECT ${INCIDENT_COLUMNS} FROM incidents WHERE reported_by = $1 AND client_id = $2`,
     [actor.userId, clientId],
   );
 }

@@ -1,5 +1,6 @@
 import { type Database, prepareStatement, queryRows } from '../../db/query.js';
 import { getParkDate } from '../../utils/time.js';
+import { buildParkClosedCondition } from '../closedPeriods/queries.js';
 import { MODULE_KEYS } from './moduleKeys.js';
 import type { ModuleSummary } from './schemas.js';
 
@@ -8,9 +9,8 @@ const CAN_RUN = `template.active AND (asset_ids = '{}' OR EXISTS (
 
 const RECURS = `recurrence <> 'on_demand' AND ${CAN_RUN}`;
 
-const RUNS_TODAY = `(runs_during_closed_period OR NOT EXISTS (
-  SELECT FROM closed_periods
-  WHERE park_id = template.park_id AND $4 BETWEEN starts_on AND ends_on AND deleted_at IS NULL))`;
+const RUNS_TODAY = `(runs_during_closed_period
+  OR NOT ${buildParkClosedCondition('template.park_id', '$4')})`;
 
 function buildTemplateExists(condition: string): string {
   return `EXISTS (

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { addHeading } from '../../pdf/blocks.js';
 import type { PageLayout } from '../../pdf/PageLayout.js';
 import { drawText } from '../../pdf/text.js';
 import { PAGE, TEXT_STYLES, TONES } from '../../pdf/theme.js';
 import type { FileStorage } from '../../storage/fileStorage.js';
+import { resizeImage } from '../files/content.js';
 
 const PHOTO_SIZE_PX = 1200;
 const COLUMN_COUNT = 2;
@@ -16,11 +16,7 @@ const ROW_HEIGHT = FRAME_HEIGHT + 24;
 const limitDecoding = pLimit(1);
 
 async function readResizedPhoto(fileStorage: FileStorage, fileId: string): Promise<Buffer> {
-  return sharp(await fileStorage.readFile(fileId), { autoOrient: true, failOn: 'error' })
-    .resize(PHOTO_SIZE_PX, PHOTO_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  return resizeImage(await fileStorage.readFile(fileId), PHOTO_SIZE_PX, 'error');
 }
 
 /** Adds a section of numbered, uncropped photos, unless `photoIds` is empty. */

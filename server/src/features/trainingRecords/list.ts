@@ -40,7 +40,7 @@ function buildFilter(actor: Actor, { parkId, memberId, search }: TrainingListQue
 function countCurrentRecords({ db, actor, now }: ActorContext, query: TrainingListQuery) {
   const { condition, values, bind } = buildFilter(actor, query);
   const sql = `
-    SELECT ${buildExpiryCounts('count(*)', bind(getParkDate(now)))}
+    SELECT ${buildExpiryCounts('*', bind(getParkDate(now)))}
     FROM current_training_records JOIN members ON members.id = member_id
     WHERE ${condition}`;
   return queryRow<ExpiryCounts>(db, prepareListStatement(sql, query), values);

@@ -60,7 +60,7 @@ export async function listTrainees({ db, actor, now }: ActorContext, query: Trai
   const sql = `
     WITH trainees AS (
       SELECT members.id, display_name, role,
-        ${buildExpiryCounts('count(member_id)', bind(getParkDate(now)))}
+        ${buildExpiryCounts('member_id', bind(getParkDate(now)))}
       FROM members LEFT JOIN current_training_records ON member_id = members.id
       WHERE ${condition}
       GROUP BY members.id
