@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { uploadFileFixture } from './support/fileFixtures.js';
+import { JPEG_CONTENT, uploadFileFixture } from './support/fileFixtures.js';
 import { createOrganisationFixture } from './support/fixtures.js';
 import { closeIncident, createIncidentFixture, postIncident } from './support/incidentFixtures.js';
 import { getPdfText } from './support/reportFixtures.js';
@@ -33,6 +33,16 @@ describe('incident PDF', () => {
     const { body } = await manager.client.get(`/reports/incidents/${incident.id}`).expect(200);
 
     expect(body.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(3);
+  });
+
+  it('embeds a JPEG that has no end marker', async () => {
+    const { manager, park } = await createOrganisationFixture();
+    const photoId = await uploadFileFixture(manager, park.id, JPEG_CONTENT.subarray(0, -2));
+    const incident = await postIncident(manager, { photoIds: [photoId] });
+
+    const { body } = await manager.client.get(`/reports/incidents/${incident.id}`).expect(200);
+
+    expect(body.toString('latin1')).toContain('/Subtype /Image');
   });
 
   it('refuses staff', async () => {

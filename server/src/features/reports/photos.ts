@@ -16,7 +16,7 @@ const ROW_HEIGHT = FRAME_HEIGHT + 24;
 const limitDecoding = pLimit(1);
 
 async function readResizedPhoto(fileStorage: FileStorage, fileId: string): Promise<Buffer> {
-  return resizeImage(await fileStorage.readFile(fileId), PHOTO_SIZE_PX, 'error');
+  return resizeImage(await fileStorage.readFile(fileId), PHOTO_SIZE_PX);
 }
 
 /** Adds a section of numbered, uncropped photos, unless `photoIds` is empty. */
