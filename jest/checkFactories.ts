@@ -86,6 +86,7 @@ export function buildParkWork({
       templates: [{ ...template, recurrence, assetIds: assets.map(asset => asset.id) }],
       assets,
       members: [],
+      closedPeriods: [],
     },
     ...overrides,
   };

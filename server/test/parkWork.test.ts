@@ -72,6 +72,19 @@ describe('GET /park-work', () => {
     });
   });
 
+  it('sends a new closed period in a snapshot', async () => {
+    const fixture = await createCheckFixture();
+    const { syncToken } = await getParkWork(fixture);
+    const period = { startsOn: '2027-11-01', endsOn: '2028-02-29' };
+
+    await fixture.manager.client
+      .post('/closed-periods')
+      .send({ parkId: fixture.park.id, ...period })
+      .expect(201);
+
+    expect((await getParkWork(fixture, syncToken)).reference.closedPeriods).toEqual([period]);
+  });
+
   it.each([
     ['the next day', () => clock.advanceBy({ days: 1 })],
     ['a new asset', ({ manager, park }) => createAssetFixture(manager.client, { parkId: park.id })],

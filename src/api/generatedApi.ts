@@ -2150,12 +2150,19 @@ export type TemplateSummary = {
   recurrence: Recurrence;
   /** Empty for a check of the whole park. */
   assetIds: string[];
+  runsDuringClosedPeriod: boolean;
 };
 export type MemberSummary = {
   id: string;
   userId: string;
   displayName: string;
   role: Role;
+};
+export type ClosedPeriodSummary = {
+  /** The first closed day. */
+  startsOn: string;
+  /** The last closed day. */
+  endsOn: string;
 };
 export type ParkWorkUpdate = {
   syncToken: string;
@@ -2167,6 +2174,7 @@ export type ParkWorkUpdate = {
     templates: TemplateSummary[];
     assets: Asset[];
     members: MemberSummary[];
+    closedPeriods: ClosedPeriodSummary[];
   };
 };
 export type ParkProgress = {

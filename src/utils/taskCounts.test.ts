@@ -3,7 +3,8 @@ import { countModules, countOpenTasks, subtractClosedTasks } from './taskCounts'
 const now = new Date('2027-07-16T08:00:00.000Z');
 
 const getGasSchedule = work =>
-  countModules([], work, now).find(({ key }) => key === 'gas').schedule;
+  countModules([], { assets: [], closedPeriods: [], ...work }, now).find(({ key }) => key === 'gas')
+    .schedule;
 
 it.each([
   ['open', '2027-07-16T07:59:59.999Z', 1, 0],
@@ -25,7 +26,7 @@ it.each([
 ])('describes the recurrences %j as the schedule %s', (recurrences, expectedSchedule) => {
   const templates = recurrences.map(recurrence => ({ moduleKey: 'gas', recurrence, assetIds: [] }));
 
-  expect(getGasSchedule({ templates, assets: [] })).toBe(expectedSchedule);
+  expect(getGasSchedule({ templates })).toBe(expectedSchedule);
 });
 
 it.each([
@@ -36,6 +37,23 @@ it.each([
 
   expect(getGasSchedule({ templates, assets: [{ id: 'asset-1', active }] })).toBe(expectedSchedule);
 });
+
+it.each([
+  ['2027-07-16', false, 'closed'],
+  ['2027-07-16', true, 'recurring'],
+  ['2027-07-15', false, 'recurring'],
+  ['2027-07-17', false, 'recurring'],
+])(
+  'describes a closure on %s with runsDuringClosedPeriod %s as %s',
+  (date, runsDuringClosedPeriod, expectedSchedule) => {
+    const templates = [
+      { moduleKey: 'gas', recurrence: 'daily', assetIds: [], runsDuringClosedPeriod },
+    ];
+    const closedPeriods = [{ startsOn: date, endsOn: date }];
+
+    expect(getGasSchedule({ templates, closedPeriods })).toBe(expectedSchedule);
+  },
+);
 
 it('never subtracts below zero when a colleague closed the same task', () => {
   const counts = subtractClosedTasks(

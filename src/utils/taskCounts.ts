@@ -1,6 +1,13 @@
-import type { Asset, ModuleSummary, Task, TemplateSummary } from '../api/generatedApi';
+import type {
+  Asset,
+  ClosedPeriodSummary,
+  ModuleSummary,
+  Task,
+  TemplateSummary,
+} from '../api/generatedApi';
 import { MODULE_KEYS } from './modules';
 import { getDayBounds, isTaskOpen, isTaskOverdue } from './tasks';
+import { getParkDate } from './time';
 
 export type ModuleCounts = Omit<ModuleSummary, 'name'>;
 type OpenTaskCounts = Pick<ModuleSummary, 'overdueCount' | 'dueTodayCount'>;
@@ -34,9 +41,17 @@ export function countOpenTasks(tasks: Task[], now: Date): OpenTaskCounts {
   return { overdueCount, dueTodayCount: dueTasks.length - overdueCount };
 }
 
+interface ParkSchedule {
+  /** The active ones. */
+  templates: TemplateSummary[];
+  assets: Asset[];
+  closedPeriods: ClosedPeriodSummary[];
+}
+
 function getSchedule(
   activeTemplates: TemplateSummary[],
   activeAssetIds: Set<string>,
+  isParkClosed: boolean,
 ): ModuleCounts['schedule'] {
   const runnableTemplates = activeTemplates.filter(
     ({ assetIds }) => assetIds.length === 0 || assetIds.some(id => activeAssetIds.has(id)),
@@ -44,23 +59,33 @@ function getSchedule(
   if (runnableTemplates.length === 0) {
     return activeTemplates.length === 0 ? 'none' : 'no_assets';
   }
-  return runnableTemplates.every(({ recurrence }) => recurrence === 'on_demand')
-    ? 'on_demand'
+  const recurringTemplates = runnableTemplates.filter(
+    ({ recurrence }) => recurrence !== 'on_demand',
+  );
+  if (recurringTemplates.length === 0) {
+    return 'on_demand';
+  }
+  return isParkClosed && !recurringTemplates.some(template => template.runsDuringClosedPeriod)
+    ? 'closed'
     : 'recurring';
 }
 
-/** Computes every module's counts from one park's tasks, active templates and assets. */
+/** Computes every module's counts from one park's tasks and schedule. */
 export function countModules(
   tasks: Task[],
-  { templates, assets }: { templates: TemplateSummary[]; assets: Asset[] },
+  { templates, assets, closedPeriods }: ParkSchedule,
   now: Date,
 ): ModuleCounts[] {
   const activeAssetIds = new Set(assets.filter(({ active }) => active).map(({ id }) => id));
+  const today = getParkDate(now);
+  const isParkClosed = closedPeriods.some(
+    ({ startsOn, endsOn }) => startsOn <= today && today <= endsOn,
+  );
   return MODULE_KEYS.map(key => {
     const isInModule = ({ moduleKey }: Task | TemplateSummary) => moduleKey === key;
     return {
       key,
-      schedule: getSchedule(templates.filter(isInModule), activeAssetIds),
+      schedule: getSchedule(templates.filter(isInModule), activeAssetIds, isParkClosed),
       ...countOpenTasks(tasks.filter(isInModule), now),
     };
   });

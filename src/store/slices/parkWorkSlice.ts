@@ -1,6 +1,7 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   Asset,
+  ClosedPeriodSummary,
   MemberSummary,
   Task,
   TemplateSummary,
@@ -14,6 +15,7 @@ export interface ParkWorkCollections {
   templates: TemplateSummary[];
   assets: Asset[];
   members: MemberSummary[];
+  closedPeriods: ClosedPeriodSummary[];
 }
 
 /** What the phone holds in order to work at one park offline. */

@@ -8,6 +8,7 @@ const EMPTY_COLLECTIONS: ParkWorkCollections = {
   templates: [],
   assets: [],
   members: [],
+  closedPeriods: [],
 };
 
 /** Replaces items in place and appends new ones, so that few stored chunks change. */

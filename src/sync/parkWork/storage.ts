@@ -20,6 +20,7 @@ const ITEMS_PER_CHUNK: Record<CollectionName, number> = {
   templates: 10,
   assets: 300,
   members: 500,
+  closedPeriods: 500,
 };
 
 const COLLECTION_NAMES = Object.keys(ITEMS_PER_CHUNK) as CollectionName[];

@@ -5,7 +5,13 @@ import { selectOverdueCount } from '../../compliance/queries.js';
 import { getStartOfDay } from '../periods.js';
 import { TASK_COLUMNS } from '../queries.js';
 import type { Task } from '../schemas.js';
-import type { MemberSummary, ParkProgress, TemplateSummary, TemplateVersion } from './schemas.js';
+import type {
+  ClosedPeriodSummary,
+  MemberSummary,
+  ParkProgress,
+  TemplateSummary,
+  TemplateVersion,
+} from './schemas.js';
 
 /** Today and the seven days after it. */
 const WINDOW_DAY_COUNT = 8;
@@ -14,7 +20,7 @@ const MAX_PENDING_XID_COUNT = 32;
 
 // The reference data of the park in $1.
 const SELECT_TEMPLATES = `
-  SELECT id, module_key, title, templates.version, recurrence, asset_ids
+  SELECT id, module_key, title, templates.version, recurrence, asset_ids, runs_during_closed_period
   FROM check_templates AS templates
   JOIN check_template_versions AS versions
     ON versions.template_id = templates.id AND versions.version = templates.version
@@ -27,6 +33,9 @@ const SELECT_MEMBERS = `
   WHERE org_id = (SELECT org_id FROM parks WHERE id = $1) AND status = 'active'
     AND (role = 'admin' OR $1 = ANY (park_ids))
   ORDER BY lower(display_name), id`;
+const SELECT_CLOSED_PERIODS = `
+  SELECT starts_on, ends_on FROM closed_periods WHERE park_id = $1 AND deleted_at IS NULL
+  ORDER BY starts_on, ends_on`;
 
 /** Beyond the window's end in $3, a phone holds only the tasks that do not recur every day. */
 const IS_HELD_BY_PHONES = `
@@ -40,9 +49,12 @@ const IS_HELD_BY_PHONES = `
  * one also stands for every later transaction.
  */
 export function getSyncState(db: Database, parkId: string, now: Date) {
-  const referenceTexts = [SELECT_TEMPLATES, SELECT_ASSET_VERSIONS, SELECT_MEMBERS].map(
-    select => `ARRAY(SELECT entity::text FROM (${select}) AS entity)`,
-  );
+  const referenceTexts = [
+    SELECT_TEMPLATES,
+    SELECT_ASSET_VERSIONS,
+    SELECT_MEMBERS,
+    SELECT_CLOSED_PERIODS,
+  ].map(select => `ARRAY(SELECT entity::text FROM (${select}) AS entity)`);
   return queryRow<{ referenceHash: string; pendingXids: string[]; overdueCount: number }>(
     db,
     prepareStatement(`SELECT md5(concat($1::uuid, $3::text, pg_postmaster_start_time(), ${referenceTexts.join()}))
@@ -60,6 +72,7 @@ export async function getReferenceData(db: Database, parkId: string) {
     templates: await queryRows<TemplateSummary>(db, SELECT_TEMPLATES, [parkId]),
     assets: await listParkAssets(db, parkId),
     members: await queryRows<MemberSummary>(db, SELECT_MEMBERS, [parkId]),
+    closedPeriods: await queryRows<ClosedPeriodSummary>(db, SELECT_CLOSED_PERIODS, [parkId]),
   };
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, storedIdSchema, timestampSchema } from '../../../http/schemas.js';
 import { assetSchema } from '../../assets/schemas.js';
 import { checkItemSchema, checkTemplateSchema } from '../../checkTemplates/schemas.js';
+import { closedPeriodSchema } from '../../closedPeriods/schemas.js';
 import { memberSchema } from '../../members/schemas.js';
 import { taskSchema } from '../schemas.js';
 
@@ -14,7 +15,15 @@ export const parkWorkQuerySchema = z.object({
 });
 
 const templateSummarySchema = checkTemplateSchema
-  .pick({ id: true, moduleKey: true, title: true, version: true, recurrence: true, assetIds: true })
+  .pick({
+    id: true,
+    moduleKey: true,
+    title: true,
+    version: true,
+    recurrence: true,
+    assetIds: true,
+    runsDuringClosedPeriod: true,
+  })
   .meta({ id: 'TemplateSummary' });
 
 const templateVersionSchema = z
@@ -24,6 +33,10 @@ const templateVersionSchema = z
 const memberSummarySchema = memberSchema
   .pick({ id: true, userId: true, displayName: true, role: true })
   .meta({ id: 'MemberSummary' });
+
+const closedPeriodSummarySchema = closedPeriodSchema
+  .pick({ startsOn: true, endsOn: true })
+  .meta({ id: 'ClosedPeriodSummary' });
 
 export const parkWorkUpdateSchema = z
   .object({
@@ -39,6 +52,7 @@ export const parkWorkUpdateSchema = z
         templates: z.array(templateSummarySchema),
         assets: z.array(assetSchema),
         members: z.array(memberSummarySchema),
+        closedPeriods: z.array(closedPeriodSummarySchema),
       })
       .optional(),
   })
@@ -60,4 +74,5 @@ export type ParkWorkUpdate = z.input<typeof parkWorkUpdateSchema>;
 export type TemplateSummary = z.input<typeof templateSummarySchema>;
 export type TemplateVersion = z.input<typeof templateVersionSchema>;
 export type MemberSummary = z.input<typeof memberSummarySchema>;
+export type ClosedPeriodSummary = z.input<typeof closedPeriodSummarySchema>;
 export type ParkProgress = z.input<typeof parkProgressSchema>;

@@ -22,8 +22,8 @@ async function listUsedVersions(db: Database, tasks: Task[], templates: Template
 
 /**
  * Returns the tasks changed since `syncToken`. Returns a snapshot instead without a token, on a
- * new park day, after a change to the park's templates, assets or members, and after a database
- * restart, because a restored database reuses transaction ids.
+ * new park day, after a change to the park's templates, assets, members or closed periods, and
+ * after a database restart, because a restored database reuses transaction ids.
  */
 export async function getParkWorkUpdate(
   db: Database,
