@@ -23,6 +23,14 @@ defineScenes('documents', [
   { name: 'offline', role: 'staff', navigate: openList(), isOffline: true },
   ...buildRequestScenes('/documents', { role: 'manager', navigate: openList() }),
   {
+    name: 'search',
+    role: 'manager',
+    async navigate({ page }) {
+      await navigateFromMore(page, /^Documents/, 'Search');
+      await page.getByRole('searchbox').fill('gas');
+    },
+  },
+  {
     name: 'no-results',
     role: 'staff',
     async navigate({ page }) {

@@ -6,6 +6,14 @@ const openRecord = (...buttonNames) => openList(/^Pool lifeguard/, ...buttonName
 
 defineScenes('training', [
   { name: 'list', role: 'manager', navigate: openList() },
+  {
+    name: 'search',
+    role: 'manager',
+    async navigate({ page }) {
+      await openList('Search')({ page });
+      await page.getByRole('searchbox').fill('first aid');
+    },
+  },
   { name: 'own-offline', role: 'staff', navigate: openList(), isOffline: true },
   { name: 'empty', role: 'emptyOrganisation', navigate: openList() },
   {

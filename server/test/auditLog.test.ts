@@ -90,9 +90,17 @@ it('lists the people who have events, removed ones included', async () => {
   const { admin, manager, staff } = await createJobFixture();
   await admin.client.delete(`/members/${staff.memberId}`).expect(204);
 
-  expect(await listItems(manager, '/audit-actors')).toMatchObject([
+  expect(await listEveryPage(manager, '/audit-actors', { limit: 1 })).toMatchObject([
     { displayName: 'Lena Górska', isRemoved: true },
     { displayName: 'Ruth Okafor', isRemoved: false },
+  ]);
+});
+
+it('searches the people who have events', async () => {
+  const { manager } = await createJobFixture();
+
+  expect(await listItems(manager, '/audit-actors', { search: 'gorska' })).toMatchObject([
+    { displayName: 'Lena Górska' },
   ]);
 });
 

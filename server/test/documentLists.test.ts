@@ -46,6 +46,11 @@ describe('GET /documents', () => {
     [{ search: ' PLAN  10 ' }, ['Zone 10 plan']],
     [{ search: "installer's" }, ['Installer’s certificate']],
     [{ search: 'ty gwyn' }, ['Expires in 31 days']],
+    [
+      { search: 'expires', limit: 1 },
+      ['Expires today', 'Expires in 30 days', 'Expires in 31 days'],
+    ],
+    [{ search: 'expires', expiryStatus: 'valid' }, ['Expires in 31 days']],
     [{ search: '%' }, []],
     [{ search: '\\ plan' }, []],
   ])('filters by %j', async (query, expectedTitles) => {
@@ -119,7 +124,7 @@ describe('a list of over 200 documents', () => {
   const getTitles = (moduleKey, count) =>
     Array.from({ length: count }, (_, index) => `${moduleKey} record ${index + 1}`);
 
-  it.each([{}, { search: 'record' }])('pages in order across parks with %j', async query => {
+  it('pages in order across parks', async () => {
     const { admin, park, otherPark } = await createOrganisationFixture();
     const { id } = await createDocumentFixture(admin, park.id, { expiresOn: '2027-07-15' });
     await pool.query(
@@ -132,7 +137,7 @@ describe('a list of over 200 documents', () => {
       [id, otherPark.id],
     );
 
-    const documents = await listEveryPage(admin, '/documents', query);
+    const documents = await listEveryPage(admin, '/documents');
 
     const expectedTitles = ['Gas record', ...getTitles('gas', 110), ...getTitles('fire', 110)];
     expect(documents.map(document => document.title)).toEqual(expectedTitles);

@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { refreshSearchNamesJob } from '../src/worker/searchNames.js';
+import { refreshSearchCopiesJob } from '../src/worker/searchCopies.js';
 import { createAssetFixture } from './support/assetFixtures.js';
 import { postOneOffTask } from './support/checkFixtures.js';
 import { createDocumentFixture, createTrainingFixture } from './support/documentFixtures.js';
@@ -8,14 +8,13 @@ import { listItems, postIncident, postJob } from './support/incidentFixtures.js'
 import { createRiskAssessmentFixture } from './support/riskFixtures.js';
 import { dependencies, drainJobQueue, pool } from './support/testServer.js';
 
-const TEXT = 'Łukasz Górski’s café Wi-Fi mast';
+const TEXT = 'Łukasz Górski’s café Wi-Fi mast (B-017) 20184521';
 let manager;
 
 beforeAll(async () => {
   const fixture = await createOrganisationFixture();
   const parkId = fixture.park.id;
   ({ manager } = fixture);
-  await createAssetFixture(manager.client, { parkId, name: TEXT });
   await postOneOffTask(manager, { parkId, title: TEXT }).expect(201);
   await postIncident(manager, { description: TEXT });
   await postJob(manager, { title: TEXT });
@@ -25,8 +24,7 @@ beforeAll(async () => {
 });
 
 describe.each([
-  '/assets',
-  '/tasks',
+  '/tasks?filter=today',
   '/incidents',
   '/maintenance-jobs',
   '/documents',
@@ -43,6 +41,22 @@ describe.each([
     expect(await listItems(manager, path, { search })).toHaveLength(1);
   });
 
+  it.each([
+    ['the start of a word', 'ma'],
+    ['the part after a hyphen', 'wi fi'],
+    ['a number without its leading zero', '17'],
+    ['a number with more leading zeros', '0017'],
+    ['a code without its hyphen', 'b17'],
+    ['the middle of a word', 'orsk'],
+    ['the end of a long number', '4521'],
+  ])('matches %s', async (_, search) => {
+    expect(await listItems(manager, path, { search })).toHaveLength(1);
+  });
+
+  it.each(['sz', '7', '007'])('does not match the short word %s inside another', async search => {
+    expect(await listItems(manager, path, { search })).toEqual([]);
+  });
+
   it('requires every word', async () => {
     expect(await listItems(manager, path, { search: 'café kiosk' })).toEqual([]);
   });
@@ -53,25 +67,29 @@ describe.each([
 });
 
 describe('search by a related name', () => {
-  it.each(['/maintenance-jobs', '/documents'])('follows a renamed asset in %s', async path => {
-    const { manager, park } = await createOrganisationFixture();
-    const asset = await createAssetFixture(manager.client, { parkId: park.id, name: 'Lodge 4' });
-    await postJob(manager, { assetId: asset.id });
-    await createDocumentFixture(manager, park.id, { assetId: asset.id });
+  it.each(['/maintenance-jobs', '/documents', '/tasks?filter=today'])(
+    'follows a renamed asset in %s',
+    async path => {
+      const { manager, park } = await createOrganisationFixture();
+      const asset = await createAssetFixture(manager.client, { parkId: park.id, name: 'Lodge 4' });
+      await postJob(manager, { assetId: asset.id });
+      await postOneOffTask(manager, { parkId: park.id, assetId: asset.id });
+      await createDocumentFixture(manager, park.id, { assetId: asset.id });
 
-    await manager.client.patch(`/assets/${asset.id}`).send({ name: 'Tŷ Gwyn' }).expect(200);
-    await drainJobQueue();
+      await manager.client.patch(`/assets/${asset.id}`).send({ name: 'Tŷ Gwyn' }).expect(200);
+      await drainJobQueue();
 
-    expect(await listItems(manager, path, { search: 'ty gwyn' })).toHaveLength(1);
-    expect(await listItems(manager, path, { search: 'lodge 4' })).toEqual([]);
-  });
+      expect(await listItems(manager, path, { search: 'ty gwyn' })).toHaveLength(1);
+      expect(await listItems(manager, path, { search: 'lodge 4' })).toEqual([]);
+    },
+  );
 
   it('is repaired by the scheduled job if a rename missed the record', async () => {
     const { manager, park } = await createOrganisationFixture();
     await postIncident(manager);
     await pool.query(`UPDATE parks SET name = 'Alder Wood' WHERE id = $1`, [park.id]);
 
-    await refreshSearchNamesJob.run(dependencies);
+    await refreshSearchCopiesJob.run(dependencies);
 
     expect(await listItems(manager, '/incidents', { search: 'alder' })).toHaveLength(1);
   });

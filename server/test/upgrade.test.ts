@@ -32,12 +32,15 @@ const INITIAL_ROWS = `
       '${userId}', 'Ruth', now());
   INSERT INTO maintenance_jobs (park_id, module_key, asset_id, title, description, priority,
       created_by, created_by_name, client_id, created_at)
-    VALUES ('${parkId}', 'gas', '${assetId}', 'Fix the flue', '', 'low', '${userId}', 'Ruth',
+    VALUES ('${parkId}', 'gas', '${assetId}', 'Fix the flue B07', '', 'low', '${userId}', 'Ruth',
       gen_random_uuid(), now());
   INSERT INTO incidents (park_id, type, occurred_at, location, description, people, severity,
       riddor, actions, reported_by, reported_by_name, client_id, created_at)
     VALUES ('${parkId}', 'fire', now(), '', 'Bin fire', '', 'low', false, '', '${userId}', 'Ruth',
       gen_random_uuid(), now());
+  INSERT INTO audit_events (org_id, park_id, actor_id, actor_name, action, entity_type, entity_id,
+      entity_label, created_at)
+    VALUES ('${orgId}', '${parkId}', '${userId}', 'Ruth', 'created', 'asset', '${assetId}', '', now());
   INSERT INTO risk_assessments (id, park_id, approved_version, created_at)
     VALUES ('${assessmentId}', '${parkId}', 1, now());
   INSERT INTO risk_assessment_versions (assessment_id, version, title, hazards, status, review_on,
@@ -66,9 +69,10 @@ afterAll(async () => {
 it.each([
   ['task_counts', `scope_id = '${orgId}' AND module_key = 'all' AND done_count = 1`],
   ['document_counts', `scope_id = '${orgId}' AND document_count = 1`],
-  ['documents', `search_text = 'ty gwyn gas record'`],
-  ['maintenance_jobs', `search_text LIKE 'ty gwyn fix the flue%'`],
+  ['documents', `search_text LIKE '% ty gwyn% gas record'`],
+  ['maintenance_jobs', `search_text LIKE '% ty gwyn% fix the flue b 7%'`],
   ['incidents', `search_text LIKE '%bin fire%birch park'`],
+  ['audit_actors', `park_id = '${parkId}' AND actor_id = '${userId}'`],
   ['risk_assessments', `approved_review_on = '2028-07-16'`],
 ])('backfills %s from the rows of an earlier schema', async (table, condition) => {
   const { rowCount } = await pool.query(`SELECT FROM ${table} WHERE ${condition}`);

@@ -186,7 +186,6 @@ const injectedRtkApi = api
             parkId: queryArg.parkId,
             moduleKey: queryArg.moduleKey,
             active: queryArg.active,
-            search: queryArg.search,
           },
         }),
         providesTags: ['Assets'],
@@ -836,7 +835,14 @@ const injectedRtkApi = api
         providesTags: ['Audit'],
       }),
       listAuditActors: build.query<ListAuditActorsApiResponse, ListAuditActorsApiArg>({
-        query: () => ({ url: `/audit-actors` }),
+        query: queryArg => ({
+          url: `/audit-actors`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
         providesTags: ['Audit', 'Members'],
       }),
     }),
@@ -1016,7 +1022,6 @@ export type ListAssetsApiArg = {
   parkId?: string;
   moduleKey?: ModuleKey;
   active?: boolean;
-  search?: string;
 };
 export type CreateAssetApiResponse = /** status 201 Success */ Asset;
 export type CreateAssetApiArg = {
@@ -1485,7 +1490,7 @@ export type DeleteCommentApiArg = {
 export type ListDocumentsApiResponse = /** status 200 Success */ {
   items: Document[];
   nextCursor: string | null;
-  counts: ExpiryCounts;
+  counts?: ExpiryCounts;
 };
 export type ListDocumentsApiArg = {
   cursor?: string;
@@ -1636,7 +1641,7 @@ export type DiscardRiskAssessmentDraftApiArg = {
 export type ListTrainingRecordsApiResponse = /** status 200 Success */ {
   items: TrainingRecord[];
   nextCursor: string | null;
-  counts: ExpiryCounts;
+  counts?: ExpiryCounts;
 };
 export type ListTrainingRecordsApiArg = {
   cursor?: string;
@@ -1828,7 +1833,11 @@ export type ListAuditActorsApiResponse = /** status 200 Success */ {
   items: AuditActor[];
   nextCursor: string | null;
 };
-export type ListAuditActorsApiArg = void;
+export type ListAuditActorsApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+};
 export type ErrorBody = {
   code:
     | 'malformed_request'

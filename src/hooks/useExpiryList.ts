@@ -8,9 +8,7 @@ import { useFilteredList } from './useFilteredList';
 import { useIsOnline } from './useIsOnline';
 import type { PagedQueryResult } from './usePagedQuery';
 
-const EMPTY_PAGE = { nextCursor: null, counts: { expired: 0, expiring: 0, valid: 0 } };
-
-type ExpiryPage<Item> = Page<Item> & { counts: ExpiryCounts };
+type ExpiryPage<Item> = Page<Item> & { counts?: ExpiryCounts };
 
 interface ListArgs {
   cursor?: string;
@@ -28,7 +26,7 @@ interface ExpiryListOptions<Item, Args> {
   savedItems?: Item[];
 }
 
-/** Like useFilteredList, for a list whose items are counted by expiry status. */
+/** Like useFilteredList, for a list that is counted by expiry status unless it is searched. */
 export function useExpiryList<Item extends ExpiringItem & { id: string }, Args extends ListArgs>(
   endpoint: QueryEndpoint<ExpiryPage<Item>, Args>,
   {
@@ -45,7 +43,8 @@ export function useExpiryList<Item extends ExpiringItem & { id: string }, Args e
   function filterPage(page: ExpiryPage<Item>): ExpiryPage<Item> {
     const matches = filterByExpiry(page.items.filter(matchesFilters), filters.expiryStatus, today);
     // Counting part of a list would understate what has expired.
-    return page.nextCursor ? { ...page, items: matches.items } : { ...page, ...matches };
+    const counts = page.nextCursor ? page.counts : matches.counts;
+    return { ...page, items: matches.items, counts: filters.search ? undefined : counts };
   }
 
   const query = useFilteredList(endpoint, { scope, filters: { ...filters, search }, filterPage });
@@ -57,5 +56,5 @@ export function useExpiryList<Item extends ExpiringItem & { id: string }, Args e
   const listedItems = query.data?.items ?? [];
   const addedItems = savedItems.filter(({ id }) => !listedItems.some(item => item.id === id));
   const items = [...listedItems, ...addedItems];
-  return { ...query, data: filterPage({ ...EMPTY_PAGE, ...query.data, items }) };
+  return { ...query, data: filterPage({ nextCursor: null, ...query.data, items }) };
 }

@@ -1,22 +1,25 @@
 import { joinConditions, type SqlParameters } from './parameters.js';
 
-const TRIGRAM_PATTERN = /[\p{L}\d]{3}/u;
+/** One or two characters, after any leading zeros. */
+const SHORT_WORD_PATTERN = /^0*.{1,2}$/;
+
+/** Returns an SQL expression for a LIKE pattern in which `word` is literal. */
+function buildLikePattern(word: string, bind: SqlParameters['bind']): string {
+  const text = `lower(to_search_text(${bind(word.replace(/[\\%_]/g, '\\$&'))}))`;
+  // to_search_text puts a space before each word, so keeping it matches only the start of one.
+  return `'%' || ${SHORT_WORD_PATTERN.test(word) ? text : `ltrim(${text})`} || '%'`;
+}
 
 /**
- * Returns an SQL condition that holds if every word of a search matches.
+ * Returns an SQL condition that holds if every one of `words` matches: a short word at the start
+ * of a word or number, and a longer one anywhere.
  *
- * @param patterns A value of searchPatternsSchema.
  * @param buildMatch Returns the condition for one word, given an expression for its LIKE pattern.
  */
 export function buildSearchCondition(
-  patterns: string[] | undefined,
+  words: string[] | undefined,
   bind: SqlParameters['bind'],
   buildMatch = (pattern: string) => `search_text LIKE ${pattern}`,
 ): string {
-  const conditions = (patterns ?? []).map(pattern => {
-    const match = buildMatch(`lower(to_search_text(${bind(pattern)}))`);
-    // IS TRUE stops the planner from expecting a trigram index to narrow by a short word.
-    return TRIGRAM_PATTERN.test(pattern) ? `(${match})` : `(${match}) IS TRUE`;
-  });
-  return joinConditions(conditions);
+  return joinConditions((words ?? []).map(word => `(${buildMatch(buildLikePattern(word, bind))})`));
 }

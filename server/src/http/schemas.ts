@@ -53,7 +53,7 @@ export function createRequiredTextSchema(label: string, maxLength = MAX_NAME_LEN
   return createTextSchema(label, maxLength).min(1, `Enter the ${label}.`);
 }
 
-/** A search query, parsed to one LIKE pattern for each word. % and _ are literal. */
-export const searchPatternsSchema = createTextSchema('search')
-  .transform(text => text.match(/[^\s–-]+/g)?.map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`))
+/** A search query, parsed to its words, or to undefined if it has none. */
+export const searchWordsSchema = createTextSchema('search')
+  .transform(text => text.match(/[^\s–-]+/g) ?? undefined)
   .optional();

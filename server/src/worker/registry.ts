@@ -6,14 +6,14 @@ import { unlockAbandonedJobsJob } from './abandonedJobs.js';
 import type { BackgroundJob } from './backgroundJob.js';
 import { purgeExpiredRowsJob } from './expiredRows.js';
 import { mergeRollupsJob } from './rollups.js';
-import { refreshSearchNamesJob } from './searchNames.js';
+import { refreshSearchCopiesJob } from './searchCopies.js';
 
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   sendMailJob,
   unlockAbandonedJobsJob,
   purgeExpiredRowsJob,
   mergeRollupsJob,
-  refreshSearchNamesJob,
+  refreshSearchCopiesJob,
   ...fileBackgroundJobs,
   ...notificationBackgroundJobs,
   ...schedulingBackgroundJobs,

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { api, type ListAuditEventsApiArg } from '../../api/generatedApi';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { Avatar } from '../common/Avatar';
+import type { AuditActor, ListAuditEventsApiArg } from '../../api/generatedApi';
+import { useSheet } from '../../hooks/useSheet';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
-import { IconTile } from '../common/IconTile';
-import { MenuChip } from '../common/MenuChip';
+import { Sheet } from '../common/Sheet';
+import { ActorPicker } from './ActorPicker';
 
-export type AuditFilters = Pick<ListAuditEventsApiArg, 'actorId' | 'action'>;
+export type AuditFilters = { actor?: AuditActor; action?: ListAuditEventsApiArg['action'] };
 
 interface AuditFilterBarProps {
   filters: AuditFilters;
@@ -16,22 +15,24 @@ interface AuditFilterBarProps {
 
 export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
   const { t } = useTranslation();
-  const actors = useApiQuery(api.endpoints.listAuditActors, undefined).data?.items ?? [];
+  const sheet = useSheet();
+
+  function selectActor(actor: AuditActor | undefined) {
+    sheet.close();
+    onChange({ ...filters, actor });
+  }
+
   return (
     <ChipBar>
-      <MenuChip
-        label={t('audit.filters.person')}
-        anyLabel={t('audit.filters.anyPerson')}
-        anyLeading={<IconTile icon="account-group-outline" />}
-        options={actors.map(({ id, displayName, isRemoved }) => ({
-          value: id,
-          label: displayName,
-          description: isRemoved ? t('audit.filters.removedPerson') : undefined,
-          leading: <Avatar name={displayName} size={44} />,
-        }))}
-        value={filters.actorId}
-        onChange={actorId => onChange({ ...filters, actorId })}
+      <Chip
+        hasMenu
+        label={filters.actor?.displayName ?? t('audit.filters.person')}
+        isSelected={filters.actor !== undefined}
+        onPress={sheet.open}
       />
+      <Sheet sheet={sheet} title={t('audit.filters.person')} isScrollable={false}>
+        <ActorPicker selectedId={filters.actor?.id} onSelect={selectActor} />
+      </Sheet>
       {(['deleted', 'exported'] as const).map(action => (
         <Chip
           key={action}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useSheet } from '../../hooks/useSheet';
 import { Chip } from './Chip';
 import type { Option } from './OptionRow';
@@ -9,8 +8,6 @@ interface MenuChipProps<Value> {
   label: string;
   /** The option that clears the filter, such as "Any type". */
   anyLabel: string;
-  /** Aligns that option with `options` that have a `leading` element. */
-  anyLeading?: ReactNode;
   options: Option<Value>[];
   value: Value | undefined;
   onChange(value: Value | undefined): void;
@@ -20,7 +17,6 @@ interface MenuChipProps<Value> {
 export function MenuChip<Value>({
   label,
   anyLabel,
-  anyLeading,
   options,
   value,
   onChange,
@@ -38,7 +34,7 @@ export function MenuChip<Value>({
       <SelectSheet
         sheet={sheet}
         title={label}
-        options={[{ value: undefined, label: anyLabel, leading: anyLeading }, ...options]}
+        options={[{ value: undefined, label: anyLabel }, ...options]}
         value={value}
         onSelect={onChange}
       />

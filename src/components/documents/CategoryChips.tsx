@@ -1,16 +1,17 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilters } from '../../hooks/useDocumentList';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
 import { DOCUMENT_CATEGORIES } from './categories';
 
-interface CategoryChipsProps {
+interface CategoryChipsProps extends PropsWithChildren {
   filters: DocumentFilters;
   onChange(filters: DocumentFilters): void;
 }
 
-/** "All" also clears the expiry status. */
-export function CategoryChips({ filters, onChange }: CategoryChipsProps) {
+/** "All" also clears the expiry status. `children` are chips that follow it. */
+export function CategoryChips({ filters, onChange, children }: CategoryChipsProps) {
   const { t } = useTranslation();
   return (
     <ChipBar>
@@ -19,6 +20,7 @@ export function CategoryChips({ filters, onChange }: CategoryChipsProps) {
         isSelected={!filters.category && !filters.expiryStatus}
         onPress={() => onChange({})}
       />
+      {children}
       {DOCUMENT_CATEGORIES.map(category => (
         <Chip
           key={category}

@@ -21,6 +21,7 @@ import type { SectionHeadingProps } from '../common/SectionHeading';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { CategoryChips } from './CategoryChips';
 import { DocumentRow } from './DocumentRow';
+import { ExpiryChips, type ExpiryFilterProps } from './ExpiryChips';
 import { ExpiryListSkeleton } from './ExpiryListSkeleton';
 import { ExpiryStats } from './ExpiryStats';
 
@@ -52,6 +53,10 @@ export function DocumentList({
   const canUpload = isManager && parks.length > 0;
   const { parkId } = scope;
   const openUpload = () => navigation.navigate('DocumentUpload', scope);
+  const expiryFilter: ExpiryFilterProps = {
+    selectedStatus: filters.expiryStatus,
+    onSelect: expiryStatus => setFilters({ ...filters, expiryStatus }),
+  };
 
   function clearFilters() {
     setFilters({});
@@ -97,13 +102,11 @@ export function DocumentList({
               header={
                 <>
                   {searchField}
-                  <ExpiryStats
-                    counts={counts}
-                    selectedStatus={filters.expiryStatus}
-                    onSelect={expiryStatus => setFilters({ ...filters, expiryStatus })}
-                  />
+                  {counts && <ExpiryStats counts={counts} {...expiryFilter} />}
                   {!search.text && summary}
-                  <CategoryChips filters={filters} onChange={setFilters} />
+                  <CategoryChips filters={filters} onChange={setFilters}>
+                    {!counts && <ExpiryChips {...expiryFilter} />}
+                  </CategoryChips>
                 </>
               }
               sections={groupBy(items, item => item.moduleKey).map(([moduleKey, documents]) => ({

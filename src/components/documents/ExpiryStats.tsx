@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { ExpiryCounts, ExpiryStatus } from '../../api/generatedApi';
+import type { ExpiryCounts } from '../../api/generatedApi';
 import { EXPIRY_STATUSES, EXPIRY_TONES } from '../../utils/expiry';
 import { Card } from '../common/Card';
 import { StatStrip } from '../common/StatStrip';
+import type { ExpiryFilterProps } from './ExpiryChips';
 
-interface ExpiryStatsProps {
+interface ExpiryStatsProps extends ExpiryFilterProps {
   counts: ExpiryCounts;
-  selectedStatus: ExpiryStatus | undefined;
-  onSelect(status: ExpiryStatus | undefined): void;
 }
 
 /** Three figures, each of which switches its filter on and off. */

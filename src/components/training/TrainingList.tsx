@@ -8,12 +8,14 @@ import { useToday } from '../../hooks/useNow';
 import { groupBy } from '../../utils/collections';
 import { getExpiryStatus } from '../../utils/expiry';
 import { matchesSearch } from '../../utils/text';
+import { ChipBar } from '../common/ChipBar';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import type { SearchState } from '../common/SearchableScreen';
+import { ExpiryChips } from '../documents/ExpiryChips';
 import { ExpiryListSkeleton } from '../documents/ExpiryListSkeleton';
 import { ExpiryStats } from '../documents/ExpiryStats';
 import { TraineesLink } from './TraineesLink';
@@ -39,6 +41,7 @@ export function TrainingList({ scope, search }: TrainingListProps) {
   const isFiltered = Boolean(expiryStatus || search.text);
   const isEmpty = !isFiltered && query.data?.items.length === 0;
   const coversTeam = scope.memberId === undefined;
+  const expiryFilter = { selectedStatus: expiryStatus, onSelect: setExpiryStatus };
   const addAction = {
     icon: 'plus',
     label: t('training.add'),
@@ -77,11 +80,13 @@ export function TrainingList({ scope, search }: TrainingListProps) {
             header={
               !isEmpty && (
                 <>
-                  <ExpiryStats
-                    counts={counts}
-                    selectedStatus={expiryStatus}
-                    onSelect={setExpiryStatus}
-                  />
+                  {counts ? (
+                    <ExpiryStats counts={counts} {...expiryFilter} />
+                  ) : (
+                    <ChipBar>
+                      <ExpiryChips {...expiryFilter} />
+                    </ChipBar>
+                  )}
                   {coversTeam && !isFiltered && <TraineesLink parkId={scope.parkId} />}
                 </>
               )

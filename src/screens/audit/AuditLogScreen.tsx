@@ -29,7 +29,11 @@ export function AuditLogScreen() {
   // With one park there is no "All parks", and a filter would hide the organisation's own events.
   const parkId = parks.length > 1 ? park?.id : undefined;
   const [filters, setFilters] = useState<AuditFilters>({});
-  const query = usePagedQuery(api.endpoints.listAuditEvents, { parkId, ...filters });
+  const query = usePagedQuery(api.endpoints.listAuditEvents, {
+    parkId,
+    actorId: filters.actor?.id,
+    action: filters.action,
+  });
   const events = query.data?.items;
   const sections = useMemo(
     () => buildDaySections(events ?? [], event => event.createdAt, now),

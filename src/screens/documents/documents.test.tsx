@@ -52,6 +52,17 @@ describe('the list', () => {
     expect(api.getRequests('GET /documents')).toHaveLength(1);
   });
 
+  it('filters a search by expiry status', async () => {
+    const { user } = await renderDocumentScreen(DocumentsScreen);
+    await user.press(await findButton('Search'));
+    await user.paste(screen.getByRole('searchbox'), 'chlorine');
+    await screen.findByText(dataSheet.title);
+
+    await user.press(screen.getByRole('checkbox', { name: 'Expired' }));
+
+    expect(screen.queryByText(dataSheet.title)).toBeNull();
+  });
+
   it('lists an opened document when the list was never saved and the server is unreachable', async () => {
     const { services } = await renderDocumentScreen(DocumentDetailScreen);
     await screen.findByTestId('pdf-view');

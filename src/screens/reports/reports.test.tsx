@@ -130,7 +130,7 @@ describe('AuditLogScreen', () => {
       createdAt: '2026-07-16T08:00:00.000Z',
       target,
     };
-    const handlers = { 'GET /audit-events': buildPage([event]), 'GET /audit-actors': buildPage() };
+    const handlers = { 'GET /audit-events': buildPage([event]) };
     const { user, navigations } = await renderAsManager(AuditLogScreen, { handlers });
     await user.press(await screen.findByText('Lena Górska raised the job Fix the gate'));
     return navigations;
@@ -140,6 +140,29 @@ describe('AuditLogScreen', () => {
     expect(await pressEvent({ type: 'job', id: 'job-1' })).toEqual([
       { name: 'JobDetail', params: { jobId: 'job-1' } },
     ]);
+  });
+
+  it('filters by a person whom only the server’s search finds', async () => {
+    const firstPeople = Array.from({ length: 100 }, (_, index) => ({
+      id: `user-${index}`,
+      displayName: `Ada ${index}`,
+    }));
+    const handlers = {
+      'GET /audit-events': buildPage(),
+      'GET /audit-actors': ({ query }) =>
+        query.search
+          ? buildPage([{ id: 'user-zoe', displayName: 'Zoë Price' }])
+          : buildPage(firstPeople, { nextCursor: 'next' }),
+    };
+    const { api, user } = await renderAsManager(AuditLogScreen, { handlers });
+    await user.press(await findButton('Person'));
+    await user.paste(await screen.findByRole('searchbox'), 'zoe');
+
+    await user.press(await screen.findByText('Zoë Price'));
+
+    await waitFor(() =>
+      expect(api.getRequests('GET /audit-events').at(-1).query.actorId).toBe('user-zoe'),
+    );
   });
 
   it('opens nothing for a record that no longer exists', async () => {

@@ -1,10 +1,8 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
 import { type Database, prepareStatement, queryOptionalRow, queryRows } from '../../db/query.js';
-import { buildSearchCondition } from '../../db/search.js';
 import type { Asset, AssetBatchBody, AssetListQuery } from './schemas.js';
 
 const ASSET_COLUMNS = 'id, park_id, module_key, name, type, location_note, photo_id, active';
-const SEARCH_TEXT = `lower(to_search_text(name || ' ' || type || ' ' || location_note))`;
 
 /** Returns up to `limit + 1` assets in natural name order. */
 export function listAssets(db: Database, parkIds: string[], query: AssetListQuery) {
@@ -13,7 +11,6 @@ export function listAssets(db: Database, parkIds: string[], query: AssetListQuer
   const condition = joinConditions([
     query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
     query.active !== undefined && `active = ${bind(query.active)}`,
-    buildSearchCondition(query.search, bind, pattern => `${SEARCH_TEXT} LIKE ${pattern}`),
     cursor &&
       `(sort_name, id) > (to_natural_sort_key(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
   ]);
@@ -24,7 +21,7 @@ export function listAssets(db: Database, parkIds: string[], query: AssetListQuer
       ORDER BY sort_name, id LIMIT $2
     ) AS park_assets
     ORDER BY sort_name, id LIMIT $2`;
-  return queryRows<Asset>(db, query.search ? sql : prepareStatement(sql), values);
+  return queryRows<Asset>(db, prepareStatement(sql), values);
 }
 
 /** Returns every undeleted asset of `parkId`, in or out of service. */

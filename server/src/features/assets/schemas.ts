@@ -5,7 +5,6 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
-  searchPatternsSchema,
   storedIdSchema,
 } from '../../http/schemas.js';
 import { moduleKeySchema } from '../modules/moduleKeys.js';
@@ -35,7 +34,6 @@ export const assetListQuerySchema = createPageQuerySchema(createTextSchema('name
   parkId: idSchema.optional(),
   moduleKey: moduleKeySchema.optional(),
   active: booleanQuerySchema.optional(),
-  search: searchPatternsSchema,
 });
 
 const editableFields = {

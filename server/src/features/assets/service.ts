@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueBackgroundJob } from '../../worker/backgroundJob.js';
-import { refreshSearchNamesJob } from '../../worker/searchNames.js';
+import { refreshSearchCopiesJob } from '../../worker/searchCopies.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireManager, requirePark, requireVisible } from '../auth/access.js';
@@ -126,7 +126,7 @@ export async function updateAsset(
     await setAssetTemplates(context, asset, [asset.id], templateIds);
   }
   if (asset.name !== before.name) {
-    await enqueueBackgroundJob(context.db, refreshSearchNamesJob, { parkId: asset.parkId });
+    await enqueueBackgroundJob(context.db, refreshSearchCopiesJob, { parkId: asset.parkId });
   }
   if (asset.active !== before.active) {
     await reconcileTasks(context.db, asset.parkId, context.now);

@@ -1,9 +1,15 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
 import { queryRows } from '../../db/query.js';
+import { buildSearchCondition } from '../../db/search.js';
 import { prepareListStatement } from '../../http/pagination.js';
 import type { ActorContext } from '../auth/actor.js';
 import { getParkVisibilityValues, IS_PARK_VISIBLE } from '../parks/visibility.js';
-import type { AuditActor, AuditEvent, ListAuditEventsQuery } from './schemas.js';
+import type {
+  AuditActor,
+  AuditEvent,
+  ListAuditActorsQuery,
+  ListAuditEventsQuery,
+} from './schemas.js';
 
 // $1 to $3 come from getParkVisibilityValues. Only an admin reads the organisation's own events.
 const IS_ORGANISATION_EVENT_VISIBLE = 'org_id = $1 AND park_id IS NULL AND $3';
@@ -76,25 +82,20 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
   );
 }
 
-/** Returns the people, removed ones included, who have an event in scope, by name. */
-export function listAuditActors(context: ActorContext) {
-  return queryRows<AuditActor>(
-    context.db,
-    // The recursion steps through each park's index from one actor to the next.
-    `WITH RECURSIVE park_actors (listed_park_id, last_actor_id) AS (
-       SELECT id, '00000000-0000-0000-0000-000000000000'::uuid FROM parks WHERE ${IS_PARK_VISIBLE}
-       UNION ALL
-       SELECT park_id, actor_id FROM park_actors, LATERAL (
-         SELECT park_id, actor_id FROM audit_events
-         WHERE park_id = listed_park_id AND actor_id > last_actor_id ORDER BY actor_id LIMIT 1
-       ) AS next_event
-     )
-     SELECT user_id AS id, display_name, status = 'removed' AS is_removed
-     FROM members
-     WHERE org_id = $1 AND user_id IN (
-       SELECT last_actor_id FROM park_actors
-       UNION ALL SELECT actor_id FROM audit_events WHERE ${IS_ORGANISATION_EVENT_VISIBLE})
-     ORDER BY lower(display_name), user_id`,
-    getParkVisibilityValues(context),
-  );
+/** Returns up to `limit + 1` people who have an event in scope, removed ones included, by name. */
+export function listAuditActors({ db, actor }: ActorContext, query: ListAuditActorsQuery) {
+  const { search, cursor, limit } = query;
+  const { values, bind } = createParameters(actor.orgId);
+  const eventCondition = actor.role === 'admin' ? 'true' : `park_id = ANY (${bind(actor.parkIds)})`;
+  const condition = joinConditions([
+    `user_id IN (SELECT actor_id FROM audit_actors WHERE org_id = $1 AND ${eventCondition})`,
+    buildSearchCondition(search, bind, pattern => `search_name LIKE ${pattern}`),
+    cursor &&
+      `(lower(display_name), user_id) > (lower(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
+  ]);
+  const sql = `
+    SELECT user_id AS id, display_name, status = 'removed' AS is_removed
+    FROM members WHERE org_id = $1 AND ${condition}
+    ORDER BY lower(display_name), user_id LIMIT ${limit + 1}`;
+  return queryRows<AuditActor>(db, prepareListStatement(sql, query), values);
 }

@@ -2,7 +2,12 @@ import { createPageSchema, toPage } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { requireManager, requirePark } from '../auth/access.js';
 import { listAuditActors, listAuditEvents } from './queries.js';
-import { auditActorSchema, auditEventSchema, listAuditEventsQuerySchema } from './schemas.js';
+import {
+  auditActorSchema,
+  auditEventSchema,
+  listAuditActorsQuerySchema,
+  listAuditEventsQuerySchema,
+} from './schemas.js';
 import { describeAuditEvent } from './sentences.js';
 
 export const auditRoutes = [
@@ -37,10 +42,12 @@ export const auditRoutes = [
     summary: 'List the people who appear in the audit log',
     tags: ['Audit', 'Members'],
     access: 'member',
+    query: listAuditActorsQuerySchema,
     response: createPageSchema(auditActorSchema),
     async handler(context) {
       requireManager(context.actor);
-      return { items: await listAuditActors(context), nextCursor: null };
+      const actors = await listAuditActors(context, context.query);
+      return toPage(actors, context.query.limit, ({ displayName }) => displayName);
     },
   }),
 ];

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../http/pagination.js';
 import {
+  createTextSchema,
   idSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampInputSchema,
   timestampSchema,
@@ -46,6 +48,11 @@ export const listAuditEventsQuerySchema = createPageQuerySchema(
   action: auditActionSchema.optional(),
 });
 
+export const listAuditActorsQuerySchema = createPageQuerySchema(createTextSchema('name')).extend({
+  search: searchWordsSchema,
+});
+
 export type AuditEvent = z.input<typeof auditEventSchema>;
 export type AuditActor = z.input<typeof auditActorSchema>;
+export type ListAuditActorsQuery = z.output<typeof listAuditActorsQuerySchema>;
 export type ListAuditEventsQuery = z.output<typeof listAuditEventsQuerySchema>;

@@ -39,10 +39,9 @@ function getUrgency({ expired, expiring }: ModuleCounts): number {
 export async function listModuleCounts(db: Database, request: ListRequest) {
   const { values, bind } = createParameters(request.parkIds, request.today);
   const condition = buildFilterCondition(request, bind);
-  const statement =
-    request.search || request.assetId
-      ? selectFromDocuments(condition)
-      : prepareStatement(selectFromRollup(condition));
+  const statement = request.assetId
+    ? selectFromDocuments(condition)
+    : prepareStatement(selectFromRollup(condition));
   const rows = await queryRows<ModuleCounts>(db, statement, values);
   return rows.sort(
     (first, second) =>

@@ -3,20 +3,15 @@ import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
 import { prepareListStatement, toPage } from '../../http/pagination.js';
 import { sumField } from '../../utils/collections.js';
-import { getParkDate } from '../../utils/time.js';
-import { resolveParkIds } from '../auth/access.js';
-import type { ActorContext } from '../auth/actor.js';
 import type { ModuleKey } from '../modules/moduleKeys.js';
 import { listModuleCounts } from './counts.js';
-import { buildExpiryCondition, EXPIRY_KEY } from './expiry.js';
-import { buildFilterCondition, type ListRequest } from './listFilter.js';
+import { buildExpiryCondition } from './expiry.js';
+import { buildCursorKey, buildFilterCondition, type ListRequest, SORT_KEY } from './listFilter.js';
 import { selectDocuments } from './queries.js';
-import type { Document, DocumentListQuery } from './schemas.js';
+import type { Document } from './schemas.js';
 
 /** Sorting this many documents is quicker than probing an index for each module. */
 const MAX_SORTED_ROW_COUNT = 200;
-
-const SORT_KEY = `${EXPIRY_KEY}, sort_title`;
 
 // In this file's SQL, $1 is the module keys in list order and $2 the park ids.
 
@@ -53,9 +48,7 @@ function listPageRows(
     buildFilterCondition(request, bind),
     expiryStatus && buildExpiryCondition(expiryStatus, bind(today)),
     cursor &&
-      `(module_key <> ($1::text[])[1] OR (${SORT_KEY}, id) > (
-        ${bind(cursor.sortKey.expiresOn ?? 'infinity')},
-        to_natural_sort_key(${bind(cursor.sortKey.title)}), ${bind(cursor.id)}))`,
+      `(module_key <> ($1::text[])[1] OR (${SORT_KEY}, id) > (${buildCursorKey(cursor, bind)}))`,
   ]);
   const candidatesSql =
     totalCount <= MAX_SORTED_ROW_COUNT
@@ -69,9 +62,8 @@ function listPageRows(
 }
 
 /** Returns current documents grouped by module, then by expiry date and title. */
-export async function listDocuments({ db, actor, now }: ActorContext, query: DocumentListQuery) {
-  const { parkId, expiryStatus, cursor, limit } = query;
-  const request = { parkIds: resolveParkIds(actor, parkId), today: getParkDate(now), ...query };
+export async function listDocuments(db: Database, request: ListRequest) {
+  const { expiryStatus, cursor, limit } = request;
   const modules = await listModuleCounts(db, request);
   const counts = {
     expired: sumField(modules, 'expired'),

@@ -1,5 +1,7 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { getParkDate } from '../../utils/time.js';
+import { resolveParkIds } from '../auth/access.js';
 import { requireReadableDocument } from './access.js';
 import { coveragePageSchema, coverageQuerySchema, listAssetCoverage } from './coverage.js';
 import { listDocuments } from './list.js';
@@ -14,6 +16,7 @@ import {
   renewDocumentBodySchema,
   updateDocumentBodySchema,
 } from './schemas.js';
+import { searchDocuments } from './search.js';
 import { createDocument, deleteDocument, renewDocument, updateDocument } from './service.js';
 
 export const documentRoutes = [
@@ -21,12 +24,19 @@ export const documentRoutes = [
     method: 'get',
     path: '/documents',
     operationId: 'listDocuments',
-    summary: 'List current documents by module, those that need renewing first',
+    summary: 'List current documents by module, those that need renewing first, or search them',
     tags: ['Documents', 'Assets'],
     access: 'member',
     query: documentListQuerySchema,
     response: documentPageSchema,
-    handler: context => listDocuments(context, context.query),
+    handler({ db, actor, query, now }) {
+      const request = {
+        parkIds: resolveParkIds(actor, query.parkId),
+        today: getParkDate(now),
+        ...query,
+      };
+      return query.search ? searchDocuments(db, request) : listDocuments(db, request);
+    },
   }),
 
   defineRoute({

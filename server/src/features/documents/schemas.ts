@@ -6,7 +6,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -62,12 +62,12 @@ export const documentListQuerySchema = createPageQuerySchema(sortKeySchema).exte
   assetId: idSchema.optional(),
   category: categorySchema.optional(),
   expiryStatus: expiryStatusSchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export const documentPageSchema = createPageSchema(documentSchema).extend({
-  /** Covers every page, and ignores the `expiryStatus` filter. */
-  counts: expiryCountsSchema,
+  /** Covers every page, and ignores the `expiryStatus` filter. Absent with `search`. */
+  counts: expiryCountsSchema.optional(),
 });
 
 const editableFields = {

@@ -31,26 +31,30 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
     query.parkId && `id = ${bind(query.parkId)}`,
     query.isParkDeleted !== undefined && `(deleted_at IS NOT NULL) = ${bind(query.isParkDeleted)}`,
   ]);
-  const pageSql = buildParkPageSql({
-    table: 'incidents',
-    parkIds: `ARRAY(SELECT id FROM parks WHERE ${parkCondition})`,
-    parkCount: query.parkId ? 1 : actor.parkIds.length,
-    condition: joinConditions([
-      IS_INCIDENT_RETAINED,
-      // A prepared statement uses a partial index only if its text implies the index's predicate.
-      query.isOpen !== undefined && (query.isOpen ? IS_OPEN : `NOT ${IS_OPEN}`),
-      query.riddor !== undefined && (query.riddor ? 'riddor' : 'NOT riddor'),
-      query.status && query.status !== 'closed' && IS_OPEN,
-      query.status && `status = ${bind(query.status)}`,
-      query.type && `type = ${bind(query.type)}`,
-      query.severity && `severity = ${bind(query.severity)}`,
-      buildSearchCondition(query.search, bind, buildSearchMatch),
-      cursor && `(occurred_at, id) < (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
-    ]),
-    isIndexedAcrossParks: query.search !== undefined,
-    order: LIST_ORDER,
-    rowCount: query.limit + 1,
-  });
+  const selectParkIds = `SELECT id FROM parks WHERE ${parkCondition}`;
+  const condition = joinConditions([
+    IS_INCIDENT_RETAINED,
+    // A prepared statement uses a partial index only if its text implies the index's predicate.
+    query.isOpen !== undefined && (query.isOpen ? IS_OPEN : `NOT ${IS_OPEN}`),
+    query.riddor !== undefined && (query.riddor ? 'riddor' : 'NOT riddor'),
+    query.status && query.status !== 'closed' && IS_OPEN,
+    query.status && `status = ${bind(query.status)}`,
+    query.type && `type = ${bind(query.type)}`,
+    query.severity && `severity = ${bind(query.severity)}`,
+    buildSearchCondition(query.search, bind, buildSearchMatch),
+    cursor && `(occurred_at, id) < (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
+  ]);
+  const pageSql = query.search
+    ? `SELECT * FROM incidents WHERE park_id IN (${selectParkIds}) AND ${condition}
+       ORDER BY ${LIST_ORDER} LIMIT ${query.limit + 1}`
+    : buildParkPageSql({
+        table: 'incidents',
+        parkIds: `ARRAY(${selectParkIds})`,
+        parkCount: query.parkId ? 1 : actor.parkIds.length,
+        condition,
+        order: LIST_ORDER,
+        rowCount: query.limit + 1,
+      });
   const sql = `SELECT ${INCIDENT_COLUMNS} FROM (${pageSql}) AS incidents ORDER BY ${LIST_ORDER}`;
   return queryRows<IncidentRow>(db, prepareListStatement(sql, query), values);
 }

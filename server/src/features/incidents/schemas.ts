@@ -7,7 +7,7 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampInputSchema,
   timestampSchema,
@@ -117,7 +117,7 @@ export const listIncidentsQuerySchema = createPageQuerySchema(timestampInputSche
   type: incidentTypeSchema.optional(),
   severity: severitySchema.optional(),
   riddor: booleanQuerySchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export type Incident = z.input<typeof incidentSchema>;

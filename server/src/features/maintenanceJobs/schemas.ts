@@ -7,7 +7,7 @@ import {
   idSchema,
   MAX_LONG_TEXT_LENGTH,
   photoIdsSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampInputSchema,
   timestampSchema,
@@ -98,7 +98,7 @@ export const listJobsQuerySchema = createPageQuerySchema(sortKeySchema).extend({
   assetId: idSchema.optional(),
   sourceRecordId: idSchema.optional(),
   sourceIncidentId: idSchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export type Job = z.input<typeof jobSchema>;

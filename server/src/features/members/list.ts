@@ -13,7 +13,7 @@ const SORT_KEY = `status <> 'invited', lower(display_name), members.id`;
 /** Matches the names of only those parks that the actor can access. */
 function buildSearchMatch(pattern: string): string {
   const parkIds = `ARRAY(SELECT id FROM accessible_parks WHERE search_name LIKE ${pattern})`;
-  return `search_name LIKE ${pattern} OR role LIKE ${pattern}
+  return `search_name LIKE ${pattern} OR ' ' || role LIKE ${pattern}
     OR (SELECT search_email FROM users WHERE users.id = user_id) LIKE ${pattern}
     OR CASE WHEN role = 'admin' THEN $2 ELSE park_ids END && ${parkIds}`;
 }

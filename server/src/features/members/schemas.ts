@@ -8,7 +8,7 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -54,7 +54,7 @@ export const listMembersQuerySchema = pageQuerySchema.extend({
     .optional()
     .describe(`Defaults to ${DEFAULT_PAGE_SIZE}, or with parkId to the whole team of that park`),
   role: roleSchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
   parkId: idSchema.optional().describe('Keeps the members who can access this park'),
   status: memberStatusSchema
     .optional()

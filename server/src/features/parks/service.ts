@@ -1,6 +1,6 @@
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { enqueueBackgroundJob } from '../../worker/backgroundJob.js';
-import { refreshSearchNamesJob } from '../../worker/searchNames.js';
+import { refreshSearchCopiesJob } from '../../worker/searchCopies.js';
 import { describeChanges } from '../audit/changes.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -95,7 +95,7 @@ export async function editPark(context: ActorContext, parkId: string, body: Upda
     await recordParkEvent(context, 'updated', after, detail);
   }
   if (after.name !== before.name) {
-    await enqueueBackgroundJob(context.db, refreshSearchNamesJob, { parkId });
+    await enqueueBackgroundJob(context.db, refreshSearchCopiesJob, { parkId });
   }
   if (body.enabledModules) {
     await reconcileTasks(context.db, parkId, context.now);

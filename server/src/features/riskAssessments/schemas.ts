@@ -4,7 +4,7 @@ import {
   createRequiredTextSchema,
   dateSchema,
   idSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampSchema,
 } from '../../http/schemas.js';
@@ -69,7 +69,7 @@ export const listRiskAssessmentsQuerySchema = createPageQuerySchema(dateSchema).
   parkId: idSchema.optional(),
   status: statusSchema.optional(),
   reviewStatus: z.enum(['overdue', 'due_soon']).optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export const getRiskAssessmentQuerySchema = z.object({

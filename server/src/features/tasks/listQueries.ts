@@ -13,16 +13,6 @@ import type { ListTasksQuery, Task } from './schemas.js';
 
 type Bind = SqlParameters['bind'];
 
-/** Tasks far outnumber their titles and assets, so each of those is matched only once. */
-function buildSearchMatch(pattern: string): string {
-  return `
-    title IN (
-      SELECT title FROM check_templates JOIN check_template_versions ON template_id = id
-      WHERE park_id = ANY ($2) AND search_title LIKE ${pattern})
-    OR (template_id IS NULL AND lower(to_search_text(title)) LIKE ${pattern})
-    OR asset_id IN (SELECT id FROM assets WHERE park_id = ANY ($2) AND search_name LIKE ${pattern})`;
-}
-
 function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): string {
   const { condition, dayCount } = FILTERS[query.filter ?? 'all'];
   return joinConditions([
@@ -34,7 +24,7 @@ function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): strin
     query.templateId && `template_id = ${bind(query.templateId)}`,
     query.assetId && `asset_id = ${bind(query.assetId)}`,
     query.assigneeId && `assignee_id = ${bind(query.assigneeId)}`,
-    buildSearchCondition(query.search, bind, buildSearchMatch),
+    buildSearchCondition(query.search, bind),
   ]);
 }
 
@@ -42,7 +32,7 @@ function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): strin
 function selectTotalCount(query: ListTasksQuery, now: Date, bind: Bind): string {
   const { status, moduleKey, templateId, assetId, assigneeId, search } = query;
   if ([status, templateId, assetId, assigneeId, search].some(Boolean)) {
-    return `SELECT count(*) FROM tasks
+    return `SELECT count(*) FROM ${search ? 'task_search_entries' : 'tasks'}
       WHERE park_id = ANY ($2) AND ${buildTaskCondition(query, now, bind)}`;
   }
   const { rollupCount, dayCount } = FILTERS[query.filter ?? 'all'];
@@ -63,17 +53,22 @@ export async function listTasks(db: Database, parkIds: string[], query: ListTask
   const { values, bind } = createParameters(now, parkIds);
   const order = `due_at ${direction}, id ${direction}`;
   const cursorOperator = direction === 'ASC' ? '>' : '<';
-  const pageSql = buildParkPageSql({
-    table: 'tasks',
-    parkIds: '$2',
-    parkCount: parkIds.length,
-    condition: joinConditions([
-      buildTaskCondition(query, now, bind),
-      cursor && `(due_at, id) ${cursorOperator} (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
-    ]),
-    order,
-    rowCount: limit + 1,
-  });
+  const condition = joinConditions([
+    buildTaskCondition(query, now, bind),
+    cursor && `(due_at, id) ${cursorOperator} (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
+  ]);
+  const pageSql = query.search
+    ? `SELECT * FROM tasks WHERE id = ANY (ARRAY(
+        SELECT id FROM task_search_entries WHERE park_id = ANY ($2) AND ${condition}
+        ORDER BY ${order} LIMIT ${limit + 1}))`
+    : buildParkPageSql({
+        table: 'tasks',
+        parkIds: '$2',
+        parkCount: parkIds.length,
+        condition,
+        order,
+        rowCount: limit + 1,
+      });
   const shouldCount = query.includeCount && !cursor;
   const sql = `
     SELECT ${TASK_COLUMNS},

@@ -4,7 +4,7 @@ import {
   booleanQuerySchema,
   createRequiredTextSchema,
   idSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
   timestampInputSchema,
   timestampSchema,
@@ -47,17 +47,25 @@ const taskFilterSchema = z
   .enum(['overdue', 'dueToday', 'today', 'onTime', 'late', 'missed', 'skipped', 'failed'])
   .meta({ id: 'TaskFilter' });
 
-export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema).extend({
-  parkId: idSchema.optional(),
-  moduleKey: moduleKeySchema.optional(),
-  templateId: idSchema.optional(),
-  assetId: idSchema.optional(),
-  assigneeId: idSchema.optional(),
-  status: listedStatusSchema.optional(),
-  filter: taskFilterSchema.optional(),
-  search: searchPatternsSchema,
-  includeCount: booleanQuerySchema.optional(),
-});
+/** The filters whose tasks are all in the table task_search_entries. */
+const SEARCHABLE_FILTERS: unknown[] = ['today', 'dueToday', 'overdue', 'missed'];
+
+export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema)
+  .extend({
+    parkId: idSchema.optional(),
+    moduleKey: moduleKeySchema.optional(),
+    templateId: idSchema.optional(),
+    assetId: idSchema.optional(),
+    assigneeId: idSchema.optional(),
+    status: listedStatusSchema.optional(),
+    filter: taskFilterSchema.optional(),
+    search: searchWordsSchema,
+    includeCount: booleanQuerySchema.optional(),
+  })
+  .refine(({ search, filter }) => !search || SEARCHABLE_FILTERS.includes(filter), {
+    path: ['search'],
+    message: 'Only today’s and overdue tasks can be searched.',
+  });
 
 export const taskPageSchema = createPageSchema(taskSchema).extend({
   /** The number of tasks on all pages. Present on the first page with `includeCount`. */

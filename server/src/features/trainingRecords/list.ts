@@ -22,13 +22,12 @@ const getSortKey = ({ isSuperseded, expiresOn, memberName }: TrainingRecord) => 
   memberName,
 });
 
-function buildSearchMatch(pattern: string): string {
-  return `search_course LIKE ${pattern} OR search_name LIKE ${pattern}`;
-}
-
 /** A removed member's records are listed only when asked for by `memberId`. */
 function buildFilter(actor: Actor, { parkId, memberId, search }: TrainingListQuery) {
   const { values, bind } = createParameters();
+  // The subquery lets the planner read records in list order, before the join to `members`.
+  const buildSearchMatch = (pattern: string) => `search_course LIKE ${pattern} OR member_id IN (
+    SELECT id FROM members WHERE org_id = ${bind(actor.orgId)} AND search_name LIKE ${pattern})`;
   const condition = joinConditions([
     buildTraineeScope(actor, bind, parkId),
     memberId ? `members.id = ${bind(memberId)}` : `members.status <> 'removed'`,
@@ -65,6 +64,6 @@ function listPageRows({ db, actor, now }: ActorContext, query: TrainingListQuery
 
 /** Returns records by expiry date, so that expired ones come first, and superseded ones last. */
 export async function listTrainingRecords(context: ActorContext, query: TrainingListQuery) {
-  const counts = await countCurrentRecords(context, query);
+  const counts = query.search ? undefined : await countCurrentRecords(context, query);
   return { counts, ...toPage(await listPageRows(context, query), query.limit, getSortKey) };
 }

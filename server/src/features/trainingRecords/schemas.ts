@@ -5,7 +5,7 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  searchPatternsSchema,
+  searchWordsSchema,
   storedIdSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../auth/actor.js';
@@ -40,12 +40,12 @@ export const trainingListQuerySchema = createPageQuerySchema(sortKeySchema).exte
   parkId: idSchema.optional(),
   memberId: idSchema.optional(),
   expiryStatus: expiryStatusSchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export const trainingPageSchema = createPageSchema(trainingRecordSchema).extend({
-  /** Covers every page, and ignores the `expiryStatus` filter and superseded records. */
-  counts: expiryCountsSchema,
+  /** Covers every page, ignoring `expiryStatus` and superseded records. Absent with `search`. */
+  counts: expiryCountsSchema.optional(),
 });
 
 export const traineeSchema = z
@@ -62,7 +62,7 @@ export const traineeListQuerySchema = createPageQuerySchema(
 ).extend({
   parkId: idSchema.optional(),
   memberId: idSchema.optional(),
-  search: searchPatternsSchema,
+  search: searchWordsSchema,
 });
 
 export const traineePageSchema = createPageSchema(traineeSchema).extend({

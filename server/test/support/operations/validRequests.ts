@@ -161,7 +161,7 @@ export const VALID_REQUESTS = {
   getRiskAssessmentReport: buildItemRequest(ids.riskAssessment),
   getCsvExport: { params: { dataset: 'check-records' }, query: { parkId } },
   listAuditEvents: parkListRequest,
-  listAuditActors: {},
+  listAuditActors: { query: {} },
 
   listNotifications: {},
   updateNotification: buildItemRequest(ids.notification, { read: true }),

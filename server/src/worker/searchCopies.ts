@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refreshTaskSearchEntries } from '../features/tasks/searchEntries.js';
 import type { BackgroundJob } from './backgroundJob.js';
 
 const payloadSchema = z.object({ parkId: z.guid().optional() });
@@ -10,14 +11,14 @@ const NAME_COPIES = [
 ];
 
 /**
- * Updates the asset and park names that records store for search. A rename enqueues it for its
+ * Updates the names and tasks that are copied for search. A rename enqueues it for its
  * `parkId`. It skips locked rows, so that it cannot deadlock with a request; the scheduled run
  * repairs those, and any row that was inserted during a rename.
  */
-export const refreshSearchNamesJob: BackgroundJob = {
-  name: 'refresh_search_names',
+export const refreshSearchCopiesJob: BackgroundJob = {
+  name: 'refresh_search_copies',
   schedule: '*/10 * * * *',
-  async run({ pool }, payload = {}) {
+  async run({ pool, clock }, payload = {}) {
     const { parkId } = payloadSchema.parse(payload);
     for (const { table, column, source, key } of NAME_COPIES) {
       await pool.query(
@@ -30,5 +31,6 @@ export const refreshSearchNamesJob: BackgroundJob = {
         [parkId],
       );
     }
+    await refreshTaskSearchEntries(pool, clock.getNow(), parkId);
   },
 };
