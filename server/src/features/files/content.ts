@@ -37,17 +37,16 @@ export async function detectMimeType(content: Buffer): Promise<MimeType> {
 }
 
 /** Returns an upright JPEG whose longer side is at most `sizePx`. */
-export function resizeImage(image: Buffer, sizePx: number): Promise<Buffer> {
-  const convertImage = (content: Buffer, failOn: 'error' | 'warning') =>
-    sharp(content, { autoOrient: true, failOn })
-      .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .toBuffer();
-  // Given an end marker, a JPEG that lacked only that decodes cleanly; a truncated one still warns.
-  return convertImage(image, 'error').catch(() =>
-    convertImage(Buffer.concat([image, JPEG_END_MARKER]), 'warning'),
-  );
+export function resizeImage(
+  image: Buffer,
+  sizePx: number,
+  failOn: 'none' | 'error' | 'warning',
+): Promise<Buffer> {
+  return sharp(image, { autoOrient: true, failOn })
+    .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Returns an upright JPEG with no metadata. Decoding also proves that `image` can be opened. */
@@ -60,5 +59,8 @@ export async function createThumbnail(image: Buffer): Promise<Buffer> {
       `This image is larger than ${MAX_IMAGE_MEGAPIXELS} megapixels. Choose a smaller copy.`,
     );
   }
-  return resizeImage(image, THUMBNAIL_SIZE_PX).catch(throwDamagedImageError);
+  // Given an end marker, a JPEG that lacked only that decodes cleanly; a truncated one still warns.
+  return resizeImage(image, THUMBNAIL_SIZE_PX, 'error')
+    .catch(() => resizeImage(Buffer.concat([image, JPEG_END_MARKER]), THUMBNAIL_SIZE_PX, 'warning'))
+    .catch(throwDamagedImageError);
 }

@@ -16,7 +16,8 @@ const ROW_HEIGHT = FRAME_HEIGHT + 24;
 const limitDecoding = pLimit(1);
 
 async function readResizedPhoto(fileStorage: FileStorage, fileId: string): Promise<Buffer> {
-  return resizeImage(await fileStorage.readFile(fileId), PHOTO_SIZE_PX);
+  // Upload accepts a JPEG that lacks its last bytes, which a strict decode at this size refuses.
+  return resizeImage(await fileStorage.readFile(fileId), PHOTO_SIZE_PX, 'none');
 }
 
 /** Adds a section of numbered, uncropped photos, unless `photoIds` is empty. */
