@@ -47,8 +47,8 @@ describe('GET /documents', () => {
     [{ search: "installer's" }, ['Installer’s certificate']],
     [{ search: 'ty gwyn' }, ['Expires in 31 days']],
     [
-      { search: 'expires', limit: 1 },
-      ['Expires today', 'Expires in 30 days', 'Expires in 31 days'],
+      { search: 'expire', limit: 1 },
+      ['Expired yesterday', 'Expires today', 'Expires in 30 days', 'Expires in 31 days'],
     ],
     [{ search: 'expires', expiryStatus: 'valid' }, ['Expires in 31 days']],
     [{ search: '%' }, []],

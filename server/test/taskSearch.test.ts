@@ -8,7 +8,7 @@ import { clock, dependencies, pool } from './support/testServer.js';
 
 const runRefreshJob = () => refreshSearchCopiesJob.run(dependencies);
 
-/** Bounds the search window first, as it is on a running server. */
+/** Bounds the search horizon first, as it is on a running server. */
 async function createSearchFixture() {
   await runRefreshJob();
   return createCheckFixture({ title: 'Pool water test' });
@@ -33,6 +33,16 @@ describe('GET /tasks with search', () => {
     await postOneOffTask(admin, { parkId: otherPark.id, title: 'Water meter' }).expect(201);
 
     expect(await searchTaskIds(staff, 'today')).toEqual([task.id]);
+  });
+
+  it.each([
+    ['dueToday', 1],
+    ['missed', 0],
+  ])('applies the filter %s', async (filter, taskIndex) => {
+    const { staff, tasks } = await createSearchFixture();
+    clock.advanceBy({ days: 1 });
+
+    expect(await searchTaskIds(staff, filter)).toEqual([tasks[taskIndex].id]);
   });
 
   it('counts the matches', async () => {
@@ -99,6 +109,15 @@ describe('search after a task changes', () => {
     expect(await searchTaskIds(manager, 'today', { search: 'sign' })).toEqual([task.id]);
   });
 
+  it('no longer finds a task that was postponed beyond the horizon', async () => {
+    const { manager, park } = await createSearchFixture();
+    const { body: task } = await postOneOffTask(manager, { parkId: park.id });
+
+    await manager.client.patch(`/tasks/${task.id}`).send({ dueAt: '2027-08-16T15:00:00Z' });
+
+    expect(await searchTaskIds(manager, 'today', { search: 'sign' })).toEqual([]);
+  });
+
   it('indexes a title and an asset name of the greatest byte length', async () => {
     const { manager, park } = await createSearchFixture();
     // Each of these Hangul syllables decomposes to nine bytes.
@@ -111,7 +130,7 @@ describe('search after a task changes', () => {
   });
 });
 
-describe('the search window', () => {
+describe('the search horizon', () => {
   it('holds the next day’s tasks before that day starts', async () => {
     const { staff, tasks } = await createSearchFixture();
 

@@ -1238,6 +1238,7 @@ export type ListTasksApiArg = {
   assigneeId?: string;
   status?: 'open' | 'done' | 'overdue' | 'skipped';
   filter?: TaskFilter;
+  /** A search needs one of these filters: today, dueToday, overdue, missed. */
   search?: string;
   includeCount?: boolean;
 };

@@ -2,7 +2,8 @@ import { shallowEqual } from 'react-redux';
 import { api, type Document, type ListDocumentsApiArg } from '../api/generatedApi';
 import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/store';
-import { joinDetails, matchesSearch } from '../utils/text';
+import { matchesSearch } from '../utils/search';
+import { joinDetails } from '../utils/text';
 import { useExpiryList } from './useExpiryList';
 import { useMembership } from './useMembership';
 

@@ -42,6 +42,13 @@ export function describeExpiry(expiresOn: string | null, today: string): string 
   });
 }
 
+/** Orders by expiry date, with the items that never expire last. */
+export function compareByExpiry(first: ExpiringItem, second: ExpiringItem): number {
+  const getSortKey = ({ expiresOn }: ExpiringItem) =>
+    expiresOn ? Date.parse(expiresOn) : Number.MAX_SAFE_INTEGER;
+  return getSortKey(first) - getSortKey(second);
+}
+
 export function addCalendarMonths(date: string, monthCount: number): string {
   return getParkDate(addMonths(new UTCDateMini(date), monthCount));
 }

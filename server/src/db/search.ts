@@ -1,25 +1,44 @@
 import { joinConditions, type SqlParameters } from './parameters.js';
 
-/** One or two characters, after any leading zeros. */
-const SHORT_WORD_PATTERN = /^0*.{1,2}$/;
+const MAX_SHORT_WORD_LENGTH = 2;
+const LETTER_AND_DIGIT_PATTERN = /\p{L}\d|\d\p{L}/u;
+/** Matches two words that could be the halves of one, such as "hook up". */
+const SPLIT_WORD_PATTERN = /\p{L} \p{L}|\d \d/u;
 
-/** Returns an SQL expression for a LIKE pattern in which `word` is literal. */
-function buildLikePattern(word: string, bind: SqlParameters['bind']): string {
-  const text = `lower(to_search_text(${bind(word.replace(/[\\%_]/g, '\\$&'))}))`;
-  // to_search_text puts a space before each word, so keeping it matches only the start of one.
-  return `'%' || ${SHORT_WORD_PATTERN.test(word) ? text : `ltrim(${text})`} || '%'`;
+const isShort = (word: string) => word.length <= MAX_SHORT_WORD_LENGTH;
+
+/** Returns SQL expressions for the LIKE patterns of `word`, in which % and _ are literal. */
+function buildPatterns(word: string, bind: SqlParameters['bind']): string[] {
+  const text = `normalize_search_text(${bind(word.replace(/[\\%_]/g, '\\$&'))})`;
+  const substringPattern = `'%' || ${text} || '%'`;
+  const tokenPattern = `'%' || split_search_tokens(${text}) || '%'`;
+  if (isShort(word)) {
+    return [tokenPattern];
+  }
+  // By its tokens, "tub17" also matches "tub 17".
+  return LETTER_AND_DIGIT_PATTERN.test(word)
+    ? [substringPattern, tokenPattern]
+    : [substringPattern];
 }
 
 /**
- * Returns an SQL condition that holds if every one of `words` matches: a short word at the start
- * of a word or number, and a longer one anywhere.
+ * Returns an SQL condition that holds if every one of `words` matches. A long word matches
+ * anywhere. A short one matches the start of a word or number, or joined to the word before it.
  *
- * @param buildMatch Returns the condition for one word, given an expression for its LIKE pattern.
+ * @param buildMatch Returns the condition for one word, given the right operand of its LIKE.
  */
 export function buildSearchCondition(
-  words: string[] | undefined,
+  words: string[] = [],
   bind: SqlParameters['bind'],
   buildMatch = (pattern: string) => `search_text LIKE ${pattern}`,
 ): string {
-  return joinConditions((words ?? []).map(word => `(${buildMatch(buildLikePattern(word, bind))})`));
+  const conditions = words.map((word, index) => {
+    const previousWord = words[index - 1] ?? '';
+    const patterns = buildPatterns(word, bind);
+    if (isShort(word) && SPLIT_WORD_PATTERN.test(`${previousWord} ${word}`)) {
+      patterns.push(...buildPatterns(previousWord + word, bind));
+    }
+    return `(${buildMatch(`ANY (ARRAY[${patterns.join()}])`)})`;
+  });
+  return joinConditions(conditions);
 }

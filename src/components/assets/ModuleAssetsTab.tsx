@@ -6,7 +6,7 @@ import { useAssets } from '../../hooks/useAssets';
 import { useMembership } from '../../hooks/useMembership';
 import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { describeAsset } from '../../utils/assets';
-import { matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList, type ListSection } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';

@@ -3,7 +3,7 @@ import type { Member, Mention } from '../../api/generatedApi';
 import { useMembership } from '../../hooks/useMembership';
 import { useParkMembers } from '../../hooks/useParkMembers';
 import { completeMention, getMentionedIds, getMentionQuery } from '../../utils/mentions';
-import { matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
 
 function toMention({ id, displayName }: Member): Mention {
   return { memberId: id, displayName };

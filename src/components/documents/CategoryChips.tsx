@@ -1,17 +1,16 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DocumentFilters } from '../../hooks/useDocumentList';
 import { Chip } from '../common/Chip';
 import { ChipBar } from '../common/ChipBar';
 import { DOCUMENT_CATEGORIES } from './categories';
 
-interface CategoryChipsProps extends PropsWithChildren {
+interface CategoryChipsProps {
   filters: DocumentFilters;
   onChange(filters: DocumentFilters): void;
 }
 
-/** "All" also clears the expiry status. `children` are chips that follow it. */
-export function CategoryChips({ filters, onChange, children }: CategoryChipsProps) {
+/** "All" also clears the expiry status. */
+export function CategoryChips({ filters, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
   return (
     <ChipBar>
@@ -20,7 +19,6 @@ export function CategoryChips({ filters, onChange, children }: CategoryChipsProp
         isSelected={!filters.category && !filters.expiryStatus}
         onPress={() => onChange({})}
       />
-      {children}
       {DOCUMENT_CATEGORIES.map(category => (
         <Chip
           key={category}

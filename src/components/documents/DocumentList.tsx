@@ -10,6 +10,7 @@ import {
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
 import { groupBy } from '../../utils/collections';
+import { compareByExpiry } from '../../utils/expiry';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
@@ -21,9 +22,8 @@ import type { SectionHeadingProps } from '../common/SectionHeading';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { CategoryChips } from './CategoryChips';
 import { DocumentRow } from './DocumentRow';
-import { ExpiryChips, type ExpiryFilterProps } from './ExpiryChips';
 import { ExpiryListSkeleton } from './ExpiryListSkeleton';
-import { ExpiryStats } from './ExpiryStats';
+import { ExpiryFilter } from './ExpiryFilter';
 
 interface DocumentListProps {
   scope: DocumentScope;
@@ -53,10 +53,6 @@ export function DocumentList({
   const canUpload = isManager && parks.length > 0;
   const { parkId } = scope;
   const openUpload = () => navigation.navigate('DocumentUpload', scope);
-  const expiryFilter: ExpiryFilterProps = {
-    selectedStatus: filters.expiryStatus,
-    onSelect: expiryStatus => setFilters({ ...filters, expiryStatus }),
-  };
 
   function clearFilters() {
     setFilters({});
@@ -75,6 +71,14 @@ export function DocumentList({
           }
         : undefined,
     };
+  }
+
+  function buildModuleSections(items: Document[]) {
+    return groupBy(items, item => item.moduleKey).map(([moduleKey, documents]) => ({
+      key: moduleKey,
+      heading: scope.moduleKey ? undefined : buildHeading(moduleKey, documents),
+      items: documents,
+    }));
   }
 
   return (
@@ -102,19 +106,28 @@ export function DocumentList({
               header={
                 <>
                   {searchField}
-                  {counts && <ExpiryStats counts={counts} {...expiryFilter} />}
+                  <ExpiryFilter
+                    counts={counts}
+                    selectedStatus={filters.expiryStatus}
+                    onSelect={expiryStatus => setFilters({ ...filters, expiryStatus })}
+                  />
                   {!search.text && summary}
-                  <CategoryChips filters={filters} onChange={setFilters}>
-                    {!counts && <ExpiryChips {...expiryFilter} />}
-                  </CategoryChips>
+                  <CategoryChips filters={filters} onChange={setFilters} />
                 </>
               }
-              sections={groupBy(items, item => item.moduleKey).map(([moduleKey, documents]) => ({
-                key: moduleKey,
-                heading: scope.moduleKey ? undefined : buildHeading(moduleKey, documents),
-                items: documents,
-              }))}
-              renderItem={item => <DocumentRow document={item} today={today} showsPark={!parkId} />}
+              sections={
+                search.text
+                  ? [{ key: 'matches', items: [...items].sort(compareByExpiry) }]
+                  : buildModuleSections(items)
+              }
+              renderItem={item => (
+                <DocumentRow
+                  document={item}
+                  today={today}
+                  showsPark={!parkId}
+                  showsModule={Boolean(search.text) && !scope.moduleKey}
+                />
+              )}
               empty={query.isFetching ? null : <NoResults onClear={clearFilters} />}
             />
             {canUpload && (

@@ -14,9 +14,10 @@ interface DocumentRowProps {
   today: string;
   /** Names the park in place of the category, for a list that covers several. */
   showsPark?: boolean;
+  showsModule?: boolean;
 }
 
-export function DocumentRow({ document, today, showsPark = false }: DocumentRowProps) {
+export function DocumentRow({ document, today, showsPark, showsModule }: DocumentRowProps) {
   const { id, title, category, fileId, mimeType, expiresOn, assetName } = document;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ export function DocumentRow({ document, today, showsPark = false }: DocumentRowP
       title={title}
       subtitle={joinDetails(
         showsPark ? park?.name : t(`documents.categories.${category}.name`),
+        showsModule && t(`moduleNames.${document.moduleKey}`),
         assetName && !title.includes(assetName) && assetName,
         describeExpiry(expiresOn, today),
       )}

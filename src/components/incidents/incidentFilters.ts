@@ -1,7 +1,8 @@
 import type { Incident, ListIncidentsApiArg } from '../../api/generatedApi';
 import { t } from '../../i18n';
 import { matchesFilters } from '../../utils/filters';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 
 export type IncidentFilters = Omit<ListIncidentsApiArg, 'cursor' | 'limit'>;
 

@@ -1,7 +1,8 @@
 import type { ListMaintenanceJobsApiArg, MaintenanceJob, Member } from '../../api/generatedApi';
 import type { OutboxItem } from '../../sync/types';
 import { matchesFilters } from '../../utils/filters';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 import { createJobValues } from './jobForm';
 
 export type JobFilters = Omit<ListMaintenanceJobsApiArg, 'cursor' | 'limit' | 'isOpen'>;

@@ -1,7 +1,7 @@
 import { api } from '../../api/generatedApi';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFilteredList } from '../../hooks/useFilteredList';
-import { matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
 import { GroupedList } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';

@@ -7,17 +7,15 @@ import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
 import { groupBy } from '../../utils/collections';
 import { getExpiryStatus } from '../../utils/expiry';
-import { matchesSearch } from '../../utils/text';
-import { ChipBar } from '../common/ChipBar';
+import { matchesSearch } from '../../utils/search';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
 import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import type { SearchState } from '../common/SearchableScreen';
-import { ExpiryChips } from '../documents/ExpiryChips';
 import { ExpiryListSkeleton } from '../documents/ExpiryListSkeleton';
-import { ExpiryStats } from '../documents/ExpiryStats';
+import { ExpiryFilter } from '../documents/ExpiryFilter';
 import { TraineesLink } from './TraineesLink';
 import { TrainingRow } from './TrainingRow';
 
@@ -41,7 +39,6 @@ export function TrainingList({ scope, search }: TrainingListProps) {
   const isFiltered = Boolean(expiryStatus || search.text);
   const isEmpty = !isFiltered && query.data?.items.length === 0;
   const coversTeam = scope.memberId === undefined;
-  const expiryFilter = { selectedStatus: expiryStatus, onSelect: setExpiryStatus };
   const addAction = {
     icon: 'plus',
     label: t('training.add'),
@@ -80,13 +77,11 @@ export function TrainingList({ scope, search }: TrainingListProps) {
             header={
               !isEmpty && (
                 <>
-                  {counts ? (
-                    <ExpiryStats counts={counts} {...expiryFilter} />
-                  ) : (
-                    <ChipBar>
-                      <ExpiryChips {...expiryFilter} />
-                    </ChipBar>
-                  )}
+                  <ExpiryFilter
+                    counts={counts}
+                    selectedStatus={expiryStatus}
+                    onSelect={setExpiryStatus}
+                  />
                   {coversTeam && !isFiltered && <TraineesLink parkId={scope.parkId} />}
                 </>
               )

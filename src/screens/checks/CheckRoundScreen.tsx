@@ -21,7 +21,8 @@ import { useParkWork } from '../../hooks/useParkWork';
 import { useSheet } from '../../hooks/useSheet';
 import type { ScreenProps } from '../../navigation/types';
 import { countTasks, getRoundKey, isTaskAvailable, isTaskOpen, sortTasks } from '../../utils/tasks';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 
 const MIN_SEARCHABLE_TASK_COUNT = 10;
 

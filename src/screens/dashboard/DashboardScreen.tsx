@@ -25,7 +25,8 @@ import { useSelectedPark } from '../../hooks/useSelectedPark';
 import { useTagRefresh } from '../../hooks/useTagRefresh';
 import { useColors } from '../../theme/colors';
 import { FLOATING_BUTTON_CLEARANCE } from '../../theme/layout';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 
 const MIN_SEARCHABLE_PARK_COUNT = 6;
 const SECTION_CLASSES = 'w-full max-w-content gap-3 self-center px-4 pb-3';

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDocument, buildExpiryCounts, buildExpiryPage } from '../../../jest/documentFactories';
 import { createErrorResponse } from '../../../jest/mockApi';
+import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { DocumentsScreen } from './DocumentsScreen';
 
@@ -70,6 +71,22 @@ describe('a list that is too long to save', () => {
     await filterByCategory(buildExpiryPage([dataSheet]));
 
     expect(await screen.findByText(dataSheet.title)).toBeOnTheScreen();
+  });
+
+  it('is not taken for empty when a search with no results is cleared', async () => {
+    const { api, user } = await renderDocuments(({ query }) =>
+      query.search ? buildExpiryPage([]) : savedPart,
+    );
+    await user.press(await findButton('Search'));
+    await user.paste(screen.getByRole('searchbox'), 'zebra');
+    await waitFor(() =>
+      expect(api.getRequests('GET /documents').at(-1).query.search).toBe('zebra'),
+    );
+    await screen.findByText('No results');
+
+    await user.clear(screen.getByRole('searchbox'));
+
+    expect(screen.queryByText('No documents yet')).toBeNull();
   });
 
   it('says that it is incomplete, and keeps its counts, if the server cannot filter it', async () => {

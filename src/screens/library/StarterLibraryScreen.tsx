@@ -20,7 +20,8 @@ import { usePark } from '../../hooks/useMembership';
 import { useModuleTemplates } from '../../hooks/useModuleTemplates';
 import type { ScreenProps } from '../../navigation/types';
 import { MODULE_KEYS } from '../../utils/modules';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 
 export function StarterLibraryScreen({ navigation, route }: ScreenProps<'StarterLibrary'>) {
   const { parkId } = route.params;

@@ -17,7 +17,8 @@ import { formatModuleCount } from '../../components/parks/formatModuleCount';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
-import { joinDetails, matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
+import { joinDetails } from '../../utils/text';
 
 const MIN_SEARCHABLE_PARK_COUNT = 8;
 
@@ -27,7 +28,7 @@ export function ParksScreen({ navigation }: ScreenProps<'Parks'>) {
   const meQuery = useApiQuery(api.endpoints.getMe, undefined);
   const [searchText, setSearchText] = useState('');
   const items = parks.filter(park =>
-    matchesSearch(joinDetails(park.name, park.postcode.replace(' ', '')), searchText),
+    matchesSearch(joinDetails(park.name, park.postcode), searchText),
   );
 
   const emptyState = (

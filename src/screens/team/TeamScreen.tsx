@@ -19,7 +19,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFilteredList } from '../../hooks/useFilteredList';
 import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/types';
-import { matchesSearch } from '../../utils/text';
+import { matchesSearch } from '../../utils/search';
 
 const FILTERS = ['all', ...ROLES, 'removed'] as const;
 const STATUSES = ['invited', 'active', 'removed'] as const;

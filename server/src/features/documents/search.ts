@@ -7,10 +7,7 @@ import { buildCursorKey, buildFilterCondition, type ListRequest, SORT_KEY } from
 import { selectDocuments } from './queries.js';
 import type { Document } from './schemas.js';
 
-/**
- * Returns the current documents that match `request.search`, by module key, expiry date and title.
- * Totals, or an order of modules by urgency, would need every match to be read.
- */
+/** Returns the current documents that match `request.search`, by expiry date and title. */
 export async function searchDocuments(db: Database, request: ListRequest) {
   const { parkIds, today, search, expiryStatus, cursor, limit } = request;
   const { values, bind } = createParameters();
@@ -19,21 +16,15 @@ export async function searchDocuments(db: Database, request: ListRequest) {
     buildFilterCondition(request, bind),
     buildSearchCondition(search, bind),
     expiryStatus && buildExpiryCondition(expiryStatus, bind(today)),
-    cursor &&
-      `(module_key, ${SORT_KEY}, id) >
-        (${bind(cursor.sortKey.moduleKeys[0])}, ${buildCursorKey(cursor, bind)})`,
+    cursor && `(${SORT_KEY}, id) > (${buildCursorKey(cursor, bind)})`,
   ]);
   const sql = `
     WITH page AS (
       SELECT * FROM current_documents WHERE ${condition}
-      ORDER BY module_key, ${SORT_KEY}, id LIMIT ${limit + 1}
+      ORDER BY ${SORT_KEY}, id LIMIT ${limit + 1}
     )
     ${selectDocuments('page')}
-    ORDER BY module_key, ${SORT_KEY}, document.id`;
+    ORDER BY ${SORT_KEY}, document.id`;
   const rows = await queryRows<Document>(db, sql, values);
-  return toPage(rows, limit, ({ moduleKey, expiresOn, title }) => ({
-    moduleKeys: [moduleKey],
-    expiresOn,
-    title,
-  }));
+  return toPage(rows, limit, ({ expiresOn, title }) => ({ moduleKeys: [], expiresOn, title }));
 }

@@ -48,7 +48,8 @@ const taskFilterSchema = z
   .meta({ id: 'TaskFilter' });
 
 /** The filters whose tasks are all in the table task_search_entries. */
-const SEARCHABLE_FILTERS: unknown[] = ['today', 'dueToday', 'overdue', 'missed'];
+const SEARCHABLE_FILTERS: TaskFilter[] = ['today', 'dueToday', 'overdue', 'missed'];
+const SEARCH_FILTER_MESSAGE = `A search needs one of these filters: ${SEARCHABLE_FILTERS.join(', ')}.`;
 
 export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema)
   .extend({
@@ -59,12 +60,12 @@ export const listTasksQuerySchema = createPageQuerySchema(timestampInputSchema)
     assigneeId: idSchema.optional(),
     status: listedStatusSchema.optional(),
     filter: taskFilterSchema.optional(),
-    search: searchWordsSchema,
+    search: searchWordsSchema.describe(SEARCH_FILTER_MESSAGE),
     includeCount: booleanQuerySchema.optional(),
   })
-  .refine(({ search, filter }) => !search || SEARCHABLE_FILTERS.includes(filter), {
+  .refine(({ search, filter }) => !search || SEARCHABLE_FILTERS.some(name => name === filter), {
     path: ['search'],
-    message: 'Only today’s and overdue tasks can be searched.',
+    message: SEARCH_FILTER_MESSAGE,
   });
 
 export const taskPageSchema = createPageSchema(taskSchema).extend({

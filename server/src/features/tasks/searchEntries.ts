@@ -2,36 +2,38 @@ import { type Database, queryRows } from '../../db/query.js';
 import { getStartOfDay } from './periods.js';
 
 /** Includes tomorrow, so that search is complete at midnight. */
-const WINDOW_DAY_COUNT = 2;
+const HORIZON_DAY_COUNT = 2;
 
-async function refreshParkEntries(db: Database, parkId: string): Promise<void> {
-  await db.query(
-    `WITH outdated AS (
-       SELECT id FROM (SELECT * FROM searchable_tasks WHERE park_id = $1) AS expected
-       FULL JOIN (SELECT * FROM task_search_entries WHERE park_id = $1) AS actual USING (id)
-       WHERE expected IS DISTINCT FROM actual
-     ), locked AS (
-       SELECT id FROM tasks WHERE id = ANY (ARRAY(SELECT id FROM outdated))
-       FOR NO KEY UPDATE SKIP LOCKED
-     )
-     SELECT count(refresh_task_search_entry(id)) FROM locked`,
-    [parkId],
-  );
-}
+/** $1 is the start of today and $2 the horizon. */
+const IS_SEARCHABLE = `(due_at >= $1 AND due_at < $2) OR (due_at < $1 AND status = 'open')`;
+
+const SAVE_OUTDATED_ENTRIES = `
+  WITH outdated AS MATERIALIZED (
+    SELECT tasks AS task FROM tasks
+    WHERE park_id = $3 AND (${IS_SEARCHABLE}) AND to_task_search_entry(tasks) IS DISTINCT FROM
+      (SELECT entry FROM task_search_entries AS entry WHERE id = tasks.id)
+    FOR NO KEY UPDATE SKIP LOCKED
+  )
+  SELECT count(save_task_search_entry(task)) FROM outdated`;
+
+const DELETE_UNSEARCHABLE_ENTRIES = `
+  DELETE FROM task_search_entries WHERE id = ANY (ARRAY(
+    SELECT id FROM task_search_entries WHERE NOT (${IS_SEARCHABLE}) FOR UPDATE SKIP LOCKED))`;
 
 /**
- * Moves the search window to the day of `now`, then applies to task_search_entries the changes that
- * its trigger cannot see: that move, and renamed assets. Without `parkId` it covers every park.
+ * Applies to task_search_entries the changes that its trigger cannot see: a new day, and renamed
+ * assets. Without `parkId` it covers every park.
  */
 export async function refreshTaskSearchEntries(db: Database, now: Date, parkId?: string) {
-  await db.query('UPDATE task_search_window SET starts_at = $1, ends_at = $2', [
-    getStartOfDay(now, 0),
-    getStartOfDay(now, WINDOW_DAY_COUNT),
-  ]);
+  const startsAt = getStartOfDay(now, 0);
+  const endsAt = getStartOfDay(now, HORIZON_DAY_COUNT);
+  await db.query('UPDATE task_search_horizon SET ends_at = $1', [endsAt]);
+  await db.query(DELETE_UNSEARCHABLE_ENTRIES, [startsAt, endsAt]);
   const parks = parkId
     ? [{ id: parkId }]
     : await queryRows<{ id: string }>(db, 'SELECT id FROM parks');
+  // One statement for each park, so that its row locks are brief.
   for (const park of parks) {
-    await refreshParkEntries(db, park.id);
+    await db.query(SAVE_OUTDATED_ENTRIES, [startsAt, endsAt, park.id]);
   }
 }

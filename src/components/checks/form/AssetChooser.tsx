@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../api/generatedApi';
-import { joinDetails, matchesSearch } from '../../../utils/text';
+import { matchesSearch } from '../../../utils/search';
+import { joinDetails } from '../../../utils/text';
 import { AssetRow } from '../../assets/AssetRow';
 import { GroupedList } from '../../common/GroupedList';
 import { ListControls } from '../../common/ListControls';
