@@ -32,11 +32,7 @@ export function SwitchRow({
       accessibilityHint={description}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      className={clsx(
-        'min-h-touch flex-row items-center gap-3 active:opacity-70',
-        isDisabled && 'opacity-50',
-        className,
-      )}
+      className={clsx('min-h-touch flex-row items-center gap-3 active:opacity-70', className)}
     >
       {leading}
       <View className="flex-1">
@@ -51,6 +47,7 @@ export function SwitchRow({
         className={clsx(
           'w-control rounded-full p-1',
           value ? 'items-end bg-action' : 'items-start bg-border-input',
+          isDisabled && 'opacity-50',
         )}
       >
         <View className="h-6 w-6 rounded-full bg-on-brand" />
