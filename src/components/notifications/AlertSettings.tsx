@@ -15,11 +15,12 @@ export function AlertSettings() {
   const dispatch = useAppDispatch();
   const { permission } = useAlertPermission();
   const preferences = useAppSelector(state => state.preferences);
+  const isGranted = permission === 'granted';
   return (
     <View className="gap-3">
       <AlertPermissionNotice />
       <RowGroup>
-        {permission === 'granted' && (
+        {isGranted && (
           <ListRow
             title={t('notifications.settings.phoneAlerts')}
             badge={
@@ -31,14 +32,16 @@ export function AlertSettings() {
           className="px-4 py-3"
           label={t('notifications.settings.reminders')}
           description={t('notifications.settings.remindersDescription')}
-          value={preferences.hasReminderAlerts}
+          value={isGranted && preferences.hasReminderAlerts}
+          isDisabled={!isGranted}
           onChange={hasReminderAlerts => dispatch(alertPreferencesChanged({ hasReminderAlerts }))}
         />
         <SwitchRow
           className="px-4 py-3"
           label={t('notifications.settings.activity')}
           description={t('notifications.settings.activityDescription')}
-          value={preferences.hasActivityAlerts}
+          value={isGranted && preferences.hasActivityAlerts}
+          isDisabled={!isGranted}
           onChange={hasActivityAlerts => dispatch(alertPreferencesChanged({ hasActivityAlerts }))}
         />
       </RowGroup>

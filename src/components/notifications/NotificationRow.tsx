@@ -61,13 +61,10 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       }
       onPress={onPress}
     >
-      <View className="mt-1 flex-row flex-wrap items-center gap-1">
+      <View className="mt-1 flex-row items-center gap-1">
         <Icon name={KIND_STYLES[kind].icon} size={15} color={color} />
-        <AppText variant="captionStrong" color={color}>
-          {t(`notifications.kinds.${kind}`)}
-        </AppText>
         <AppText variant="caption" color="foreground-muted">
-          · {formatTime(notification.createdAt)}
+          {formatTime(notification.createdAt)}
         </AppText>
       </View>
     </ListRow>

@@ -5,16 +5,6 @@ export const notifications = {
   unread: 'Unread',
   allRead: 'You’re up to date',
   markAllRead: 'Mark all read',
-  kinds: {
-    due: 'Reminder',
-    overdue: 'Overdue',
-    expiry: 'Renewal',
-    mention: 'Mention',
-    assignment: 'Assigned',
-    incident: 'Incident',
-    failed_check: 'Failed check',
-    support_reply: 'Support',
-  },
   empty: {
     title: 'No notifications yet',
     message: 'Reminders, mentions and anything that needs your attention will appear here.',

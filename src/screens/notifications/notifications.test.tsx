@@ -15,6 +15,7 @@ function renderWithUnreadItem(component, options = {}) {
   const unread = { ...buildNotification() };
   const older = buildNotification({
     id: 'older',
+    kind: 'overdue',
     title: 'Overdue: Pool water test',
     read: true,
     createdAt: '2025-07-15T23:30:00.000Z',
@@ -61,6 +62,12 @@ describe('NotificationsScreen', () => {
     expect(await screen.findAllByText('Birch Park · Replace the swing chain')).toHaveLength(2);
   });
 
+  it('states the kind of an item once', async () => {
+    await renderWithUnreadItem(NotificationsScreen);
+
+    expect(await screen.findAllByText(/Overdue/)).toHaveLength(1);
+  });
+
   it('marks all items read', async () => {
     const { user } = await renderWithUnreadItem(NotificationsScreen);
 
@@ -91,6 +98,23 @@ it('opens exactly the checks of a grouped reminder that is due after midnight', 
 });
 
 describe('AlertSettings', () => {
+  it.each([
+    ['undetermined', false, 'Turn on alerts'],
+    ['denied', false, 'Open settings'],
+    ['granted', true, 'Allowed'],
+  ])(
+    'with permission %s, sets checked and enabled to %s on both switches',
+    async (permission, isOn, statusText) => {
+      const services = createFakeServices();
+      Object.assign(services.notifier, { permission });
+
+      await renderScreen(AlertSettings, { services });
+      await screen.findByText(statusText);
+
+      expect(screen.getAllByRole('switch', { checked: isOn, disabled: !isOn })).toHaveLength(2);
+    },
+  );
+
   it.each([
     ['granted', 'Allowed'],
     ['denied', 'Open settings'],
