@@ -21,6 +21,7 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
   const isMember = useOptionalMembership() !== null;
   const draft = useAppSelector(state => state.outbox.drafts[item.clientId]);
   const canKeepAsExtra = canKeepAsExtraRecord(item);
+  const canRetry = item.refusal?.code !== 'task_already_completed';
 
   function requeueItem(createAction: typeof retryItem) {
     dispatch(createAction(item.clientId)).catch(error => showErrorToast(getErrorMessage(error)));
@@ -38,7 +39,7 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
       {!canKeepAsExtra && isMember && draft && (
         <Button
           icon="pencil-outline"
-          label={t('sync.actions.correct')}
+          label={t('sync.actions.editAndResend')}
           onPress={() => {
             const { name, params } = getReopeningRoute(item.clientId, draft);
             navigation.dispatch(StackActions.push(name, params));
@@ -46,13 +47,15 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.actions.retry')}
-          onPress={() => requeueItem(retryItem)}
-          className="min-w-[45%] grow"
-        />
+        {canRetry && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.actions.retry')}
+            onPress={() => requeueItem(retryItem)}
+            className="min-w-[45%] grow"
+          />
+        )}
         <Button
           variant="muted"
           icon="trash-can-outline"

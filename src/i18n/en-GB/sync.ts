@@ -41,7 +41,7 @@ export const sync = {
   refusalTitle: 'This wasn’t accepted',
   actions: {
     sendNow: 'Send now',
-    correct: 'Correct',
+    editAndResend: 'Edit and resend',
     discard: 'Discard',
     keepAsExtra: 'Keep as an extra record',
     dismiss: 'Got it',

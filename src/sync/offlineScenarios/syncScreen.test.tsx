@@ -33,7 +33,7 @@ it('scenario 4: the Sync screen offers no change to an item with an unknown outc
   await pressControl('Sending 1 item');
 
   expect(screen.getByText(/may already have arrived/)).toBeOnTheScreen();
-  expect(queryButton(/Discard|Correct/)).toBeNull();
+  expect(queryButton(/Discard|Edit and resend/)).toBeNull();
 });
 
 it('scenario 8: a record whose staged photo is gone is sent, and the user is told', async () => {
@@ -74,11 +74,20 @@ describe('scenario 11: a refused item', () => {
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
   });
 
+  it('cannot be retried if its task was already completed', async () => {
+    const refusal = faults.createRefusal(409, 'task_already_completed');
+
+    await openRefusal(() => completeCheck('7.4'), refusal);
+
+    expect(queryButton('Discard')).toBeOnTheScreen();
+    expect(queryButton('Retry')).toBeNull();
+  });
+
   it('can be corrected in its form, keeping its photo and clientId', async () => {
     const { services, server } = await openRefusal(reportWithPhoto);
     const [itemKey] = services.outboxStorage.values.keys();
 
-    await pressControl('Correct');
+    await pressControl('Edit and resend');
     await fillField('Where', 'Shower block B');
     await pressControl('Submit report');
 
@@ -94,7 +103,7 @@ describe('scenario 11: a refused item', () => {
     await restartApp();
     await pressControl('1 item needs attention');
 
-    await pressControl('Correct');
+    await pressControl('Edit and resend');
     await fillField('pH', '7.5');
     await pressControl('Review and sign off');
     await pressControl('Sign off');
