@@ -29,6 +29,8 @@ export function AccountSection() {
     membership?.isAdmin ? { status: 'active', limit: 2 } : skipToken,
   );
   const hasColleagues = teamQuery.data?.items.some(({ id }) => id !== membership?.member.id);
+  // hasColleagues is undefined until the member list has loaded.
+  const isSoleMember = hasColleagues === false;
 
   async function eraseAccount() {
     await deleteAccount().unwrap();
@@ -36,8 +38,9 @@ export function AccountSection() {
   }
 
   function addClosureWarning(message: string): string {
+    const warningKey = isSoleMember ? 'settings.closureWarning' : 'settings.possibleClosureWarning';
     return membership?.isAdmin && !hasColleagues
-      ? `${t('settings.closureWarning', { name: membership.organisation.name })}\n\n${message}`
+      ? `${t(warningKey, { name: membership.organisation.name })}\n\n${message}`
       : message;
   }
 
@@ -65,6 +68,7 @@ export function AccountSection() {
           <LeaveOrganisationSheet
             sheet={leaveSheet}
             message={addClosureWarning(t('settings.leave.message'))}
+            closesOrganisation={isSoleMember}
           />
         )}
         <ConfirmSheet

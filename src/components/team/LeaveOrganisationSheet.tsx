@@ -7,9 +7,14 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 interface LeaveOrganisationSheetProps {
   sheet: SheetController;
   message: string;
+  closesOrganisation?: boolean;
 }
 
-export function LeaveOrganisationSheet({ sheet, message }: LeaveOrganisationSheetProps) {
+export function LeaveOrganisationSheet({
+  sheet,
+  message,
+  closesOrganisation = false,
+}: LeaveOrganisationSheetProps) {
   const { t } = useTranslation();
   const { organisation } = useMembership();
   const [leaveOrganisation] = useLeaveOrganisationMutation();
@@ -20,7 +25,7 @@ export function LeaveOrganisationSheet({ sheet, message }: LeaveOrganisationShee
       icon="exit-run"
       title={t('team.leave.title', { name: organisation.name })}
       message={message}
-      confirmLabel={t('team.leave.confirm')}
+      confirmLabel={t(closesOrganisation ? 'team.leave.confirmClosure' : 'team.leave.confirm')}
       onConfirm={() => leaveOrganisation().unwrap()}
     />
   );

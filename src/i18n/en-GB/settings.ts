@@ -31,6 +31,8 @@ export const settings = {
     confirm: 'Delete account',
   },
   closureWarning:
+    'You’re the only member, so this closes {{name}} for good. Export any reports you need first.',
+  possibleClosureWarning:
     'If you’re its only member, this closes {{name}} for good. Export any reports you need first.',
   version: 'Pitchwarden {{appVersion}} ({{buildNumber}})',
   crash: {

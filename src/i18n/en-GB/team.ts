@@ -111,5 +111,5 @@ export const team = {
     declineMessage:
       'You’ll lose access to its parks. You can then create your own organisation, or join another by invitation.',
   },
-  leave: { title: 'Leave {{name}}?', confirm: 'Leave' },
+  leave: { title: 'Leave {{name}}?', confirm: 'Leave', confirmClosure: 'Leave and close' },
 } as const;

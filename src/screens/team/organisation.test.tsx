@@ -168,6 +168,27 @@ describe('settings', () => {
     expect(await screen.findByText('Make someone else an admin.')).toBeOnTheScreen();
   });
 
+  it('tells a sole member that leaving closes the organisation', async () => {
+    const { user } = await renderScreen(SettingsScreen, {
+      role: 'admin',
+      handlers: { 'GET /members': buildPage([buildMember()]) },
+    });
+
+    await user.press(await findButton(/Leave organisation/));
+
+    expect(await findButton('Leave and close')).toBeOnTheScreen();
+    expect(screen.getByText(/^You’re the only member, so this closes/)).toBeOnTheScreen();
+  });
+
+  it('keeps the closure warning conditional when the member list is unavailable', async () => {
+    const { user } = await renderScreen(SettingsScreen, { role: 'admin' });
+
+    await user.press(await findButton(/Leave organisation/));
+
+    expect(await screen.findByText(/^If you’re its only member/)).toBeOnTheScreen();
+    expect(queryButton('Leave and close')).toBeNull();
+  });
+
   it('signs out a user with no organisation who deletes their account', async () => {
     const me = buildMe({ member: null, organisation: null, parks: [] });
     const { user, services } = await renderScreen(SettingsScreen, { me, handlers });
