@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { QueryResult } from '../../hooks/useApiQuery';
@@ -7,8 +8,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextLink } from './TextLink';
 
+interface StaleDataNoteProps {
+  query: QueryResult<unknown>;
+  /** False inside content that is already padded. */
+  hasPadding?: boolean;
+}
+
 /** Gives the age of saved data while offline or after a failed refresh. */
-export function StaleDataNote({ query }: { query: QueryResult<unknown> }) {
+export function StaleDataNote({ query, hasPadding = true }: StaleDataNoteProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (query.fetchedAt === undefined || (isOnline && !query.error)) {
@@ -16,7 +23,12 @@ export function StaleDataNote({ query }: { query: QueryResult<unknown> }) {
   }
   const age = formatDuration(Date.now() - query.fetchedAt);
   return (
-    <View className="w-full max-w-content flex-row items-center gap-2 self-center px-4 pb-1 pt-3">
+    <View
+      className={clsx(
+        'w-full max-w-content flex-row items-center gap-2 self-center',
+        hasPadding && 'px-4 pb-1 pt-3',
+      )}
+    >
       <Icon name="history" size={16} />
       <AppText variant="caption" color="foreground-muted" className="flex-1">
         {t(isOnline ? 'common.offline.refreshFailed' : 'common.offline.lastUpdated', { age })}

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { api } from '../../api/generatedApi';
 import { useNow } from '../../hooks/useNow';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
 import { SectionPlaceholder } from '../common/SectionPlaceholder';
+import { StaleDataNote } from '../common/StaleDataNote';
 import { LatestTicket } from './LatestTicket';
 import { TicketRow } from './TicketRow';
-
-const PAGE_SIZE = 10;
+import { useSupportTickets } from './useSupportTickets';
 
 interface TicketHistoryProps {
   /** The ticket to scroll into view when it appears. */
@@ -22,7 +20,7 @@ interface TicketHistoryProps {
 export function TicketHistory({ revealedId, onRevealed }: TicketHistoryProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const query = usePagedQuery(api.endpoints.listSupportTickets, { limit: PAGE_SIZE });
+  const query = useSupportTickets();
   const [latestTicket, ...earlierTickets] = query.data?.items ?? [];
 
   if (!latestTicket) {
@@ -40,6 +38,7 @@ export function TicketHistory({ revealedId, onRevealed }: TicketHistoryProps) {
   }
   return (
     <View className="gap-3">
+      <StaleDataNote query={query} hasPadding={false} />
       <LatestTicket
         key={latestTicket.id}
         ticket={latestTicket}

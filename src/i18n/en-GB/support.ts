@@ -21,6 +21,7 @@ export const support = {
     toAttach: 'We’ll attach: {{details}}',
     attached: 'Attached: {{details}}',
   },
+  unreadReply: { title: 'Support has replied', action: 'Read reply' },
   latestRequest: 'Your latest request',
   earlierRequests: 'Earlier requests',
   yourRequests: 'Your requests',

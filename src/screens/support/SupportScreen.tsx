@@ -13,6 +13,7 @@ import { TextField } from '../../components/form/TextField';
 import { AvailabilityCard } from '../../components/support/AvailabilityCard';
 import { DeviceDetails } from '../../components/support/DeviceDetails';
 import { TicketHistory } from '../../components/support/TicketHistory';
+import { UnreadReplyNotice } from '../../components/support/UnreadReplyNotice';
 import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useServices } from '../../services/ServicesContext';
@@ -46,6 +47,7 @@ export function SupportScreen() {
     <Screen header={<ScreenHeader title={t('support.title')} />}>
       {/* A permanent footer would appear to belong to the thread under the form. */}
       <FormBody footer={isKeyboardVisible && submitButton}>
+        <UnreadReplyNotice />
         <AvailabilityCard />
         <ConnectionNotice message={t('support.form.offline')} />
         <TextField

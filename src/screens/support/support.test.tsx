@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMe, buildPage } from '../../../jest/factories';
 import { renderScreen } from '../../../jest/render';
 import { SupportScreen } from './SupportScreen';
@@ -43,6 +43,30 @@ describe('SupportScreen', () => {
 
     expect(await screen.findByText(question.body)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('links to an unread reply on an earlier request', async () => {
+    const tickets = [buildTicket(), buildTicket({ id: 'ticket-2', hasUnreadReply: true })];
+    const { user, navigations } = await renderScreen(SupportScreen, {
+      handlers: { 'GET /support-tickets': buildPage(tickets) },
+    });
+
+    await user.press(await screen.findByRole('button', { name: 'Read reply' }));
+
+    expect(navigations).toMatchObject([
+      { name: 'SupportTicket', params: { ticketId: 'ticket-2' } },
+    ]);
+  });
+
+  it('shows the age of saved requests offline', async () => {
+    const { services } = await renderScreen(SupportScreen, {
+      handlers: { 'GET /support-tickets': buildPage([buildTicket()]) },
+    });
+    await screen.findByText(question.body);
+
+    await act(async () => services.networkMonitor.setOnline(false));
+
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
   });
 
   it('attaches the device details', async () => {
