@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ModuleKey } from '../../api/generatedApi';
-import { useMembership } from '../../hooks/useMembership';
 import { useParkWork } from '../../hooks/useParkWork';
 import { getDayBounds } from '../../utils/tasks';
 import { EmptyState } from '../common/EmptyState';
 import { GroupedList } from '../common/GroupedList';
 import { QueryView } from '../common/QueryView';
 import { AddTaskButton } from './tasks/AddTaskButton';
+import { NoChecksState } from './tasks/NoChecksState';
 import { listOnDemandEntries, listUpcomingEntries, type WorkEntry } from './tasks/taskSections';
 import { useDaySections } from './tasks/useDaySections';
 import { WorkEntryRow } from './tasks/WorkEntryRow';
@@ -21,7 +21,6 @@ interface ModuleTasksTabProps {
 
 export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProps) {
   const { t } = useTranslation();
-  const { isManager } = useMembership();
   const query = useParkWork(parkId);
   const { data, now } = query;
   const { endsAt } = getDayBounds(now);
@@ -34,12 +33,7 @@ export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProp
     overdueScope: { parkId, moduleKey },
     hasOlderOverdue: Boolean(data?.olderOverdueCount),
   });
-  const emptyText = data?.templates.some(template => template.moduleKey === moduleKey)
-    ? { title: t('tasks.empty.nothingDueTitle'), message: t('tasks.empty.nothingDueMessage') }
-    : {
-        title: t('tasks.empty.title'),
-        message: t(isManager ? 'tasks.empty.managerMessage' : 'tasks.empty.staffMessage'),
-      };
+  const hasTemplates = data?.templates.some(template => template.moduleKey === moduleKey);
 
   return (
     <QueryView query={query}>
@@ -70,7 +64,17 @@ export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProp
               showsDueTime={'task' in entry && entry.task.dueAt >= endsAt}
             />
           )}
-          empty={<EmptyState illustration="checks" {...emptyText} />}
+          empty={
+            hasTemplates ? (
+              <EmptyState
+                illustration="checks"
+                title={t('tasks.empty.nothingDueTitle')}
+                message={t('tasks.empty.nothingDueMessage')}
+              />
+            ) : (
+              <NoChecksState parkId={parkId} moduleKey={moduleKey} />
+            )
+          }
           footer={<AddTaskButton parkId={parkId} moduleKey={moduleKey} />}
         />
       )}
