@@ -15,6 +15,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** Read by screen readers instead of `label`, to distinguish repeated buttons. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,6 +27,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -37,7 +40,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

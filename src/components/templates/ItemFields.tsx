@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useFormState, type UseFormTrigger, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { IconButton } from '../common/IconButton';
+import { Button } from '../common/Button';
 import { TextLink } from '../common/TextLink';
 import { TextField } from '../form/TextField';
 import { ItemKindField } from './ItemKindField';
@@ -66,8 +66,8 @@ export function ItemFields({ control, trigger, index, autoFocus, onRemove }: Ite
         </View>
       )}
       {areOptionsVisible && <ItemOptionFields control={control} index={index} kind={item.kind} />}
-      <View className="-mr-3 -mt-2 min-h-2 flex-row items-center">
-        <View className="flex-1 items-start py-3">
+      <View className="-mr-3 -mt-2 min-h-2 flex-row flex-wrap items-center">
+        <View className="grow items-start py-3">
           {!areOptionsVisible && (
             <TextLink
               label={t('templates.items.options')}
@@ -76,10 +76,11 @@ export function ItemFields({ control, trigger, index, autoFocus, onRemove }: Ite
           )}
         </View>
         {onRemove && (
-          <IconButton
+          <Button
+            variant="dangerText"
             icon="trash-can-outline"
-            color="danger"
-            label={t('templates.items.remove', { number: index + 1 })}
+            label={t('templates.items.remove')}
+            accessibilityLabel={t('templates.items.removeNumbered', { number: index + 1 })}
             onPress={onRemove}
           />
         )}

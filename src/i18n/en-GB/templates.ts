@@ -130,7 +130,8 @@ export const templates = {
     guidance: 'Guidance for staff',
     allowNotApplicable: 'Allow “Not applicable”',
     options: 'Item options',
-    remove: 'Remove item {{number}}',
+    remove: 'Remove item',
+    removeNumbered: 'Remove item {{number}}',
     passesOn: '“{{answer}}” passes',
   },
   validation: {
