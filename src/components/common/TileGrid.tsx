@@ -4,7 +4,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme/layout';
 
 /** Each divides a group of six modules into full rows. */
 const DEFAULT_COLUMN_COUNTS = [6, 3, 2];
-const DEFAULT_MIN_COLUMN_WIDTH = 96;
+const DEFAULT_MIN_COLUMN_WIDTH = 100;
 
 interface TileGridProps extends PropsWithChildren {
   /** The allowed numbers of columns, in descending order. */
