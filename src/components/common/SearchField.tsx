@@ -19,7 +19,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View className="flex-row items-center rounded-control border border-border bg-surface pl-3">
+    <View className="flex-row items-center rounded-control border border-border-input bg-surface pl-3">
       <Icon name="magnify" />
       <TextInput
         role="searchbox"

@@ -47,7 +47,7 @@ export function MultiSelectField<Values extends FieldValues>({
         subtitle={countText}
         isScrollable={false}
         footer={
-          <View className="flex-row gap-2 pt-2">
+          <View className="-mx-4 flex-row gap-2 border-t border-border px-4 pt-3">
             <Button
               variant="secondary"
               className="flex-1"

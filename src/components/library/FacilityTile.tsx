@@ -23,8 +23,8 @@ export function FacilityTile({ facility, isSelected, onPress }: FacilityTileProp
       accessibilityHint={facility.description}
       onPress={() => onPress()}
       className={clsx(
-        'grow gap-2 rounded-card border-2 p-3 active:opacity-70',
-        isSelected ? 'border-primary bg-primary-subtle' : 'border-border bg-surface',
+        'grow gap-2 rounded-card border-2 bg-surface p-3 active:opacity-70',
+        isSelected ? 'border-primary' : 'border-border',
       )}
     >
       <View className="flex-row items-start justify-between">
