@@ -29,9 +29,9 @@ export function ParkSettingsLinks({ park }: { park: Park }) {
         onPress={() => navigation.navigate('ParkSetup', params)}
       />
       <ListRow
-        title={t('parks.links.closedPeriods')}
-        subtitle={t('parks.links.closedPeriodsHint')}
-        leading={<IconTile icon="calendar-remove-outline" tone="primary" />}
+        title={t('closedPeriods.title')}
+        subtitle={t('closedPeriods.description')}
+        leading={<IconTile icon="snowflake" tone="primary" />}
         onPress={() => navigation.navigate('ClosedPeriods', params)}
       />
     </RowGroup>

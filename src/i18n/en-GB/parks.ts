@@ -23,8 +23,6 @@ export const parks = {
   sections: { checks: 'Checks and modules', team: 'Who works here' },
   links: {
     modules: 'Modules',
-    closedPeriods: 'Closed periods',
-    closedPeriodsHint: 'Pause checks while shut',
     setup: 'Set up checks',
     setupHint: 'Based on its facilities',
   },
