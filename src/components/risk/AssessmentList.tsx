@@ -43,6 +43,14 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
     search: searchText,
     ...selectedFilter?.args,
   });
+  const isFiltered = Boolean(selectedFilter || searchText);
+  const isEmpty = !isFiltered && query.data?.items.length === 0;
+  const canAdd = isManager && parks.length > 0;
+  const addAction = {
+    icon: 'plus',
+    label: t('risk.add'),
+    onPress: () => navigation.navigate('RiskAssessmentEdit', { parkId }),
+  } as const;
 
   function clearFilters() {
     setSelectedFilter(undefined);
@@ -54,6 +62,7 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
       illustration="risk"
       title={t('risk.empty.title')}
       message={t(isManager ? 'risk.empty.managerMessage' : 'risk.empty.staffMessage')}
+      action={canAdd ? addAction : undefined}
     />
   );
 
@@ -83,18 +92,12 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
             query={query}
             sections={[{ key: 'assessments', items }]}
             renderItem={item => <AssessmentRow assessment={item} now={now} showsPark={!parkId} />}
-            empty={selectedFilter || searchText ? <NoResults onClear={clearFilters} /> : emptyState}
+            empty={isFiltered ? <NoResults onClear={clearFilters} /> : emptyState}
             hasFloatingButton={isManager}
           />
         )}
       </QueryView>
-      {isManager && parks.length > 0 && (
-        <FloatingButton
-          icon="plus"
-          label={t('risk.add')}
-          onPress={() => navigation.navigate('RiskAssessmentEdit', { parkId })}
-        />
-      )}
+      {canAdd && !isEmpty && <FloatingButton {...addAction} />}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGetNow } from '../../hooks/useNow';
 import { getNextReviewDate } from '../../utils/risk';
-import { ChoiceGroup } from '../form/ChoiceGroup';
+import { Chip } from '../common/Chip';
+import { ChipBar } from '../common/ChipBar';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { type BoundFieldProps, Field } from '../form/Field';
 
@@ -14,15 +16,32 @@ export function ReviewDateField<Values extends FieldValues>(
   const { t } = useTranslation();
   const getNow = useGetNow();
   const { field, fieldState } = useController(props);
-  const inputProps = { label: t('risk.review.date'), value: field.value, onChange: field.onChange };
-  const choices = REVIEW_INTERVAL_MONTHS.map(count => ({
-    value: getNextReviewDate(getNow(), count),
-    label: t('risk.review.inMonths', { count }),
-  }));
+  const label = t('risk.review.date');
+
+  function renderInterval(monthCount: number) {
+    const reviewOn = getNextReviewDate(getNow(), monthCount);
+    return (
+      <Chip
+        key={monthCount}
+        label={t('risk.review.inMonths', { count: monthCount })}
+        isSelected={field.value === reviewOn}
+        onPress={() => field.onChange(reviewOn)}
+      />
+    );
+  }
+
   return (
-    <Field ref={field.ref} label={inputProps.label} error={fieldState.error?.message}>
-      <DateTimeInput mode="date" hasError={fieldState.invalid} {...inputProps} />
-      <ChoiceGroup choices={choices} {...inputProps} />
-    </Field>
+    <View className="gap-2.5">
+      <Field ref={field.ref} label={label} error={fieldState.error?.message}>
+        <DateTimeInput
+          mode="date"
+          label={label}
+          value={field.value}
+          hasError={fieldState.invalid}
+          onChange={field.onChange}
+        />
+      </Field>
+      <ChipBar>{REVIEW_INTERVAL_MONTHS.map(renderInterval)}</ChipBar>
+    </View>
   );
 }
