@@ -1,9 +1,13 @@
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { LandscapeCaravan } from './landscape/LandscapeCaravan';
 import { LandscapePine } from './landscape/LandscapePine';
 import { PALETTE } from './palette';
 
 const HEIGHT = 130;
+
+/** In a narrower window the drawing is scaled down instead of cropped. */
+const MIN_FULL_SCALE_WIDTH = 390;
 
 /** 1,400 units wide and centred on x = 0 to 390, the range that a 390-point phone shows. */
 const VIEW_BOX = `-505 0 1400 ${HEIGHT}`;
@@ -27,10 +31,11 @@ const PINES = [
 
 /** The sign-in landscape on a transparent sky. It fills its parent's width without stretching. */
 export function ParkLandscape() {
+  const scale = Math.min(1, useWindowDimensions().width / MIN_FULL_SCALE_WIDTH);
   return (
     <Svg
       width="100%"
-      height={HEIGHT}
+      height={Math.round(HEIGHT * scale)}
       viewBox={VIEW_BOX}
       preserveAspectRatio="xMidYMax slice"
       aria-hidden

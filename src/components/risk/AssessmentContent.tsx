@@ -46,7 +46,7 @@ export function AssessmentContent({ assessment, onOpenVersion }: AssessmentConte
       )}
       <RowGroup>
         <View className="flex-row items-center gap-3 p-4">
-          <ModuleIllustration moduleKey="risk" size={52} />
+          <ModuleIllustration moduleKey="risk" size={44} />
           <View className="flex-1">
             <AppText role="heading" variant="heading">
               {assessment.title}

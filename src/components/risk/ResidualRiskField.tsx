@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -32,12 +33,15 @@ export function ResidualRiskField({ control }: { control: HazardFormControl }) {
           subtitle={t('risk.matrix.residualHint')}
           footer={<Button label={t('common.actions.done')} onPress={sheet.close} />}
         >
-          <RiskMatrix
-            label={label}
-            value={field.value}
-            maxScore={initialRating?.score}
-            onChange={field.onChange}
-          />
+          {/* Cancels the inset of the matrix caption, to align it with the sheet title. */}
+          <View className="-mx-1">
+            <RiskMatrix
+              label={label}
+              value={field.value}
+              maxScore={initialRating?.score}
+              onChange={field.onChange}
+            />
+          </View>
         </Sheet>
       </Card>
     </Field>

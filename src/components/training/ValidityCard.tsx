@@ -49,6 +49,7 @@ export function ValidityCard({ record }: { record: TrainingRecord }) {
       <View className="flex-row flex-wrap justify-between">
         <DetailRow label={t('training.detail.completed')} value={formatDate(completedOn)} />
         <DetailRow
+          className="items-end"
           label={t('documents.expiry.date')}
           value={expiresOn ? formatDate(expiresOn) : t('documents.expiry.none')}
         />
