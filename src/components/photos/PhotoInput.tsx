@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { MAX_PHOTO_COUNT } from '../../utils/validation';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { PhotoGallery } from './PhotoGallery';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { PickerNotice } from './PickerNotice';
 
 interface PhotoInputProps {
@@ -31,24 +31,11 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
       {/* Above the buttons, because a form's footer can hide whatever is below them. */}
       <PickerNotice picker={picker} />
       {remainingCount > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="muted"
-            icon="camera-outline"
-            label={t('photos.take')}
-            isBusy={picker.isBusy}
-            onPress={picker.takePhoto}
-            className="min-w-[45%] grow"
-          />
-          <Button
-            variant="muted"
-            icon="image-outline"
-            label={t('common.actions.choose')}
-            isBusy={picker.isBusy}
-            onPress={picker.choosePhotos}
-            className="min-w-[45%] grow"
-          />
-        </View>
+        <PhotoSourceButtons
+          picker={picker}
+          galleryLabel={t('common.actions.choose')}
+          isBusy={picker.isBusy}
+        />
       )}
       {remainingCount <= 0 && maxCount > 1 && (
         <AppText variant="caption" color="foreground-muted">
