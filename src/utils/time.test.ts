@@ -1,4 +1,10 @@
-import { countDaysBetween, formatDate, formatDuration, formatRelativeDateTime } from './time';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDistanceFromNow,
+  formatDuration,
+  formatRelativeDateTime,
+} from './time';
 
 it('formats an instant as London time', () => {
   const now = new Date('2027-07-16T12:00:00Z');
@@ -21,4 +27,12 @@ it.each([
   [49 * 3_600_000, '2 days'],
 ])('formats a duration of %d ms as %s', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
+});
+
+it.each([
+  ['2027-07-17T08:00:00Z', '20 hours'],
+  ['2027-07-19T08:00:00Z', '3 days'],
+  ['2027-07-14T16:00:00Z', '2 days'],
+])('formats the distance from noon on 16 July to %s as %s', (input, expected) => {
+  expect(formatDistanceFromNow(input, new Date('2027-07-16T12:00:00Z'))).toBe(expected);
 });

@@ -90,3 +90,13 @@ export function formatDuration(durationMs: number): string {
   }
   return t('common.time.days', { count: Math.floor(hourCount / 24) });
 }
+
+/** Formats the interval between `input` and `now`, in calendar days if it is 24 hours or more. */
+export function formatDistanceFromNow(input: DateInput, now: Date): string {
+  const durationMs = Math.abs(new Date(input).getTime() - now.getTime());
+  // `dayCount` can be 0 after 24 hours on the 25-hour day that ends summer time.
+  const dayCount = Math.abs(countDaysBetween(now, input));
+  return durationMs < millisecondsInDay
+    ? formatDuration(durationMs)
+    : t('common.time.days', { count: Math.max(1, dayCount) });
+}

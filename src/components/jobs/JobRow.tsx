@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePark } from '../../hooks/useMembership';
 import { joinDetails } from '../../utils/text';
-import { formatDuration, formatRelativeDay } from '../../utils/time';
+import { formatDistanceFromNow, formatRelativeDay } from '../../utils/time';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
@@ -27,7 +27,7 @@ export function JobRow({ job, now, showsPark = false }: JobRowProps) {
   const dueLabel =
     dueAt && !completedAt
       ? t(isOverdue ? 'jobs.overdueBy' : 'jobs.dueIn', {
-          duration: formatDuration(Math.abs(Date.parse(dueAt) - now.getTime())),
+          duration: formatDistanceFromNow(dueAt, now),
         })
       : undefined;
 
