@@ -12,7 +12,12 @@ import { getOpenRecordAction } from './auditRoute';
 
 const ROW_CLASSES = 'flex-row items-center gap-3 px-4 py-3';
 
-const ACTION_STYLES: Record<AuditEvent['action'], { icon: IconName; tone: Tone }> = {
+interface EventStyle {
+  icon: IconName;
+  tone: Tone;
+}
+
+const ACTION_STYLES: Record<AuditEvent['action'], EventStyle> = {
   created: { icon: 'plus', tone: 'primary' },
   updated: { icon: 'pencil-outline', tone: 'neutral' },
   deleted: { icon: 'trash-can-outline', tone: 'danger' },
@@ -29,6 +34,12 @@ const ACTION_STYLES: Record<AuditEvent['action'], { icon: IconName; tone: Tone }
   exported: { icon: 'file-export-outline', tone: 'neutral' },
 };
 
+function getEventStyle({ entityType, action, detail }: AuditEvent): EventStyle {
+  // The server sets `detail` on a completed check only if an answer failed.
+  const isFailedCheck = entityType === 'check_record' && action === 'completed' && Boolean(detail);
+  return isFailedCheck ? { icon: 'alert-circle-outline', tone: 'danger' } : ACTION_STYLES[action];
+}
+
 interface AuditEventRowProps {
   event: AuditEvent;
   showsPark: boolean;
@@ -41,7 +52,7 @@ export function AuditEventRow({ event, showsPark }: AuditEventRowProps) {
   const content = (
     <>
       <View className="self-start">
-        <IconTile {...ACTION_STYLES[event.action]} />
+        <IconTile {...getEventStyle(event)} />
       </View>
       <View className="flex-1 gap-0.5">
         <AppText color="foreground-muted">

@@ -5,6 +5,7 @@ import { findButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { getPresetRange } from '../../utils/reportPeriods';
 import { getParkDate } from '../../utils/time';
+import { IconTile } from '../../components/common/IconTile';
 import { AuditLogScreen } from '../audit/AuditLogScreen';
 import { RecordExportScreen } from './RecordExportScreen';
 import { ReportPreviewScreen } from './ReportPreviewScreen';
@@ -140,6 +141,27 @@ describe('AuditLogScreen', () => {
     expect(await pressEvent({ type: 'job', id: 'job-1' })).toEqual([
       { name: 'JobDetail', params: { jobId: 'job-1' } },
     ]);
+  });
+
+  it.each([
+    [null, 'success'],
+    ['1 answer failed.', 'danger'],
+  ])('gives a completed check with the detail %p the %s tone', async (detail, expectedTone) => {
+    const event = {
+      id: 'event-1',
+      action: 'completed',
+      entityType: 'check_record',
+      entityLabel: 'Pool water test',
+      createdAt: '2026-07-16T08:00:00.000Z',
+      target: { type: 'check_record', id: 'record-1' },
+      detail,
+    };
+    const handlers = { 'GET /audit-events': buildPage([event]) };
+
+    await renderAsManager(AuditLogScreen, { handlers });
+
+    const row = await findButton(/Pool water test/);
+    expect(row.findByType(IconTile).props.tone).toBe(expectedTone);
   });
 
   it('filters by a person whom only the server’s search finds', async () => {
