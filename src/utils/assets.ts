@@ -39,3 +39,23 @@ export function listCommonTemplateIds(templates: CheckTemplate[], assetIds: stri
     )
     .map(template => template.id);
 }
+
+/** Ignores letter case and leading zeros, as the server's `to_natural_sort_key` does. */
+function normalizeAssetName(name: string): string {
+  return name.toLowerCase().replace(/0*(\d+)/g, '$1');
+}
+
+/** Returns the number of names in `range` that none of `assets` has. */
+export function countUnusedNames(
+  assets: Asset[],
+  range: { namePrefix: string; firstNumber: number; lastNumber: number },
+): number {
+  const usedNames = new Set(assets.map(asset => normalizeAssetName(asset.name)));
+  let unusedCount = 0;
+  for (let number = range.firstNumber; number <= range.lastNumber; number++) {
+    if (!usedNames.has(normalizeAssetName(`${range.namePrefix} ${number}`))) {
+      unusedCount++;
+    }
+  }
+  return unusedCount;
+}

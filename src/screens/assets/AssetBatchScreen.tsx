@@ -13,10 +13,11 @@ import { useAssetTemplates } from '../../components/assets/useAssetTemplates';
 import { Notice } from '../../components/common/Notice';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { useAssets } from '../../hooks/useAssets';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
-import { getSuggestedAssetTypes } from '../../utils/assets';
+import { countUnusedNames, getSuggestedAssetTypes } from '../../utils/assets';
 import { showSuccessToast } from '../../utils/toast';
 
 const NUMBER_FIELD_NAMES = ['firstNumber', 'lastNumber'] as const;
@@ -26,6 +27,7 @@ export function AssetBatchScreen({ navigation, route }: ScreenProps<'AssetBatch'
   const { t } = useTranslation();
   const subtitle = useModuleSubtitle(route.params);
   const [createAssetBatch] = useCreateAssetBatchMutation();
+  const assets = useAssets(parkId, moduleKey).data ?? [];
   const { templates, getDefaultTemplateIds } = useAssetTemplates(route.params);
   const [type = ''] = getSuggestedAssetTypes(moduleKey);
   const form = useZodForm({
@@ -48,14 +50,14 @@ export function AssetBatchScreen({ navigation, route }: ScreenProps<'AssetBatch'
   });
   const { control } = form;
   const { data: range } = nameRangeSchema.safeParse(useWatch({ control }));
-  const count = range ? getRangeSize(range) : 0;
+  const newAssetCount = range ? countUnusedNames(assets, range) : 0;
 
   return (
     <FormScreen
       form={form}
       title={t('assets.addSeveral')}
       subtitle={subtitle}
-      submitLabel={t('assets.batch.submit', { count })}
+      submitLabel={t('assets.batch.submit', { count: newAssetCount })}
     >
       <TextField
         control={control}
@@ -79,7 +81,7 @@ export function AssetBatchScreen({ navigation, route }: ScreenProps<'AssetBatch'
       {range && (
         <Notice
           icon="format-list-numbered"
-          title={t('assets.batch.preview', { ...range, count })}
+          title={t('assets.batch.preview', { ...range, count: getRangeSize(range) })}
           message={t('assets.batch.previewNote')}
         />
       )}

@@ -200,7 +200,7 @@ describe('AssetBatchScreen', () => {
 
     await screen.findByRole('checkbox', { name: /Hot tub test/, checked: true });
     await user.paste(screen.getByLabelText('Last number'), '60');
-    await user.press(await findButton('Add 60 assets'));
+    await user.press(await findButton('Add 59 assets'));
 
     expect(await findSubmittedBody(api, 'POST /assets/batch')).toMatchObject({
       namePrefix: 'Hot tub',
@@ -208,6 +208,18 @@ describe('AssetBatchScreen', () => {
       lastNumber: 60,
       templateIds: ['tub-test'],
     });
+  });
+
+  it('excludes used names from the count, ignoring case and leading zeros', async () => {
+    const assets = ['hot tub 02', 'Hot tub 10', 'Hot tub 100'].map(name =>
+      buildAsset({ id: name, name }),
+    );
+    const handlers = { ...onlineHandlers, 'GET /assets': buildPage(assets) };
+    const { user } = await renderWithData(AssetBatchScreen, { handlers });
+
+    await user.paste(screen.getByLabelText('Last number'), '10');
+
+    expect(await findButton('Add 8 assets')).toBeVisible();
   });
 
   it.each([
