@@ -42,14 +42,36 @@ export function listFallibleItems({ items }: SeedTask): CheckItem[] {
   return items.filter(item => item.kind === 'bool' || (item.min ?? item.max) !== undefined);
 }
 
+/** Returns readings by item id that agree with the `chlorine-ratio` answer, if `task` has one. */
+function createChlorineReadings(task: SeedTask, failedItem?: CheckItem): Record<string, number> {
+  const freeItem = task.items.find(item => item.id === 'free-chlorine');
+  if (!freeItem || !task.items.some(item => item.id === 'chlorine-ratio')) {
+    return {};
+  }
+  if (failedItem?.id === 'chlorine-ratio') {
+    return { 'free-chlorine': 1.2, 'combined-chlorine': 0.8 };
+  }
+  if (failedItem?.id === 'combined-chlorine') {
+    return { 'free-chlorine': 2.7, 'combined-chlorine': 1.2 };
+  }
+  const freeReading = createReading(task, freeItem, freeItem === failedItem);
+  // A ratio of 0.2 keeps combined chlorine under its limit even when `freeReading` is too high.
+  const combinedReading = Number((freeReading * 0.2).toFixed(1));
+  return { 'free-chlorine': freeReading, 'combined-chlorine': combinedReading };
+}
+
 export function createAnswers(task: SeedTask, failedItem?: CheckItem): CheckAnswerInput[] {
+  const chlorineReadings = createChlorineReadings(task, failedItem);
   return task.items
     .filter(item => item.kind === 'bool' || item.kind === 'number')
     .map(item => {
       const isFailure = item === failedItem;
       const [value, actionNote] =
         item.kind === 'number'
-          ? [createReading(task, item, isFailure), 'Adjusted it and will retest within the hour.']
+          ? [
+              chlorineReadings[item.id] ?? createReading(task, item, isFailure),
+              'Adjusted it and will retest within the hour.',
+            ]
           : [(item.expectedValue ?? true) !== isFailure, 'Made it safe and told the duty manager.'];
       return { itemId: item.id, value, actionNote: isFailure ? actionNote : undefined };
     });
