@@ -9,15 +9,14 @@ interface CategoryChipsProps {
   onChange(filters: DocumentFilters): void;
 }
 
-/** "All" also clears the expiry status. */
 export function CategoryChips({ filters, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
   return (
     <ChipBar>
       <Chip
         label={t('documents.all')}
-        isSelected={!filters.category && !filters.expiryStatus}
-        onPress={() => onChange({})}
+        isSelected={!filters.category}
+        onPress={() => onChange({ ...filters, category: undefined })}
       />
       {DOCUMENT_CATEGORIES.map(category => (
         <Chip

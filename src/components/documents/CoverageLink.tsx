@@ -18,8 +18,9 @@ export function CoverageLink(scope: ModuleScope) {
   if (!counts || !summary?.total) {
     return null;
   }
+  const uncoveredCount = summary.total - summary.count;
   // Where no asset has a certificate, the module may not need any.
-  const hasGaps = counts.missing > 0 && counts.missing < summary.total;
+  const hasGaps = uncoveredCount > 0 && counts.missing < summary.total;
   return (
     <Card>
       <ListRow
@@ -30,7 +31,7 @@ export function CoverageLink(scope: ModuleScope) {
           hasGaps && (
             <Badge
               tone="danger"
-              label={t('documents.coverage.missingCount', { count: counts.missing })}
+              label={t('documents.coverage.uncoveredCount', { count: uncoveredCount })}
             />
           )
         }

@@ -118,7 +118,7 @@ export const documents = {
     title: 'Certificates by asset',
     link: 'By asset',
     summary: '{{count, number}} of {{total, number}} covered',
-    missingCount: '{{count, number}} missing',
+    uncoveredCount: '{{count, number}} not covered',
     missing: 'No certificate',
     progress: 'Assets with a certificate in date',
     emptyTitle: 'No assets yet',

@@ -5,6 +5,7 @@ import { buildDocument, buildExpiryCounts, buildExpiryPage } from '../../../jest
 import { buildPage } from '../../../jest/factories';
 import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
+import { CoverageLink } from '../../components/documents/CoverageLink';
 import { DocumentCoverageScreen } from './DocumentCoverageScreen';
 import { DocumentDetailScreen } from './DocumentDetailScreen';
 import { DocumentEditScreen } from './DocumentEditScreen';
@@ -50,6 +51,17 @@ describe('the list', () => {
     expect(screen.getByText('25 days left')).toBeOnTheScreen();
     expect(screen.queryByText(dataSheet.title)).toBeNull();
     expect(api.getRequests('GET /documents')).toHaveLength(1);
+  });
+
+  it('keeps the expiry filter when "All" clears the category', async () => {
+    const { user } = await renderDocumentScreen(DocumentsScreen);
+    await user.press(await screen.findByRole('checkbox', { name: 'Expiring soon: 1' }));
+    await user.press(screen.getByRole('checkbox', { name: 'Certificates' }));
+
+    await user.press(screen.getByRole('checkbox', { name: 'All' }));
+
+    expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Expiring soon: 1' })).toBeChecked();
   });
 
   it('filters a search by expiry status', async () => {
@@ -215,4 +227,14 @@ it('opens the upload form for an asset that lacks a certificate', async () => {
   expect(navigations).toMatchObject([
     { name: 'DocumentUpload', params: { ...GAS_SCOPE, assetId: 'asset-1' } },
   ]);
+});
+
+it('counts expired and missing certificates as not covered', async () => {
+  const counts = buildExpiryCounts({ expired: 1, missing: 1 });
+
+  await renderDocumentScreen(() => <CoverageLink {...GAS_SCOPE} />, {
+    handlers: { 'GET /document-coverage': buildPage([], { counts }) },
+  });
+
+  expect(await screen.findByText('2 not covered')).toBeOnTheScreen();
 });
