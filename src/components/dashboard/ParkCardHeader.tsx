@@ -17,7 +17,7 @@ export function ParkCardHeader({ park }: { park: ParkSummary }) {
 
   function describeToday() {
     if (park.dueTodayCount > 0) {
-      return t('dashboard.card.checksLeft', { count: park.dueTodayCount });
+      return t('dashboard.card.moreDue', { count: park.dueTodayCount });
     }
     if (park.isClosedToday) {
       return t('dashboard.card.closed');

@@ -10,8 +10,7 @@ export const dashboard = {
     action: 'Add your first park',
   },
   card: {
-    checksLeft_one: '{{count}} check left today',
-    checksLeft_other: '{{count, number}} checks left today',
+    moreDue: '{{count, number}} more due today',
     allDone: 'Nothing left today',
     closed: 'Park closed today',
     noMoreDue: 'No more due today',
@@ -77,7 +76,7 @@ export const dashboard = {
     },
     failed: {
       title: 'Failed',
-      description: 'Done, but an answer failed',
+      description: 'An answer failed. Also counted as done, above',
       count: '{{count, number}}\u00A0failed',
     },
   },

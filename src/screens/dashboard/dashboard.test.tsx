@@ -38,7 +38,7 @@ describe('DashboardScreen', () => {
 
   it.each([
     ['incident', 'Open incidents: 2'],
-    ['checkRecord', /10 checks left today/],
+    ['checkRecord', /10 more due today/],
   ])('counts a waiting %s at once', async (kind, expectedName) => {
     const { phone } = await createSyncFixture({ isOnline: false });
     await phone.submit(kind);
@@ -52,7 +52,7 @@ describe('DashboardScreen', () => {
 
   it.each([
     ['incident', 'Open incidents: 1'],
-    ['checkRecord', /1 check left today/],
+    ['checkRecord', /1 more due today/],
   ])('counts once a stored %s whose acknowledgement was lost', async (kind, expectedName) => {
     const { phone } = await createSyncFixture({ isOnline: false });
     const ownIncidentClientIds = [await phone.submit(kind)];
