@@ -3,9 +3,9 @@ import type { ModuleScope } from '../navigation/DashboardNavigator';
 import { joinDetails } from '../utils/text';
 import { usePark } from './useMembership';
 
-/** "Pools & hot tubs · Birch Park" */
+/** "Birch Park · Pools & hot tubs" */
 export function useModuleSubtitle(scope: ModuleScope | undefined): string | undefined {
   const { t } = useTranslation();
   const park = usePark(scope?.parkId);
-  return scope && joinDetails(t(`moduleNames.${scope.moduleKey}`), park?.name);
+  return scope && joinDetails(park?.name, t(`moduleNames.${scope.moduleKey}`));
 }

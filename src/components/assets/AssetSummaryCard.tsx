@@ -18,7 +18,9 @@ export function AssetSummaryCard({ asset }: { asset: Asset }) {
         <ModuleIllustration moduleKey={asset.moduleKey} size={80} />
       )}
       <View className="flex-1 gap-1">
-        <AppText variant="heading">{asset.type}</AppText>
+        <AppText color="foreground-muted">
+          {t('assets.detail.typeLabel')} <AppText variant="bodyStrong">{asset.type}</AppText>
+        </AppText>
         <View className="-ml-0.5 flex-row gap-1">
           <Icon name="map-marker-outline" size={20} />
           <AppText selectable color="foreground-muted" className="flex-1">

@@ -33,7 +33,7 @@ export function AssetRecordsSection({ asset }: { asset: Asset }) {
           query={query}
           icon="history"
           errorMessage={t('records.unavailable')}
-          emptyMessage={t('records.emptyMessage')}
+          emptyMessage={t('records.assetEmptyMessage')}
         />
       ) : (
         <RowGroup>

@@ -49,6 +49,7 @@ export const assets = {
     added_other: '{{count}} assets added',
   },
   detail: {
+    typeLabel: 'Type:',
     noLocation: 'No location note',
     outOfServiceNotice: 'It gets no new checks until it’s back in service.',
     takeOutOfService: 'Take out of service',

@@ -15,6 +15,7 @@ export const records = {
   unavailable: 'The records didn’t load.',
   emptyTitle: 'No records yet',
   emptyMessage: 'Every check that’s signed off is kept here.',
+  assetEmptyMessage: 'No records for this asset yet.',
   readings: {
     title: 'Readings',
     latest: 'Latest {{value}}',
