@@ -1,6 +1,7 @@
 import type { CheckAnswerInput, CheckItem } from '../api/generatedApi';
 import { t } from '../i18n';
 import { countDecimals, formatNumber } from './numbers';
+import { NO_BREAK_SPACE } from './text';
 
 type Failure = 'tooHigh' | 'tooLow' | 'unexpected';
 
@@ -46,7 +47,7 @@ export function formatReading({ min = 0, max = 0 }: CheckItem, value: number): s
 }
 
 export function formatReadingWithUnit(item: CheckItem, value: number): string {
-  return [formatReading(item, value), item.unit].filter(Boolean).join(' ');
+  return [formatReading(item, value), item.unit].filter(Boolean).join(NO_BREAK_SPACE);
 }
 
 /** "7.2 to 7.8", "at least 50 °C" or "no more than 8 °C". Undefined if `item` has no limits. */

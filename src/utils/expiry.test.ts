@@ -13,10 +13,10 @@ it.each([
 });
 
 it.each([
-  ['2027-07-12', 'Expired 12 Jul'],
-  ['2027-07-16', 'Expires 16 Jul'],
-  ['2027-12-27', 'Expires 27 Dec 2027'],
-  ['2028-03-02', 'Expires 2 Mar 2028'],
+  ['2027-07-12', 'Expired 12\u00A0Jul'],
+  ['2027-07-16', 'Expires 16\u00A0Jul'],
+  ['2027-12-27', 'Expires 27\u00A0Dec\u00A02027'],
+  ['2028-03-02', 'Expires 2\u00A0Mar\u00A02028'],
   [null, 'No expiry'],
 ])('describes an expiry of %s as "%s"', (expiresOn, expectedText) => {
   expect(describeExpiry(expiresOn, TODAY)).toBe(expectedText);

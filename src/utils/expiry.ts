@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import type { ExpiryCounts, ExpiryStatus } from '../api/generatedApi';
 import { t } from '../i18n';
 import type { Tone } from '../theme/tones';
+import { NO_BREAK_SPACE } from './text';
 import { addCalendarDays, formatDate, formatParkTime, getParkDate } from './time';
 
 const EXPIRING_SOON_DAYS = 30;
@@ -28,7 +29,7 @@ export function getExpiryStatus(expiresOn: string | null, today: string): Expiry
   return expiresOn < today ? 'expired' : 'expiring';
 }
 
-/** "Expired 12 Jul", "Expires 2 Mar 2028" or "No expiry". */
+/** "Expired 12 Jul", "Expires 2 Mar 2028" or "No expiry", with no-break spaces in the date. */
 export function describeExpiry(expiresOn: string | null, today: string): string {
   if (expiresOn === null) {
     return t('documents.expiry.none');
@@ -38,7 +39,7 @@ export function describeExpiry(expiresOn: string | null, today: string): string 
     expiresOn.slice(0, 4) === today.slice(0, 4) && getExpiryStatus(expiresOn, today) !== 'valid';
   const date = omitsYear ? formatParkTime(expiresOn, 'd MMM') : formatDate(expiresOn);
   return t(expiresOn < today ? 'documents.expiry.expiredOn' : 'documents.expiry.expiresOn', {
-    date,
+    date: date.replaceAll(' ', NO_BREAK_SPACE),
   });
 }
 

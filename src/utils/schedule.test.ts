@@ -30,7 +30,7 @@ it.each([
 });
 
 it.each([
-  [{ kind: 'number', min: -22, max: -18, unit: '°C' }, 'Number · −22 to −18 °C'],
+  [{ kind: 'number', min: -22, max: -18, unit: '°C' }, 'Number · −22 to −18\u00A0°C'],
   [{ kind: 'number', max: 0 }, 'Number · no more than 0'],
   [{ kind: 'number', min: 0 }, 'Number · at least 0'],
   [{ kind: 'number' }, 'Number'],

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
 // `toLocaleString` builds a new formatter on every call.
 const COUNT_FORMAT = new Intl.NumberFormat('en-GB');
 

@@ -31,8 +31,8 @@ describe('answers', () => {
 
   it.each([
     [{ min: 7, max: 7.6 }, '7.0 to 7.6'],
-    [{ min: 50, unit: '°C' }, 'at least 50 °C'],
-    [{ max: -18, unit: '°C' }, 'no more than −18 °C'],
+    [{ min: 50, unit: '°C' }, 'at least 50\u00A0°C'],
+    [{ max: -18, unit: '°C' }, 'no more than −18\u00A0°C'],
   ])('describes the range %j as "%s"', (item, expected) => {
     expect(formatRange(item)).toBe(expected);
   });
@@ -118,6 +118,12 @@ describe('buildJobPrefill', () => {
       description: 'Pool water test, 16 July at 08:30. pH was 8.1 and should be 7.2 to 7.8.',
       sourceRecordId: 'record-1',
     });
+  });
+
+  it('separates a value from its unit with an ordinary space', () => {
+    const record = buildCheckRecord({ items: [{ ...PH_ITEM, unit: 'mg/l' }] });
+
+    expect(buildJobPrefill(record).description).toContain('8.1 mg/l and should be 7.2 to 7.8 mg/l');
   });
 
   it('keeps the title within the limit of a job', () => {

@@ -4,6 +4,7 @@ import type { Document } from '../../api/generatedApi';
 import { usePark } from '../../hooks/useMembership';
 import { describeExpiry, getExpiryStatus } from '../../utils/expiry';
 import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { CATEGORY_ICONS } from './categories';
 import { ExpiryBadge } from './ExpiryBadge';
@@ -23,6 +24,7 @@ export function DocumentRow({ document, today, showsPark, showsModule }: Documen
   const navigation = useNavigation();
   const park = usePark(document.parkId);
   const needsRenewal = getExpiryStatus(expiresOn, today) !== 'valid';
+  const expiryText = describeExpiry(expiresOn, today);
   return (
     <ListRow
       title={title}
@@ -30,11 +32,17 @@ export function DocumentRow({ document, today, showsPark, showsModule }: Documen
         showsPark ? park?.name : t(`documents.categories.${category}.name`),
         showsModule && t(`moduleNames.${document.moduleKey}`),
         assetName && !title.includes(assetName) && assetName,
-        describeExpiry(expiresOn, today),
+        !showsModule && expiryText,
       )}
       leading={<FileTile fileId={fileId} mimeType={mimeType} pdfIcon={CATEGORY_ICONS[category]} />}
       badge={needsRenewal && <ExpiryBadge expiresOn={expiresOn} today={today} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
-    />
+    >
+      {showsModule && (
+        <AppText variant="caption" color="foreground-muted">
+          {expiryText}
+        </AppText>
+      )}
+    </ListRow>
   );
 }

@@ -5,6 +5,7 @@ import {
   formatAnswer,
   formatRange,
 } from '../../../utils/answers';
+import { NO_BREAK_SPACE } from '../../../utils/text';
 import { formatParkTime, formatTime } from '../../../utils/time';
 import type { JobPrefill } from '../../jobs/jobForm';
 import type { LocalRecordDetail } from './localRecords';
@@ -48,7 +49,8 @@ export function buildJobPrefill(record: LocalRecordDetail): JobPrefill {
     moduleKey,
     assetId,
     title: getJobTitle(record, failures),
-    description,
+    // No-break spaces are for display only, and `description` is stored.
+    description: description.replaceAll(NO_BREAK_SPACE, ' '),
     ...(outboxItem ? { sourceRecordClientId: record.clientId } : { sourceRecordId: record.id }),
   };
 }
