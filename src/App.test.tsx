@@ -47,7 +47,7 @@ describe('sign-in', () => {
 
   it('counts time in the background towards the resend delay', async () => {
     await requestCode({ 'POST /auth/code': null });
-    await screen.findByRole('button', { name: /^Send a new code in/, disabled: true });
+    await screen.findByText(/^Send a new code in/);
 
     jest.setSystemTime(Date.now() + 60_000);
     act(() => jest.advanceTimersByTime(1000));

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useRequestCodeMutation } from '../../api/generatedApi';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { showSuccessToast } from '../../utils/toast';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
 /** A new code replaces the old one, so the first e-mail is given time to arrive. */
@@ -31,15 +33,19 @@ export function ResendCodeButton({ email }: { email: string }) {
     return () => clearInterval(intervalId);
   }, [isDelayed]);
 
+  if (isDelayed) {
+    return (
+      <View className="min-h-control justify-center px-3 py-2">
+        <AppText color="foreground-muted" className="text-center">
+          {t('auth.verify.resendCountdown', { seconds: remainingSeconds })}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={
-        isDelayed
-          ? t('auth.verify.resendCountdown', { seconds: remainingSeconds })
-          : t('auth.verify.resend')
-      }
-      isDisabled={isDelayed}
+      label={t('auth.verify.resend')}
       isBusy={resend.isBusy}
       onPress={resend.run}
     />
