@@ -65,6 +65,15 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
             onBlur={field.onBlur}
           />
         )}
+        {item.allowNotApplicable && (
+          <View className="-my-1.5 flex-row">
+            <Chip
+              label={t('checks.answers.notApplicable')}
+              isSelected={values.notApplicable}
+              onPress={() => changeValues({ notApplicable: !values.notApplicable })}
+            />
+          </View>
+        )}
         <FieldError message={errorMessage} />
         {failure && (
           <Field
@@ -79,15 +88,6 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
               onChangeText={actionNote => changeValues({ actionNote })}
             />
           </Field>
-        )}
-        {item.allowNotApplicable && (
-          <View className="-my-1.5 flex-row">
-            <Chip
-              label={t('checks.answers.notApplicable')}
-              isSelected={values.notApplicable}
-              onPress={() => changeValues({ notApplicable: !values.notApplicable })}
-            />
-          </View>
         )}
       </Card>
     </Field>
