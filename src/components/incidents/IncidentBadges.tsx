@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../common/Badge';
 import { SyncBadge } from '../sync/SyncBadge';
-import { STATUS_STYLES } from './incidentOptions';
+import { SEVERITY_TONES, STATUS_STYLES } from './incidentOptions';
 import type { LocalIncident } from './localIncident';
 
 interface IncidentBadgesProps {
@@ -24,7 +24,7 @@ export function IncidentBadges({ incident, riddorBadge }: IncidentBadgesProps) {
       )}
       <Badge
         label={t(`incidents.severityLabels.${severity}`)}
-        tone={severity === 'high' ? 'danger' : 'neutral'}
+        tone={severity === 'low' ? 'neutral' : SEVERITY_TONES[severity]}
       />
       {incident.riddor && (riddorBadge || <Badge label={t('incidents.riddor.name')} />)}
     </View>

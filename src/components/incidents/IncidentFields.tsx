@@ -30,6 +30,7 @@ export function IncidentFields({ control }: { control: Control<IncidentValues> }
         name="location"
         label={t('incidents.fields.location')}
         placeholder={t('incidents.fields.locationPlaceholder')}
+        isOptional
         enterKeyHint="next"
       />
       <TextField

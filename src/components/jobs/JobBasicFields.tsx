@@ -20,6 +20,7 @@ export function JobBasicFields({ control }: { control: Control<JobValues> }) {
         name="description"
         label={t('jobs.fields.description')}
         placeholder={t('jobs.fields.descriptionPlaceholder')}
+        isOptional
         multiline
       />
       <ChoiceField
