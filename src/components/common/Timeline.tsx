@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { type Tone, TONES } from '../../theme/tones';
 import { joinDetails } from '../../utils/text';
-import { formatDateTime } from '../../utils/time';
+import { formatRelativeDateTime } from '../../utils/time';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,7 @@ export interface TimelineEntry {
 
 /** What has happened to a record, oldest first. */
 export function Timeline({ entries }: { entries: TimelineEntry[] }) {
+  const now = useNow();
   return (
     <Card className="px-4 pt-4">
       {entries.map(({ title, icon, tone, actorName, createdAt, note }, index) => (
@@ -36,7 +38,7 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }) {
           <View className="flex-1 pb-4">
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="caption" color="foreground-muted">
-              {joinDetails(actorName, formatDateTime(createdAt))}
+              {joinDetails(actorName, formatRelativeDateTime(createdAt, now))}
             </AppText>
             {note ? <AppText className="mt-1">{note}</AppText> : null}
           </View>

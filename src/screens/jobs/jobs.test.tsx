@@ -85,7 +85,7 @@ describe('the detail', () => {
 
     await renderJob({ status: 'done', completedByName: 'Sam Price', completedAt });
 
-    expect(screen.getByText('Sam Price · 15 Jul 2027, 14:05')).toBeVisible();
+    expect(screen.getByText('Sam Price · Yesterday 14:05')).toBeVisible();
   });
 
   it('opens the check that raised the job', async () => {
