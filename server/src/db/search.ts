@@ -25,7 +25,7 @@ function buildPatterns(word: string, bind: SqlParameters['bind']): string[] {
  * Returns an SQL condition that holds if every one of `words` matches. A long word matches
  * anywhere. A short one matches the start of a word or number, or joined to the word before it.
  *
- * @param buildMatch Returns the condition for one word, given the right operand of its LIKE.
+ * @param buildMatch Returns the condition for one word, given an expression for a LIKE pattern.
  */
 export function buildSearchCondition(
   words: string[] = [],
@@ -38,7 +38,7 @@ export function buildSearchCondition(
     if (isShort(word) && SPLIT_WORD_PATTERN.test(`${previousWord} ${word}`)) {
       patterns.push(...buildPatterns(previousWord + word, bind));
     }
-    return `(${buildMatch(`ANY (ARRAY[${patterns.join()}])`)})`;
+    return `(${patterns.map(pattern => buildMatch(pattern)).join(' OR ')})`;
   });
   return joinConditions(conditions);
 }

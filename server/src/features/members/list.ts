@@ -14,7 +14,7 @@ const SORT_KEY = `status <> 'invited', lower(display_name), members.id`;
 function buildSearchMatch(pattern: string): string {
   const parkIds = `ARRAY(SELECT id FROM accessible_parks WHERE search_name LIKE ${pattern})`;
   return `search_name LIKE ${pattern} OR ' ' || role LIKE ${pattern}
-    OR (SELECT search_email FROM users WHERE users.id = user_id) LIKE ${pattern}
+    OR search_email LIKE ${pattern}
     OR CASE WHEN role = 'admin' THEN $2 ELSE park_ids END && ${parkIds}`;
 }
 
@@ -44,7 +44,8 @@ export async function listVisibleMembers({ db, actor }: ActorContext, query: Lis
      SELECT ${MEMBER_COLUMNS}, active_count
      FROM (
        SELECT *, count(*) FILTER (WHERE status = 'active') OVER () AS active_count
-       FROM members WHERE org_id = $1 AND ${condition}
+       FROM members LEFT JOIN (SELECT id AS user_id, search_email FROM users) AS users USING (user_id)
+       WHERE org_id = $1 AND ${condition}
        ORDER BY ${SORT_KEY} LIMIT ${bind(limit && limit + 1)}
      ) AS members
      JOIN users ON users.id = user_id
