@@ -19,10 +19,11 @@ BEGIN
 END $$;
 
 -- Removes hyphens, then appends the tokens of each word that has one after its first character, and
--- each zero-padded number without its zeros: "Pitch B-07" becomes " pitch b07 b 07 7".
+-- each zero-padded number without its zeros: "Pitch B-07" becomes " pitch b07  b 07 7". Two spaces
+-- separate the tokens of different words, so that no pattern spans them.
 CREATE OR REPLACE FUNCTION to_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
   RETURN (
-    SELECT ' ' || replace(normalized, '-', '') || array_to_string(ARRAY(
+    SELECT ' ' || replace(normalized, '-', '') || ' ' || array_to_string(ARRAY(
       SELECT regexp_replace(split_search_tokens(word[1]), ' 0+([0-9]+)', '\& \1', 'g')
       FROM regexp_matches(normalized, '\S*(?:[^a-z ][a-z]|[^1-9 ][0-9])\S*', 'g') AS word), ' ')
     FROM normalize_search_text(source) AS normalized);

@@ -20,9 +20,10 @@ export function ActorPicker({ selectedId, onSelect }: ActorPickerProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
   const query = useFilteredList(api.endpoints.listAuditActors, {
     scope: {},
-    filters: { search: useDebouncedValue(searchText.trim()) || undefined },
+    filters: { search: search || undefined },
     // OptionList applies the search on the phone.
     filterPage: page => page,
   });
@@ -53,7 +54,7 @@ export function ActorPicker({ selectedId, onSelect }: ActorPickerProps) {
             options={[anyPersonOption, ...items.map(buildOption)]}
             selectedValues={[selectedId]}
             onPress={id => onSelect(items.find(actor => actor.id === id))}
-            query={query}
+            query={{ ...query, isFetching: query.isFetching || search !== searchText.trim() }}
             onSearch={setSearchText}
           />
         )}

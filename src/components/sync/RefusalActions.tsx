@@ -21,7 +21,6 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
   const isMember = useOptionalMembership() !== null;
   const draft = useAppSelector(state => state.outbox.drafts[item.clientId]);
   const canKeepAsExtra = canKeepAsExtraRecord(item);
-  const canRetry = item.refusal?.code !== 'task_already_completed';
 
   function requeueItem(createAction: typeof retryItem) {
     dispatch(createAction(item.clientId)).catch(error => showErrorToast(getErrorMessage(error)));
@@ -47,15 +46,13 @@ export function RefusalActions({ item, onDiscard }: { item: OutboxItem; onDiscar
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {canRetry && (
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t('common.actions.retry')}
-            onPress={() => requeueItem(retryItem)}
-            className="min-w-[45%] grow"
-          />
-        )}
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.actions.retry')}
+          onPress={() => requeueItem(retryItem)}
+          className="min-w-[45%] grow"
+        />
         <Button
           variant="muted"
           icon="trash-can-outline"
