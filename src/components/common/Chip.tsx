@@ -19,7 +19,7 @@ export function Chip({ label, isSelected, onPress, hasMenu = false }: ChipProps)
       aria-label={label}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-h-touch justify-center active:opacity-70"
+      className="min-h-touch justify-center py-1 active:opacity-70"
     >
       <View
         className={clsx(
