@@ -49,3 +49,18 @@ export function buildParkPageSql(options: ParkPageOptions): string {
     `nullif(shares.row_count, ${sampleSize})`,
   );
 }
+
+/**
+ * Like buildParkPageSql, for a `condition` that searches `searchedTable`, which has the ids of
+ * `table`. A search can sort every match, which is quicker with ids than with whole rows, so the
+ * caller must order the result.
+ */
+export function buildSearchPageSql(
+  options: ParkPageOptions,
+  searchedTable = options.table,
+): string {
+  const { table, parkIds, condition, order, rowCount } = options;
+  return `SELECT * FROM ${table} WHERE id = ANY (ARRAY(
+    SELECT id FROM ${searchedTable} WHERE park_id = ANY (${parkIds}) AND ${condition}
+    ORDER BY ${order} LIMIT ${rowCount}))`;
+}

@@ -5,14 +5,14 @@ const LETTER_AND_DIGIT_PATTERN = /\p{L}\d|\d\p{L}/u;
 /** Matches two words that could be the halves of one, such as "hook up". */
 const SPLIT_WORD_PATTERN = /\p{L} \p{L}|\d \d/u;
 
-const isShort = (word: string) => word.length <= MAX_SHORT_WORD_LENGTH;
+const isShortWord = (word: string) => word.length <= MAX_SHORT_WORD_LENGTH;
 
 /** Returns SQL expressions for the LIKE patterns of `word`, in which % and _ are literal. */
 function buildPatterns(word: string, bind: SqlParameters['bind']): string[] {
   const text = `normalize_search_text(${bind(word.replace(/[\\%_]/g, '\\$&'))})`;
   const substringPattern = `'%' || ${text} || '%'`;
   const tokenPattern = `'%' || split_search_tokens(${text}) || '%'`;
-  if (isShort(word)) {
+  if (isShortWord(word)) {
     return [tokenPattern];
   }
   // By its tokens, "tub17" also matches "tub 17".
@@ -35,7 +35,7 @@ export function buildSearchCondition(
   const conditions = words.map((word, index) => {
     const previousWord = words[index - 1] ?? '';
     const patterns = buildPatterns(word, bind);
-    if (isShort(word) && SPLIT_WORD_PATTERN.test(`${previousWord} ${word}`)) {
+    if (isShortWord(word) && SPLIT_WORD_PATTERN.test(`${previousWord} ${word}`)) {
       patterns.push(...buildPatterns(previousWord + word, bind));
     }
     return `(${patterns.map(pattern => buildMatch(pattern)).join(' OR ')})`;

@@ -4,7 +4,7 @@ import type { DocumentListQuery } from './schemas.js';
 
 export type ListRequest = DocumentListQuery & { parkIds: string[]; today: string };
 
-/** The order within a module. */
+/** The order within a module, and of a search. */
 export const SORT_KEY = `${EXPIRY_KEY}, sort_title`;
 
 /** Returns the SQL values of SORT_KEY and `id` at `cursor`. */

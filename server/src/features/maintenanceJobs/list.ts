@@ -1,5 +1,5 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
-import { buildParkPageSql } from '../../db/parkPage.js';
+import { buildParkPageSql, buildSearchPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
 import { prepareListStatement } from '../../http/pagination.js';
@@ -27,20 +27,16 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
       `(sort_rank, created_at, id) <
           (${bind(cursor.sortKey.sortRank)}, ${bind(cursor.sortKey.createdAt)}, ${bind(cursor.id)})`,
   ]);
-  // A search can sort every match, which is quicker with ids than with whole rows.
-  const pageSql = query.search
-    ? `SELECT * FROM maintenance_jobs WHERE id = ANY (ARRAY(
-        SELECT id FROM maintenance_jobs WHERE park_id = ANY ($1) AND ${condition}
-        ORDER BY ${LIST_ORDER} LIMIT ${query.limit + 1}))`
-    : buildParkPageSql({
-        table: 'maintenance_jobs',
-        parkIds: '$1',
-        parkCount: parkIds.length,
-        condition,
-        isIndexedAcrossParks: query.assetId !== undefined,
-        order: LIST_ORDER,
-        rowCount: query.limit + 1,
-      });
+  const pageOptions = {
+    table: 'maintenance_jobs',
+    parkIds: '$1',
+    parkCount: parkIds.length,
+    condition,
+    isIndexedAcrossParks: query.assetId !== undefined,
+    order: LIST_ORDER,
+    rowCount: query.limit + 1,
+  };
+  const pageSql = query.search ? buildSearchPageSql(pageOptions) : buildParkPageSql(pageOptions);
   const sql = `SELECT ${JOB_COLUMNS} FROM (${pageSql}) AS jobs ORDER BY ${LIST_ORDER}`;
   return queryRows<Job & { sortRank: number }>(db, prepareListStatement(sql, query), values);
 }

@@ -1,5 +1,5 @@
 import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
-import { buildParkPageSql } from '../../db/parkPage.js';
+import { buildParkPageSql, buildSearchPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
 import { prepareListStatement, toPage } from '../../http/pagination.js';
@@ -57,18 +57,17 @@ export async function listTasks(db: Database, parkIds: string[], query: ListTask
     buildTaskCondition(query, now, bind),
     cursor && `(due_at, id) ${cursorOperator} (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
   ]);
+  const pageOptions = {
+    table: 'tasks',
+    parkIds: '$2',
+    parkCount: parkIds.length,
+    condition,
+    order,
+    rowCount: limit + 1,
+  };
   const pageSql = query.search
-    ? `SELECT * FROM tasks WHERE id = ANY (ARRAY(
-        SELECT id FROM task_search_entries WHERE park_id = ANY ($2) AND ${condition}
-        ORDER BY ${order} LIMIT ${limit + 1}))`
-    : buildParkPageSql({
-        table: 'tasks',
-        parkIds: '$2',
-        parkCount: parkIds.length,
-        condition,
-        order,
-        rowCount: limit + 1,
-      });
+    ? buildSearchPageSql(pageOptions, 'task_search_entries')
+    : buildParkPageSql(pageOptions);
   const shouldCount = query.includeCount && !cursor;
   const sql = `
     SELECT ${TASK_COLUMNS},
