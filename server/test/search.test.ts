@@ -32,8 +32,22 @@ describe.each([
   '/risk-assessments',
   '/training-records',
 ])('search of %s', path => {
-  it.each(['GORSKIS wifi', 'lu fi'])('finds the record by "%s"', async search => {
+  it.each([
+    ['case and accents', 'LUKASZ GORSKI'],
+    ['the kind of apostrophe', "Górski's"],
+    ['a missing apostrophe or hyphen', 'gorskis wifi'],
+    ['an added hyphen', 'cafe-mast'],
+    ['word order and spacing', ' mast   café '],
+  ])('ignores %s', async (_, search) => {
     expect(await listItems(manager, path, { search })).toHaveLength(1);
+  });
+
+  it('matches a short word at the start of a token', async () => {
+    expect(await listItems(manager, path, { search: 'lu fi' })).toHaveLength(1);
+  });
+
+  it.each(['%', 'm_st', '\\'])('takes %s literally', async search => {
+    expect(await listItems(manager, path, { search })).toEqual([]);
   });
 
   it('requires every word', async () => {

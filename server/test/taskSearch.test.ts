@@ -28,7 +28,7 @@ describe('GET /tasks with search', () => {
     expect(await searchTaskIds(manager, 'today', { search: 'lodge 1 sign' })).toEqual([task.id]);
   });
 
-  it('leaves out an inaccessible park', async () => {
+  it('excludes an inaccessible park', async () => {
     const { admin, staff, otherPark, task } = await createSearchFixture();
     await postOneOffTask(admin, { parkId: otherPark.id, title: 'Water meter' }).expect(201);
 
@@ -139,7 +139,7 @@ describe('the search horizon', () => {
     expect(await searchTaskIds(staff, 'today')).toEqual([tasks[1].id]);
   });
 
-  it('catches up with the days that the server was down', async () => {
+  it('adds the tasks that fell due during downtime', async () => {
     const { staff, tasks } = await createSearchFixture();
     clock.advanceBy({ days: 4 });
 

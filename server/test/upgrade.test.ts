@@ -69,9 +69,9 @@ afterAll(async () => {
 it.each([
   ['task_counts', `scope_id = '${orgId}' AND module_key = 'all' AND done_count = 1`],
   ['document_counts', `scope_id = '${orgId}' AND document_count = 1`],
-  ['documents', `search_text LIKE '% ty gwyn% gas record%'`],
-  ['maintenance_jobs', `search_text LIKE '% ty gwyn% fix the flue b07% b 07 7%'`],
-  ['incidents', `search_text LIKE '%bin fire%birch park%'`],
+  ['documents', `search_text = ' ty gwyn   gas record '`],
+  ['maintenance_jobs', `search_text = ' ty gwyn   fix the flue b07   b 07 7'`],
+  ['incidents', `search_text LIKE '%bin fire%birch park '`],
   ['audit_actors', `park_id = '${parkId}' AND actor_id = '${userId}'`],
   ['risk_assessments', `approved_review_on = '2028-07-16'`],
 ])('backfills %s from the rows of an earlier schema', async (table, condition) => {

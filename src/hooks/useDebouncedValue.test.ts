@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { useDebouncedValue } from './useDebouncedValue';
 
-it('does not bring back a cleared value when typing resumes', () => {
+it('does not restore a cleared value when typing resumes', () => {
   const { result, rerender } = renderHook(text => useDebouncedValue(text), {
     initialProps: 'zebra',
   });

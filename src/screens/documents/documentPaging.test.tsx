@@ -73,7 +73,7 @@ describe('a list that is too long to save', () => {
     expect(await screen.findByText(dataSheet.title)).toBeOnTheScreen();
   });
 
-  it('is not taken for empty when a search with no results is cleared', async () => {
+  it('shows no empty state when a search with no results is cleared', async () => {
     const { api, user } = await renderDocuments(({ query }) =>
       query.search ? buildExpiryPage([]) : savedPart,
     );
