@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { RiskAssessmentSummary } from '../../api/generatedApi';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePark } from '../../hooks/useMembership';
 import { getReviewStatus } from '../../utils/risk';
 import { joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
+import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { AssessmentStatusBadge } from './AssessmentStatusBadge';
 import { RiskChange } from './RiskChange';
@@ -18,6 +21,7 @@ interface AssessmentRowProps {
 export function AssessmentRow({ assessment, now, showsPark }: AssessmentRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { id, parkId, title, status, approvedReviewOn } = assessment;
   const { hazardCount, highestScore, highestResidual } = assessment;
   const park = usePark(parkId);
@@ -29,16 +33,27 @@ export function AssessmentRow({ assessment, now, showsPark }: AssessmentRowProps
       ? t('risk.reviewBy', { date: formatDate(approvedReviewOn) })
       : t('risk.hazardCount', { count: hazardCount }),
   );
+  const scores = highestScore !== null && highestResidual !== null && (
+    <RiskChange score={highestScore} residual={highestResidual} />
+  );
+  // A compact row stacks the status badge with the scores, so a label distinguishes them.
+  const labelledScores = scores && (
+    <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <AppText variant="caption" color="foreground-muted">
+        {t('risk.highestRisk')}
+      </AppText>
+      {scores}
+    </View>
+  );
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       badge={<AssessmentStatusBadge status={reviewStatus ?? status} />}
+      footer={isCompact && labelledScores}
       onPress={() => navigation.navigate('RiskAssessmentDetail', { assessmentId: id })}
     >
-      {highestScore !== null && highestResidual !== null && (
-        <RiskChange score={highestScore} residual={highestResidual} />
-      )}
+      {!isCompact && scores}
     </ListRow>
   );
 }

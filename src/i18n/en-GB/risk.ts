@@ -18,6 +18,7 @@ export const risk = {
     draft: 'Drafts',
   },
   reviewBy: 'Review {{date}}',
+  highestRisk: 'Highest risk',
   hazardCount_one: '{{count}} hazard',
   hazardCount_other: '{{count}} hazards',
   empty: {

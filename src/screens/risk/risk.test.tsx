@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildPage } from '../../../jest/factories';
 import { createErrorResponse } from '../../../jest/mockApi';
 import { findButton } from '../../../jest/queries';
@@ -67,6 +68,20 @@ it('lists the status, highest risk and review date', async () => {
   expect(await findButton(/Indoor pool/)).toHaveTextContent(
     /Review 1 Jul 2027.*12 · Medium.*6 · Low.*Overdue/,
   );
+});
+
+describe('in a window 320 wide', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...initialWindow, width: 320, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  it('lists the status under the review date, and labels the scores', async () => {
+    await renderScreen(RiskAssessmentsScreen, { role: 'manager', handlers });
+
+    expect(await findButton(/Indoor pool/)).toHaveTextContent(
+      /Review 1 Jul 2027.*Overdue.*Highest risk.*12 · Medium.*6 · Low/,
+    );
+  });
 });
 
 describe('RiskAssessmentDetailScreen', () => {
