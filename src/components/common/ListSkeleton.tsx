@@ -1,21 +1,23 @@
-import { View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { IconRowSkeleton } from './IconRowSkeleton';
 import { RowGroup } from './RowGroup';
 import { Skeleton } from './Skeleton';
 import { SkeletonBlock } from './SkeletonBlock';
 
-export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+const ROW_COUNT = 6;
+
+interface ListSkeletonProps {
+  row?: ReactNode;
+  hasHeading?: boolean;
+}
+
+export function ListSkeleton({ row = <IconRowSkeleton />, hasHeading = true }: ListSkeletonProps) {
   return (
     <Skeleton>
-      <SkeletonBlock className="my-1 h-5 w-32 rounded-full" />
+      {hasHeading && <SkeletonBlock className="my-1 h-5 w-32 rounded-full" />}
       <RowGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} className="flex-row items-center gap-3 px-4 py-3">
-            <SkeletonBlock className="h-11 w-11 rounded-control" />
-            <View className="flex-1 gap-2">
-              <SkeletonBlock className="h-4 w-3/5 rounded-full" />
-              <SkeletonBlock className="h-3 w-2/5 rounded-full" />
-            </View>
-          </View>
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
+          <Fragment key={index}>{row}</Fragment>
         ))}
       </RowGroup>
     </Skeleton>

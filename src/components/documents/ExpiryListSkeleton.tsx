@@ -1,13 +1,10 @@
-import { ListControls } from '../common/ListControls';
 import { ListSkeleton } from '../common/ListSkeleton';
-import { SkeletonBlock } from '../common/SkeletonBlock';
+import { StatStripSkeleton } from '../common/StatStripSkeleton';
 
 export function ExpiryListSkeleton() {
   return (
     <>
-      <ListControls>
-        <SkeletonBlock className="h-[72px] rounded-card" />
-      </ListControls>
+      <StatStripSkeleton />
       <ListSkeleton />
     </>
   );

@@ -15,7 +15,7 @@ import { NoResults } from '../common/NoResults';
 import { QueryView } from '../common/QueryView';
 import type { SearchState } from '../common/SearchableScreen';
 import { StatStrip } from '../common/StatStrip';
-import { ExpiryListSkeleton } from '../documents/ExpiryListSkeleton';
+import { AssessmentListSkeleton } from './AssessmentListSkeleton';
 import { AssessmentRow } from './AssessmentRow';
 
 const FILTERS = [
@@ -85,7 +85,7 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
       )}
       <QueryView
         query={query}
-        skeleton={isManager && !unfilteredPage ? <ExpiryListSkeleton /> : undefined}
+        skeleton={<AssessmentListSkeleton hasStatStrip={isManager && !unfilteredPage} />}
       >
         {({ items }) => (
           <GroupedList

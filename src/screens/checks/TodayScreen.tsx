@@ -6,6 +6,7 @@ import { FilteredTaskList } from '../../components/checks/today/FilteredTaskList
 import { HeldTaskList } from '../../components/checks/today/HeldTaskList';
 import { ParkProgressList } from '../../components/checks/today/ParkProgressList';
 import { TodayControls, type TodayFilter } from '../../components/checks/today/TodayControls';
+import { TodayControlsSkeleton } from '../../components/checks/today/TodayControlsSkeleton';
 import { TodayHeader } from '../../components/checks/today/TodayHeader';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
@@ -60,6 +61,9 @@ export function TodayScreen() {
     { pollingInterval: POLLING_INTERVAL_MS },
   );
   const counts = isSummarized ? sumProgress(progressQuery.data?.items ?? []) : heldCounts;
+  const activeQuery = isSummarized ? progressQuery : workQuery;
+  const isLoading = isOnline && !activeQuery.data && !activeQuery.error;
+  const hasControls = isSummarized || workList?.some(work => work.tasks.length > 0);
 
   function renderList() {
     if (!isSummarized) {
@@ -82,10 +86,8 @@ export function TodayScreen() {
   }
 
   return (
-    <Screen header={<TodayHeader now={now} counts={counts} />}>
-      {(isSummarized || workList?.some(work => work.tasks.length > 0)) && (
-        <TodayControls {...filterProps} />
-      )}
+    <Screen header={<TodayHeader now={now} counts={counts} isLoading={isLoading} />}>
+      {hasControls ? <TodayControls {...filterProps} /> : isLoading && <TodayControlsSkeleton />}
       {renderList()}
       {parks.length > 0 && <ReportButton />}
     </Screen>

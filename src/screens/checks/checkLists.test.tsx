@@ -9,10 +9,14 @@ import {
   POOL_ASSET,
 } from '../../../jest/checkFactories';
 import { buildMe, buildPage, buildPark } from '../../../jest/factories';
+import { createErrorResponse } from '../../../jest/mockApi';
 import { findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { AssetTasksSection } from '../../components/checks/AssetTasksSection';
 import { ModuleTasksTab } from '../../components/checks/ModuleTasksTab';
+import { TaskProgressSkeleton } from '../../components/checks/tasks/TaskProgressSkeleton';
+import { TodayControlsSkeleton } from '../../components/checks/today/TodayControlsSkeleton';
+import { SkeletonBlock } from '../../components/common/SkeletonBlock';
 import { getRoundKey } from '../../utils/tasks';
 import { CheckRecordDetailScreen } from './CheckRecordDetailScreen';
 import { CheckRecordsScreen } from './CheckRecordsScreen';
@@ -43,6 +47,26 @@ describe('Today', () => {
     expect(await screen.findByText('1 of 12 done')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Due by 12:00' })).toBeOnTheScreen();
     expect(screen.getByText('1 of 13 checks done')).toBeOnTheScreen();
+  });
+
+  it('shows skeletons of the progress bar and the chips while loading', async () => {
+    const handlers = { 'GET /park-work': () => new Promise(() => {}) };
+
+    await renderScreen(TodayScreen, { handlers });
+
+    await screen.findByRole('progressbar', { name: 'Loading' });
+    expect(screen.root.findAllByType(TaskProgressSkeleton)).toHaveLength(1);
+    expect(screen.root.findAllByType(TodayControlsSkeleton)).toHaveLength(1);
+  });
+
+  it('shows no skeleton after loading has failed', async () => {
+    await renderScreen(TodayScreen, {
+      handlers: { 'GET /park-work': createErrorResponse(500, 'internal', 'Try again.') },
+    });
+
+    await findButton('Retry');
+
+    expect(screen.root.findAllByType(SkeletonBlock)).toHaveLength(0);
   });
 
   it('lists only assigned tasks under "Mine"', async () => {

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ModuleIllustration } from '../../components/illustrations/ModuleIllustration';
 import { ScheduleLinks } from '../../components/templates/ScheduleLinks';
 import { TemplateActions } from '../../components/templates/TemplateActions';
+import { TemplateListSkeleton } from '../../components/templates/TemplateListSkeleton';
 import { TemplateRow } from '../../components/templates/TemplateRow';
 import { useModuleSubtitle } from '../../hooks/useModuleSubtitle';
 import { useModuleTemplates } from '../../hooks/useModuleTemplates';
@@ -50,7 +51,7 @@ export function TemplatesScreen({ navigation, route }: ScreenProps<'Templates'>)
 
   return (
     <Screen header={header}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TemplateListSkeleton />}>
         {({ items }) => (
           <GroupedList
             query={query}

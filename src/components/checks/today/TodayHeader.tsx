@@ -6,16 +6,19 @@ import { formatParkTime } from '../../../utils/time';
 import { TabHeader } from '../../common/TabHeader';
 import { ParkSwitcher } from '../../parks/ParkSwitcher';
 import { TaskProgress } from '../tasks/TaskProgress';
+import { TaskProgressSkeleton } from '../tasks/TaskProgressSkeleton';
 
 interface TodayHeaderProps {
   now: Date;
   /** The counts of the tasks due today. */
   counts: TaskCounts;
+  isLoading: boolean;
 }
 
-export function TodayHeader({ now, counts }: TodayHeaderProps) {
+export function TodayHeader({ now, counts, isLoading }: TodayHeaderProps) {
   const { t } = useTranslation();
   const { parks } = useMembership();
+  const hasTasks = Object.values(counts).some(Boolean);
   return (
     <TabHeader
       title={t('common.tabs.today')}
@@ -25,7 +28,7 @@ export function TodayHeader({ now, counts }: TodayHeaderProps) {
       )}
       accessory={<ParkSwitcher />}
     >
-      {Object.values(counts).some(Boolean) && <TaskProgress counts={counts} />}
+      {isLoading ? <TaskProgressSkeleton /> : hasTasks && <TaskProgress counts={counts} />}
     </TabHeader>
   );
 }
