@@ -105,6 +105,23 @@ it('sends a negative reading and "not applicable"', async () => {
   ]);
 });
 
+it('has no sign button for a reading that cannot be negative', async () => {
+  await renderCheck({ items: [PH_ITEM] });
+
+  expect(queryButton('Switch between plus and minus')).toBeNull();
+});
+
+it('sends a negative temperature although neither limit is negative', async () => {
+  const items = [{ id: 'fridge', label: 'Fridge', kind: 'number', min: 0, max: 5, unit: '°C' }];
+  const { user, api } = await renderCheck({ items });
+  await user.type(screen.getByLabelText('Fridge'), '2');
+  await pressButton(user, 'Switch between plus and minus');
+
+  await signOff(user);
+
+  expect((await waitForRequestBody(api, RECORD_ROUTE)).answers).toMatchObject([{ value: -2 }]);
+});
+
 it('offers a prefilled job after a failed check', async () => {
   const { user } = await renderCheck({ items: [PH_ITEM] });
   await user.type(screen.getByLabelText('pH'), '8.1');

@@ -9,6 +9,7 @@ import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
 import { Input } from '../../form/Input';
 import { RangeGauge } from './RangeGauge';
+import { canBeNegative } from './readingSign';
 
 const MAX_READING_LENGTH = 16;
 /** A longer unit leaves too little room for the digits beside a gauge. */
@@ -26,6 +27,7 @@ export function ReadingInput({ item, text, hasError, onChangeText, onBlur }: Rea
   const { t } = useTranslation();
   const { label, unit = '' } = item;
   const isStacked = useIsCompact() || unit.length > MAX_INLINE_UNIT_LENGTH;
+  const hasSignButton = canBeNegative(item);
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
       <View className={isStacked ? undefined : 'flex-[3]'}>
@@ -44,15 +46,21 @@ export function ReadingInput({ item, text, hasError, onChangeText, onBlur }: Rea
           onSubmitEditing={() => KeyboardController.setFocusTo('next')}
           trailing={
             <>
-              <AppText variant="caption" color="foreground-muted" className="-mx-2">
+              <AppText
+                variant="caption"
+                color="foreground-muted"
+                className={hasSignButton ? '-mx-2' : '-ml-2 mr-4'}
+              >
                 {unit}
               </AppText>
-              <IconButton
-                icon="plus-minus-variant"
-                color="border-input"
-                label={t('checks.answers.toggleSign')}
-                onPress={() => onChangeText(toggleSign(text))}
-              />
+              {hasSignButton && (
+                <IconButton
+                  icon="plus-minus-variant"
+                  color="border-input"
+                  label={t('checks.answers.toggleSign')}
+                  onPress={() => onChangeText(toggleSign(text))}
+                />
+              )}
             </>
           }
         />
