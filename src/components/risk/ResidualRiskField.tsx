@@ -11,6 +11,7 @@ import { Field } from '../form/Field';
 import type { HazardFormControl } from './hazardForm';
 import { RiskBadge } from './RiskBadge';
 import { RiskMatrix } from './RiskMatrix';
+import { RiskMatrixCaption } from './RiskMatrixCaption';
 
 export function ResidualRiskField({ control }: { control: HazardFormControl }) {
   const { t } = useTranslation();
@@ -33,8 +34,8 @@ export function ResidualRiskField({ control }: { control: HazardFormControl }) {
           subtitle={t('risk.matrix.residualHint')}
           footer={<Button label={t('common.actions.done')} onPress={sheet.close} />}
         >
-          {/* Cancels the inset of the matrix caption, to align it with the sheet title. */}
-          <View className="-mx-1">
+          <View className="gap-2.5">
+            <RiskMatrixCaption value={field.value} />
             <RiskMatrix
               label={label}
               value={field.value}

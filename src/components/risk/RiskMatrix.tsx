@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import type { RiskRating } from './hazardForm';
-import { RiskBadge } from './RiskBadge';
 import { RiskMatrixCell } from './RiskMatrixCell';
 
 const SEVERITIES = [1, 2, 3, 4, 5];
@@ -38,38 +37,28 @@ export function RiskMatrix({ label, value, maxScore = Infinity, onChange }: Risk
   }
 
   return (
-    <View className="gap-2.5">
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-2 px-1">
-        <AppText variant="row" className="shrink">
-          {value?.likelihood && value.severity
-            ? t('risk.matrix.formula', { likelihood: value.likelihood, severity: value.severity })
-            : t('risk.matrix.prompt')}
-        </AppText>
-        {value && <RiskBadge score={value.score} />}
+    <View className="flex-row">
+      <View className="h-60 w-6 items-center justify-center">
+        <View className="w-60 -rotate-90">{renderAxisLabel('likelihood')}</View>
       </View>
-      <View className="flex-row">
-        <View className="h-60 w-6 items-center justify-center">
-          <View className="w-60 -rotate-90">{renderAxisLabel('likelihood')}</View>
+      <View className="flex-1 gap-1">
+        <View role="radiogroup" aria-label={label}>
+          {LIKELIHOODS.map(likelihood => (
+            <View key={likelihood} className="flex-row">
+              {SEVERITIES.map(severity => (
+                <RiskMatrixCell
+                  key={severity}
+                  label={t('risk.matrix.cell', { likelihood, severity })}
+                  score={likelihood * severity}
+                  isSelected={value?.likelihood === likelihood && value.severity === severity}
+                  isDisabled={likelihood * severity > maxScore}
+                  onPress={() => onChange({ likelihood, severity, score: likelihood * severity })}
+                />
+              ))}
+            </View>
+          ))}
         </View>
-        <View className="flex-1 gap-1">
-          <View role="radiogroup" aria-label={label}>
-            {LIKELIHOODS.map(likelihood => (
-              <View key={likelihood} className="flex-row">
-                {SEVERITIES.map(severity => (
-                  <RiskMatrixCell
-                    key={severity}
-                    label={t('risk.matrix.cell', { likelihood, severity })}
-                    score={likelihood * severity}
-                    isSelected={value?.likelihood === likelihood && value.severity === severity}
-                    isDisabled={likelihood * severity > maxScore}
-                    onPress={() => onChange({ likelihood, severity, score: likelihood * severity })}
-                  />
-                ))}
-              </View>
-            ))}
-          </View>
-          {renderAxisLabel('severity')}
-        </View>
+        {renderAxisLabel('severity')}
       </View>
     </View>
   );
