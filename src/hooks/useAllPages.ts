@@ -1,3 +1,4 @@
+import { type SkipToken, skipToken } from '@reduxjs/toolkit/query';
 import type { Page } from '../api/pagedApi';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
@@ -9,8 +10,11 @@ const MAX_PAGE_SIZE = 500;
 export function useAllPages<
   Data extends Page<unknown>,
   Args extends { cursor?: string; limit?: number },
->(endpoint: QueryEndpoint<Data, Args>, args: NoInfer<Args>): QueryResult<Data> {
-  const query = usePagedQuery(endpoint, { ...args, limit: MAX_PAGE_SIZE });
+>(endpoint: QueryEndpoint<Data, Args>, args: NoInfer<Args> | SkipToken): QueryResult<Data> {
+  const query = usePagedQuery(
+    endpoint,
+    args === skipToken ? skipToken : { ...args, limit: MAX_PAGE_SIZE },
+  );
   useRemainingPages(query);
   return query;
 }

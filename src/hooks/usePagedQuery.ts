@@ -1,3 +1,4 @@
+import { type SkipToken, skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { isAccessError } from '../api/errors';
 import { listPages, type Page } from '../api/pagedApi';
@@ -37,11 +38,13 @@ function mergeSavedPages<Data extends Page<unknown>>(pages: Data[] = []): Data |
  */
 export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?: string }>(
   endpoint: QueryEndpoint<Data, Args>,
-  args: NoInfer<Args>,
+  args: NoInfer<Args> | SkipToken,
   { shouldPreload = false } = {},
 ): PagedQueryResult<Data> {
   const isOnline = useIsOnline();
-  const query = listPages.useInfiniteQuery({ endpointName: endpoint.name, args });
+  const query = listPages.useInfiniteQuery(
+    args === skipToken ? skipToken : { endpointName: endpoint.name, args },
+  );
   const { error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
   const pages = query.currentData?.pages as Data[] | undefined;
   const loadedData = useMemo(() => mergePages(pages), [pages]);

@@ -17,9 +17,16 @@ interface ModuleTasksTabProps {
   moduleKey: ModuleKey;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** True if `header` already says that the module has no checks. */
+  hasFirstCheckPrompt?: boolean;
 }
 
-export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProps) {
+export function ModuleTasksTab({
+  parkId,
+  moduleKey,
+  header,
+  hasFirstCheckPrompt,
+}: ModuleTasksTabProps) {
   const { t } = useTranslation();
   const query = useParkWork(parkId);
   const { data, now } = query;
@@ -34,6 +41,7 @@ export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProp
     hasOlderOverdue: Boolean(data?.olderOverdueCount),
   });
   const hasTemplates = data?.templates.some(template => template.moduleKey === moduleKey);
+  const noChecksState = hasFirstCheckPrompt ? null : <NoChecksState />;
 
   return (
     <QueryView query={query}>
@@ -72,7 +80,7 @@ export function ModuleTasksTab({ parkId, moduleKey, header }: ModuleTasksTabProp
                 message={t('tasks.empty.nothingDueMessage')}
               />
             ) : (
-              <NoChecksState parkId={parkId} moduleKey={moduleKey} />
+              noChecksState
             )
           }
           footer={<AddTaskButton parkId={parkId} moduleKey={moduleKey} />}

@@ -11,7 +11,6 @@ import type { ModuleScope } from '../../navigation/DashboardNavigator';
 import { getSuggestedAssetTypes } from '../../utils/assets';
 import { ModuleAssetsTab } from '../assets/ModuleAssetsTab';
 import { ModuleRecordsTab } from '../checks/ModuleRecordsTab';
-import { ModuleTasksTab } from '../checks/ModuleTasksTab';
 import { ModuleDocumentsTab } from '../documents/ModuleDocumentsTab';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ModuleTabLabel } from './ModuleTabLabel';
@@ -41,7 +40,11 @@ function renderTabBar(props: BottomTabBarProps) {
   );
 }
 
-export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeader: ReactNode }) {
+interface ModuleTabsProps extends ModuleScope {
+  tasksTab: ReactNode;
+}
+
+export function ModuleTabs({ tasksTab, ...scope }: ModuleTabsProps) {
   const { t } = useTranslation();
   const tabBarStyle = { height: 49, elevation: 0, paddingHorizontal: useContentMargin() };
   return (
@@ -52,7 +55,7 @@ export function ModuleTabs({ tasksHeader, ...scope }: ModuleScope & { tasksHeade
       tabBar={renderTabBar}
     >
       <Tabs.Screen name="ModuleTasks" options={{ title: t('modules.tabs.tasks') }}>
-        {() => <ModuleTasksTab {...scope} header={tasksHeader} />}
+        {() => tasksTab}
       </Tabs.Screen>
       <Tabs.Screen name="ModuleRecords" options={{ title: t('modules.tabs.records') }}>
         {() => <ModuleRecordsTab {...scope} />}

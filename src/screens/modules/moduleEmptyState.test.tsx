@@ -21,6 +21,14 @@ describe('a module with no templates', () => {
     expect(screen.queryByText('No checks yet')).toBeNull();
   });
 
+  it('does not request templates for staff', async () => {
+    const { api } = await renderEmptyModule('staff');
+
+    await screen.findByText('No checks yet');
+
+    expect(api.getRequests('GET /check-templates')).toEqual([]);
+  });
+
   it.each(['staff', 'manager'])(
     'shows the %s role the empty state when there is no prompt',
     async role => {

@@ -1,38 +1,22 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembership, usePark } from '../../../hooks/useMembership';
-import { useModuleTemplates } from '../../../hooks/useModuleTemplates';
-import type { ModuleScope } from '../../../navigation/DashboardNavigator';
+import { useMembership } from '../../../hooks/useMembership';
 import { EmptyState } from '../../common/EmptyState';
 
-/** Null while ModuleScheduleCard shows its own empty state above the list. */
-function ManagerNoChecksState({ parkId, moduleKey }: ModuleScope) {
-  const { t } = useTranslation();
-  const isEnabled = usePark(parkId)?.enabledModules.includes(moduleKey);
-  const templateCount = useModuleTemplates(parkId, moduleKey).data?.items.length;
-  if (isEnabled && templateCount === 0) {
-    return null;
-  }
-  return (
-    <EmptyState
-      illustration="checks"
-      title={t('tasks.empty.title')}
-      message={t('tasks.empty.managerMessage')}
-    />
-  );
+interface NoChecksStateProps {
+  managerAction?: ComponentProps<typeof EmptyState>['action'];
 }
 
-/** The empty task list of a module that has no check templates. */
-export function NoChecksState(scope: ModuleScope) {
+/** The empty task list of a park or module that has no check templates. */
+export function NoChecksState({ managerAction }: NoChecksStateProps) {
   const { t } = useTranslation();
   const { isManager } = useMembership();
-  if (isManager) {
-    return <ManagerNoChecksState {...scope} />;
-  }
   return (
     <EmptyState
       illustration="checks"
       title={t('tasks.empty.title')}
-      message={t('tasks.empty.staffMessage')}
+      message={t(isManager ? 'tasks.empty.managerMessage' : 'tasks.empty.staffMessage')}
+      action={isManager ? managerAction : undefined}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../../hooks/useMembership';
 import { EmptyState } from '../../common/EmptyState';
 import { NoResults } from '../../common/NoResults';
+import { NoChecksState } from '../tasks/NoChecksState';
 import type { TodayFilterProps } from './TodayControls';
 
 interface TodayEmptyStateProps extends TodayFilterProps {
@@ -17,7 +17,6 @@ export function TodayEmptyState({
 }: TodayEmptyStateProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isManager } = useMembership();
   if (filter.searchText) {
     return <NoResults onClear={() => onFilterChange({})} />;
   }
@@ -48,12 +47,5 @@ export function TodayEmptyState({
     label: t('tasks.today.setUp'),
     onPress: () => navigation.navigate('ParkSetup', { parkId: unscheduledParkId }),
   };
-  return (
-    <EmptyState
-      illustration="checks"
-      title={t('tasks.empty.title')}
-      message={t(isManager ? 'tasks.empty.managerMessage' : 'tasks.empty.staffMessage')}
-      action={isManager ? setUpAction : undefined}
-    />
-  );
+  return <NoChecksState managerAction={setUpAction} />;
 }
