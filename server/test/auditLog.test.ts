@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { buildAnswers, createCheckFixture, postRecord } from './support/checkFixtures.js';
 import { createJobFixture, listItems } from './support/incidentFixtures.js';
 import { listEveryPage } from './support/pagination.js';
 
@@ -8,6 +9,12 @@ const listEvents = (member, query = {}) => listItems(member, '/audit-events', qu
 async function listSentences(member, query = {}) {
   const events = await listEvents(member, query);
   return events.map(event => `${event.actorName} ${event.actionText} ${event.entityLabel}`);
+}
+
+async function createSignOffFixture(ph) {
+  const { manager, staff, tasks } = await createCheckFixture();
+  const response = await postRecord(staff, { taskId: tasks[0].id, answers: buildAnswers({ ph }) });
+  return { manager, record: response.body };
 }
 
 it('gives an admin every event as a sentence, newest first within one timestamp', async () => {
@@ -71,6 +78,24 @@ it('has no target once the record is deleted', async () => {
     { action: 'deleted', target: null },
     { action: 'created', target: null },
   ]);
+});
+
+it.each([
+  [7.4, false],
+  [8.1, true],
+])('gives the sign-off of a check with pH %s isFailedCheck %s', async (ph, isFailedCheck) => {
+  const { manager } = await createSignOffFixture(ph);
+
+  expect(await listEvents(manager, { action: 'completed' })).toMatchObject([{ isFailedCheck }]);
+});
+
+it('flags only the sign-off of a failed check whose record is deleted', async () => {
+  const { manager, record } = await createSignOffFixture(8.1);
+  await manager.client.delete(`/check-records/${record.id}`).expect(204);
+
+  const events = await listEvents(manager);
+
+  expect(events.filter(event => event.isFailedCheck)).toMatchObject([{ action: 'completed' }]);
 });
 
 it.each([

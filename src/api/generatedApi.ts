@@ -2720,6 +2720,8 @@ export type AuditEvent = {
   entityId: string;
   entityLabel: string;
   detail: string | null;
+  /** True for the sign-off of a check with a failed answer. */
+  isFailedCheck: boolean;
   /** The record that shows the entity. Null if it no longer exists. */
   target: {
     type:

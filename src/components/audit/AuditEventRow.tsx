@@ -34,11 +34,7 @@ const ACTION_STYLES: Record<AuditEvent['action'], EventStyle> = {
   exported: { icon: 'file-export-outline', tone: 'neutral' },
 };
 
-function getEventStyle({ entityType, action, detail }: AuditEvent): EventStyle {
-  // The server sets `detail` on a completed check only if an answer failed.
-  const isFailedCheck = entityType === 'check_record' && action === 'completed' && Boolean(detail);
-  return isFailedCheck ? { icon: 'alert-circle-outline', tone: 'danger' } : ACTION_STYLES[action];
-}
+const FAILED_CHECK_STYLE: EventStyle = { icon: 'alert-circle-outline', tone: 'danger' };
 
 interface AuditEventRowProps {
   event: AuditEvent;
@@ -52,7 +48,7 @@ export function AuditEventRow({ event, showsPark }: AuditEventRowProps) {
   const content = (
     <>
       <View className="self-start">
-        <IconTile {...getEventStyle(event)} />
+        <IconTile {...(event.isFailedCheck ? FAILED_CHECK_STYLE : ACTION_STYLES[event.action])} />
       </View>
       <View className="flex-1 gap-0.5">
         <AppText color="foreground-muted">

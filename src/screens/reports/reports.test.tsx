@@ -144,9 +144,11 @@ describe('AuditLogScreen', () => {
   });
 
   it.each([
-    [null, 'success'],
-    ['1 answer failed.', 'danger'],
-  ])('gives a completed check with the detail %p the %s tone', async (detail, expectedTone) => {
+    [false, 'success'],
+    [true, 'danger'],
+    // A cached page can lack the flag.
+    [undefined, 'success'],
+  ])('gives a check with isFailedCheck %p the %s tone', async (isFailedCheck, expectedTone) => {
     const event = {
       id: 'event-1',
       action: 'completed',
@@ -154,7 +156,8 @@ describe('AuditLogScreen', () => {
       entityLabel: 'Pool water test',
       createdAt: '2026-07-16T08:00:00.000Z',
       target: { type: 'check_record', id: 'record-1' },
-      detail,
+      detail: 'Any detail.',
+      isFailedCheck,
     };
     const handlers = { 'GET /audit-events': buildPage([event]) };
 

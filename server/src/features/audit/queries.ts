@@ -45,6 +45,9 @@ const TARGET = `
       WHERE comments.id = entity_id AND incidents.deleted_at IS NULL AND jobs.deleted_at IS NULL)
   END END`;
 
+const IS_FAILED_CHECK = `entity_type = 'check_record' AND action = 'completed'
+  AND (SELECT failed_count > 0 FROM check_records WHERE id = entity_id) IS TRUE`;
+
 /** Returns up to `limit + 1` rows, newest first. */
 export function listAuditEvents(context: ActorContext, query: ListAuditEventsQuery) {
   const { parkId, actorId, action, cursor, limit } = query;
@@ -70,7 +73,8 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
       UNION ALL (${selectKeys} AND ${organisationCondition} ${newestFirst})
       ${newestFirst})
     SELECT events.id, events.sequence_number, park_id, park.name AS park_name, actor_id, actor_name,
-      action, entity_type, entity_id, entity_label, detail, events.created_at, ${TARGET} AS target
+      action, entity_type, entity_id, entity_label, detail, events.created_at, ${TARGET} AS target,
+      ${IS_FAILED_CHECK} AS is_failed_check
     FROM page
     JOIN audit_events AS events ON events.id = page.id
     LEFT JOIN parks AS park ON park.id = events.park_id

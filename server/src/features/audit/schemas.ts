@@ -24,6 +24,7 @@ export const auditEventSchema = z
     entityId: storedIdSchema,
     entityLabel: z.string(),
     detail: z.string().nullable(),
+    isFailedCheck: z.boolean().describe('True for the sign-off of a check with a failed answer.'),
     target: z
       .object({
         type: auditEntityTypeSchema,
