@@ -72,6 +72,11 @@ defineScenes('templates', [
     role: 'manager',
     navigate: chainSteps(openEditor, /^Free chlorine/, scrollToText('Allow “Not')),
   },
+  {
+    name: 'remove-item',
+    role: 'manager',
+    navigate: chainSteps(openEditor, /^Free chlorine/, /^Remove item/),
+  },
   { name: 'edit-reorder', role: 'manager', navigate: chainSteps(openEditor, 'Reorder') },
   { name: 'edit-options', role: 'manager', navigate: openOptions },
   { name: 'edit-assets', role: 'manager', navigate: chainSteps(openEditor, /^Assets:/) },

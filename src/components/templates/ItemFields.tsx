@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import { useFormState, type UseFormTrigger, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Button } from '../common/Button';
 import { TextLink } from '../common/TextLink';
 import { TextField } from '../form/TextField';
 import { ItemKindField } from './ItemKindField';
 import { ItemOptionFields } from './ItemOptionFields';
+import { RemoveItemButton } from './RemoveItemButton';
 import type { TemplateControl, TemplateValues } from './templateFormSchema';
 
 /** A limit can be negative, and the decimal keypad has no minus sign. */
@@ -75,15 +75,7 @@ export function ItemFields({ control, trigger, index, autoFocus, onRemove }: Ite
             />
           )}
         </View>
-        {onRemove && (
-          <Button
-            variant="dangerText"
-            icon="trash-can-outline"
-            label={t('templates.items.remove')}
-            accessibilityLabel={t('templates.items.removeNumbered', { number: index + 1 })}
-            onPress={onRemove}
-          />
-        )}
+        {onRemove && <RemoveItemButton item={item} index={index} onRemove={onRemove} />}
       </View>
     </View>
   );

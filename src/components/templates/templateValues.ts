@@ -24,6 +24,10 @@ export function createBlankItem(): ItemValues {
   return toItemValues({ id: createUuid(), label: '', kind: 'bool' });
 }
 
+export function hasItemText({ label, min, max, unit, guidance }: ItemValues): boolean {
+  return [label, min, max, unit, guidance].some(text => text.trim() !== '');
+}
+
 export function createBlankTemplate(startsOn: string): TemplateValues {
   return {
     title: '',

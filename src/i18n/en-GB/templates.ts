@@ -132,6 +132,9 @@ export const templates = {
     options: 'Item options',
     remove: 'Remove item',
     removeNumbered: 'Remove item {{number}}',
+    removeTitle: 'Remove item {{number}}?',
+    removeMessage: 'Its wording and settings will be taken out of the checklist.',
+    removeConfirm: 'Remove',
     passesOn: '“{{answer}}” passes',
   },
   validation: {

@@ -158,6 +158,16 @@ describe('RiskAssessmentEditScreen', () => {
     );
   });
 
+  it('keeps a hazard when its removal is cancelled', async () => {
+    const { user } = await openHazard();
+    await user.press(await findButton('Remove hazard'));
+
+    await user.press(await findButton('Cancel'));
+    await user.press(await findButton('Back'));
+
+    expect(await findButton(/Wet tiles/)).toBeOnTheScreen();
+  });
+
   it('disables residual scores above the initial score', async () => {
     const { user } = await openHazard();
 

@@ -142,11 +142,35 @@ describe('TemplateEditScreen', () => {
     await fillField('Item 3', 'Is the gate locked?');
 
     await pressControl('Remove item 1');
+    await pressControl('Remove');
+    await waitFor(() => expect(screen.queryByDisplayValue('pH')).toBeNull());
     await pressControl('Save check');
 
     expect(await waitForBody('PATCH /check-templates/template-1')).toMatchObject({
       items: [{ id: 'clarity' }, { label: 'Is the gate locked?', kind: 'bool' }],
     });
+  });
+
+  it('keeps a typed item when its removal is cancelled', async () => {
+    const { pressControl, fillField } = await openScreen(TemplateEditScreen);
+    await pressControl('Add item');
+    await fillField('Item 2', 'Is the gate locked?');
+    await pressControl('Remove item 2');
+
+    await pressControl('Cancel');
+
+    await waitFor(() => expect(screen.queryByText('Remove item 2?')).toBeNull());
+    expect(screen.getByLabelText('Item 2')).toHaveDisplayValue('Is the gate locked?');
+  });
+
+  it('removes an empty item without confirmation', async () => {
+    const { pressControl } = await openScreen(TemplateEditScreen);
+    await pressControl('Add item');
+
+    await pressControl('Remove item 2');
+
+    expect(screen.queryByText('Remove item 2?')).toBeNull();
+    expect(screen.queryByLabelText('Item 2')).toBeNull();
   });
 
   it('copies a check to another park’s assets of the same type, without its assignee', async () => {
