@@ -16,6 +16,7 @@ defineScenes('risk', [
   { name: 'approve', role: 'manager', navigate: openList(/^Vehicles/, 'Approve') },
   { name: 'editor-new', role: 'manager', navigate: openList('New assessment') },
   { name: 'editor', role: 'manager', navigate: openPool('Edit') },
+  { name: 'editor-offline', role: 'manager', navigate: openPool('Edit'), isOffline: true },
   { name: 'hazard', role: 'manager', navigate: openPool('Edit', /^Slipping/) },
   {
     name: 'hazard-residual',

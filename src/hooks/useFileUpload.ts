@@ -1,18 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import { t } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
-import { DeviceError } from '../sync/DeviceError';
 import { removeStagedFiles } from '../sync/stagedFiles';
 import { isStagedName } from '../sync/stagedNames';
 import { uploadStagedFile } from '../sync/uploads';
-import { useIsOnline } from './useIsOnline';
 
 export type FileUpload = ReturnType<typeof useFileUpload>;
 
 /** Uploads a form's file with progress. Leaving the form cancels it and removes the staged copy. */
 export function useFileUpload() {
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const [isUploading, setIsUploading] = useState(false);
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(undefined);
@@ -32,9 +28,6 @@ export function useFileUpload() {
       return name;
     }
     stagedNames.add(name);
-    if (!isOnline) {
-      throw new DeviceError(t('documents.file.notUploaded'));
-    }
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setProgress(0);

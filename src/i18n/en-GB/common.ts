@@ -65,6 +65,7 @@ export const common = {
     truncatedList:
       'Only part of this list is saved on your phone. Connect to see or search the rest.',
     needsConnection: 'You’re offline. This needs a connection.',
+    actionHint: 'Needs a connection',
     lastUpdated: 'Last updated {{age}} ago',
     refreshFailed: 'Couldn’t refresh. Last updated {{age}} ago.',
   },

@@ -47,7 +47,6 @@ export const documents = {
     uploading: 'Uploading',
     percent: '{{percent}}%',
     offline: 'Documents can’t be uploaded while you’re offline.',
-    notUploaded: 'Not uploaded. Try again when you have signal.',
   },
   form: {
     uploadTitle: 'Upload a document',

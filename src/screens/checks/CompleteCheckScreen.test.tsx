@@ -172,6 +172,26 @@ it('skips a task with a reason', async () => {
   });
 });
 
+it('allows a skip while offline', async () => {
+  const { user, services } = await renderCheck();
+  await act(async () => services.networkMonitor.setOnline(false));
+  await pressButton(user, 'More actions');
+
+  await pressButton(user, /Skip this check/);
+
+  expect(await findButton('Skip')).toBeEnabled();
+});
+
+it('allows a job for a failed check while offline', async () => {
+  const { user, services } = await renderCheck({ items: [PH_ITEM] });
+  await act(async () => services.networkMonitor.setOnline(false));
+  await user.type(screen.getByLabelText('pH'), '8.1');
+
+  await signOff(user);
+
+  expect(await findButton('Raise job')).toBeEnabled();
+});
+
 it('starts an on-demand check for the chosen asset', async () => {
   const assets = [POOL_ASSET, { ...POOL_ASSET, id: 'asset-2', name: 'Outdoor pool' }];
   const work = { assets, tasks: [], items: [CLARITY_ITEM], recurrence: 'on_demand' };

@@ -7,6 +7,7 @@ import { ConnectionNotice } from '../../components/common/ConnectionNotice';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ConnectionHint } from '../../components/form/ConnectionHint';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormBody } from '../../components/form/FormBody';
 import { ParkField } from '../../components/form/ParkField';
@@ -44,20 +45,21 @@ export function AssessmentFormScreen({ editor, onOpenHazard }: AssessmentFormScr
   const footer = (
     <>
       {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
+      {!isOnline && <ConnectionHint />}
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
           className="flex-1"
           label={t('risk.editor.saveDraft')}
           isBusy={savingStatus === 'draft'}
-          isDisabled={savingStatus === 'approved'}
+          isDisabled={!isOnline || savingStatus === 'approved'}
           onPress={() => editor.saveAs('draft')}
         />
         <Button
           className="flex-1"
           label={t('risk.approval.action')}
           isBusy={savingStatus === 'approved'}
-          isDisabled={savingStatus === 'draft'}
+          isDisabled={!isOnline || savingStatus === 'draft'}
           onPress={() => editor.saveAs('approved')}
         />
       </View>

@@ -57,7 +57,9 @@ export function HazardFormScreen({ editor, index }: HazardFormScreenProps) {
 
   return (
     <Screen header={header}>
-      <FormBody footer={<SubmitButton form={form} label={t('risk.hazard.save')} />}>
+      <FormBody
+        footer={<SubmitButton form={form} needsConnection={false} label={t('risk.hazard.save')} />}
+      >
         <TextField
           control={form.control}
           name="hazard"

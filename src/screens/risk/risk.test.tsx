@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildPage } from '../../../jest/factories';
 import { createErrorResponse } from '../../../jest/mockApi';
@@ -156,6 +156,16 @@ describe('RiskAssessmentEditScreen', () => {
         { body: { status: 'draft', hazards: [{ likelihood: 4, severity: 4, residual: 6 }] } },
       ]),
     );
+  });
+
+  it('saves a hazard offline, but not the assessment', async () => {
+    const { user, services } = await openHazard();
+    await act(async () => services.networkMonitor.setOnline(false));
+
+    await user.press(await findButton('Save hazard'));
+
+    expect(await findButton('Save as draft')).toBeDisabled();
+    expect(await findButton('Approve')).toBeDisabled();
   });
 
   it('keeps a hazard when its removal is cancelled', async () => {

@@ -69,6 +69,37 @@ describe('SupportScreen', () => {
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
   });
 
+  describe('while offline', () => {
+    async function renderOffline() {
+      const context = await renderScreen(SupportScreen, {
+        handlers: { 'GET /support-tickets': buildPage(), 'POST /support-tickets': buildTicket() },
+      });
+      await act(async () => context.services.networkMonitor.setOnline(false));
+      return context;
+    }
+
+    it('disables the submit button and gives the reason', async () => {
+      await renderOffline();
+
+      expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
+      expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    });
+
+    it('keeps the input, which can be sent after reconnecting', async () => {
+      const { api, services, user } = await renderOffline();
+      await user.paste(screen.getByLabelText('Subject'), 'Checks over the winter');
+      await user.paste(screen.getByLabelText('Message'), question.body);
+      await act(async () => services.networkMonitor.setOnline(true));
+
+      await user.press(screen.getByRole('button', { name: 'Send request' }));
+
+      await screen.findByText(/Request sent/);
+      expect(api.getRequests('POST /support-tickets')).toMatchObject([
+        { body: { subject: 'Checks over the winter', message: question.body } },
+      ]);
+    });
+  });
+
   it('attaches the device details', async () => {
     const { api, services } = await submitRequest({ 'POST /support-tickets': buildTicket() });
 

@@ -74,7 +74,11 @@ export function CheckForm({ check: latestCheck, now, onRestart, onSignedOff }: C
         </CheckHeader>
       }
     >
-      <FormBody footer={<SubmitButton form={form} label={t('checks.form.review')} />}>
+      <FormBody
+        footer={
+          <SubmitButton form={form} needsConnection={false} label={t('checks.form.review')} />
+        }
+      >
         <DraftNotice draft={draft} onRestart={onRestart} />
         {task?.completedByName && !isSignedOff ? (
           <Notice

@@ -49,7 +49,7 @@ export function SkipSheet({ sheet, title, onSkip, onSkipped }: SkipSheetProps) {
       title={title}
       subtitle={t('tasks.skip.warning')}
       leading={<IconTile icon="debug-step-over" tone="warning" />}
-      footer={<SubmitButton form={form} label={t('tasks.skip.submit')} />}
+      footer={<SubmitButton form={form} needsConnection={false} label={t('tasks.skip.submit')} />}
     >
       <SuggestionChips
         suggestions={PRESET_KEYS.map(key => t(`tasks.skip.presets.${key}`))}
