@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { buildAnswers, createCheckFixture, postRecord } from './support/checkFixtures.js';
-import { createJobFixture, listItems } from './support/incidentFixtures.js';
+import { createMemberFixture } from './support/fixtures.js';
+import { createJobFixture, listItems, postJob } from './support/incidentFixtures.js';
 import { listEveryPage } from './support/pagination.js';
 
 const listEvents = (member, query = {}) => listItems(member, '/audit-events', query);
@@ -119,6 +120,32 @@ it('lists the people who have events, removed ones included', async () => {
     { displayName: 'Lena Górska', isRemoved: true },
     { displayName: 'Ruth Okafor', isRemoved: false },
   ]);
+});
+
+it.each([
+  ['manager', false],
+  ['admin', true],
+])('lists a person from another park for the %s role: %s', async (role, isListed) => {
+  const fixture = await createJobFixture();
+  const otherStaff = await createMemberFixture({
+    orgId: fixture.organisation.id,
+    role: 'staff',
+    parkIds: [fixture.otherPark.id],
+  });
+  await postJob(otherStaff);
+
+  const people = await listItems(fixture[role], '/audit-actors');
+
+  expect(people.some(person => person.id === otherStaff.userId)).toBe(isListed);
+});
+
+it('lists a person from a deleted park for an admin', async () => {
+  const { admin, staff, park } = await createJobFixture();
+  await admin.client.delete(`/parks/${park.id}`).query({ name: park.name }).expect(204);
+
+  const people = await listItems(admin, '/audit-actors');
+
+  expect(people.map(person => person.id)).toContain(staff.userId);
 });
 
 it('searches the people who have events', async () => {

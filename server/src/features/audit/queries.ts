@@ -14,6 +14,11 @@ import type {
 // $1 to $3 come from getParkVisibilityValues. Only an admin reads the organisation's own events.
 const IS_ORGANISATION_EVENT_VISIBLE = 'org_id = $1 AND park_id IS NULL AND $3';
 
+// The alias applies IS_PARK_VISIBLE without a join. A null park_id passes it only for an admin.
+const SELECT_VISIBLE_ACTOR_IDS = `
+  SELECT actor_id FROM (SELECT org_id, park_id AS id, actor_id FROM audit_actors) AS parks
+  WHERE ${IS_PARK_VISIBLE}`;
+
 const ENTITY_TARGET = `jsonb_build_object('type', entity_type, 'id', entity_id)`;
 
 function buildTargetQuery(table: string, condition = 'deleted_at IS NULL') {
@@ -87,12 +92,11 @@ export function listAuditEvents(context: ActorContext, query: ListAuditEventsQue
 }
 
 /** Returns up to `limit + 1` people who have an event in scope, removed ones included, by name. */
-export function listAuditActors({ db, actor }: ActorContext, query: ListAuditActorsQuery) {
+export function listAuditActors(context: ActorContext, query: ListAuditActorsQuery) {
   const { search, cursor, limit } = query;
-  const { values, bind } = createParameters(actor.orgId);
-  const eventCondition = actor.role === 'admin' ? 'true' : `park_id = ANY (${bind(actor.parkIds)})`;
+  const { values, bind } = createParameters(...getParkVisibilityValues(context));
   const condition = joinConditions([
-    `user_id IN (SELECT actor_id FROM audit_actors WHERE org_id = $1 AND ${eventCondition})`,
+    `user_id IN (${SELECT_VISIBLE_ACTOR_IDS})`,
     buildSearchCondition(search, bind, pattern => `search_name LIKE ${pattern}`),
     cursor &&
       `(lower(display_name), user_id) > (lower(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
@@ -101,5 +105,6 @@ export function listAuditActors({ db, actor }: ActorContext, query: ListAuditAct
     SELECT user_id AS id, display_name, status = 'removed' AS is_removed
     FROM members WHERE org_id = $1 AND ${condition}
     ORDER BY lower(display_name), user_id LIMIT ${limit + 1}`;
-  return queryRows<AuditActor>(db, prepareListStatement(sql, query), values);
+  // Not prepared: a generic plan cannot drop the park condition for an admin.
+  return queryRows<AuditActor>(context.db, sql, values);
 }
