@@ -72,7 +72,7 @@ export function ModuleRecordsTab({ parkId, moduleKey, initialAssetId }: ModuleRe
             )}
             empty={
               isFiltered ? (
-                <NoResults onClear={() => setFilter({})} />
+                <NoResults controls="filter" onClear={() => setFilter({})} />
               ) : (
                 <EmptyState
                   illustration="records"

@@ -128,7 +128,11 @@ export function DocumentList({
                   showsModule={Boolean(search.text) && !scope.moduleKey}
                 />
               )}
-              empty={query.isFetching ? null : <NoResults onClear={clearFilters} />}
+              empty={
+                query.isFetching ? null : (
+                  <NoResults controls="searchAndFilter" onClear={clearFilters} />
+                )
+              }
             />
             {canUpload && (
               <FloatingButton icon="upload" label={t('documents.upload')} onPress={openUpload} />

@@ -45,7 +45,7 @@ export function IncidentList({ parkId, initialFilters }: IncidentListProps) {
     .filter(incident => matchesIncidentFilters(incident, filters));
 
   const emptyState = list.isFiltered ? (
-    <NoResults onClear={list.clearFilters} />
+    <NoResults controls="searchAndFilter" onClear={list.clearFilters} />
   ) : (
     <EmptyState
       illustration="incidents"

@@ -30,7 +30,7 @@ export function JobList(scope: Pick<JobFilters, 'parkId' | 'assetId'>) {
   const { query, unlistedJobs } = useJobs({ ...list.filters, ...scope });
 
   const emptyState = list.isFiltered ? (
-    <NoResults onClear={list.clearFilters} />
+    <NoResults controls="searchAndFilter" onClear={list.clearFilters} />
   ) : (
     <EmptyState
       illustration="jobs"

@@ -92,7 +92,16 @@ export function AssessmentList({ parkId, search }: AssessmentListProps) {
             query={query}
             sections={[{ key: 'assessments', items }]}
             renderItem={item => <AssessmentRow assessment={item} now={now} showsPark={!parkId} />}
-            empty={isFiltered ? <NoResults onClear={clearFilters} /> : emptyState}
+            empty={
+              isFiltered ? (
+                <NoResults
+                  controls={isManager ? 'searchAndFilter' : 'search'}
+                  onClear={clearFilters}
+                />
+              ) : (
+                emptyState
+              )
+            }
             hasFloatingButton={isManager}
           />
         )}

@@ -100,7 +100,13 @@ export function TrainingList({ scope, search }: TrainingListProps) {
             renderItem={record => (
               <TrainingRow record={record} today={today} showsHolder={coversTeam} />
             )}
-            empty={isFiltered ? <NoResults onClear={clearFilters} /> : emptyState}
+            empty={
+              isFiltered ? (
+                <NoResults controls="searchAndFilter" onClear={clearFilters} />
+              ) : (
+                emptyState
+              )
+            }
           />
           {isManager && !isEmpty && <FloatingButton {...addAction} />}
         </>

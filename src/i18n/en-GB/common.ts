@@ -51,7 +51,14 @@ export const common = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
-  noResults: { title: 'No results', message: 'Try a different search or filter.' },
+  noResults: {
+    title: 'No results',
+    messages: {
+      search: 'Try a different search.',
+      filter: 'Try a different filter.',
+      searchAndFilter: 'Try a different search or filter.',
+    },
+  },
   errors: {
     title: 'That didn’t load',
     unavailableTitle: 'Not available',

@@ -60,7 +60,7 @@ export function AuditLogScreen() {
             renderItem={event => <AuditEventRow event={event} showsPark={!park} />}
             empty={
               hasActiveFilter(filters) ? (
-                <NoResults onClear={() => setFilters({})} />
+                <NoResults controls="filter" onClear={() => setFilters({})} />
               ) : (
                 <EmptyState
                   illustration="records"

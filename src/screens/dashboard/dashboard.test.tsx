@@ -100,6 +100,17 @@ describe('DashboardScreen', () => {
 
     expect(await findButton(/^Park \d+,/)).toHaveTextContent(/Park 59/);
   });
+
+  it('suggests only another search when no park matches', async () => {
+    const summaries = Array.from({ length: 10 }, (_, index) =>
+      buildParkSummary({ id: `park-${index}` }),
+    );
+    const { user } = await renderDashboard(summaries);
+
+    await user.paste(screen.getByLabelText('Search parks'), 'Seaview');
+
+    expect(await screen.findByText('Try a different search.')).toBeOnTheScreen();
+  });
 });
 
 describe('ComplianceScreen', () => {

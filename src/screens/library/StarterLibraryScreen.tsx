@@ -94,7 +94,7 @@ export function StarterLibraryScreen({ navigation, route }: ScreenProps<'Starter
                 isAdded={addedKeys?.includes(starter.key)}
               />
             )}
-            empty={<NoResults onClear={clearFilters} />}
+            empty={<NoResults controls="searchAndFilter" onClear={clearFilters} />}
           />
         )}
       </QueryView>

@@ -99,7 +99,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
             }
             empty={
               selectedRole || searchText ? (
-                <NoResults onClear={clearFilters} />
+                <NoResults controls="searchAndFilter" onClear={clearFilters} />
               ) : (
                 renderEmptyState(filter === 'removed' ? 'noneRemoved' : 'empty')
               )
