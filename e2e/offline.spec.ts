@@ -58,7 +58,7 @@ test('a day offline, with a restart in the middle, reaches the server exactly on
   await pressButtons(page, 'Report');
   await page.getByRole('radio', { name: 'Injury' }).click();
   await page.getByLabel('What happened?').fill('A guest slipped on the wet decking.');
-  await phone.attachFiles(getButton(page, 'Choose'), samplePhoto, samplePhoto, samplePhoto);
+  await phone.attachFiles(getButton(page, 'Gallery'), samplePhoto, samplePhoto, samplePhoto);
   await expect(getButton(page, 'Photo 3 of 3')).toBeVisible();
   await pressButtons(page, 'Submit report');
   await completeRound(READINGS.slice(5));

@@ -16,7 +16,7 @@ const REFUSAL = {
 async function openIncidentForm({ page, phone }: SceneContext, photoCount = 0) {
   await pressButtons(page, 'Report');
   if (photoCount > 0) {
-    await phone.attachFiles(getButton(page, 'Choose'), ...Array(photoCount).fill(samplePhoto));
+    await phone.attachFiles(getButton(page, 'Gallery'), ...Array(photoCount).fill(samplePhoto));
     await getButton(page, `Remove photo ${photoCount}`).waitFor();
     await getButton(page, 'Take photo').scrollIntoViewIfNeeded();
   }

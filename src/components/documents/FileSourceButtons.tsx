@@ -22,7 +22,7 @@ export function FileSourceButtons({ picker }: { picker: FilePicker }) {
           {t('documents.file.limits')}
         </AppText>
       </Pressable>
-      <PhotoSourceButtons picker={picker} galleryLabel={t('documents.file.gallery')} />
+      <PhotoSourceButtons picker={picker} />
     </View>
   );
 }

@@ -30,13 +30,7 @@ export function PhotoInput({ photoIds, onChange, maxCount = MAX_PHOTO_COUNT }: P
       />
       {/* Above the buttons, because a form's footer can hide whatever is below them. */}
       <PickerNotice picker={picker} />
-      {remainingCount > 0 && (
-        <PhotoSourceButtons
-          picker={picker}
-          galleryLabel={t('common.actions.choose')}
-          isBusy={picker.isBusy}
-        />
-      )}
+      {remainingCount > 0 && <PhotoSourceButtons picker={picker} isBusy={picker.isBusy} />}
       {remainingCount <= 0 && maxCount > 1 && (
         <AppText variant="caption" color="foreground-muted">
           {t('photos.limitReached', { maxCount })}

@@ -8,12 +8,11 @@ const MIN_BUTTON_WIDTH = 136;
 
 interface PhotoSourceButtonsProps {
   picker: FilePicker;
-  galleryLabel: string;
   isBusy?: boolean;
 }
 
 /** Camera and gallery buttons of equal width, stacked if a label would not fit in half the row. */
-export function PhotoSourceButtons({ picker, galleryLabel, isBusy }: PhotoSourceButtonsProps) {
+export function PhotoSourceButtons({ picker, isBusy }: PhotoSourceButtonsProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const columnStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale };
@@ -32,7 +31,7 @@ export function PhotoSourceButtons({ picker, galleryLabel, isBusy }: PhotoSource
         <Button
           variant="muted"
           icon="image-outline"
-          label={galleryLabel}
+          label={t('photos.gallery')}
           isBusy={isBusy}
           onPress={picker.choosePhotos}
         />

@@ -18,7 +18,7 @@ describe('PhotoInput', () => {
   async function choosePhotos(...formats) {
     const { services, user } = await renderScreen(InputScreen);
     services.photoPicker.queueFiles(...formats.map(format => ({ bytes: buildFileBytes(format) })));
-    await user.press(await findButton('Choose'));
+    await user.press(await findButton('Gallery'));
     return user;
   }
 
@@ -50,7 +50,7 @@ describe('PhotoInput', () => {
     await user.press(await findButton('Take photo'));
     let resolvePick;
     services.photoPicker.choosePhotos = () => new Promise(resolve => (resolvePick = resolve));
-    await user.press(await findButton('Choose'));
+    await user.press(await findButton('Gallery'));
     await user.press(await findButton('Remove photo 1'));
 
     const uri = services.fileStore.addCachedFile(buildFileBytes('jpeg'));
@@ -61,7 +61,7 @@ describe('PhotoInput', () => {
 
   it.each([
     ['Take photo', 'Camera access is off'],
-    ['Choose', 'Photo access is off'],
+    ['Gallery', 'Photo access is off'],
   ])('offers the settings when %s is denied', async (buttonName, noteTitle) => {
     const services = createFakeServices({ openSettings: jest.fn() });
     const { user } = await renderScreen(InputScreen, { services });

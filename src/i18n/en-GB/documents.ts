@@ -36,7 +36,6 @@ export const documents = {
     label: 'File',
     choose: 'Choose a file',
     limits: 'PDF, JPEG or PNG, up to 20\u00A0MB',
-    gallery: 'Gallery',
     attached: 'File attached',
     remove: 'Remove file',
     required: 'Choose a file or take a photo.',

@@ -1,5 +1,6 @@
 export const photos = {
   take: 'Take photo',
+  gallery: 'Gallery',
   photo: 'Photo',
   viewer: 'Photo viewer',
   position: 'Photo {{position}} of {{total}}',
