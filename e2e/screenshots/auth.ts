@@ -10,6 +10,7 @@ async function requestCode({ page }) {
 
 defineScenes('auth', [
   { name: 'sign-in', role: 'signedOut' },
+  { name: 'sign-in-offline', role: 'signedOut', isOffline: true },
   {
     name: 'sign-in-error',
     role: 'signedOut',

@@ -21,4 +21,10 @@ defineScenes('parks', [
     role: 'admin',
     navigate: openParks(/^Birch Park/, 'More actions', 'Delete park'),
   },
+  {
+    name: 'delete-offline',
+    role: 'admin',
+    navigate: openParks(/^Birch Park/, 'More actions', 'Delete park'),
+    isOffline: true,
+  },
 ]);
