@@ -7,6 +7,19 @@ it.each([
   { label: 'Chlorine', min: 650, unit: 'mV' },
   { label: 'Change in chlorine', min: -1, max: 1, unit: 'mg/l' },
   { label: 'Change in chlorine', max: -1, unit: 'mg/l' },
+  { label: 'Change in chlorine', max: 1, unit: 'mg/l' },
+  { label: 'Chlorine', min: -1, unit: 'mg/l' },
+  { label: 'Chlorine', max: -1, unit: 'mg/l' },
+  { label: 'pH after dosing minus before' },
+  { label: 'pH probe offset', max: 0.2, unit: 'pH' },
+  { label: 'Dissolved solids above mains', max: 1000, unit: 'mg/l' },
+  { label: 'Fire panel clock error', unit: 'minutes' },
+  { label: 'Langelier index', min: 0, max: 0.4 },
+  { label: 'Langelier index', unit: 'pH' },
+  { label: 'Flue draught', unit: 'mbar' },
+  { label: 'Voltage deviation', unit: '%' },
+  { label: 'Freezer' },
+  { label: 'Freezer', unit: 'min' },
 ])('allows a negative reading of %j', item => {
   expect(canBeNegative(item)).toBe(true);
 });
