@@ -19,6 +19,7 @@ interface ListRowProps extends PropsWithChildren {
   footer?: ReactNode;
   /** False for a row that runs an action instead of opening a screen. */
   hasChevron?: boolean;
+  isDisabled?: boolean;
   onPress?(): void;
 }
 
@@ -31,6 +32,7 @@ export function ListRow({
   trailing,
   footer,
   hasChevron = true,
+  isDisabled = false,
   onPress,
   children,
 }: ListRowProps) {
@@ -65,8 +67,9 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(ROW_CLASSES, 'active:bg-surface-muted')}
+      className={clsx(ROW_CLASSES, 'active:bg-surface-muted', isDisabled && 'opacity-50')}
     >
       {content}
     </Pressable>

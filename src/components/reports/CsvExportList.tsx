@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { ExportDataset } from '../../api/generatedApi';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useColors } from '../../theme/colors';
 import { Badge } from '../common/Badge';
 import { IconTile } from '../common/IconTile';
@@ -23,6 +24,7 @@ interface CsvExportListProps {
 export function CsvExportList({ busyDataset, onPress }: CsvExportListProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isOnline = useIsOnline();
   return (
     <RowGroup>
       {ROWS.map(({ dataset, moduleKey }) => (
@@ -46,6 +48,7 @@ export function CsvExportList({ busyDataset, onPress }: CsvExportListProps) {
               <Badge tone="primary" icon="share-variant-outline" label={t('reports.csv.format')} />
             )
           }
+          isDisabled={!isOnline}
           onPress={() => onPress(dataset)}
         />
       ))}

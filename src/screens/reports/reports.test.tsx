@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildPage } from '../../../jest/factories';
 import { findButton } from '../../../jest/queries';
@@ -66,6 +66,14 @@ describe('ReportsScreen', () => {
     expect(services.fileTransfer.downloads[0].url).toMatch(
       /\/exports\/training-records\?parkId=park-1$/,
     );
+  });
+
+  it('disables the CSV exports while offline', async () => {
+    const { services } = await renderAssetForm();
+
+    await act(async () => services.networkMonitor.setOnline(false));
+
+    expect(screen.getAllByRole('button', { name: /CSV/, disabled: true })).toHaveLength(4);
   });
 });
 
