@@ -5,18 +5,23 @@ import type { z } from 'zod';
 import { isApiError } from '../api/errors';
 import { t } from '../i18n';
 import { useAsyncAction } from './useAsyncAction';
+import { useIsOnline } from './useIsOnline';
 
 /** What FormScreen and SubmitButton need from a form. */
 export interface FormSubmission {
   submit(): Promise<void>;
   isSubmitting: boolean;
   isDirty: boolean;
+  /** True while `submit` is disabled because the phone is offline. */
+  lacksConnection: boolean;
   submitError: string | undefined;
 }
 
 interface ZodFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
+  /** Keeps `submit` enabled while offline, as a form that saves on the phone requires. */
+  canSubmitOffline?: boolean;
   /** A rejection is shown on the form, and the input is kept. */
   onSubmit(values: Output): Promise<unknown> | void;
 }
@@ -25,8 +30,11 @@ interface ZodFormOptions<Input extends FieldValues, Output> {
 export function useZodForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
+  canSubmitOffline = false,
   onSubmit,
 }: ZodFormOptions<Input, Output>) {
+  const isOnline = useIsOnline();
+  const lacksConnection = !isOnline && !canSubmitOffline;
   const [submitError, setSubmitError] = useState<string>();
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: () => t('common.validation.required') }),
@@ -47,6 +55,10 @@ export function useZodForm<Input extends FieldValues, Output>({
   }
 
   const { run: submit, isBusy: isSubmitting } = useAsyncAction(() => {
+    // The return key calls `submit` even while the submit button is disabled.
+    if (lacksConnection) {
+      return;
+    }
     setSubmitError(undefined);
     return form.handleSubmit(submitValues)();
   }, setSubmitError);
@@ -55,6 +67,7 @@ export function useZodForm<Input extends FieldValues, Output>({
     submit,
     isSubmitting,
     isDirty: form.formState.isDirty,
+    lacksConnection,
     submitError,
   };
   return { ...form, ...submission };

@@ -45,7 +45,7 @@ export function DraftFormScreen({
       background="surface"
       header={<ScreenHeader exit="close" title={title} subtitle={subtitle} />}
     >
-      <FormBody footer={<SubmitButton form={form} needsConnection={false} label={submitLabel} />}>
+      <FormBody footer={<SubmitButton form={form} label={submitLabel} />}>
         <DraftNotice draft={draft} onRestart={openBlankForm} />
         {children}
       </FormBody>

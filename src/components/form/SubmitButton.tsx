@@ -1,4 +1,3 @@
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { FormSubmission } from '../../hooks/useZodForm';
 import { Button, type ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -6,26 +5,17 @@ import { ConnectionHint } from './ConnectionHint';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   form: FormSubmission;
-  /** False for a form that saves on the phone. Otherwise the button is disabled while offline. */
-  needsConnection?: boolean;
 }
 
 /** Submits `form`, and shows above itself why the last attempt failed. */
-export function SubmitButton({
-  form,
-  needsConnection = true,
-  isDisabled,
-  ...buttonProps
-}: SubmitButtonProps) {
-  const isOnline = useIsOnline();
-  const lacksConnection = needsConnection && !isOnline;
+export function SubmitButton({ form, isDisabled, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
       {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-      {lacksConnection && <ConnectionHint />}
+      {form.lacksConnection && <ConnectionHint />}
       <Button
         isBusy={form.isSubmitting}
-        isDisabled={isDisabled || lacksConnection}
+        isDisabled={isDisabled || form.lacksConnection}
         onPress={form.submit}
         {...buttonProps}
       />

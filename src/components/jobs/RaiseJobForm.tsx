@@ -38,12 +38,7 @@ export function RaiseJobForm({ prefill, onRaised, onDeclined }: RaiseJobFormProp
         <JobBasicFields control={form.control} />
       </ScrollView>
       <View className="gap-1 px-4 pb-2">
-        <SubmitButton
-          form={form}
-          needsConnection={false}
-          icon="wrench"
-          label={t('jobs.form.submit')}
-        />
+        <SubmitButton form={form} icon="wrench" label={t('jobs.form.submit')} />
         <Button variant="text" label={t('jobs.raise.decline')} onPress={declineJob} />
       </View>
     </>

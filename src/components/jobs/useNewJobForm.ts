@@ -15,6 +15,7 @@ export function useNewJobForm(
   const form = useZodForm({
     schema: jobSchema,
     defaultValues: { ...initialValues, parkId: defaultParkId },
+    canSubmitOffline: true,
     async onSubmit(values) {
       const { parkId, moduleKey, title } = values;
       const body = { ...values, clientId: draft.clientId };

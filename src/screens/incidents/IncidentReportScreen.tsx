@@ -31,6 +31,7 @@ export function IncidentReportScreen({ route, navigation }: ScreenProps<'Inciden
       ...draft.initialValues,
       parkId: defaultParkId,
     },
+    canSubmitOffline: true,
     async onSubmit(values) {
       await draft.submit({
         kind: 'incident',

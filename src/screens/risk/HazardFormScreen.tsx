@@ -33,6 +33,7 @@ export function HazardFormScreen({ editor, index }: HazardFormScreenProps) {
   const form = useZodForm({
     schema: hazardFormSchema,
     defaultValues: toHazardFormValues(hazard),
+    canSubmitOffline: true,
     onSubmit(savedHazard) {
       editor.replaceHazard(index, savedHazard);
       navigation.goBack();
@@ -57,9 +58,7 @@ export function HazardFormScreen({ editor, index }: HazardFormScreenProps) {
 
   return (
     <Screen header={header}>
-      <FormBody
-        footer={<SubmitButton form={form} needsConnection={false} label={t('risk.hazard.save')} />}
-      >
+      <FormBody footer={<SubmitButton form={form} label={t('risk.hazard.save')} />}>
         <TextField
           control={form.control}
           name="hazard"

@@ -47,6 +47,7 @@ export function CheckForm({ check: latestCheck, now, onRestart, onSignedOff }: C
   const form = useZodForm({
     schema,
     defaultValues,
+    canSubmitOffline: true,
     onSubmit(values) {
       setReviewedValues(values);
       reviewSheet.open();
@@ -74,11 +75,7 @@ export function CheckForm({ check: latestCheck, now, onRestart, onSignedOff }: C
         </CheckHeader>
       }
     >
-      <FormBody
-        footer={
-          <SubmitButton form={form} needsConnection={false} label={t('checks.form.review')} />
-        }
-      >
+      <FormBody footer={<SubmitButton form={form} label={t('checks.form.review')} />}>
         <DraftNotice draft={draft} onRestart={onRestart} />
         {task?.completedByName && !isSignedOff ? (
           <Notice

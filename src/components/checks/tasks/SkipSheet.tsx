@@ -33,6 +33,7 @@ export function SkipSheet({ sheet, title, onSkip, onSkipped }: SkipSheetProps) {
   const form = useZodForm({
     schema,
     defaultValues: { reason: '' },
+    canSubmitOffline: true,
     async onSubmit(values) {
       const count = await onSkip(values.reason);
       sheet.closeThen(() => {
@@ -49,7 +50,7 @@ export function SkipSheet({ sheet, title, onSkip, onSkipped }: SkipSheetProps) {
       title={title}
       subtitle={t('tasks.skip.warning')}
       leading={<IconTile icon="debug-step-over" tone="warning" />}
-      footer={<SubmitButton form={form} needsConnection={false} label={t('tasks.skip.submit')} />}
+      footer={<SubmitButton form={form} label={t('tasks.skip.submit')} />}
     >
       <SuggestionChips
         suggestions={PRESET_KEYS.map(key => t(`tasks.skip.presets.${key}`))}
