@@ -69,6 +69,32 @@ describe('sign-in', () => {
 
     expect(await screen.findByText(/Check your signal and try again/)).toBeVisible();
   });
+
+  describe('after a failed health check', () => {
+    async function renderOffline() {
+      const services = createFakeServices();
+      mockApi({ 'POST /auth/code': null });
+      render(<App services={services} />);
+      await screen.findByLabelText('E-mail address');
+      await act(async () => services.networkMonitor.setOnline(false));
+    }
+
+    it('shows the retry note before any attempt', async () => {
+      await renderOffline();
+
+      expect(screen.getByText(/Check your signal and try again/)).toBeVisible();
+    });
+
+    it('still requests a code', async () => {
+      const user = userEvent.setup();
+      await renderOffline();
+      await user.paste(screen.getByLabelText('E-mail address'), 'lena@example.com');
+
+      await user.press(await findButton('Send my code'));
+
+      expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+    });
+  });
 });
 
 describe('launch', () => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { useRequestCodeMutation } from '../../api/generatedApi';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { AppText } from '../../components/common/AppText';
+import { ConnectionNotice } from '../../components/common/ConnectionNotice';
 import { Notice } from '../../components/common/Notice';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -20,6 +21,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const form = useZodForm({
     schema: signInSchema,
     defaultValues: { email: '' },
+    // A failed health check must not prevent a manual retry.
+    canSubmitOffline: true,
     async onSubmit(body) {
       await requestCode({ body }).unwrap();
       navigation.navigate('VerifyCode', { email: body.email });
@@ -41,6 +44,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
+      {!form.submitError && <ConnectionNotice message={t('common.errors.unreachable')} />}
       <SubmitButton form={form} label={t('auth.signIn.submit')} />
       <AppText variant="caption" color="foreground-muted" className="text-center">
         {t('auth.signIn.invitationHint')}
