@@ -45,21 +45,21 @@ export function AssessmentFormScreen({ editor, onOpenHazard }: AssessmentFormScr
   const footer = (
     <>
       {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-      {!isOnline && <ConnectionHint />}
+      {form.lacksConnection && <ConnectionHint />}
       <View className="flex-row gap-2">
         <Button
           variant="secondary"
           className="flex-1"
           label={t('risk.editor.saveDraft')}
           isBusy={savingStatus === 'draft'}
-          isDisabled={!isOnline || savingStatus === 'approved'}
+          isDisabled={form.lacksConnection || savingStatus === 'approved'}
           onPress={() => editor.saveAs('draft')}
         />
         <Button
           className="flex-1"
           label={t('risk.approval.action')}
           isBusy={savingStatus === 'approved'}
-          isDisabled={!isOnline || savingStatus === 'draft'}
+          isDisabled={form.lacksConnection || savingStatus === 'draft'}
           onPress={() => editor.saveAs('approved')}
         />
       </View>
