@@ -67,3 +67,10 @@ html[data-framed] body > [style*='safe-area-inset-top'] {
 textarea {
   field-sizing: content;
 }
+
+/* In Yoga a Text shrinks only if its style says so, and then even below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
