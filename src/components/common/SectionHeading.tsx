@@ -9,13 +9,16 @@ export interface SectionHeadingProps {
   action?: TextLinkProps;
 }
 
+/** `action` moves under the title where both do not fit on one line. */
 export function SectionHeading({ title, leading, action }: SectionHeadingProps) {
   return (
-    <View className="flex-row items-center gap-2 pt-1">
-      {leading}
-      <AppText role="heading" variant="heading" className="flex-1">
-        {title}
-      </AppText>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 pt-1">
+      <View className="max-w-full flex-row items-center gap-2">
+        {leading}
+        <AppText role="heading" variant="heading" className="shrink">
+          {title}
+        </AppText>
+      </View>
       {action && <TextLink {...action} />}
     </View>
   );
