@@ -4,7 +4,7 @@ import type { Asset } from '../../api/generatedApi';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 import { PhotoGallery } from '../photos/PhotoGallery';
 
@@ -22,7 +22,7 @@ export function AssetSummaryCard({ asset }: { asset: Asset }) {
           {t('assets.detail.typeLabel')} <AppText variant="bodyStrong">{asset.type}</AppText>
         </AppText>
         <View className="-ml-0.5 flex-row gap-1">
-          <Icon name="map-marker-outline" size={20} />
+          <InlineIcon name="map-marker-outline" size={20} />
           <AppText selectable color="foreground-muted" className="flex-1">
             {asset.locationNote || t('assets.detail.noLocation')}
           </AppText>

@@ -2,7 +2,8 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import { type Tone, TONES } from '../../theme/tones';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 export interface BadgeProps {
   label: string;
@@ -19,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
         background,
       )}
     >
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <InlineIcon name={icon} size={14} color={color} />}
       <AppText variant="badge" color={color} className="shrink">
         {label}
       </AppText>

@@ -6,7 +6,7 @@ import { type ColorToken, useColors } from '../../theme/colors';
 
 export type IconName = MaterialDesignIconsIconName;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;

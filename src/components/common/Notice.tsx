@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { type Tone, TONES } from '../../theme/tones';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { TextLink, type TextLinkProps } from './TextLink';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -31,7 +32,7 @@ export function Notice({ message, title, tone = 'primary', icon, action }: Notic
       aria-live="polite"
       className={clsx('flex-row gap-2.5 rounded-control p-3', background)}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={color} />
+      <InlineIcon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={color} />
       <View className="flex-1 items-start gap-0.5">
         {title ? (
           <AppText variant="bodyStrong" color={color}>

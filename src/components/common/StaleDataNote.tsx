@@ -5,7 +5,7 @@ import type { QueryResult } from '../../hooks/useApiQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDuration } from '../../utils/time';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { TextLink } from './TextLink';
 
 interface StaleDataNoteProps {
@@ -29,7 +29,7 @@ export function StaleDataNote({ query, hasPadding = true }: StaleDataNoteProps) 
         hasPadding && 'px-4 pb-1 pt-3',
       )}
     >
-      <Icon name="history" size={16} />
+      <InlineIcon name="history" size={16} />
       <AppText variant="caption" color="foreground-muted" className="flex-1">
         {t(isOnline ? 'common.offline.refreshFailed' : 'common.offline.lastUpdated', { age })}
       </AppText>

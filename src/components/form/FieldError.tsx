@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 
 export function FieldError({ message }: { message: string | undefined }) {
   useIosAnnouncement(message);
@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string | undefined }) {
   }
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1">
-      <Icon name="alert-circle" size={17} color="danger" />
+      <InlineIcon name="alert-circle" size={17} color="danger" />
       <AppText variant="caption" color="danger" className="flex-1">
         {message}
       </AppText>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { InlineIcon } from '../common/InlineIcon';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { TextLink } from '../common/TextLink';
@@ -33,7 +33,7 @@ export function RiddorGuideLink() {
         <AppText color="foreground-muted">{t('incidents.guide.introduction')}</AppText>
         {SECTIONS.map(({ key, icon }) => (
           <View key={key} className="flex-row gap-3">
-            <Icon name={icon} color="primary" />
+            <InlineIcon name={icon} size={22} color="primary" />
             <View className="flex-1 gap-1">
               <AppText role="heading" variant="row">
                 {t(`incidents.guide.${key}.title`)}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { hasOpenTasks, type ModuleCounts } from '../../utils/taskCounts';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 
 /** A tile's overdue and due-today counts, or the state of its schedule if it has neither. */
 export function ModuleStatus({ summary }: { summary: ModuleCounts }) {
@@ -14,7 +14,7 @@ export function ModuleStatus({ summary }: { summary: ModuleCounts }) {
     const isUpToDate = schedule === 'recurring';
     return (
       <View className="max-w-full flex-row items-center gap-1">
-        {isUpToDate && <Icon name="check" size={14} color="success" />}
+        {isUpToDate && <InlineIcon name="check" size={14} color="success" />}
         <AppText
           variant="badge"
           color={isUpToDate ? 'success' : 'foreground-muted'}

@@ -6,8 +6,9 @@ import type { TextColor } from '../../theme/tones';
 import { joinDetails } from '../../utils/text';
 import { formatTime } from '../../utils/time';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { InlineIcon } from '../common/InlineIcon';
 import { ListRow } from '../common/ListRow';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
 
@@ -62,7 +63,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       onPress={onPress}
     >
       <View className="mt-1 flex-row items-center gap-1">
-        <Icon name={KIND_STYLES[kind].icon} size={15} color={color} />
+        <InlineIcon name={KIND_STYLES[kind].icon} size={15} color={color} />
         <AppText variant="caption" color="foreground-muted">
           {formatTime(notification.createdAt)}
         </AppText>

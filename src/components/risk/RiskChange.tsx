@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatRiskScore } from '../../utils/risk';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 import { RiskBadge } from './RiskBadge';
 
 /** A risk's score before controls, then after them. */
@@ -18,7 +18,7 @@ export function RiskChange({ score, residual }: { score: number; residual: numbe
       className="mt-1.5 flex-row flex-wrap items-center gap-1"
     >
       <RiskBadge score={score} />
-      <Icon name="arrow-right" size={16} />
+      <InlineIcon name="arrow-right" size={16} />
       <RiskBadge score={residual} />
     </View>
   );

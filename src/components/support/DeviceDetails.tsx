@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SupportDevice } from '../../api/generatedApi';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 
 interface DeviceDetailsProps {
   device: SupportDevice;
@@ -13,7 +13,7 @@ export function DeviceDetails({ device, state }: DeviceDetailsProps) {
   const { t } = useTranslation();
   return (
     <View className="max-w-full flex-row gap-1.5">
-      <Icon name="cellphone" size={17} />
+      <InlineIcon name="cellphone" size={17} />
       <AppText variant="caption" color="foreground-muted" className="shrink">
         {t(`support.device.${state}`, { details: t('support.device.details', device) })}
       </AppText>

@@ -6,8 +6,8 @@ import { useMembership } from '../../hooks/useMembership';
 import { describeFile } from '../../utils/files';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { InlineIcon } from '../common/InlineIcon';
 import { ListRow } from '../common/ListRow';
 import { SectionHeading } from '../common/SectionHeading';
 import { FileTile } from '../documents/FileTile';
@@ -45,7 +45,7 @@ export function CertificateSection({ record }: { record: TrainingRecord }) {
       </Card>
       {certificate && (
         <View className="flex-row gap-1.5 px-1">
-          <Icon name="lock-outline" size={16} />
+          <InlineIcon name="lock-outline" size={16} />
           <AppText variant="caption" color="foreground-muted" className="flex-1">
             {t('training.certificate.privacy')}
           </AppText>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectParkWork } from '../../../sync/parkWork/selectors';
 import { AppText } from '../../common/AppText';
-import { Icon } from '../../common/Icon';
+import { InlineIcon } from '../../common/InlineIcon';
 import type { Check } from './check';
 
 /** Says where to find the asset of `check`, if it has a location note. */
@@ -15,7 +15,7 @@ export function AssetLocation({ check: { parkId, assetId } }: { check: Check }) 
   }
   return (
     <View className="-my-1 flex-row items-center gap-1.5">
-      <Icon name="map-marker-outline" size={18} />
+      <InlineIcon name="map-marker-outline" size={18} />
       <AppText variant="caption" color="foreground-muted" className="flex-1">
         {locationNote}
       </AppText>
