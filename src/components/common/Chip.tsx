@@ -1,7 +1,9 @@
 import clsx from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const MAX_LABEL_WIDTH = 256;
 
 interface ChipProps {
   label: string;
@@ -12,6 +14,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, isSelected, onPress, hasMenu = false }: ChipProps) {
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? 'on-brand' : 'foreground';
   return (
     <Pressable
@@ -19,7 +22,7 @@ export function Chip({ label, isSelected, onPress, hasMenu = false }: ChipProps)
       aria-label={label}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-h-touch justify-center py-1 active:opacity-70"
+      className="min-h-touch max-w-full justify-center py-1.5 active:opacity-70"
     >
       <View
         className={clsx(
@@ -28,7 +31,13 @@ export function Chip({ label, isSelected, onPress, hasMenu = false }: ChipProps)
           isSelected ? 'border-action bg-action' : 'border-border bg-surface',
         )}
       >
-        <AppText variant="label" color={color} numberOfLines={1} className="max-w-64">
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+          style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
+        >
           {label}
         </AppText>
         {hasMenu && <Icon name="chevron-down" size={18} color={color} />}

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useScaledLineCount } from '../../hooks/useScaledLineCount';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -37,16 +38,17 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const isCompact = useIsCompact();
+  const maxLineCount = useScaledLineCount(isCompact ? 3 : 2);
   const content = (
     <>
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <AppText variant="row" numberOfLines={isCompact ? 3 : 2}>
+          <AppText variant="row" numberOfLines={maxLineCount}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="foreground-muted" numberOfLines={isCompact ? 3 : 2}>
+            <AppText variant="caption" color="foreground-muted" numberOfLines={maxLineCount}>
               {subtitle}
             </AppText>
           ) : null}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScaledLineCount } from '../../hooks/useScaledLineCount';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
@@ -33,6 +34,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const maxSubtitleLineCount = useScaledLineCount(1);
   return (
     <HeaderBar hasBorder={hasBorder}>
       <View className="min-h-16 flex-row items-center px-1 py-2">
@@ -54,7 +56,7 @@ export function ScreenHeader({
             <AppText
               variant="caption"
               color="foreground-muted"
-              numberOfLines={1}
+              numberOfLines={maxSubtitleLineCount}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}

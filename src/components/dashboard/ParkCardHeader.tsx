@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { ParkSummary } from '../../api/generatedApi';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useScaledLineCount } from '../../hooks/useScaledLineCount';
 import type { DashboardNavigation } from '../../navigation/DashboardNavigator';
 import { getScoreLabel } from '../../utils/compliance';
 import { joinDetails } from '../../utils/text';
@@ -14,6 +15,7 @@ export function ParkCardHeader({ park }: { park: ParkSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation<DashboardNavigation>();
   const isCompact = useIsCompact();
+  const maxLineCount = useScaledLineCount(2);
 
   function describeToday() {
     if (park.dueTodayCount > 0) {
@@ -37,7 +39,7 @@ export function ParkCardHeader({ park }: { park: ParkSummary }) {
     >
       <ComplianceRing percent={park.compliancePercent} size={56} />
       <View className="flex-1">
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={maxLineCount}>
           {park.name}
         </AppText>
         <AppText variant="caption" color="foreground-muted">

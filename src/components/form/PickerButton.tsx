@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useScaledLineCount } from '../../hooks/useScaledLineCount';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -27,6 +28,7 @@ export function PickerButton({
   onClear,
 }: PickerButtonProps) {
   const { t } = useTranslation();
+  const maxLineCount = useScaledLineCount(2);
   const text = valueText || placeholder || t('common.actions.choose');
   const isClearable = onClear !== undefined && Boolean(valueText);
   return (
@@ -40,7 +42,7 @@ export function PickerButton({
         <AppText
           variant="input"
           color={valueText ? 'foreground' : 'foreground-muted'}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
           className="flex-1"
         >
           {text}
