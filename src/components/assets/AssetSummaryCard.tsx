@@ -1,6 +1,8 @@
+import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset } from '../../api/generatedApi';
+import { useIsExtraCompact } from '../../hooks/useIsExtraCompact';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -10,14 +12,15 @@ import { PhotoGallery } from '../photos/PhotoGallery';
 
 export function AssetSummaryCard({ asset }: { asset: Asset }) {
   const { t } = useTranslation();
+  const isExtraCompact = useIsExtraCompact();
   return (
-    <Card className="flex-row items-center gap-4 p-4">
+    <Card className={clsx('p-4', isExtraCompact ? 'gap-2' : 'flex-row items-center gap-4')}>
       {asset.photoId ? (
         <PhotoGallery photoIds={[asset.photoId]} />
       ) : (
         <ModuleIllustration moduleKey={asset.moduleKey} size={80} />
       )}
-      <View className="flex-1 gap-1">
+      <View className={clsx('gap-1', !isExtraCompact && 'flex-1')}>
         <AppText color="foreground-muted">
           {t('assets.detail.typeLabel')} <AppText variant="bodyStrong">{asset.type}</AppText>
         </AppText>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsExtraCompact } from '../../hooks/useIsExtraCompact';
 import { type AnsweredItem, formatAnswer, formatRange } from '../../utils/answers';
 import { AppText } from '../common/AppText';
 import { PhotoGallery } from '../photos/PhotoGallery';
@@ -15,13 +16,14 @@ interface AnswerRowProps {
 export function AnswerRow({ answeredItem, showsPhotos = false }: AnswerRowProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isExtraCompact = useIsExtraCompact();
   const { item, answer, failure } = answeredItem;
   const range = formatRange(item);
-  const isLongText = item.kind === 'text' && Boolean(answer?.value);
+  const isStacked = isExtraCompact || (item.kind === 'text' && Boolean(answer?.value));
   const passingColor = answer && !answer.notApplicable ? 'foreground' : 'foreground-muted';
   return (
     <View className="gap-1.5 px-4 py-3">
-      <View accessible className={isLongText ? 'gap-0.5' : 'flex-row justify-between gap-4'}>
+      <View accessible className={isStacked ? 'gap-0.5' : 'flex-row justify-between gap-4'}>
         <View className="shrink">
           <AppText>{item.label}</AppText>
           {range ? (
@@ -30,7 +32,7 @@ export function AnswerRow({ answeredItem, showsPhotos = false }: AnswerRowProps)
             </AppText>
           ) : null}
         </View>
-        <View className={isLongText ? undefined : 'max-w-[55%] items-end gap-1'}>
+        <View className={isStacked ? undefined : 'max-w-[55%] items-end gap-1'}>
           <AppText variant="bodyStrong" color={failure ? 'danger' : passingColor}>
             {formatAnswer(answeredItem)}
           </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Hazard } from '../../api/generatedApi';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsExtraCompact } from '../../hooks/useIsExtraCompact';
 import { TONES } from '../../theme/tones';
 import { formatRiskScore, getRiskLevel, RISK_TONES } from '../../utils/risk';
 import { AppText } from '../common/AppText';
@@ -12,18 +13,23 @@ import { getHazardRatings, type RiskRating } from './hazardForm';
 export function HazardCard({ hazard }: { hazard: Hazard }) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isExtraCompact = useIsExtraCompact();
+  const isRatingNarrow = isCompact && !isExtraCompact;
   const { initial, residual } = getHazardRatings(hazard);
 
   function renderRating(label: string, { likelihood, severity, score }: RiskRating) {
     const { background, color } = TONES[RISK_TONES[getRiskLevel(score)]];
     return (
-      <View accessible className={clsx('flex-1 rounded-control px-3 py-2', background)}>
+      <View
+        accessible
+        className={clsx('rounded-control px-3 py-2', !isExtraCompact && 'flex-1', background)}
+      >
         <AppText variant="caption" color={color}>
           {label}
         </AppText>
         <View
           className={clsx(
-            !isCompact && 'flex-row flex-wrap items-baseline justify-between gap-x-2',
+            !isRatingNarrow && 'flex-row flex-wrap items-baseline justify-between gap-x-2',
           )}
         >
           <AppText variant="row" color={color} className="shrink">
@@ -58,7 +64,7 @@ export function HazardCard({ hazard }: { hazard: Hazard }) {
         </AppText>
         <AppText selectable>{hazard.controls || t('risk.hazard.noControls')}</AppText>
       </View>
-      <View className="flex-row gap-2">
+      <View className={clsx('gap-2', !isExtraCompact && 'flex-row')}>
         {renderRating(t('risk.hazard.before'), initial)}
         {renderRating(t('risk.hazard.after'), residual)}
       </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrainingRecord } from '../../api/generatedApi';
+import { useIsExtraCompact } from '../../hooks/useIsExtraCompact';
 import { useToday } from '../../hooks/useNow';
 import { getExpiryStatus } from '../../utils/expiry';
 import { countDaysBetween, formatDate } from '../../utils/time';
@@ -18,6 +19,7 @@ export function ValidityCard({ record }: { record: TrainingRecord }) {
   const { course, completedOn, expiresOn, isSuperseded } = record;
   const { t } = useTranslation();
   const today = useToday();
+  const isExtraCompact = useIsExtraCompact();
   const isExpired = getExpiryStatus(expiresOn, today) === 'expired';
   return (
     <Card isAlert={isExpired && !isSuperseded}>
@@ -46,10 +48,10 @@ export function ValidityCard({ record }: { record: TrainingRecord }) {
       ) : (
         <Divider />
       )}
-      <View className="flex-row flex-wrap justify-between">
+      <View className={isExtraCompact ? undefined : 'flex-row flex-wrap justify-between'}>
         <DetailRow label={t('training.detail.completed')} value={formatDate(completedOn)} />
         <DetailRow
-          className="items-end"
+          className={isExtraCompact ? '-mt-3' : 'items-end'}
           label={t('documents.expiry.date')}
           value={expiresOn ? formatDate(expiresOn) : t('documents.expiry.none')}
         />

@@ -41,13 +41,14 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
             <AppText variant="row" className="shrink">
               {item.label}
             </AppText>
-            <View aria-live="polite">
-              <AnswerBadge item={item} answer={answer} failure={failure} />
-            </View>
-            {isOptional && (
+            {isOptional ? (
               <AppText variant="caption" color="foreground-muted">
                 {t('common.optional')}
               </AppText>
+            ) : (
+              <View aria-live="polite">
+                <AnswerBadge item={item} answer={answer} failure={failure} />
+              </View>
             )}
           </View>
           {item.guidance ? (
