@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsExtraCompact } from '../../hooks/useIsExtraCompact';
 import { useColors } from '../../theme/colors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +20,7 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
+  /** Omitted where very large text needs the whole width. */
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -36,6 +38,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useColors();
+  const isExtraCompact = useIsExtraCompact();
   const { container, color } = VARIANTS[variant];
   return (
     <Pressable
@@ -52,7 +55,7 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={color} />}
+      {!isBusy && !isExtraCompact && icon && <Icon name={icon} size={20} color={color} />}
       <AppText variant="row" color={color} className="shrink text-center">
         {label}
       </AppText>
