@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 350;
+import { MIN_REGULAR_WIDTH } from '../theme/layout';
 
 /** True on a narrow phone or with large text, where side-by-side content should stack. */
 export function useIsCompact(): boolean {

@@ -3,13 +3,14 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../components/common/Icon';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { TodayScreen } from '../screens/checks/TodayScreen';
 import { IncidentsScreen } from '../screens/incidents/IncidentsScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { useColors } from '../theme/colors';
+import { MIN_REGULAR_WIDTH } from '../theme/layout';
 import { DashboardNavigator } from './DashboardNavigator';
 import { MoreNavigator } from './MoreNavigator';
 import { TabIcon } from './TabIcon';
@@ -36,7 +37,7 @@ function createTabOptions(
 export function TabNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isCompact = useIsCompact();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -48,7 +49,7 @@ export function TabNavigator() {
         tabBarLabelStyle: {
           fontFamily: 'Figtree-SemiBold',
           fontWeight: 'normal',
-          fontSize: isCompact ? 10.5 : 12,
+          fontSize: isNarrow ? 10.5 : 12,
           lineHeight: 16,
         },
         tabBarIconStyle: { marginTop: 4 },

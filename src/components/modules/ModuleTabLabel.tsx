@@ -1,16 +1,18 @@
-import { View } from 'react-native';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useWindowDimensions, View } from 'react-native';
+import { MIN_REGULAR_WIDTH } from '../../theme/layout';
 import { AppText } from '../common/AppText';
+import { MAX_HEADER_FONT_SCALE } from '../common/ScreenHeader';
 
 export function ModuleTabLabel({ label, isFocused }: { label: string; isFocused: boolean }) {
-  const isCompact = useIsCompact();
+  // Four unscaled labels fill MIN_REGULAR_WIDTH, so they can grow by this ratio.
+  const widthRatio = useWindowDimensions().width / MIN_REGULAR_WIDTH;
   return (
     <View className="absolute inset-0 items-center justify-center">
       <AppText
-        variant={isCompact ? 'label' : 'bodyStrong'}
+        variant={widthRatio < 1 ? 'label' : 'bodyStrong'}
         color={isFocused ? 'primary' : 'foreground-muted'}
         numberOfLines={1}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={Math.max(1, Math.min(widthRatio, MAX_HEADER_FONT_SCALE))}
       >
         {label}
       </AppText>
