@@ -5,6 +5,7 @@ import type { Dashboard, ParkSummary } from '../../api/generatedApi';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { MAX_HEADER_FONT_SCALE } from '../common/ScreenHeader';
 import { ComplianceRing } from '../compliance/ComplianceRing';
 import { TrendBars } from '../compliance/TrendBars';
 
@@ -36,12 +37,22 @@ export function ScoreSummary({ score, parkId }: ScoreSummaryProps) {
       <ComplianceRing isOnBrand percent={score.compliancePercent} size={isCompact ? 80 : 96} />
       <View className="flex-1">
         <View className="flex-row items-center">
-          <AppText variant="bodyStrong" color="on-brand" className="shrink">
+          <AppText
+            variant="bodyStrong"
+            color="on-brand"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="shrink"
+          >
             {t('dashboard.score.title')}
           </AppText>
           {!isCompact && <Icon name="chevron-right" size={20} color="on-brand-muted" />}
         </View>
-        <AppText variant="caption" color="on-brand-muted" className="mb-2">
+        <AppText
+          variant="caption"
+          color="on-brand-muted"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          className="mb-2"
+        >
           {t('dashboard.score.done', { doneCount: score.doneCount, count: score.scoredCount })}
         </AppText>
         <TrendBars

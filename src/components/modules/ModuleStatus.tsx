@@ -5,6 +5,8 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { InlineIcon } from '../common/InlineIcon';
 
+export const MAX_TILE_FONT_SCALE = 1.6;
+
 /** A tile's overdue and due-today counts, or the state of its schedule if it has neither. */
 export function ModuleStatus({ summary }: { summary: ModuleCounts }) {
   const { t } = useTranslation();
@@ -17,6 +19,7 @@ export function ModuleStatus({ summary }: { summary: ModuleCounts }) {
         {isUpToDate && <InlineIcon name="check" size={14} color="success" />}
         <AppText
           variant="badge"
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
           color={isUpToDate ? 'success' : 'foreground-muted'}
           className="shrink text-center"
         >
@@ -31,7 +34,12 @@ export function ModuleStatus({ summary }: { summary: ModuleCounts }) {
         <Badge tone="danger" label={t('modules.status.overdue', { count: overdueCount })} />
       )}
       {dueTodayCount > 0 && (
-        <AppText variant="badge" color="primary" className="text-center">
+        <AppText
+          variant="badge"
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          color="primary"
+          className="text-center"
+        >
           {t('modules.status.dueToday', { count: dueTodayCount })}
         </AppText>
       )}

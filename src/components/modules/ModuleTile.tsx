@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { ModuleIllustration } from '../illustrations/ModuleIllustration';
-import { ModuleStatus } from './ModuleStatus';
+import { MAX_TILE_FONT_SCALE, ModuleStatus } from './ModuleStatus';
 
 interface ModuleTileProps {
   summary: ModuleCounts;
@@ -25,7 +25,7 @@ export function ModuleTile({ summary, isEnabled, onPress }: ModuleTileProps) {
         <ModuleIllustration moduleKey={summary.key} size={58} />
         <AppText
           variant="captionStrong"
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
           className="max-w-full text-center"
         >
           {t(`moduleNames.${summary.key}`)}

@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AppText } from '../common/AppText';
 import { BrandStatusBar } from '../common/BrandStatusBar';
 import { IconButton } from '../common/IconButton';
+import { MAX_HEADER_FONT_SCALE } from '../common/ScreenHeader';
 import { PhotoPage } from './PhotoPage';
 
 interface PhotoViewerProps {
@@ -54,7 +55,13 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }: PhotoViewerProp
               label={t('common.actions.close')}
               onPress={onClose}
             />
-            <AppText role="heading" aria-live="polite" variant="row" color="on-brand">
+            <AppText
+              role="heading"
+              aria-live="polite"
+              variant="row"
+              color="on-brand"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {t('photos.position', { position: index + 1, total })}
             </AppText>
           </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import type { ReadingSeries } from '../../../api/generatedApi';
 import { useColors } from '../../../theme/colors';
@@ -9,13 +9,16 @@ import { formatRelativeDay } from '../../../utils/time';
 import { AppText } from '../../common/AppText';
 import { CHART_HEIGHT, getChartGeometry } from './chartGeometry';
 
+const TICK_LABEL_WIDTH = 40;
 const TICK_LABEL_HEIGHT = 18;
+const MAX_AXIS_FONT_SCALE = 1.4;
 /** With more readings than this, only the latest and the failed ones get a dot. */
 const MAX_DOTTED_POINT_COUNT = 12;
 
 export function ReadingChart({ series, now }: { series: ReadingSeries; now: Date }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const axisScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const [width, setWidth] = useState(0);
   const { item, readings } = series;
   const { points, band, ticks } = getChartGeometry(series, width);
@@ -35,16 +38,16 @@ export function ReadingChart({ series, now }: { series: ReadingSeries; now: Date
 
   return (
     <View accessible role="img" aria-label={summary} className="flex-row">
-      <View className="w-10">
+      <View style={{ width: TICK_LABEL_WIDTH * axisScale }}>
         {ticks.map(({ value, y }) => (
           <AppText
             key={value}
             variant="caption"
             color="foreground-muted"
             numberOfLines={1}
-            allowFontScaling={false}
+            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
             className="absolute"
-            style={{ top: y - TICK_LABEL_HEIGHT / 2 }}
+            style={{ top: y - (TICK_LABEL_HEIGHT * axisScale) / 2 }}
           >
             {formatReading(item, value)}
           </AppText>
@@ -83,7 +86,12 @@ export function ReadingChart({ series, now }: { series: ReadingSeries; now: Date
         </Svg>
         <View className={dateLabels.size > 1 ? 'flex-row justify-between' : 'items-center'}>
           {[...dateLabels].map(label => (
-            <AppText key={label} variant="caption" color="foreground-muted">
+            <AppText
+              key={label}
+              variant="caption"
+              color="foreground-muted"
+              maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+            >
               {label}
             </AppText>
           ))}
