@@ -10,7 +10,7 @@ import { ParkLandscape } from '../illustrations/ParkLandscape';
 
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
-/** On a shorter window the landscape would push the form off the screen. */
+/** On a shorter window, or with larger text, the landscape would push the form off the screen. */
 const MIN_LANDSCAPE_WINDOW_HEIGHT = 640;
 
 interface AuthLayoutProps extends PropsWithChildren {
@@ -21,7 +21,8 @@ interface AuthLayoutProps extends PropsWithChildren {
 export function AuthLayout({ title, introduction, children }: AuthLayoutProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const hasLandscape = useWindowDimensions().height >= MIN_LANDSCAPE_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const hasLandscape = height / fontScale >= MIN_LANDSCAPE_WINDOW_HEIGHT;
   return (
     <View className="flex-1 bg-brand" style={{ paddingTop: top }}>
       <BrandStatusBar />
@@ -36,7 +37,7 @@ export function AuthLayout({ title, introduction, children }: AuthLayoutProps) {
           <AppText variant="title" color="on-brand" maxFontSizeMultiplier={1.4} className="mt-2">
             {t('common.appName')}
           </AppText>
-          <AppText color="on-brand-muted" className="mt-1 text-center">
+          <AppText color="on-brand-muted" maxFontSizeMultiplier={1.4} className="mt-1 text-center">
             {t('auth.tagline')}
           </AppText>
         </View>
@@ -45,7 +46,7 @@ export function AuthLayout({ title, introduction, children }: AuthLayoutProps) {
           <View className="grow rounded-t-sheet bg-surface" style={{ paddingBottom: bottom }}>
             <View className="w-full max-w-[480px] gap-4 self-center px-6 py-7">
               <View className="gap-1">
-                <AppText role="heading" variant="figure">
+                <AppText role="heading" variant="figure" maxFontSizeMultiplier={1.6}>
                   {title}
                 </AppText>
                 <AppText color="foreground-muted">{introduction}</AppText>

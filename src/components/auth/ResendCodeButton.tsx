@@ -36,7 +36,7 @@ export function ResendCodeButton({ email }: { email: string }) {
   if (isDelayed) {
     return (
       <View className="min-h-control justify-center px-3 py-2">
-        <AppText color="foreground-muted" className="text-center">
+        <AppText color="foreground-muted" maxFontSizeMultiplier={1.6} className="text-center">
           {t('auth.verify.resendCountdown', { seconds: remainingSeconds })}
         </AppText>
       </View>
