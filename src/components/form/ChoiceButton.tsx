@@ -20,12 +20,21 @@ interface ChoiceButtonProps {
   isSelected: boolean;
   /** Puts the icon above the label. */
   isTile: boolean;
+  /** With large text, sizes the button by its label instead of giving it half of the row. */
+  isContentSized?: boolean;
   onPress(): void;
 }
 
-export function ChoiceButton({ choice, isSelected, isTile, onPress }: ChoiceButtonProps) {
+export function ChoiceButton({
+  choice,
+  isSelected,
+  isTile,
+  isContentSized = false,
+  onPress,
+}: ChoiceButtonProps) {
   const { fontScale } = useWindowDimensions();
   const { background, border, color } = TONES[isSelected ? (choice.tone ?? 'primary') : 'neutral'];
+  const largeTextWidthClass = isContentSized ? 'min-w-[31%] max-w-full' : 'basis-[45%]';
   return (
     <Pressable
       role="radio"
@@ -34,7 +43,7 @@ export function ChoiceButton({ choice, isSelected, isTile, onPress }: ChoiceButt
       onPress={() => onPress()}
       className={clsx(
         'grow items-center rounded-control border-2 px-1.5 active:opacity-70',
-        fontScale > LARGE_FONT_SCALE ? 'basis-[45%]' : 'basis-[28%]',
+        fontScale > LARGE_FONT_SCALE ? largeTextWidthClass : 'basis-[28%]',
         isTile ? 'min-h-[68px] gap-0.5 py-2.5' : 'min-h-touch flex-row justify-center gap-1.5 py-1',
         background,
         isSelected ? border : 'border-transparent',

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { type Choice, ChoiceButton } from './ChoiceButton';
 
+const MAX_ROW_LENGTH = 3;
+
 interface ChoiceGroupProps<Value> {
   /** Read by screen readers. */
   label: string;
@@ -26,6 +28,7 @@ export function ChoiceGroup<Value>({
           choice={choice}
           isSelected={choice.value === value}
           isTile={isTiled}
+          isContentSized={choices.length === MAX_ROW_LENGTH}
           onPress={() => onChange(choice.value)}
         />
       ))}
