@@ -4,6 +4,7 @@ import {
   useUpdateMeMutation,
   useUpdateOrganisationMutation,
 } from '../../api/generatedApi';
+import { formatWrappableEmail } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -34,7 +35,7 @@ export function DetailsSection({ me: { email, member, organisation } }: { me: Me
         )}
         <ListRow
           title={t('settings.email')}
-          subtitle={email}
+          subtitle={formatWrappableEmail(email)}
           leading={<IconTile icon="email-outline" tone="primary" />}
         />
         {organisation && isAdmin && (

@@ -14,7 +14,12 @@ export function MemberProfileCard({ member }: { member: Member }) {
           {member.displayName}
         </AppText>
         {member.email ? (
-          <AppText selectable color="foreground-muted" className="text-center">
+          <AppText
+            selectable
+            color="foreground-muted"
+            maxFontSizeMultiplier={1.6}
+            className="text-center"
+          >
             {member.email}
           </AppText>
         ) : null}

@@ -13,6 +13,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { TabHeader } from '../../components/common/TabHeader';
 import { ParkSwitcher } from '../../components/parks/ParkSwitcher';
 import { useMembership } from '../../hooks/useMembership';
+import { formatWrappableEmail } from '../../utils/text';
 
 const SECTIONS = [
   {
@@ -64,7 +65,7 @@ export function MoreScreen() {
         <Card>
           <ListRow
             title={member.displayName}
-            subtitle={member.email ?? undefined}
+            subtitle={formatWrappableEmail(member.email ?? '')}
             leading={<Avatar name={member.displayName} size={48} />}
             badge={<Badge tone="primary" label={t(`common.roles.${member.role}`)} />}
             onPress={() => navigation.navigate('Settings')}
