@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { SCREEN_PADDING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { MAX_HEADER_FONT_SCALE } from './ScreenHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 const ANIMATION_DURATION_MS = 220;
 
@@ -104,13 +105,7 @@ export function Sheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView
-              className="grow-0"
-              contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView hasFooter={Boolean(footer)}>{children}</SheetScrollView>
           ) : (
             children
           )}
