@@ -52,7 +52,7 @@ export function SearchableScreen({
             />
           }
         >
-          {isCompact && switcher && <View className="-my-3 flex-row pl-10">{switcher}</View>}
+          {isCompact && switcher && <View className="-mb-2 -mt-3 flex-row pl-10">{switcher}</View>}
         </ScreenHeader>
       }
     >
