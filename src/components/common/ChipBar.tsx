@@ -1,8 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useContentMargin } from '../../hooks/useContentMargin';
 
-/** A row of chips that scrolls to the screen's edges. Place it inside padded content. */
+/** A row of chips that scrolls to the screen's edges, or wraps on a tablet. Its parent is padded. */
 export function ChipBar({ children }: PropsWithChildren) {
+  if (useContentMargin() > 0) {
+    return <View className="-my-1.5 flex-row flex-wrap gap-x-2">{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
