@@ -11,6 +11,7 @@ import {
   postIncident,
   postJob,
 } from './support/incidentFixtures.js';
+import { listEveryPage } from './support/pagination.js';
 import { clock } from './support/testServer.js';
 
 const JOBS_PATH = '/maintenance-jobs';
@@ -195,6 +196,25 @@ describe('listing', () => {
 
     const titles = [...firstPage.items, ...laterItems].map(job => job.title);
     expect(titles).toEqual(['urgent', 'normal', 'low', 'done']);
+  });
+
+  it('pages by due time within a priority, with undated jobs last', async () => {
+    const { manager } = await createOrganisationFixture();
+    const jobs = [
+      { title: 'urgent', priority: 'urgent' },
+      { title: 'overdue', dueAt: '2027-07-01T16:00:00Z' },
+      { title: 'due later', dueAt: '2027-08-01T16:00:00Z' },
+      { title: 'undated' },
+      { title: 'low and overdue', priority: 'low', dueAt: '2020-01-01T16:00:00Z' },
+    ];
+    for (const job of jobs) {
+      clock.advanceBy({ minutes: 1 });
+      await postJob(manager, job);
+    }
+
+    const listedJobs = await listEveryPage(manager, JOBS_PATH, { limit: 1 });
+
+    expect(listedJobs.map(job => job.title)).toEqual(jobs.map(job => job.title));
   });
 
   it.each(['status', 'priority', 'assigneeId', 'assetId', 'search'])('filters by %s', async key => {

@@ -17,7 +17,7 @@ export const maintenanceJobRoutes = [
     method: 'get',
     path: '/maintenance-jobs',
     operationId: 'listMaintenanceJobs',
-    summary: 'List jobs: unfinished ones by priority, then done ones, newest first',
+    summary: 'List jobs: unfinished ones by priority and due time, then done ones, newest first',
     tags: ['Jobs', 'Members'],
     access: 'member',
     query: listJobsQuerySchema,

@@ -85,7 +85,7 @@ export const updateJobBodySchema = optionalFieldsSchema
   .extend({ title: titleSchema.optional(), status: statusSchema.optional() })
   .meta({ id: 'UpdateMaintenanceJobBody' });
 
-const sortKeySchema = z.object({ sortRank: z.int32(), createdAt: timestampInputSchema });
+const sortKeySchema = z.object({ sortRank: z.int(), createdAt: timestampInputSchema });
 
 export const listJobsQuerySchema = createPageQuerySchema(sortKeySchema).extend({
   parkId: idSchema.optional(),
