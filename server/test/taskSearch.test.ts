@@ -90,6 +90,25 @@ describe('search after a task changes', () => {
     expect(await searchTaskIds(staff, 'overdue')).toEqual([task.id]);
   });
 
+  it('finds a task that was completed and reopened today among those due', async () => {
+    const { staff, task } = await createSearchFixture();
+    const { body: record } = await postRecord(staff, { taskId: task.id }).expect(201);
+    await runRefreshJob();
+
+    await staff.client.delete(`/check-records/${record.id}`).expect(204);
+
+    expect(await searchTaskIds(staff, 'dueToday')).toEqual([task.id]);
+  });
+
+  it('finds a task by its new title', async () => {
+    const { manager, park } = await createSearchFixture();
+    const { body: task } = await postOneOffTask(manager, { parkId: park.id });
+
+    await manager.client.patch(`/tasks/${task.id}`).send({ title: 'Oil the gate' }).expect(200);
+
+    expect(await searchTaskIds(manager, 'today', { search: 'gate' })).toEqual([task.id]);
+  });
+
   it('finds a task by its new assignee', async () => {
     const { manager, staff, task } = await createSearchFixture();
     const assigneeId = staff.memberId;

@@ -7,6 +7,8 @@ import { runMigrations } from '../src/db/migrations.js';
 
 /** The migrations up to 0021_search_indexes. Later ones derive columns and rollups from rows. */
 const INITIAL_MIGRATION_COUNT = 15;
+/** The migrations from there to 0029_task_search. */
+const TASK_SEARCH_MIGRATION_COUNT = 8;
 
 const databaseName = `pitchwarden_test_upgrade_${process.pid}`;
 const databaseUrl = getDatabaseUrl(databaseName);
@@ -47,17 +49,27 @@ const INITIAL_ROWS = `
       updated_by_name, updated_at)
     VALUES ('${assessmentId}', 1, 'Pool', '[]', 'approved', '2028-07-16', 'Ruth', now())`;
 
-beforeAll(async () => {
-  await createDatabase(databaseName);
-  await runner({
+const SEARCHABLE_TASK = `
+  INSERT INTO tasks (park_id, module_key, asset_id, title, available_at, due_at, status)
+    VALUES ('${parkId}', 'gas', '${assetId}', 'Leak test', now(), now(), 'open')`;
+
+function applyMigrations(count) {
+  return runner({
     databaseUrl,
     dir: 'migrations',
     direction: 'up',
     migrationsTable: 'migrations',
-    count: INITIAL_MIGRATION_COUNT,
+    count,
     log: () => undefined,
   });
+}
+
+beforeAll(async () => {
+  await createDatabase(databaseName);
+  await applyMigrations(INITIAL_MIGRATION_COUNT);
   await pool.query(INITIAL_ROWS);
+  await applyMigrations(TASK_SEARCH_MIGRATION_COUNT);
+  await pool.query(SEARCHABLE_TASK);
   await runMigrations(databaseUrl);
 });
 
@@ -72,6 +84,8 @@ it.each([
   ['documents', `search_text = ' ty gwyn   gas record '`],
   ['maintenance_jobs', `search_text = ' ty gwyn   fix the flue b07   b 07 7'`],
   ['incidents', `search_text LIKE '%bin fire%birch park '`],
+  ['task_search_entries', `search_text = ' ty gwyn   leak test '`],
+  ['task_search_texts', `search_text = ' ty gwyn   leak test '`],
   ['audit_actors', `park_id = '${parkId}' AND actor_id = '${userId}'`],
   ['risk_assessments', `approved_review_on = '2028-07-16'`],
 ])('backfills %s from the rows of an earlier schema', async (table, condition) => {

@@ -1,3 +1,5 @@
+import { joinConditions } from './parameters.js';
+
 /** A park's sample is this many times its even share of the page. */
 const SAMPLE_FACTOR = 3;
 
@@ -9,6 +11,8 @@ interface ParkPageOptions {
   /** The approximate length of `parkIds`. It affects only the speed. */
   parkCount: number;
   condition: string;
+  /** A further condition, separate so that buildSearchPageSql can take the same options. */
+  filter?: string;
   /** True if the indexes that suit `condition` span all parks. It affects only the speed. */
   isIndexedAcrossParks?: boolean;
   /** An ORDER BY list that is unique across parks. */
@@ -23,7 +27,8 @@ interface ParkPageOptions {
  * sample of each. Only a park whose whole sample reached that page can have more rows on it.
  */
 export function buildParkPageSql(options: ParkPageOptions): string {
-  const { table, parkIds, parkCount, condition, order, rowCount } = options;
+  const { table, parkIds, parkCount, order, rowCount } = options;
+  const condition = joinConditions([options.condition, options.filter]);
   const orderAndLimit = `ORDER BY ${order} LIMIT ${rowCount}`;
   const selectRows = (parkId: string) =>
     `SELECT * FROM ${table} WHERE park_id = ${parkId} AND ${condition} ${orderAndLimit}`;
@@ -48,19 +53,4 @@ export function buildParkPageSql(options: ParkPageOptions): string {
     // A park whose whole sample reached the page gets LIMIT NULL, which is no limit.
     `nullif(shares.row_count, ${sampleSize})`,
   );
-}
-
-/**
- * Like buildParkPageSql, for a `condition` that searches `searchedTable`, which has the ids of
- * `table`. A search can sort every match, which is quicker with ids than with whole rows, so the
- * caller must order the result.
- */
-export function buildSearchPageSql(
-  options: ParkPageOptions,
-  searchedTable = options.table,
-): string {
-  const { table, parkIds, condition, order, rowCount } = options;
-  return `SELECT * FROM ${table} WHERE id = ANY (ARRAY(
-    SELECT id FROM ${searchedTable} WHERE park_id = ANY (${parkIds}) AND ${condition}
-    ORDER BY ${order} LIMIT ${rowCount}))`;
 }

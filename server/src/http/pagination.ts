@@ -7,13 +7,18 @@ export const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 500;
 /** Each combination of filters is a statement, and each connection keeps a plan for it. */
 const MAX_PREPARED_LIST_COUNT = 200;
-
-const preparedListTexts = new Set<string>();
+/** Searches also differ by their words' number and kind, so they could crowd out the lists. */
+const MAX_PREPARED_SEARCH_COUNT = 100;
 
 /** The sort key and id of the last row of the previous page. */
 interface Cursor<SortKey> {
   sortKey: SortKey;
   id: string;
+}
+
+interface ListQuery {
+  limit: number;
+  search?: string[];
 }
 
 export interface Page<Item> {
@@ -52,15 +57,28 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** Prepares a list's statement, unless it has an unusual page size or a search, whose plan varies. */
-export function prepareListStatement(
-  text: string,
-  { limit, search }: { limit: number; search?: string[] },
-): Statement {
-  if (!search && limit === DEFAULT_PAGE_SIZE && preparedListTexts.size < MAX_PREPARED_LIST_COUNT) {
-    preparedListTexts.add(text);
-  }
-  return preparedListTexts.has(text) ? prepareStatement(text) : text;
+/** Returns a function that prepares the first `maxCount` statements of the default page size. */
+function createStatementPreparer(maxCount: number) {
+  const preparedTexts = new Set<string>();
+  return (text: string, limit: number): Statement => {
+    if (limit === DEFAULT_PAGE_SIZE && preparedTexts.size < maxCount) {
+      preparedTexts.add(text);
+    }
+    return preparedTexts.has(text) ? prepareStatement(text) : text;
+  };
+}
+
+const prepareList = createStatementPreparer(MAX_PREPARED_LIST_COUNT);
+const prepareSearch = createStatementPreparer(MAX_PREPARED_SEARCH_COUNT);
+
+/** Prepares a list's statement, unless it has a search, whose plan varies with its words. */
+export function prepareListStatement(text: string, { limit, search }: ListQuery): Statement {
+  return search ? text : prepareList(text, limit);
+}
+
+/** For a list that searches with buildSearchPageSql, whose one plan suits all words. */
+export function prepareListOrSearchStatement(text: string, { limit, search }: ListQuery) {
+  return search ? prepareSearch(text, limit) : prepareList(text, limit);
 }
 
 /** Builds a page from `rows` selected with `LIMIT limit + 1`; the extra row signals a next page. */

@@ -7,6 +7,7 @@ const payloadSchema = z.object({ parkId: z.guid().optional() });
 const NAME_COPIES = [
   { table: 'maintenance_jobs', column: 'asset_search_name', source: 'assets', key: 'asset_id' },
   { table: 'documents', column: 'asset_search_name', source: 'assets', key: 'asset_id' },
+  { table: 'task_search_entries', column: 'asset_search_name', source: 'assets', key: 'asset_id' },
   { table: 'incidents', column: 'park_search_name', source: 'parks', key: 'park_id' },
 ];
 
@@ -31,6 +32,8 @@ export const refreshSearchCopiesJob: BackgroundJob = {
         [parkId],
       );
     }
-    await refreshTaskSearchEntries(pool, clock.getNow(), parkId);
+    if (!parkId) {
+      await refreshTaskSearchEntries(pool, clock.getNow());
+    }
   },
 };

@@ -1,28 +1,30 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
-import { buildParkPageSql, buildSearchPageSql } from '../../db/parkPage.js';
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
-import { buildSearchCondition } from '../../db/search.js';
-import { prepareListStatement } from '../../http/pagination.js';
+import { buildSearchPageSql } from '../../db/searchPage.js';
+import { prepareListOrSearchStatement } from '../../http/pagination.js';
 import { JOB_COLUMNS } from './queries.js';
 import type { Job, ListJobsQuery } from './schemas.js';
 
 const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
+const IS_OPEN = 'sort_rank > 0';
 
-/** Returns up to `limit + 1` rows: unfinished jobs by priority, then done ones, newest first. */
+/** Returns up to `limit + 1` rows: unfinished jobs by priority and due time, then done ones. */
 export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
-  const { cursor } = query;
+  const { cursor, search } = query;
   const { values, bind } = createParameters(parkIds);
+  const filter = joinConditions([
+    query.status && `status = ${bind(query.status)}`,
+    query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
+    query.priority && `priority = ${bind(query.priority)}`,
+    query.assigneeId && `assignee_id = ${bind(query.assigneeId)}`,
+  ]);
   const condition = joinConditions([
     'deleted_at IS NULL',
-    query.isOpen !== undefined && (query.isOpen ? 'sort_rank > 0' : 'sort_rank = 0'),
-    query.status && `status = ${bind(query.status)}`,
-    query.priority && `priority = ${bind(query.priority)}`,
-    query.moduleKey && `module_key = ${bind(query.moduleKey)}`,
-    query.assigneeId && `assignee_id = ${bind(query.assigneeId)}`,
+    query.isOpen !== undefined && (query.isOpen ? IS_OPEN : `NOT ${IS_OPEN}`),
     query.assetId && `asset_id = ${bind(query.assetId)}`,
     query.sourceRecordId && `source_record_id = ${bind(query.sourceRecordId)}`,
     query.sourceIncidentId && `source_incident_id = ${bind(query.sourceIncidentId)}`,
-    buildSearchCondition(query.search, bind),
     cursor &&
       `(sort_rank, created_at, id) <
           (${bind(cursor.sortKey.sortRank)}, ${bind(cursor.sortKey.createdAt)}, ${bind(cursor.id)})`,
@@ -32,11 +34,18 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
     parkIds: '$1',
     parkCount: parkIds.length,
     condition,
+    filter,
     isIndexedAcrossParks: query.assetId !== undefined,
     order: LIST_ORDER,
     rowCount: query.limit + 1,
   };
-  const pageSql = query.search ? buildSearchPageSql(pageOptions) : buildParkPageSql(pageOptions);
+  const pageSql = search
+    ? buildSearchPageSql(search, bind, pageOptions)
+    : buildParkPageSql(pageOptions);
   const sql = `SELECT ${JOB_COLUMNS} FROM (${pageSql}) AS jobs ORDER BY ${LIST_ORDER}`;
-  return queryRows<Job & { sortRank: number }>(db, prepareListStatement(sql, query), values);
+  return queryRows<Job & { sortRank: number }>(
+    db,
+    prepareListOrSearchStatement(sql, query),
+    values,
+  );
 }

@@ -1,8 +1,9 @@
 import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
-import { buildParkPageSql, buildSearchPageSql } from '../../db/parkPage.js';
+import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
-import { prepareListStatement, toPage } from '../../http/pagination.js';
+import { buildSearchPageSql } from '../../db/searchPage.js';
+import { prepareListOrSearchStatement, toPage } from '../../http/pagination.js';
 import { addCalendarDays, getParkDate } from '../../utils/time.js';
 import { FILTERS, STATUS_CONDITIONS } from './filters.js';
 import { getPeriodStart, getStartOfDay } from './periods.js';
@@ -12,6 +13,14 @@ import type { ListTasksQuery, Task } from './schemas.js';
 // In this file's SQL, $1 is the current time and $2 the park ids.
 
 type Bind = SqlParameters['bind'];
+
+const SEARCH_OPTIONS = {
+  table: 'task_search_entries',
+  sourceTable: 'tasks',
+  selectCandidates: (indexCondition: string) => `
+    SELECT * FROM task_search_entries
+    WHERE text_key = ANY (ARRAY(SELECT text_key FROM task_search_texts WHERE ${indexCondition}))`,
+};
 
 function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): string {
   const { condition, dayCount } = FILTERS[query.filter ?? 'all'];
@@ -24,7 +33,6 @@ function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): strin
     query.templateId && `template_id = ${bind(query.templateId)}`,
     query.assetId && `asset_id = ${bind(query.assetId)}`,
     query.assigneeId && `assignee_id = ${bind(query.assigneeId)}`,
-    buildSearchCondition(query.search, bind),
   ]);
 }
 
@@ -33,7 +41,8 @@ function selectTotalCount(query: ListTasksQuery, now: Date, bind: Bind): string 
   const { status, moduleKey, templateId, assetId, assigneeId, search } = query;
   if ([status, templateId, assetId, assigneeId, search].some(Boolean)) {
     return `SELECT count(*) FROM ${search ? 'task_search_entries' : 'tasks'}
-      WHERE park_id = ANY ($2) AND ${buildTaskCondition(query, now, bind)}`;
+      WHERE park_id = ANY ($2) AND ${buildTaskCondition(query, now, bind)}
+        AND ${buildSearchCondition(search, bind)}`;
   }
   const { rollupCount, dayCount } = FILTERS[query.filter ?? 'all'];
   const today = getParkDate(now);
@@ -48,7 +57,7 @@ function selectTotalCount(query: ListTasksQuery, now: Date, bind: Bind): string 
 }
 
 export async function listTasks(db: Database, parkIds: string[], query: ListTasksQuery, now: Date) {
-  const { cursor, limit } = query;
+  const { cursor, limit, search } = query;
   const { direction } = FILTERS[query.filter ?? 'all'];
   const { values, bind } = createParameters(now, parkIds);
   const order = `due_at ${direction}, id ${direction}`;
@@ -65,15 +74,15 @@ export async function listTasks(db: Database, parkIds: string[], query: ListTask
     order,
     rowCount: limit + 1,
   };
-  const pageSql = query.search
-    ? buildSearchPageSql(pageOptions, 'task_search_entries')
+  const pageSql = search
+    ? buildSearchPageSql(search, bind, { ...pageOptions, ...SEARCH_OPTIONS })
     : buildParkPageSql(pageOptions);
   const shouldCount = query.includeCount && !cursor;
   const sql = `
     SELECT ${TASK_COLUMNS},
       (${shouldCount ? selectTotalCount(query, now, bind) : 'NULL'}) AS total_count
     FROM (${pageSql}) AS tasks ORDER BY ${order}`;
-  const statement = prepareListStatement(sql, query);
+  const statement = prepareListOrSearchStatement(sql, query);
   const rows = await queryRows<Task & { totalCount: number | null }>(db, statement, values);
   const totalCount = shouldCount ? (rows[0]?.totalCount ?? 0) : undefined;
   return { totalCount, ...toPage(rows, limit, task => task.dueAt) };

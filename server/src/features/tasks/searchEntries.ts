@@ -7,33 +7,28 @@ const HORIZON_DAY_COUNT = 2;
 /** $1 is the start of today and $2 the horizon. */
 const IS_SEARCHABLE = `(due_at >= $1 AND due_at < $2) OR (due_at < $1 AND status = 'open')`;
 
-const SAVE_OUTDATED_ENTRIES = `
-  WITH outdated AS MATERIALIZED (
+const ADD_MISSING_ENTRIES = `
+  WITH missing AS MATERIALIZED (
     SELECT tasks AS task FROM tasks
-    WHERE park_id = $3 AND (${IS_SEARCHABLE}) AND to_task_search_entry(tasks) IS DISTINCT FROM
-      (SELECT entry FROM task_search_entries AS entry WHERE id = tasks.id)
+    WHERE park_id = $3 AND (${IS_SEARCHABLE})
+      AND id NOT IN (SELECT id FROM task_search_entries WHERE park_id = $3)
     FOR NO KEY UPDATE SKIP LOCKED
   )
-  SELECT count(save_task_search_entry(task)) FROM outdated`;
+  SELECT count(save_task_search_entry(task)) FROM missing`;
 
 const DELETE_UNSEARCHABLE_ENTRIES = `
   DELETE FROM task_search_entries WHERE id = ANY (ARRAY(
     SELECT id FROM task_search_entries WHERE NOT (${IS_SEARCHABLE}) FOR UPDATE SKIP LOCKED))`;
 
-/**
- * Applies to task_search_entries the changes that its trigger cannot see: a new day, and renamed
- * assets. Without `parkId` it covers every park.
- */
-export async function refreshTaskSearchEntries(db: Database, now: Date, parkId?: string) {
+/** Moves task_search_entries to the day of `now`. A trigger applies changes to tasks. */
+export async function refreshTaskSearchEntries(db: Database, now: Date) {
   const startsAt = getStartOfDay(now, 0);
   const endsAt = getStartOfDay(now, HORIZON_DAY_COUNT);
   await db.query('UPDATE task_search_horizon SET ends_at = $1', [endsAt]);
   await db.query(DELETE_UNSEARCHABLE_ENTRIES, [startsAt, endsAt]);
-  const parks = parkId
-    ? [{ id: parkId }]
-    : await queryRows<{ id: string }>(db, 'SELECT id FROM parks');
+  const parks = await queryRows<{ id: string }>(db, 'SELECT id FROM parks');
   // One statement for each park, so that its row locks are brief.
   for (const park of parks) {
-    await db.query(SAVE_OUTDATED_ENTRIES, [startsAt, endsAt, park.id]);
+    await db.query(ADD_MISSING_ENTRIES, [startsAt, endsAt, park.id]);
   }
 }

@@ -1,0 +1,61 @@
+-- Up Migration
+
+-- A search reads one list of rows from the text index for each of its terms. A word has a trigram
+-- for almost every letter, but at most two of the terms below.
+
+-- Returns the substrings of 1, 2, 3 and 5 characters of each word, with the space before it.
+-- The cost makes the planner read the index rather than call this for each row.
+CREATE FUNCTION to_search_terms(search_text text) RETURNS tsvector
+  LANGUAGE plpgsql IMMUTABLE COST 10000 SET jit = off AS $$
+BEGIN
+  RETURN array_to_tsvector(ARRAY(
+    SELECT unnest(ARRAY[left(term, 1), left(term, 2), left(term, 3), term])
+    FROM (
+      SELECT substr(' ' || word, generate_series(1, length(word) + 1), 5) AS term
+      FROM (SELECT DISTINCT string_to_table(search_text, ' ') AS word) AS words
+    ) AS longest_terms));
+END $$;
+
+-- Returns a query that matches the terms of every text that contains `fragment`: the longest term
+-- at each end of each word of `fragment`. Every text has the term " ".
+CREATE FUNCTION to_search_query(fragment text) RETURNS tsquery LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+  RETURN (
+    SELECT coalesce(string_agg(DISTINCT array_to_tsvector(ARRAY[term])::text, ' & '), ''' ''')
+    FROM regexp_matches(fragment, ' ?[^ ]+', 'g') AS match,
+      unnest(match) AS word,
+      least(length(word), CASE WHEN length(word) < 5 THEN 3 ELSE 5 END) AS term_length,
+      unnest(ARRAY[left(word, term_length), right(word, term_length)]) AS term);
+END $$;
+
+CREATE FUNCTION to_like_pattern(fragment text) RETURNS text LANGUAGE sql IMMUTABLE
+  RETURN '%' || regexp_replace(fragment, '[\\%_]', '\\\&', 'g') || '%';
+
+DROP INDEX incidents_search, maintenance_jobs_search, documents_search;
+
+-- No B-tree has `ARRAY[park_id]`, so a condition on it can use only these indexes. The middle
+-- columns are the list's filters. Every search reads an index's whole pending list, so that is kept
+-- small or switched off.
+CREATE INDEX incidents_search ON incidents USING gin
+  ((ARRAY[park_id]), status, type, severity, riddor,
+    to_search_terms(search_text || ' ' || people_search_text))
+  WITH (gin_pending_list_limit = 64);
+CREATE INDEX maintenance_jobs_search ON maintenance_jobs USING gin
+  ((ARRAY[park_id]), assignee_id, module_key, status, priority, to_search_terms(search_text))
+  WITH (gin_pending_list_limit = 64);
+CREATE INDEX documents_search ON documents USING gin
+  ((ARRAY[park_id]), module_key, category, to_search_terms(search_text)) WITH (fastupdate = off)
+  WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
+
+-- With statistics, the planner would scan the table for a term that is in nearly every row.
+ALTER INDEX incidents_search ALTER 6 SET STATISTICS 0;
+ALTER INDEX maintenance_jobs_search ALTER 6 SET STATISTICS 0;
+ALTER INDEX documents_search ALTER 4 SET STATISTICS 0;
+
+-- A search first scans its list in order, for each park or across them all.
+CREATE OR REPLACE VIEW current_documents AS
+  SELECT *, coalesce(expires_on, 'infinity') AS expiry_key FROM documents
+  WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;
+CREATE INDEX documents_current_by_park_expiry ON documents
+  (park_id, coalesce(expires_on, 'infinity'), sort_title, id)
+  WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;

@@ -1,0 +1,122 @@
+import { joinConditions, type SqlParameters } from './parameters.js';
+import { buildFragments, joinFragments } from './search.js';
+
+// Each "(SELECT value)" in this file hides the value, so that a prepared statement settles on one
+// plan, and evaluates it once rather than for each row. The constants affect only the speed.
+
+/** Up to this many parks, it is quicker to read each park's index entries than to filter rows. */
+const MAX_SEPARATE_PARK_COUNT = 10;
+/** A scan of one park continues while at least one row in this many matches. */
+const PARK_ROWS_PER_MATCH = 9;
+/** A scan starts as if it had already found this many matches. */
+const INITIAL_MATCH_COUNT = 3;
+
+interface SearchPageOptions {
+  /** A table with a GIN index on `ARRAY[park_id]` and `to_search_terms(indexedText)`. */
+  table: string;
+  /** The table to return rows from, if `table` is a view or a copy of it. */
+  sourceTable?: string;
+  /** Defaults to `search_text`. It must include all text that `buildMatch` reads. */
+  indexedText?: string;
+  /** Selects the rows of `table` that pass `indexCondition`, if another table has the index. */
+  selectCandidates?(indexCondition: string): string;
+  /** Returns the condition that a row contains `fragment`. The default reads `search_text`. */
+  buildMatch?(fragment: string): string;
+  /** An SQL expression for the array of park ids. */
+  parkIds: string;
+  /** The approximate length of `parkIds`. It affects only the speed. */
+  parkCount: number;
+  /** Must hold for nearly every row in one range of `order`, or have an index that finds few rows. */
+  condition: string;
+  /** Further conditions, each an equality on a column of the text index. */
+  filter?: string;
+  /** An ORDER BY list of columns, not expressions, that ends with `id`. */
+  order: string;
+  rowCount: number;
+}
+
+/** Unlike `= ANY`, this hashes the ids, and no index that starts with `park_id` can serve it. */
+function buildParkFilter(parkIds: string): string {
+  return `(park_id IN (SELECT unnest((SELECT ${parkIds}::uuid[])))) IS TRUE`;
+}
+
+/**
+ * Selects the page by reading the list in order. Once matches are too sparse, it fills the page
+ * with the next rows, whether or not they match, and sets `is_abandoned` on them.
+ */
+function selectFromListScan(options: SearchPageOptions, isMatch: string): string {
+  const { table, parkIds, parkCount, condition, filter, order, rowCount } = options;
+  const sortColumns = order.replace(/ (ASC|DESC)/g, '');
+
+  function selectMatches(parkCondition: string, scannedParkCount: number): string {
+    // A shorter scan leaves more matches to the text index. The square root balances the two costs.
+    const rowsPerMatch = Math.ceil(PARK_ROWS_PER_MATCH * Math.sqrt(scannedParkCount));
+    // The page fills before this many rows. The limit only tells the planner not to sort them all.
+    const maxScannedRowCount = (rowCount + INITIAL_MATCH_COUNT) * (rowsPerMatch + 1);
+    return `
+      SELECT * FROM (
+        SELECT *,
+          sum(CASE WHEN is_match THEN -${rowsPerMatch} ELSE 1 END)
+            OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING)
+            > ${INITIAL_MATCH_COUNT * rowsPerMatch} AS is_abandoned
+        FROM (
+          SELECT ${sortColumns}, ${joinConditions([filter, isMatch])} AS is_match FROM ${table}
+          WHERE ${parkCondition} AND ${condition} ORDER BY ${order} LIMIT ${maxScannedRowCount}
+        ) AS listed_rows
+      ) AS scanned_rows
+      WHERE is_match OR is_abandoned ORDER BY ${order} LIMIT ${rowCount}`;
+  }
+
+  return parkCount > MAX_SEPARATE_PARK_COUNT
+    ? selectMatches(buildParkFilter(parkIds), parkCount)
+    : `SELECT matches.* FROM unnest((SELECT ${parkIds}::uuid[])) AS listed_park_id,
+         LATERAL (${selectMatches('park_id = listed_park_id', 1)}) AS matches
+       ORDER BY ${order} LIMIT ${rowCount}`;
+}
+
+/** Selects the ids of the page from the rows that have the terms of `fragmentsByWord`. */
+function selectFromTextIndex(
+  options: SearchPageOptions,
+  isMatch: string,
+  fragmentsByWord: string[][],
+): string {
+  const { table, indexedText = 'search_text', parkIds, condition, order, rowCount } = options;
+  const termQuery = fragmentsByWord
+    .map(fragments => `(${fragments.map(fragment => `to_search_query(${fragment})`).join(' || ')})`)
+    .join(' && ');
+  const indexCondition = joinConditions([
+    `to_search_terms(${indexedText}) @@ (SELECT ${termQuery})`,
+    options.parkCount <= MAX_SEPARATE_PARK_COUNT && `ARRAY[park_id] && (SELECT ${parkIds}::uuid[])`,
+    options.filter,
+  ]);
+  // OFFSET 0 keeps the other conditions out of the subquery, so that it reads no other index.
+  const candidatesSql =
+    options.selectCandidates?.(indexCondition) ??
+    `SELECT * FROM ${table} WHERE ${indexCondition} OFFSET 0`;
+  return `
+    SELECT id FROM (${candidatesSql}) AS ${table}
+    WHERE ${buildParkFilter(parkIds)} AND ${condition} AND ${isMatch}
+    ORDER BY ${order} LIMIT ${rowCount}`;
+}
+
+/**
+ * Returns a SELECT of the first `rowCount` rows that match `words`. The caller must order them.
+ *
+ * Frequent matches are quickest to find in the list's order, and rare ones in the text index, and
+ * the planner cannot tell which a search has. So the query scans the list, and reads the text
+ * index only if it abandons the scan.
+ */
+export function buildSearchPageSql(
+  words: string[],
+  bind: SqlParameters['bind'],
+  options: SearchPageOptions,
+): string {
+  const { buildMatch = (fragment: string) => `strpos(search_text, ${fragment}) > 0` } = options;
+  const fragmentsByWord = buildFragments(words, bind);
+  const isMatch = joinFragments(fragmentsByWord, fragment => buildMatch(`(SELECT ${fragment})`));
+  const indexSql = selectFromTextIndex(options, isMatch, fragmentsByWord);
+  return `
+    SELECT * FROM ${options.sourceTable ?? options.table} WHERE id = ANY ((
+      SELECT CASE WHEN bool_or(is_abandoned) THEN ARRAY(${indexSql}) ELSE array_agg(id) END
+      FROM (${selectFromListScan(options, isMatch)}) AS page)::uuid[])`;
+}

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { postOneOffTask } from './support/checkFixtures.js';
+import { createDocumentFixture } from './support/documentFixtures.js';
+import { createMemberFixture } from './support/fixtures.js';
+import {
+  closeIncident,
+  createParkTeamFixture,
+  postIncident,
+  postJob,
+} from './support/incidentFixtures.js';
+import { listEveryPage } from './support/pagination.js';
+import { pool } from './support/testServer.js';
+
+const buildTitles = length => Array.from({ length }, (_, index) => `Leaking tap ${100 + index}`);
+
+// Each list is longer than a search scans without a match, so that it also reads the text index.
+const TITLES = buildTitles(40);
+const MULTI_PARK_TITLES = buildTitles(110);
+
+async function postTask(member, body) {
+  return (await postOneOffTask(member, body).expect(201)).body;
+}
+
+const RECORD_FACTORIES = {
+  '/tasks?filter=today': (member, parkId, title) => postTask(member, { parkId, title }),
+  '/tasks?filter=overdue': (member, parkId, title) =>
+    postTask(member, { parkId, title, dueAt: '2027-07-01T09:00:00Z' }),
+  '/incidents': (member, parkId, description) => postIncident(member, { parkId, description }),
+  '/maintenance-jobs': (member, parkId, title) => postJob(member, { parkId, title }),
+  '/documents': (member, parkId, title) => createDocumentFixture(member, parkId, { title }),
+};
+
+async function listIds(member, path, query) {
+  return (await listEveryPage(member, path, query)).map(record => record.id);
+}
+
+const searchIds = (member, path, search) => listIds(member, path, { search, limit: 1 });
+
+describe.each(Object.entries(RECORD_FACTORIES))('search of a long %s', (path, createRecord) => {
+  let fixture;
+  let records;
+
+  beforeAll(async () => {
+    fixture = await createParkTeamFixture();
+    const { manager, park } = fixture;
+    records = await Promise.all(TITLES.map(title => createRecord(manager, park.id, title)));
+  });
+
+  it('finds a record at any index of the list', async () => {
+    const results = await Promise.all(TITLES.map(title => searchIds(fixture.manager, path, title)));
+
+    expect(results).toEqual(records.map(record => [record.id]));
+  });
+
+  it('returns each match once, in the order of the list', async () => {
+    const expectedIds = await listIds(fixture.manager, path, { limit: 500 });
+
+    expect(await searchIds(fixture.manager, path, 'leaking')).toEqual(expectedIds);
+  });
+
+  it('excludes a match at an inaccessible park', async () => {
+    await createRecord(fixture.admin, fixture.otherPark.id, 'Broken barrier');
+
+    expect(await searchIds(fixture.manager, path, 'barrier')).toEqual([]);
+  });
+
+  it('excludes a record that has only the ends of a word', async () => {
+    expect(await searchIds(fixture.manager, path, 'leakiaking')).toEqual([]);
+  });
+});
+
+describe('search of an old incident with a filter', () => {
+  let manager;
+  let incident;
+
+  beforeAll(async () => {
+    ({ manager } = await createParkTeamFixture());
+    const fields = {
+      type: 'fire',
+      severity: 'high',
+      riddor: true,
+      description: 'Leaking gas pipe',
+    };
+    incident = await postIncident(manager, { ...fields, occurredAt: '2027-01-01T09:00:00Z' });
+    await closeIncident(manager, incident);
+    await Promise.all(TITLES.map(description => postIncident(manager, { description })));
+  });
+
+  it.each(['type=fire', 'severity=high', 'riddor=true', 'isOpen=false', 'status=closed'])(
+    'finds only it by %s',
+    async filter => {
+      expect(await searchIds(manager, `/incidents?${filter}`, 'leaking')).toEqual([incident.id]);
+    },
+  );
+});
+
+describe.each([3, 12])('search across %i parks', parkCount => {
+  let manager;
+  let jobs;
+
+  beforeAll(async () => {
+    const { admin, organisation, park } = await createParkTeamFixture();
+    const parkIds = [];
+    for (let index = 0; index < parkCount; index += 1) {
+      const name = `Park ${index}`;
+      const response = await admin.client.post('/parks').send({ name, postcode: 'LA23 1LF' });
+      parkIds.push(response.body.id);
+    }
+    manager = await createMemberFixture({ orgId: organisation.id, role: 'manager', parkIds });
+    jobs = await Promise.all(
+      MULTI_PARK_TITLES.map((title, index) =>
+        postJob(manager, { title, parkId: parkIds[index % parkCount] }),
+      ),
+    );
+    await postJob(admin, { parkId: park.id, title: 'Broken barrier' });
+  });
+
+  it('finds a record at any index of the list', async () => {
+    const results = await Promise.all(
+      MULTI_PARK_TITLES.map(title => searchIds(manager, '/maintenance-jobs', title)),
+    );
+
+    expect(results).toEqual(jobs.map(job => [job.id]));
+  });
+
+  it('excludes a match at an inaccessible park', async () => {
+    expect(await searchIds(manager, '/maintenance-jobs', 'barrier')).toEqual([]);
+  });
+});
+
+describe('search of the people in an old incident', () => {
+  let fixture;
+  let incident;
+
+  beforeAll(async () => {
+    fixture = await createParkTeamFixture();
+    const occurredAt = '2027-01-01T09:00:00Z';
+    incident = await postIncident(fixture.staff, { people: 'Mrs Okafor', occurredAt });
+    await Promise.all(TITLES.map(description => postIncident(fixture.staff, { description })));
+  });
+
+  it.each(['manager', 'staff'])('finds it for the %s, who may read them', async role => {
+    expect(await searchIds(fixture[role], '/incidents', 'okafor')).toEqual([incident.id]);
+  });
+
+  it('does not find it for a colleague of its reporter', async () => {
+    expect(await searchIds(fixture.colleague, '/incidents', 'okafor')).toEqual([]);
+  });
+});
+
+it('matches the terms of a text with the query for any fragment of it', async () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(..."ab1 &|!:*'\\é山😀") });
+
+  await fc.assert(
+    fc.asyncProperty(textArbitrary, textArbitrary, textArbitrary, async (start, fragment, end) => {
+      const { rows } = await pool.query(
+        'SELECT to_search_terms($1) @@ to_search_query($2) AS is_match',
+        [` ${start}${fragment}${end}`, fragment],
+      );
+      expect(rows).toEqual([{ is_match: true }]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
