@@ -7,7 +7,6 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { getParkDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { createRequiredTextSchema } from '../../utils/validation';
-import { ConnectionNotice } from '../common/ConnectionNotice';
 import { IconTile } from '../common/IconTile';
 import { Sheet } from '../common/Sheet';
 import { DateTimeField } from '../form/DateTimeField';
@@ -46,7 +45,6 @@ export function RiddorReportSheet({ sheet, incident }: RiddorReportSheetProps) {
       leading={<IconTile icon="scale-balance" tone="primary" />}
       footer={<SubmitButton form={form} label={t('common.actions.save')} />}
     >
-      <ConnectionNotice />
       <DateTimeField
         control={form.control}
         name="riddorReportedOn"

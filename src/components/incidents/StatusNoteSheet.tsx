@@ -5,7 +5,6 @@ import type { SheetController } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showSuccessToast } from '../../utils/toast';
 import { createRequiredTextSchema, MAX_LONG_TEXT_LENGTH } from '../../utils/validation';
-import { ConnectionNotice } from '../common/ConnectionNotice';
 import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -51,7 +50,6 @@ export function StatusNoteSheet({ sheet, incident, transition }: StatusNoteSheet
       }
       footer={<SubmitButton form={form} label={t(`incidents.${transition}.action`)} />}
     >
-      <ConnectionNotice />
       {isClosing && incident.riddorDueOn !== null && (
         <Notice tone="warning" message={t('incidents.close.riddorOutstanding')} />
       )}

@@ -6,7 +6,6 @@ import type { SheetController } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showSuccessToast } from '../../utils/toast';
 import { AppText } from '../common/AppText';
-import { ConnectionNotice } from '../common/ConnectionNotice';
 import { IconTile } from '../common/IconTile';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../form/SubmitButton';
@@ -54,7 +53,6 @@ export function DeleteParkSheet({ sheet, park }: { sheet: SheetController; park:
       onDismiss={dismissSheet}
     >
       <AppText color="foreground-muted">{t('parks.delete.message')}</AppText>
-      <ConnectionNotice />
       <TextField
         control={form.control}
         name="name"

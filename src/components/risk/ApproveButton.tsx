@@ -10,7 +10,6 @@ import { getNextReviewDate } from '../../utils/risk';
 import { showSuccessToast } from '../../utils/toast';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ConnectionNotice } from '../common/ConnectionNotice';
 import { IconTile } from '../common/IconTile';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../form/SubmitButton';
@@ -63,7 +62,6 @@ export function ApproveButton({ assessment }: { assessment: RiskAssessment }) {
         <AppText color="foreground-muted">
           {t('risk.approval.message', { name: member.displayName })}
         </AppText>
-        <ConnectionNotice />
         <ReviewDateField control={form.control} name="reviewOn" />
       </Sheet>
     </View>

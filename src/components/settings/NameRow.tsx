@@ -5,7 +5,6 @@ import { useSheet } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showSuccessToast } from '../../utils/toast';
 import { createRequiredTextSchema } from '../../utils/validation';
-import { ConnectionNotice } from '../common/ConnectionNotice';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
@@ -53,7 +52,6 @@ export function NameRow({ label, name, hint, requiredMessage, leading, onSave }:
         title={t('settings.changeName')}
         footer={<SubmitButton form={form} label={t('common.actions.save')} />}
       >
-        <ConnectionNotice />
         <TextField
           control={form.control}
           name="name"
