@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 
 /** Says why the adjacent button is disabled, since a form's ConnectionNotice can scroll away. */
 export function ConnectionHint() {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center justify-center gap-1.5">
-      <Icon name="cloud-off-outline" size={16} color="warning" />
+      <InlineIcon name="cloud-off-outline" size={16} color="warning" />
       <AppText variant="caption" color="warning" className="shrink">
         {t('common.offline.actionHint')}
       </AppText>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScaledLineCount } from '../../hooks/useScaledLineCount';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -12,12 +13,13 @@ interface ReorderRowProps {
 
 export function ReorderRow({ label, index, itemCount, onMove }: ReorderRowProps) {
   const { t } = useTranslation();
+  const labelLineCount = useScaledLineCount(2);
   return (
     <View className="flex-row items-center py-2 pl-4 pr-1">
       <AppText variant="row" color="foreground-muted" className="min-w-7">
         {index + 1}
       </AppText>
-      <AppText variant="row" numberOfLines={2} className="flex-1">
+      <AppText variant="row" numberOfLines={labelLineCount} className="flex-1">
         {label}
       </AppText>
       <IconButton
