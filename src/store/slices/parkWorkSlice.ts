@@ -27,8 +27,10 @@ export interface ParkWork extends ParkWorkCollections {
   syncedAt: string;
   /** The number of overdue tasks that are too old to be in `tasks`. */
   olderOverdueCount: number;
-  /** Never stored: the snapshot that follows each launch repairs an interrupted write. */
+  /** Undefined if the stored copy was incomplete, so that a snapshot repairs it. */
   syncToken?: string;
+  /** For each storage chunk, by key, a random id of the update that last changed it. */
+  chunkRevisions?: Record<string, string | undefined>;
 }
 
 const initialState: Record<string, ParkWork> = {};

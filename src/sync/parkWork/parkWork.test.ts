@@ -7,6 +7,7 @@ import { openStore } from '../../store/openStore';
 import { saveResponse } from '../../store/responseCache';
 import { parkUsed } from '../../store/slices/preferencesSlice';
 import { getResponseKey } from '../../store/slices/responsesSlice';
+import { refetchParkWork } from './parkWorkApi';
 
 const WEEK_OF_TASKS = [16, 17, 18, 19, 20, 21, 22, 23].flatMap(day =>
   buildRound(250, `2027-07-${day}`),
@@ -66,6 +67,51 @@ it('fetches only the changes after a write, and stores one chunk again', async (
   expect(server.requests.at(-1).query).toEqual({ parkId: 'park-1', syncToken: 'token-1' });
   expect(store.getState().parkWork['park-1'].tasks).toEqual([doneTask, ...WEEK_OF_TASKS.slice(1)]);
   expect(setItem.mock.calls.filter(([key]) => key.includes('parkWorkChunks'))).toHaveLength(1);
+});
+
+describe('the first request after a launch', () => {
+  const isChunkKey = key => key.includes('parkWorkChunks');
+  const CHANGES = buildParkWork({
+    tasks: [{ ...WEEK_OF_TASKS[0], ...DONE_FIELDS }],
+    versions: [],
+    reference: undefined,
+    syncToken: 'token-2',
+  });
+
+  async function syncChanges({ server, store }) {
+    server.handlers['GET /park-work'] = CHANGES;
+    await dispatchAndSync(store, api.util.invalidateTags(['Tasks']));
+  }
+
+  async function getLaunchQuery({ services, server }) {
+    server.requests.length = 0;
+    const store = await launchStore(services);
+    await store.dispatch(refetchParkWork(['park-1']));
+    return server.getRequests('GET /park-work')[0].query;
+  }
+
+  it('asks only for the changes since the last one', async () => {
+    const phone = await signIn();
+    await syncChanges(phone);
+
+    expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1', syncToken: 'token-2' });
+  });
+
+  it('asks for a snapshot if a chunk is missing', async () => {
+    const phone = await signIn();
+    const { values } = phone.services.cacheStorage;
+    values.delete([...values.keys()].find(isChunkKey));
+
+    expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1' });
+  });
+
+  it('asks for a snapshot if a changed chunk was not stored', async () => {
+    const phone = await signIn();
+    jest.spyOn(phone.services.cacheStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+    await syncChanges(phone);
+
+    expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1' });
+  });
 });
 
 it('forgets a park that the member can no longer access', async () => {
