@@ -3,10 +3,12 @@
 -- An entry keeps the sources of its text, so that the text is normalised only when they change.
 DROP FUNCTION to_task_search_entry;
 DROP INDEX task_search_entries_by_park;
-ALTER TABLE task_search_entries DROP search_text, ADD title text, ADD asset_search_name text;
+ALTER TABLE task_search_entries DROP search_text,
+  ADD title text, ADD asset_search_name text, ADD park_org_id uuid;
 UPDATE task_search_entries AS entry
 SET title = coalesce((SELECT title FROM tasks WHERE id = entry.id), ''),
-  asset_search_name = (SELECT search_name FROM assets WHERE id = asset_id);
+  asset_search_name = (SELECT search_name FROM assets WHERE id = asset_id),
+  park_org_id = (SELECT org_id FROM parks WHERE id = park_id);
 ALTER TABLE task_search_entries ALTER title SET NOT NULL,
   ADD search_text text NOT NULL
     GENERATED ALWAYS AS (coalesce(asset_search_name, '') || ' ' || to_search_text(title)) STORED,
@@ -14,8 +16,12 @@ ALTER TABLE task_search_entries ALTER title SET NOT NULL,
     md5(park_id::text || md5(title) || coalesce(asset_search_name, ''))::uuid
   ) STORED;
 
-CREATE INDEX task_search_entries_by_due_time ON task_search_entries (due_at, id);
-CREATE INDEX task_search_entries_open ON task_search_entries (due_at, id) WHERE status = 'open';
+CREATE TRIGGER task_search_entries_copy_org_id BEFORE INSERT ON task_search_entries
+  FOR EACH ROW EXECUTE FUNCTION copy_park_org_id();
+
+CREATE INDEX task_search_entries_by_due_time ON task_search_entries (park_org_id, due_at, id);
+CREATE INDEX task_search_entries_open ON task_search_entries (park_org_id, due_at, id)
+  WHERE status = 'open';
 CREATE INDEX task_search_entries_by_park ON task_search_entries (park_id, due_at, id);
 CREATE INDEX task_search_entries_by_text ON task_search_entries (text_key, due_at);
 

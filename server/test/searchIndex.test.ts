@@ -96,36 +96,47 @@ describe('search of an old incident with a filter', () => {
 });
 
 describe.each([3, 12])('search across %i parks', parkCount => {
+  let fixture;
   let manager;
-  let jobs;
 
   beforeAll(async () => {
-    const { admin, organisation, park } = await createParkTeamFixture();
+    fixture = await createParkTeamFixture();
     const parkIds = [];
     for (let index = 0; index < parkCount; index += 1) {
-      const name = `Park ${index}`;
-      const response = await admin.client.post('/parks').send({ name, postcode: 'LA23 1LF' });
-      parkIds.push(response.body.id);
+      const body = { name: `Park ${index}`, postcode: 'LA23 1LF' };
+      parkIds.push((await fixture.admin.client.post('/parks').send(body).expect(201)).body.id);
     }
-    manager = await createMemberFixture({ orgId: organisation.id, role: 'manager', parkIds });
-    jobs = await Promise.all(
-      MULTI_PARK_TITLES.map((title, index) =>
-        postJob(manager, { title, parkId: parkIds[index % parkCount] }),
-      ),
-    );
-    await postJob(admin, { parkId: park.id, title: 'Broken barrier' });
+    manager = await createMemberFixture({
+      orgId: fixture.organisation.id,
+      role: 'manager',
+      parkIds,
+    });
   });
 
-  it('finds a record at any index of the list', async () => {
-    const results = await Promise.all(
-      MULTI_PARK_TITLES.map(title => searchIds(manager, '/maintenance-jobs', title)),
-    );
+  describe.each(Object.entries(RECORD_FACTORIES))('of %s', (path, createRecord) => {
+    let records;
 
-    expect(results).toEqual(jobs.map(job => [job.id]));
-  });
+    beforeAll(async () => {
+      records = await Promise.all(
+        MULTI_PARK_TITLES.map((title, index) =>
+          createRecord(manager, manager.parkIds[index % parkCount], title),
+        ),
+      );
+    });
 
-  it('excludes a match at an inaccessible park', async () => {
-    expect(await searchIds(manager, '/maintenance-jobs', 'barrier')).toEqual([]);
+    it('finds a record at any index of the list', async () => {
+      const results = await Promise.all(
+        MULTI_PARK_TITLES.map(title => searchIds(manager, path, title)),
+      );
+
+      expect(results).toEqual(records.map(record => [record.id]));
+    });
+
+    it('excludes a match at an inaccessible park', async () => {
+      await createRecord(fixture.admin, fixture.park.id, 'Broken barrier');
+
+      expect(await searchIds(manager, path, 'barrier')).toEqual([]);
+    });
   });
 });
 
@@ -162,4 +173,15 @@ it('matches the terms of a text with the query for any fragment of it', async ()
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+it('has the terms at every position of a word of several hundred characters', async () => {
+  const word = Array.from({ length: 100 }, (_, index) => 100 + index).join('');
+  const fragments = [...word].map((_, index) => word.slice(index, index + 5));
+
+  const { rows } = await pool.query('SELECT tsvector_to_array(to_search_terms($1)) AS terms', [
+    word,
+  ]);
+
+  expect(rows[0].terms).toEqual(expect.arrayContaining(fragments));
 });

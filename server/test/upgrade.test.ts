@@ -86,6 +86,10 @@ it.each([
   ['incidents', `search_text LIKE '%bin fire%birch park '`],
   ['task_search_entries', `search_text = ' ty gwyn   leak test '`],
   ['task_search_texts', `search_text = ' ty gwyn   leak test '`],
+  ['incidents', `park_org_id = '${orgId}'`],
+  ['maintenance_jobs', `park_org_id = '${orgId}'`],
+  ['documents', `park_org_id = '${orgId}'`],
+  ['task_search_entries', `park_org_id = '${orgId}'`],
   ['audit_actors', `park_id = '${parkId}' AND actor_id = '${userId}'`],
   ['risk_assessments', `approved_review_on = '2028-07-16'`],
 ])('backfills %s from the rows of an earlier schema', async (table, condition) => {

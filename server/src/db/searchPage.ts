@@ -22,13 +22,13 @@ interface SearchPageOptions {
   selectCandidates?(indexCondition: string): string;
   /** Returns the condition that a row contains `fragment`. The default reads `search_text`. */
   buildMatch?(fragment: string): string;
-  /** An SQL expression for the array of park ids. */
+  /** An SQL expression for the array of park ids, all of one organisation. */
   parkIds: string;
   /** The approximate length of `parkIds`. It affects only the speed. */
   parkCount: number;
-  /** Must hold for nearly every row in one range of `order`, or have an index that finds few rows. */
+  /** To be fast, it holds for most rows in a range of `order`, or has an index that finds few. */
   condition: string;
-  /** Further conditions, each an equality on a column of the text index. */
+  /** Further conditions. To be fast, each is an equality on a column of the text index. */
   filter?: string;
   /** An ORDER BY list of columns, not expressions, that ends with `id`. */
   order: string;
@@ -67,8 +67,9 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string): string
       WHERE is_match OR is_abandoned ORDER BY ${order} LIMIT ${rowCount}`;
   }
 
+  const orgId = `(SELECT org_id FROM parks WHERE id = (SELECT (${parkIds}::uuid[])[1]))`;
   return parkCount > MAX_SEPARATE_PARK_COUNT
-    ? selectMatches(buildParkFilter(parkIds), parkCount)
+    ? selectMatches(`park_org_id = ${orgId} AND ${buildParkFilter(parkIds)}`, parkCount)
     : `SELECT matches.* FROM unnest((SELECT ${parkIds}::uuid[])) AS listed_park_id,
          LATERAL (${selectMatches('park_id = listed_park_id', 1)}) AS matches
        ORDER BY ${order} LIMIT ${rowCount}`;

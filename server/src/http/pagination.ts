@@ -9,6 +9,8 @@ const MAX_PAGE_SIZE = 500;
 const MAX_PREPARED_LIST_COUNT = 200;
 /** Searches also differ by their words' number and kind, so they could crowd out the lists. */
 const MAX_PREPARED_SEARCH_COUNT = 100;
+/** A plan's memory grows with its number of words. */
+const MAX_PREPARED_WORD_COUNT = 4;
 
 /** The sort key and id of the last row of the previous page. */
 interface Cursor<SortKey> {
@@ -77,8 +79,13 @@ export function prepareListStatement(text: string, { limit, search }: ListQuery)
 }
 
 /** For a list that searches with buildSearchPageSql, whose one plan suits all words. */
-export function prepareListOrSearchStatement(text: string, { limit, search }: ListQuery) {
-  return search ? prepareSearch(text, limit) : prepareList(text, limit);
+export function prepareListOrSearchStatement(
+  text: string,
+  { limit, search }: ListQuery,
+): Statement {
+  return search && search.length <= MAX_PREPARED_WORD_COUNT
+    ? prepareSearch(text, limit)
+    : prepareListStatement(text, { limit, search });
 }
 
 /** Builds a page from `rows` selected with `LIMIT limit + 1`; the extra row signals a next page. */
