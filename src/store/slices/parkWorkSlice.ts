@@ -27,7 +27,7 @@ export interface ParkWork extends ParkWorkCollections {
   syncedAt: string;
   /** The number of overdue tasks that are too old to be in `tasks`. */
   olderOverdueCount: number;
-  /** Undefined if the stored copy was incomplete, so that a snapshot repairs it. */
+  /** Undefined if this copy is incomplete, so that the next request fetches a snapshot. */
   syncToken?: string;
   /** For each storage chunk, by key, a random id of the update that last changed it. */
   chunkRevisions?: Record<string, string | undefined>;

@@ -34,5 +34,7 @@ export function mergeUpdate(
   const syncedAt = new Date(update.syncedAt);
   const heldOverdueCount = tasks.filter(task => isTaskOverdue(task, syncedAt)).length;
   const olderOverdueCount = Math.max(0, overdueCount - heldOverdueCount);
-  return { ...base, ...update, tasks, versions, olderOverdueCount };
+  // The older overdue tasks have not changed, so only a snapshot sends them.
+  const syncToken = olderOverdueCount > 0 && heldOverdueCount === 0 ? undefined : update.syncToken;
+  return { ...base, ...update, tasks, versions, olderOverdueCount, syncToken };
 }

@@ -105,6 +105,16 @@ describe('the first request after a launch', () => {
     expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1' });
   });
 
+  it('asks only for changes once a smaller snapshot has replaced an incomplete copy', async () => {
+    const phone = await signIn();
+    const { values } = phone.services.cacheStorage;
+    values.delete([...values.keys()].find(isChunkKey));
+    phone.server.handlers['GET /park-work'] = buildParkWork({ syncToken: 'token-2' });
+    await getLaunchQuery(phone);
+
+    expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1', syncToken: 'token-2' });
+  });
+
   it('asks for a snapshot if a changed chunk was not stored', async () => {
     const phone = await signIn();
     jest.spyOn(phone.services.cacheStorage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
@@ -112,6 +122,16 @@ describe('the first request after a launch', () => {
 
     expect(await getLaunchQuery(phone)).toEqual({ parkId: 'park-1' });
   });
+});
+
+it('asks for a snapshot when only overdue tasks that it does not hold remain', async () => {
+  const { server, store } = await signIn({ work: buildParkWork() });
+  server.handlers['GET /park-work'] = buildParkWork({ reference: undefined, overdueCount: 3 });
+  await dispatchAndSync(store, api.util.invalidateTags(['Tasks']));
+
+  await dispatchAndSync(store, api.util.invalidateTags(['Tasks']));
+
+  expect(server.requests.at(-1).query).toEqual({ parkId: 'park-1' });
 });
 
 it('forgets a park that the member can no longer access', async () => {

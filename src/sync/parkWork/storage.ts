@@ -71,10 +71,12 @@ function joinChunks(manifest: Manifest, storedChunks: StoredChunk[]): ParkWork {
   const collections: ParkWorkCollections = Object.fromEntries(entries);
   // An interrupted write can leave a task in both an old chunk and a new one.
   const tasks = [...new Map(collections.tasks.map(task => [task.id, task])).values()];
-  const revisions = Object.fromEntries(chunks.map(chunk => [getChunkKey(chunk), chunk.revision]));
-  const isComplete = shallowEqual(revisions, manifest.chunkRevisions);
+  const chunkRevisions = Object.fromEntries(
+    chunks.map(chunk => [getChunkKey(chunk), chunk.revision]),
+  );
+  const isComplete = shallowEqual(chunkRevisions, manifest.chunkRevisions);
   const syncToken = isComplete ? manifest.syncToken : undefined;
-  return { ...manifest, ...collections, tasks, syncToken };
+  return { ...manifest, ...collections, tasks, syncToken, chunkRevisions };
 }
 
 export function restoreParkWork(): AppThunk<Promise<void>> {
@@ -93,8 +95,10 @@ export function replaceParkWork(parkId: string, work?: ParkWork): AppThunk<Promi
     const previous = getState().parkWork[parkId];
     const previousChunks = splitIntoChunks(previous);
     const chunks = splitIntoChunks(work);
-    const changedKeys = [...new Set([...previousChunks.keys(), ...chunks.keys()])].filter(
-      key => !shallowEqual(previousChunks.get(key)?.items, chunks.get(key)?.items),
+    const storedKeys = Object.keys(previous?.chunkRevisions ?? {});
+    const changedKeys = [...new Set([...storedKeys, ...chunks.keys()])].filter(
+      key =>
+        !chunks.has(key) || !shallowEqual(previousChunks.get(key)?.items, chunks.get(key)?.items),
     );
     const revision = nanoid();
     const chunkRevisions = Object.fromEntries(

@@ -40,16 +40,21 @@ export function HeldTaskList({ query, workList, parkId, ...filterProps }: HeldTa
         ),
     [workList, endsAt, isMineOnly, member.id, searchText],
   );
+  const hasOlderOverdue = workList.some(work => work.olderOverdueCount > 0);
   const { openSections, finishedSection } = useDaySections(tasks, now, {
     overdueScope: isFiltered ? undefined : { parkId },
-    hasOlderOverdue: workList.some(work => work.olderOverdueCount > 0),
+    hasOlderOverdue,
     shouldFoldRounds: searchText === '',
   });
 
   const heldParks = parks.filter(park => workList.some(work => work.parkId === park.id));
   const names = heldParks.map(park => park.name).join(', ');
   const isPartial = !parkId && heldParks.length < parks.length;
-  const isAllDone = !isFiltered && openSections.length === 0 && finishedSection.items.length > 0;
+  const isAllDone =
+    !isFiltered &&
+    !hasOlderOverdue &&
+    openSections.length === 0 &&
+    finishedSection.items.length > 0;
   const isUnscheduled = workList.every(work => work.templates.length === 0);
 
   return (
