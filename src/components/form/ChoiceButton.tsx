@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import { Pressable, useWindowDimensions } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { type Tone, TONES } from '../../theme/tones';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -33,8 +34,10 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps) {
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { background, border, color } = TONES[isSelected ? (choice.tone ?? 'primary') : 'neutral'];
   const largeTextWidthClass = isContentSized ? 'min-w-[31%] max-w-full' : 'basis-[45%]';
+  const widthClass = isCompact && !isTile && !isContentSized ? 'basis-[45%]' : 'basis-[28%]';
   return (
     <Pressable
       role="radio"
@@ -43,7 +46,7 @@ export function ChoiceButton({
       onPress={() => onPress()}
       className={clsx(
         'grow items-center rounded-control border-2 px-1.5 active:opacity-70',
-        fontScale > LARGE_FONT_SCALE ? largeTextWidthClass : 'basis-[28%]',
+        fontScale > LARGE_FONT_SCALE ? largeTextWidthClass : widthClass,
         isTile ? 'min-h-[68px] gap-0.5 py-2.5' : 'min-h-touch flex-row justify-center gap-1.5 py-1',
         background,
         isSelected ? border : 'border-transparent',

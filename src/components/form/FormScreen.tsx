@@ -11,7 +11,7 @@ interface FormScreenProps extends ScreenHeaderProps {
   form: FormSubmission;
   submitLabel: string;
   background?: 'background' | 'surface';
-  /** Replaces the standard text that says a connection is needed. */
+  /** A notice to show while offline, besides the footer's hint that a connection is needed. */
   offlineMessage?: string;
   /** Replaces the submit button. */
   footer?: ReactNode;
@@ -30,7 +30,7 @@ export function FormScreen({
   return (
     <Screen background={background} header={<ScreenHeader exit="close" {...headerProps} />}>
       <FormBody footer={footer || <SubmitButton form={form} label={submitLabel} />}>
-        <ConnectionNotice message={offlineMessage} />
+        {offlineMessage !== undefined && <ConnectionNotice message={offlineMessage} />}
         {children}
       </FormBody>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />

@@ -68,9 +68,9 @@ export function TrainingList({ scope, search }: TrainingListProps) {
   );
 
   return (
-    <QueryView query={query} skeleton={<ExpiryListSkeleton />}>
-      {({ items, counts }) => (
-        <>
+    <>
+      <QueryView query={query} skeleton={<ExpiryListSkeleton />}>
+        {({ items, counts }) => (
           <GroupedList
             query={query}
             hasFloatingButton={isManager}
@@ -108,9 +108,9 @@ export function TrainingList({ scope, search }: TrainingListProps) {
               )
             }
           />
-          {isManager && !isEmpty && <FloatingButton {...addAction} />}
-        </>
-      )}
-    </QueryView>
+        )}
+      </QueryView>
+      {isManager && !isEmpty && <FloatingButton {...addAction} />}
+    </>
   );
 }

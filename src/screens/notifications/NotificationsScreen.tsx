@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { api, useMarkNotificationsReadMutation } from '../../api/generatedApi';
 import { EmptyState } from '../../components/common/EmptyState';
 import { GroupedList } from '../../components/common/GroupedList';
+import { IconRowSkeleton } from '../../components/common/IconRowSkeleton';
+import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -54,7 +56,7 @@ export function NotificationsScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('notifications.title')} subtitle={subtitle} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton row={<IconRowSkeleton hasBody />} />}>
         {() => (
           <GroupedList
             query={query}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCreateSupportTicketMutation } from '../../api/generatedApi';
 import { ConnectionNotice } from '../../components/common/ConnectionNotice';
@@ -65,7 +65,7 @@ export function SupportScreen() {
           multiline
         />
         <DeviceDetails device={deviceInfo} state="toAttach" />
-        {!isKeyboardVisible && submitButton}
+        {!isKeyboardVisible && <View className="gap-2">{submitButton}</View>}
         <TicketHistory revealedId={sentTicketId} onRevealed={() => setSentTicketId(undefined)} />
       </FormBody>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
