@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import type { ExpiryCounts, ExpiryStatus } from '../api/generatedApi';
 import { t } from '../i18n';
 import type { Tone } from '../theme/tones';
-import { NO_BREAK_SPACE } from './text';
+import { preventLineBreaks } from './text';
 import { addCalendarDays, formatDate, formatParkTime, getParkDate } from './time';
 
 const EXPIRING_SOON_DAYS = 30;
@@ -39,7 +39,7 @@ export function describeExpiry(expiresOn: string | null, today: string): string 
     expiresOn.slice(0, 4) === today.slice(0, 4) && getExpiryStatus(expiresOn, today) !== 'valid';
   const date = omitsYear ? formatParkTime(expiresOn, 'd MMM') : formatDate(expiresOn);
   return t(expiresOn < today ? 'documents.expiry.expiredOn' : 'documents.expiry.expiresOn', {
-    date: date.replaceAll(' ', NO_BREAK_SPACE),
+    date: preventLineBreaks(date),
   });
 }
 

@@ -27,3 +27,7 @@ export function getInitials(name: string): string {
     .map(([firstCharacter]) => firstCharacter);
   return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ClosedPeriod } from '../../api/generatedApi';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { countDaysBetween, formatDate } from '../../utils/time';
 import { Badge } from '../common/Badge';
 import { IconTile } from '../common/IconTile';
@@ -20,7 +20,10 @@ export function ClosedPeriodRow({ period, today }: { period: ClosedPeriod; today
       title={
         count === 1
           ? formatDate(startsOn)
-          : t('closedPeriods.range', { startsOn: formatDate(startsOn), endsOn: formatDate(endsOn) })
+          : t('closedPeriods.range', {
+              startsOn: preventLineBreaks(formatDate(startsOn)),
+              endsOn: preventLineBreaks(formatDate(endsOn)),
+            })
       }
       subtitle={joinDetails(t('common.time.days', { count }), note)}
       leading={<IconTile icon="snowflake" tone={isPast ? 'neutral' : 'primary'} />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { BadgesSkeleton } from './BadgesSkeleton';
 import { SkeletonBlock } from './SkeletonBlock';
 
 interface BadgeRowSkeletonProps {
@@ -16,11 +17,7 @@ export function BadgeRowSkeleton({ badgeCount, trailing, footer }: BadgeRowSkele
         <View className="flex-1 gap-2 pt-0.5">
           <SkeletonBlock className="h-4 w-3/5 rounded-full" />
           <SkeletonBlock className="h-3 w-4/5 rounded-full" />
-          <View className="flex-row gap-1.5">
-            {Array.from({ length: badgeCount }, (_, index) => (
-              <SkeletonBlock key={index} className="h-[22px] w-20 rounded-full" />
-            ))}
-          </View>
+          <BadgesSkeleton count={badgeCount} />
         </View>
         {trailing}
       </View>

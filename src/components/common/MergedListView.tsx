@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import type { Page } from '../../api/pagedApi';
 import type { QueryResult } from '../../hooks/useApiQuery';
+import { ListSkeleton } from './ListSkeleton';
 import { QueryView } from './QueryView';
 import { SectionPlaceholder } from './SectionPlaceholder';
 
@@ -10,12 +11,18 @@ interface MergedListViewProps<Item> {
   query: QueryResult<Page<Item>>;
   /** Records that the phone holds and `query` lacks. */
   localItems: Item[];
+  rowSkeleton: ReactNode;
   /** `footer` is set while the server's part of the list is missing, and says why. */
   children(items: Item[], footer?: ReactNode): ReactNode;
 }
 
 /** A QueryView for a list that must show `localItems` even if `query` has never loaded. */
-export function MergedListView<Item>({ query, localItems, children }: MergedListViewProps<Item>) {
+export function MergedListView<Item>({
+  query,
+  localItems,
+  rowSkeleton,
+  children,
+}: MergedListViewProps<Item>) {
   const { t } = useTranslation();
   if (query.data === undefined && localItems.length > 0) {
     return children(
@@ -28,5 +35,9 @@ export function MergedListView<Item>({ query, localItems, children }: MergedList
       />,
     );
   }
-  return <QueryView query={query}>{page => children([...localItems, ...page.items])}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton row={rowSkeleton} />}>
+      {page => children([...localItems, ...page.items])}
+    </QueryView>
+  );
 }

@@ -1,11 +1,9 @@
 import clsx from 'clsx';
 import { Fragment } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { type Tone, TONES } from '../../theme/tones';
 import { formatCount } from '../../utils/text';
 import { AppText } from './AppText';
-
-const LARGE_FONT_SCALE = 1.2;
 
 export interface Stat {
   label: string;
@@ -25,7 +23,6 @@ function getRole({ onPress, isSelected }: Pick<Stat, 'onPress' | 'isSelected'>) 
 }
 
 export function StatStrip({ stats }: { stats: Stat[] }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row">
       {stats.map(({ label, value, tone, onPress, isSelected }, index) => (
@@ -38,8 +35,6 @@ export function StatStrip({ stats }: { stats: Stat[] }) {
             onPress={onPress}
             className={clsx(
               'flex-1 py-3',
-              // Enlarged text needs the full column width to avoid a break inside a word.
-              fontScale <= LARGE_FONT_SCALE && 'px-2',
               onPress && 'active:bg-surface-muted',
               isSelected && 'bg-primary-subtle',
             )}

@@ -82,7 +82,7 @@ export function DocumentList({
   }
 
   return (
-    <QueryView query={query} skeleton={<ExpiryListSkeleton />}>
+    <QueryView query={query} skeleton={<ExpiryListSkeleton hasChips />}>
       {({ items, counts }) =>
         items.length === 0 && !isFiltered ? (
           <ScrollContent onRefresh={query.refetch}>

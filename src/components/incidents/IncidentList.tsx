@@ -9,6 +9,7 @@ import { groupBy } from '../../utils/collections';
 import { formatParkTime } from '../../utils/time';
 import { EmptyState } from '../common/EmptyState';
 import { GroupedList } from '../common/GroupedList';
+import { IconRowSkeleton } from '../common/IconRowSkeleton';
 import { ListControls } from '../common/ListControls';
 import { NoResults } from '../common/NoResults';
 import { SearchField } from '../common/SearchField';
@@ -64,7 +65,11 @@ export function IncidentList({ parkId, initialFilters }: IncidentListProps) {
         />
         <IncidentFilterBar filters={filters} onChange={list.changeFilters} />
       </ListControls>
-      <MergedListView query={query} localItems={unlistedIncidents}>
+      <MergedListView
+        query={query}
+        localItems={unlistedIncidents}
+        rowSkeleton={<IconRowSkeleton bodyLineCount={2} badgeCount={2} />}
+      >
         {(incidents, footer) => (
           <GroupedList
             sections={groupByMonth(incidents)}

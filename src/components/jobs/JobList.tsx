@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { EmptyState } from '../common/EmptyState';
 import { FloatingButton } from '../common/FloatingButton';
 import { GroupedList } from '../common/GroupedList';
+import { IconRowSkeleton } from '../common/IconRowSkeleton';
 import { ListControls } from '../common/ListControls';
 import { MergedListView } from '../common/MergedListView';
 import { NoResults } from '../common/NoResults';
@@ -49,7 +50,11 @@ export function JobList(scope: Pick<JobFilters, 'parkId' | 'assetId'>) {
         />
         <JobFilterBar filters={list.filters} onChange={list.changeFilters} />
       </ListControls>
-      <MergedListView query={query} localItems={unlistedJobs}>
+      <MergedListView
+        query={query}
+        localItems={unlistedJobs}
+        rowSkeleton={<IconRowSkeleton badgeCount={2} />}
+      >
         {(jobs, footer) => (
           <GroupedList
             sections={SECTION_KEYS.map(key => ({

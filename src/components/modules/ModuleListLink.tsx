@@ -12,11 +12,15 @@ const LINKS = [
   { moduleKey: 'training', route: 'Training', icon: 'school-outline' },
 ] as const;
 
+export function findListLink(moduleKey: ModuleScope['moduleKey']) {
+  return LINKS.find(link => link.moduleKey === moduleKey);
+}
+
 /** Links a module to its own list of records. Renders nothing for a module that has none. */
 export function ModuleListLink({ parkId, moduleKey }: ModuleScope) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const link = LINKS.find(candidate => candidate.moduleKey === moduleKey);
+  const link = findListLink(moduleKey);
   if (!link) {
     return null;
   }

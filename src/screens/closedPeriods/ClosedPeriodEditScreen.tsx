@@ -17,6 +17,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../utils/changes';
+import { preventLineBreaks } from '../../utils/text';
 import { addCalendarDays, countDaysBetween, formatDate } from '../../utils/time';
 import { showSuccessToast } from '../../utils/toast';
 import { closedPeriodSchema } from './closedPeriodSchema';
@@ -61,7 +62,7 @@ export function ClosedPeriodEditScreen({ navigation, route }: ScreenProps<'Close
     startsOn !== '' && startsOn <= endsOn
       ? t('closedPeriods.summary', {
           duration: t('common.time.days', { count: countDaysBetween(startsOn, endsOn) + 1 }),
-          date: formatDate(addCalendarDays(endsOn, 1)),
+          date: preventLineBreaks(formatDate(addCalendarDays(endsOn, 1))),
         })
       : undefined;
 

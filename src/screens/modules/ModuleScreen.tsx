@@ -4,7 +4,7 @@ import { ModuleTasksTab } from '../../components/checks/ModuleTasksTab';
 import { Notice } from '../../components/common/Notice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ModuleIllustration } from '../../components/illustrations/ModuleIllustration';
-import { ModuleListLink } from '../../components/modules/ModuleListLink';
+import { findListLink, ModuleListLink } from '../../components/modules/ModuleListLink';
 import { ModuleTabs } from '../../components/modules/ModuleTabs';
 import { ParkUnavailable } from '../../components/modules/ParkUnavailable';
 import { FirstCheckCard } from '../../components/templates/FirstCheckCard';
@@ -36,17 +36,20 @@ export function ModuleScreen({ route }: DashboardScreenProps<'Module'>) {
   ) : (
     <ModuleScheduleCard parkId={parkId} moduleKey={moduleKey} templates={templates} />
   );
+  const hasHeader = !isEnabled || canSchedule || findListLink(moduleKey) !== undefined;
   const tasksTab = (
     <ModuleTasksTab
       parkId={parkId}
       moduleKey={moduleKey}
       hasFirstCheckPrompt={needsFirstCheck}
       header={
-        <>
-          {!isEnabled && <Notice tone="warning" message={t('modules.switchedOffNotice')} />}
-          <ModuleListLink parkId={parkId} moduleKey={moduleKey} />
-          {canSchedule && scheduleCard}
-        </>
+        hasHeader && (
+          <>
+            {!isEnabled && <Notice tone="warning" message={t('modules.switchedOffNotice')} />}
+            <ModuleListLink parkId={parkId} moduleKey={moduleKey} />
+            {canSchedule && scheduleCard}
+          </>
+        )
       }
     />
   );

@@ -56,7 +56,10 @@ export function NotificationsScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('notifications.title')} subtitle={subtitle} />}>
-      <QueryView query={query} skeleton={<ListSkeleton row={<IconRowSkeleton hasBody />} />}>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton row={<IconRowSkeleton bodyLineCount={1} />} />}
+      >
         {() => (
           <GroupedList
             query={query}

@@ -25,7 +25,7 @@ export function ReadingsPanel({ args, assetName, now }: ReadingsPanelProps) {
   return (
     <ReadingCard series={series} subtitle={joinDetails(assetName, series.checkTitle)} now={now}>
       {seriesList.length > 1 && (
-        <ChipBar>
+        <ChipBar shouldWrap>
           {seriesList.map(({ id, item }) => (
             <Chip
               key={id}
