@@ -51,7 +51,7 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string): string
   function selectMatches(parkCondition: string, scannedParkCount: number): string {
     // A shorter scan leaves more matches to the text index. The square root balances the two costs.
     const rowsPerMatch = Math.ceil(PARK_ROWS_PER_MATCH * Math.sqrt(scannedParkCount));
-    // The page fills before this many rows. The limit only tells the planner not to sort them all.
+    // The page fills before this many rows. A hidden limit makes the planner expect an early stop.
     const maxScannedRowCount = (rowCount + INITIAL_MATCH_COUNT) * (rowsPerMatch + 1);
     return `
       SELECT * FROM (
@@ -61,7 +61,8 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string): string
             > ${INITIAL_MATCH_COUNT * rowsPerMatch} AS is_abandoned
         FROM (
           SELECT ${sortColumns}, ${joinConditions([filter, isMatch])} AS is_match FROM ${table}
-          WHERE ${parkCondition} AND ${condition} ORDER BY ${order} LIMIT ${maxScannedRowCount}
+          WHERE ${parkCondition} AND ${condition}
+          ORDER BY ${order} LIMIT (SELECT ${maxScannedRowCount})
         ) AS listed_rows
       ) AS scanned_rows
       WHERE is_match OR is_abandoned ORDER BY ${order} LIMIT ${rowCount}`;
