@@ -32,8 +32,10 @@ BEGIN
       unnest(ARRAY[left(word, term_length), right(word, term_length)]) AS term);
 END $$;
 
-CREATE FUNCTION to_like_pattern(fragment text) RETURNS text LANGUAGE sql IMMUTABLE
+CREATE FUNCTION to_like_pattern(fragment text) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
   RETURN '%' || regexp_replace(fragment, '[\\%_]', '\\\&', 'g') || '%';
+END $$;
 
 DROP INDEX incidents_search, maintenance_jobs_search, documents_search,
   incidents_across_parks, maintenance_jobs_across_parks, documents_current_by_expiry;
@@ -79,10 +81,10 @@ CREATE INDEX documents_current_by_park_expiry ON documents
 CREATE INDEX incidents_search ON incidents USING gin
   ((ARRAY[park_id]), status, type, severity, riddor,
     to_search_terms(search_text || ' ' || people_search_text))
-  WITH (gin_pending_list_limit = 64);
+  WITH (gin_pending_list_limit = 256);
 CREATE INDEX maintenance_jobs_search ON maintenance_jobs USING gin
   ((ARRAY[park_id]), assignee_id, module_key, status, priority, to_search_terms(search_text))
-  WITH (gin_pending_list_limit = 64);
+  WITH (gin_pending_list_limit = 256);
 CREATE INDEX documents_search ON documents USING gin
   ((ARRAY[park_id]), module_key, category, to_search_terms(search_text)) WITH (fastupdate = off)
   WHERE deleted_at IS NULL AND superseded_by IS NULL AND holder_member_id IS NULL;

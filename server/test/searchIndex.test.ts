@@ -70,6 +70,18 @@ describe.each(Object.entries(RECORD_FACTORIES))('search of a long %s', (path, cr
   });
 });
 
+it('finds frequent task texts that are absent from the start of the list', async () => {
+  const { manager, park } = await createParkTeamFixture();
+  const parkId = park.id;
+  const dueAt = '2027-07-16T12:00:00Z';
+  await Promise.all(TITLES.map(() => postTask(manager, { parkId, title: 'Oil the gate', dueAt })));
+  const tasks = await Promise.all(TITLES.map(title => postTask(manager, { parkId, title })));
+
+  const ids = await searchIds(manager, '/tasks?filter=today', 'leaking');
+
+  expect(ids).toEqual(tasks.map(task => task.id).sort());
+});
+
 describe('search of an old incident with a filter', () => {
   let manager;
   let incident;

@@ -10,6 +10,8 @@ const MAX_SEPARATE_PARK_COUNT = 10;
 const PARK_ROWS_PER_MATCH = 9;
 /** A scan starts as if it had already found this many matches. */
 const INITIAL_MATCH_COUNT = 3;
+/** A scan is never abandoned if more rows of `textTable` than this match for each park. */
+const MAX_PARK_TEXT_COUNT = 10;
 
 interface SearchPageOptions {
   /** A table with a GIN index on `ARRAY[park_id]` and `to_search_terms(indexedText)`. */
@@ -18,8 +20,8 @@ interface SearchPageOptions {
   sourceTable?: string;
   /** Defaults to `search_text`. It must include all text that `buildMatch` reads. */
   indexedText?: string;
-  /** Selects the rows of `table` that pass `indexCondition`, if another table has the index. */
-  selectCandidates?(indexCondition: string): string;
+  /** A table of the distinct texts of `table` by `text_key`, which has the GIN index instead. */
+  textTable?: string;
   /** Returns the condition that a row contains `fragment`. The default reads `search_text`. */
   buildMatch?(fragment: string): string;
   /** An SQL expression for the array of park ids, all of one organisation. */
@@ -44,25 +46,29 @@ function buildParkFilter(parkIds: string): string {
  * Selects the page by reading the list in order. Once matches are too sparse, it fills the page
  * with the next rows, whether or not they match, and sets `is_abandoned` on them.
  */
-function selectFromListScan(options: SearchPageOptions, isMatch: string): string {
-  const { table, parkIds, parkCount, condition, filter, order, rowCount } = options;
+function selectFromListScan(options: SearchPageOptions, isMatch: string, indexCondition: string) {
+  const { table, textTable, parkIds, parkCount, condition, filter, order, rowCount } = options;
   const sortColumns = order.replace(/ (ASC|DESC)/g, '');
+  // Rows that share a text can be frequent, yet absent from the start of the list.
+  const hasFewTexts = textTable
+    ? `NOT EXISTS (SELECT FROM ${textTable} WHERE ${indexCondition}
+         OFFSET ${MAX_PARK_TEXT_COUNT * parkCount})`
+    : 'true';
 
   function selectMatches(parkCondition: string, scannedParkCount: number): string {
     // A shorter scan leaves more matches to the text index. The square root balances the two costs.
     const rowsPerMatch = Math.ceil(PARK_ROWS_PER_MATCH * Math.sqrt(scannedParkCount));
-    // The page fills before this many rows. A hidden limit makes the planner expect an early stop.
-    const maxScannedRowCount = (rowCount + INITIAL_MATCH_COUNT) * (rowsPerMatch + 1);
+    // A null LIMIT is no limit. Hidden, it makes the planner expect the scan to stop early.
     return `
       SELECT * FROM (
         SELECT *,
           sum(CASE WHEN is_match THEN -${rowsPerMatch} ELSE 1 END)
             OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING)
-            > ${INITIAL_MATCH_COUNT * rowsPerMatch} AS is_abandoned
+            > ${INITIAL_MATCH_COUNT * rowsPerMatch} AND ${hasFewTexts} AS is_abandoned
         FROM (
           SELECT ${sortColumns}, ${joinConditions([filter, isMatch])} AS is_match FROM ${table}
           WHERE ${parkCondition} AND ${condition}
-          ORDER BY ${order} LIMIT (SELECT ${maxScannedRowCount})
+          ORDER BY ${order} LIMIT (SELECT NULL::int)
         ) AS listed_rows
       ) AS scanned_rows
       WHERE is_match OR is_abandoned ORDER BY ${order} LIMIT ${rowCount}`;
@@ -76,25 +82,27 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string): string
        ORDER BY ${order} LIMIT ${rowCount}`;
 }
 
-/** Selects the ids of the page from the rows that have the terms of `fragmentsByWord`. */
-function selectFromTextIndex(
-  options: SearchPageOptions,
-  isMatch: string,
-  fragmentsByWord: string[][],
-): string {
-  const { table, indexedText = 'search_text', parkIds, condition, order, rowCount } = options;
+/** Returns the condition on the text index. Every match passes it, and so can other rows. */
+function buildIndexCondition(options: SearchPageOptions, fragmentsByWord: string[][]): string {
+  const { indexedText = 'search_text', parkIds, parkCount, filter } = options;
   const termQuery = fragmentsByWord
     .map(fragments => `(${fragments.map(fragment => `to_search_query(${fragment})`).join(' || ')})`)
     .join(' && ');
-  const indexCondition = joinConditions([
+  return joinConditions([
     `to_search_terms(${indexedText}) @@ (SELECT ${termQuery})`,
-    options.parkCount <= MAX_SEPARATE_PARK_COUNT && `ARRAY[park_id] && (SELECT ${parkIds}::uuid[])`,
-    options.filter,
+    parkCount <= MAX_SEPARATE_PARK_COUNT && `ARRAY[park_id] && (SELECT ${parkIds}::uuid[])`,
+    filter,
   ]);
+}
+
+/** Selects the ids of the page from the rows that pass `indexCondition`. */
+function selectFromTextIndex(options: SearchPageOptions, isMatch: string, indexCondition: string) {
+  const { table, textTable, parkIds, condition, order, rowCount } = options;
   // OFFSET 0 keeps the other conditions out of the subquery, so that it reads no other index.
-  const candidatesSql =
-    options.selectCandidates?.(indexCondition) ??
-    `SELECT * FROM ${table} WHERE ${indexCondition} OFFSET 0`;
+  const candidatesSql = textTable
+    ? `SELECT * FROM ${table}
+       WHERE text_key = ANY (ARRAY(SELECT text_key FROM ${textTable} WHERE ${indexCondition}))`
+    : `SELECT * FROM ${table} WHERE ${indexCondition} OFFSET 0`;
   return `
     SELECT id FROM (${candidatesSql}) AS ${table}
     WHERE ${buildParkFilter(parkIds)} AND ${condition} AND ${isMatch}
@@ -116,9 +124,10 @@ export function buildSearchPageSql(
   const { buildMatch = (fragment: string) => `strpos(search_text, ${fragment}) > 0` } = options;
   const fragmentsByWord = buildFragments(words, bind);
   const isMatch = joinFragments(fragmentsByWord, fragment => buildMatch(`(SELECT ${fragment})`));
-  const indexSql = selectFromTextIndex(options, isMatch, fragmentsByWord);
+  const indexCondition = buildIndexCondition(options, fragmentsByWord);
+  const indexSql = selectFromTextIndex(options, isMatch, indexCondition);
   return `
     SELECT * FROM ${options.sourceTable ?? options.table} WHERE id = ANY ((
       SELECT CASE WHEN bool_or(is_abandoned) THEN ARRAY(${indexSql}) ELSE array_agg(id) END
-      FROM (${selectFromListScan(options, isMatch)}) AS page)::uuid[])`;
+      FROM (${selectFromListScan(options, isMatch, indexCondition)}) AS page)::uuid[])`;
 }

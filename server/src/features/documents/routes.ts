@@ -35,7 +35,7 @@ export const documentRoutes = [
         today: getParkDate(now),
         ...query,
       };
-      return query.search ? searchDocuments(db, request) : listDocuments(db, request);
+      return query.search ? searchDocuments(db, request, query.search) : listDocuments(db, request);
     },
   }),
 

@@ -7,15 +7,15 @@ import { buildCursorKey, buildFilterCondition, type ListRequest, SORT_KEY } from
 import { selectDocuments } from './queries.js';
 import type { Document } from './schemas.js';
 
-/** Returns the current documents that match `request.search`, by expiry date and title. */
-export async function searchDocuments(db: Database, request: ListRequest) {
-  const { parkIds, today, search = [], expiryStatus, cursor, limit } = request;
+/** Returns the current documents that match `words`, by expiry date and title. */
+export async function searchDocuments(db: Database, request: ListRequest, words: string[]) {
+  const { parkIds, today, expiryStatus, cursor, limit } = request;
   const { values, bind } = createParameters();
   const condition = joinConditions([
     expiryStatus && buildExpiryCondition(expiryStatus, bind(today)),
     cursor && `(${SORT_KEY}, id) > (${buildCursorKey(cursor, bind)})`,
   ]);
-  const pageSql = buildSearchPageSql(search, bind, {
+  const pageSql = buildSearchPageSql(words, bind, {
     table: 'current_documents',
     sourceTable: 'documents',
     parkIds: bind(parkIds),

@@ -17,9 +17,7 @@ type Bind = SqlParameters['bind'];
 const SEARCH_OPTIONS = {
   table: 'task_search_entries',
   sourceTable: 'tasks',
-  selectCandidates: (indexCondition: string) => `
-    SELECT * FROM task_search_entries
-    WHERE text_key = ANY (ARRAY(SELECT text_key FROM task_search_texts WHERE ${indexCondition}))`,
+  textTable: 'task_search_texts',
 };
 
 function buildTaskCondition(query: ListTasksQuery, now: Date, bind: Bind): string {
