@@ -1,7 +1,6 @@
-import { View } from 'react-native';
+import { ChipsSkeleton } from '../common/ChipsSkeleton';
 import { ListControls } from '../common/ListControls';
 import { ListSkeleton } from '../common/ListSkeleton';
-import { SkeletonBlock } from '../common/SkeletonBlock';
 import { StatStripSkeleton } from '../common/StatStripSkeleton';
 
 export function ExpiryListSkeleton({ hasChips = false }: { hasChips?: boolean }) {
@@ -10,11 +9,7 @@ export function ExpiryListSkeleton({ hasChips = false }: { hasChips?: boolean })
       <StatStripSkeleton />
       {hasChips && (
         <ListControls>
-          <View className="flex-row gap-2">
-            <SkeletonBlock className="h-9 w-12 rounded-full" />
-            <SkeletonBlock className="h-9 w-24 rounded-full" />
-            <SkeletonBlock className="h-9 w-28 rounded-full" />
-          </View>
+          <ChipsSkeleton widthClasses={['w-12', 'w-24', 'w-28']} />
         </ListControls>
       )}
       <ListSkeleton />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { InlineIcon } from '../common/InlineIcon';
 
-/** Says why the adjacent button is disabled, since a form's ConnectionNotice can scroll away. */
+/** Says why the adjacent button is disabled while offline. */
 export function ConnectionHint() {
   const { t } = useTranslation();
   return (

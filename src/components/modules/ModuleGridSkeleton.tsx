@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Card } from '../common/Card';
+import { ChipsSkeleton } from '../common/ChipsSkeleton';
 import { Skeleton } from '../common/Skeleton';
 import { SkeletonBlock } from '../common/SkeletonBlock';
 import { TileGrid } from '../common/TileGrid';
@@ -9,11 +9,7 @@ const TILE_COUNT = 12;
 export function ModuleGridSkeleton() {
   return (
     <Skeleton>
-      <View className="flex-row gap-2">
-        <SkeletonBlock className="h-9 w-16 rounded-full" />
-        <SkeletonBlock className="h-9 w-28 rounded-full" />
-        <SkeletonBlock className="h-9 w-24 rounded-full" />
-      </View>
+      <ChipsSkeleton widthClasses={['w-16', 'w-28', 'w-24']} />
       <SkeletonBlock className="my-1 h-5 w-28 rounded-full" />
       <TileGrid>
         {Array.from({ length: TILE_COUNT }, (_, index) => (
