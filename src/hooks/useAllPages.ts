@@ -6,7 +6,7 @@ import { useRemainingPages } from './useRemainingPages';
 
 const MAX_PAGE_SIZE = 500;
 
-/** Like usePagedQuery, but loads every page without waiting for the user to scroll. */
+/** Loads every page of a cursor list. `data` is undefined unless it holds the whole list. */
 export function useAllPages<
   Data extends Page<unknown>,
   Args extends { cursor?: string; limit?: number },
@@ -16,5 +16,12 @@ export function useAllPages<
     args === skipToken ? skipToken : { ...args, limit: MAX_PAGE_SIZE },
   );
   useRemainingPages(query);
-  return query;
+  const { data, error, fetchedAt, isFetching, hasNextPage, refetch } = query;
+  return {
+    data: data?.nextCursor ? undefined : data,
+    error,
+    fetchedAt,
+    isFetching: isFetching || (hasNextPage && !error),
+    refetch,
+  };
 }
