@@ -6,6 +6,15 @@ it('assigns 23:30 UTC in summer to the next London date', () => {
 });
 
 it.each([
+  ['2027-03-27T23:30:00Z', '2027-03-27'],
+  ['2027-03-28T23:30:00Z', '2027-03-29'],
+  ['2027-10-30T23:30:00Z', '2027-10-31'],
+  ['2027-10-31T23:30:00Z', '2027-10-31'],
+])('assigns %s, beside a clock change, to %s', (instant, expected) => {
+  expect(getParkDate(new Date(instant))).toBe(expected);
+});
+
+it.each([
   ['2027-01-08', '2027-01-08T00:00:00.000Z'],
   ['2027-03-28', '2027-03-28T00:00:00.000Z'],
   ['2027-07-16', '2027-07-15T23:00:00.000Z'],

@@ -12,18 +12,21 @@ function toUtcDate(timestamp: number): string {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
-// tzOffset calls Intl. The clocks change only on the hour, and most calls are for the current one.
-let cachedOffset = { epochHour: NaN, offsetMs: 0 };
+const CLOCK_CHANGE_TIME_UTC_MS = millisecondsInHour;
+
+// tzOffset calls Intl, which is too slow for each row of a list. The offset is constant from one
+// 01:00 UTC to the next, so the cache holds at most one entry for each day.
+const offsetsByEpochDay = new Map<number, number>();
 
 function getParkOffsetMs(instant: Date): number {
-  const epochHour = Math.floor(instant.getTime() / millisecondsInHour);
-  if (epochHour !== cachedOffset.epochHour) {
-    cachedOffset = {
-      epochHour,
-      offsetMs: tzOffset(PARK_TIME_ZONE, instant) * millisecondsInMinute,
-    };
+  const epochDay = Math.floor((instant.getTime() - CLOCK_CHANGE_TIME_UTC_MS) / millisecondsInDay);
+  let offsetMs = offsetsByEpochDay.get(epochDay);
+  if (offsetMs === undefined) {
+    const noon = new Date((epochDay + 0.5) * millisecondsInDay);
+    offsetMs = tzOffset(PARK_TIME_ZONE, noon) * millisecondsInMinute;
+    offsetsByEpochDay.set(epochDay, offsetMs);
   }
-  return cachedOffset.offsetMs;
+  return offsetMs;
 }
 
 /** Formats `instant` as park time with a date-fns `pattern`. */
