@@ -1,7 +1,6 @@
 import type { FormSubmission } from '../../hooks/useZodForm';
 import { Button, type ButtonProps } from '../common/Button';
-import { Notice } from '../common/Notice';
-import { ConnectionHint } from './ConnectionHint';
+import { SubmitFeedback } from './SubmitFeedback';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   form: FormSubmission;
@@ -11,8 +10,7 @@ interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
 export function SubmitButton({ form, isDisabled, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
-      {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-      {form.lacksConnection && <ConnectionHint />}
+      <SubmitFeedback form={form} />
       <Button
         isBusy={form.isSubmitting}
         isDisabled={isDisabled || form.lacksConnection}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useGetNow } from '../../hooks/useNow';
 import { getNextReviewDate } from '../../utils/risk';
 import { Chip } from '../common/Chip';
+import { ChipBar } from '../common/ChipBar';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { type BoundFieldProps, Field } from '../form/Field';
 
@@ -40,9 +41,7 @@ export function ReviewDateField<Values extends FieldValues>(
           onChange={field.onChange}
         />
       </Field>
-      <View className="-my-1.5 flex-row flex-wrap gap-x-1">
-        {REVIEW_INTERVAL_MONTHS.map(renderInterval)}
-      </View>
+      <ChipBar shouldWrap>{REVIEW_INTERVAL_MONTHS.map(renderInterval)}</ChipBar>
     </View>
   );
 }

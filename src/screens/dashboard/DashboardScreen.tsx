@@ -73,7 +73,7 @@ export function DashboardScreen() {
       );
     }
     return (
-      <View className="-mt-4">
+      <View className="-m-4">
         <ParkListSkeleton />
       </View>
     );
@@ -105,7 +105,7 @@ export function DashboardScreen() {
             </View>
           </>
         }
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={<View className="px-4">{renderEmptyState()}</View>}
         contentContainerStyle={{ ...CONTENT_STYLE, backgroundColor: colors.background }}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}

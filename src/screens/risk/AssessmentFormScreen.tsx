@@ -7,10 +7,10 @@ import { ConnectionNotice } from '../../components/common/ConnectionNotice';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { ConnectionHint } from '../../components/form/ConnectionHint';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormBody } from '../../components/form/FormBody';
 import { ParkField } from '../../components/form/ParkField';
+import { SubmitFeedback } from '../../components/form/SubmitFeedback';
 import { TextField } from '../../components/form/TextField';
 import { HazardListField } from '../../components/risk/HazardListField';
 import { ReviewDateField } from '../../components/risk/ReviewDateField';
@@ -44,8 +44,7 @@ export function AssessmentFormScreen({ editor, onOpenHazard }: AssessmentFormScr
 
   const footer = (
     <>
-      {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-      {form.lacksConnection && <ConnectionHint />}
+      <SubmitFeedback form={form} />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"

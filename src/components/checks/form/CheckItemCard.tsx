@@ -66,6 +66,7 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
             onBlur={field.onBlur}
           />
         )}
+        <FieldError message={errorMessage} />
         {item.allowNotApplicable && (
           <View className="-my-1.5 flex-row">
             <Chip
@@ -75,7 +76,6 @@ export const CheckItemCard = memo(function ItemCard({ control, item, index }: Ch
             />
           </View>
         )}
-        <FieldError message={errorMessage} />
         {failure && (
           <Field
             isOptional

@@ -28,8 +28,9 @@ export function ReadingInput({ item, text, hasError, onChangeText, onBlur }: Rea
   const { label, unit = '' } = item;
   const isStacked = useIsCompact() || unit.length > MAX_INLINE_UNIT_LENGTH;
   const hasSignButton = canBeNegative(item);
+  // A stacked gauge is drawn first, so that an error below stays next to the field.
   return (
-    <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
+    <View className={isStacked ? 'flex-col-reverse gap-2' : 'flex-row items-center gap-3'}>
       <View className={isStacked ? undefined : 'flex-[3]'}>
         <Input
           aria-label={label}

@@ -1,6 +1,6 @@
 import { t } from '../../../i18n';
 import type { TaskCounts } from '../../../utils/tasks';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, NO_BREAK_SPACE } from '../../../utils/text';
 import { countDaysBetween, formatRelativeDateTime, formatTime } from '../../../utils/time';
 
 /** "today 12:00" or "Wed 14 Jul 12:00", for use inside a phrase. */
@@ -21,8 +21,10 @@ export function formatAvailableTime(availableAt: string, now: Date): string {
   return formatInlineDateTime(availableAt, now).replace(/,? 00:00$/, '');
 }
 
+/** "Due today 12:00", with no line break before the time. */
 export function formatDueTime(dueAt: string, now: Date): string {
-  return t('tasks.due', { time: formatInlineDateTime(dueAt, now) });
+  const time = formatInlineDateTime(dueAt, now).replace(/ (?=\S+$)/, NO_BREAK_SPACE);
+  return t('tasks.due', { time });
 }
 
 /** "18 of 32 checks done · 1 skipped", or "18 of 32 done · 1 skipped" for a round. */
