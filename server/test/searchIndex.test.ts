@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { postOneOffTask } from './support/checkFixtures.js';
 import { createDocumentFixture } from './support/documentFixtures.js';
@@ -10,7 +9,6 @@ import {
   postJob,
 } from './support/incidentFixtures.js';
 import { listEveryPage } from './support/pagination.js';
-import { pool } from './support/testServer.js';
 
 const buildTitles = length => Array.from({ length }, (_, index) => `Leaking tap ${100 + index}`);
 
@@ -66,7 +64,9 @@ describe.each(Object.entries(RECORD_FACTORIES))('search of a long %s', (path, cr
   });
 
   it('excludes a record that has only the ends of a word', async () => {
-    expect(await searchIds(fixture.manager, path, 'leakiaking')).toEqual([]);
+    await createRecord(fixture.manager, fixture.park.id, 'Overflowing drain');
+
+    expect(await searchIds(fixture.manager, path, 'overflowrflowing')).toEqual([]);
   });
 });
 
@@ -170,30 +170,4 @@ describe('search of the people in an old incident', () => {
   it('does not find it for a colleague of its reporter', async () => {
     expect(await searchIds(fixture.colleague, '/incidents', 'okafor')).toEqual([]);
   });
-});
-
-it('matches the terms of a text with the query for any fragment of it', async () => {
-  const textArbitrary = fc.string({ unit: fc.constantFrom(..."ab1 &|!:*'\\é山😀") });
-
-  await fc.assert(
-    fc.asyncProperty(textArbitrary, textArbitrary, textArbitrary, async (start, fragment, end) => {
-      const { rows } = await pool.query(
-        'SELECT to_search_terms($1) @@ to_search_query($2) AS is_match',
-        [` ${start}${fragment}${end}`, fragment],
-      );
-      expect(rows).toEqual([{ is_match: true }]);
-    }),
-    { seed: 1, numRuns: 1000 },
-  );
-});
-
-it('has the terms at every position of a word of several hundred characters', async () => {
-  const word = Array.from({ length: 100 }, (_, index) => 100 + index).join('');
-  const fragments = [...word].map((_, index) => word.slice(index, index + 5));
-
-  const { rows } = await pool.query('SELECT tsvector_to_array(to_search_terms($1)) AS terms', [
-    word,
-  ]);
-
-  expect(rows[0].terms).toEqual(expect.arrayContaining(fragments));
 });

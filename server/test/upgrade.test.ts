@@ -90,6 +90,7 @@ it.each([
   ['maintenance_jobs', `park_org_id = '${orgId}'`],
   ['documents', `park_org_id = '${orgId}'`],
   ['task_search_entries', `park_org_id = '${orgId}'`],
+  ['task_search_texts', `park_org_id = '${orgId}'`],
   ['audit_actors', `park_id = '${parkId}' AND actor_id = '${userId}'`],
   ['risk_assessments', `approved_review_on = '2028-07-16'`],
 ])('backfills %s from the rows of an earlier schema', async (table, condition) => {

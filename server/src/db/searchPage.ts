@@ -14,7 +14,7 @@ const INITIAL_MATCH_COUNT = 3;
 const MAX_PARK_TEXT_COUNT = 10;
 
 interface SearchPageOptions {
-  /** A table with a GIN index on `ARRAY[park_id]` and `to_search_terms(indexedText)`. */
+  /** Has a GIN index on `ARRAY[park_id]` and `to_search_terms(park_org_id, indexedText)`. */
   table: string;
   /** The table to return rows from, if `table` is a view or a copy of it. */
   sourceTable?: string;
@@ -35,6 +35,11 @@ interface SearchPageOptions {
   /** An ORDER BY list of columns, not expressions, that ends with `id`. */
   order: string;
   rowCount: number;
+}
+
+/** Selects `expression`, in which `org_id` is the organisation of `parkIds`. */
+function selectForOrganisation(expression: string, parkIds: string): string {
+  return `(SELECT ${expression} FROM parks WHERE id = (SELECT (${parkIds}::uuid[])[1]))`;
 }
 
 /** Unlike `= ANY`, this hashes the ids, and no index that starts with `park_id` can serve it. */
@@ -74,7 +79,7 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string, indexCo
       WHERE is_match OR is_abandoned ORDER BY ${order} LIMIT ${rowCount}`;
   }
 
-  const orgId = `(SELECT org_id FROM parks WHERE id = (SELECT (${parkIds}::uuid[])[1]))`;
+  const orgId = selectForOrganisation('org_id', parkIds);
   return parkCount > MAX_SEPARATE_PARK_COUNT
     ? selectMatches(`park_org_id = ${orgId} AND ${buildParkFilter(parkIds)}`, parkCount)
     : `SELECT matches.* FROM unnest((SELECT ${parkIds}::uuid[])) AS listed_park_id,
@@ -85,11 +90,12 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string, indexCo
 /** Returns the condition on the text index. Every match passes it, and so can other rows. */
 function buildIndexCondition(options: SearchPageOptions, fragmentsByWord: string[][]): string {
   const { indexedText = 'search_text', parkIds, parkCount, filter } = options;
+  const buildTermQuery = (fragment: string) => `to_search_query(org_id, ${fragment})`;
   const termQuery = fragmentsByWord
-    .map(fragments => `(${fragments.map(fragment => `to_search_query(${fragment})`).join(' || ')})`)
+    .map(fragments => `(${fragments.map(buildTermQuery).join(' || ')})`)
     .join(' && ');
   return joinConditions([
-    `to_search_terms(${indexedText}) @@ (SELECT ${termQuery})`,
+    `to_search_terms(park_org_id, ${indexedText}) @@ ${selectForOrganisation(termQuery, parkIds)}`,
     parkCount <= MAX_SEPARATE_PARK_COUNT && `ARRAY[park_id] && (SELECT ${parkIds}::uuid[])`,
     filter,
   ]);
