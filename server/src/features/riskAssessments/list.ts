@@ -1,7 +1,7 @@
 import { createParameters, joinConditions } from '../../db/parameters.js';
 import { type Database, prepareStatement, queryRow, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
-import { toPage } from '../../http/pagination.js';
+import { prepareListStatement, toPage } from '../../http/pagination.js';
 import { getParkDate } from '../../utils/time.js';
 import { isManager, resolveParkIds } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
@@ -31,28 +31,26 @@ function listPageRows(db: Database, scopeValues: unknown[], query: ListRiskAsses
     buildSearchCondition(search, bind),
     cursor && `(sort_date, id) > (${bind(cursor.sortKey)}, ${bind(cursor.id)})`,
   ]);
-  return queryRows<RiskAssessmentSummary>(
-    db,
-    // Sorting the assessments first lets the page stop after joining a few to their version.
-    `SELECT ${ASSESSMENT_COLUMNS}, scores.*
-     FROM (
-       SELECT * FROM (
-         SELECT *, coalesce(approved_review_on, $3) AS sort_date FROM risk_assessments
-         WHERE park_id = ANY ($2) AND deleted_at IS NULL
-         ORDER BY sort_date, id
-       ) AS sorted_assessments
-       JOIN risk_assessment_versions ON assessment_id = id AND version = ${DEFAULT_VERSION}
-       WHERE ${condition}
-       ORDER BY sort_date, id LIMIT ${bind(limit + 1)}
-     ) AS page,
-     LATERAL (
-       SELECT count(*) AS hazard_count, max(score) AS highest_score,
-         max(residual) AS highest_residual
-       FROM jsonb_to_recordset(hazards) AS hazard (score int, residual int)
-     ) AS scores
-     ORDER BY sort_date, id`,
-    values,
-  );
+  // Sorting the assessments first lets the page stop after joining a few to their version.
+  const sql = `
+    SELECT ${ASSESSMENT_COLUMNS}, hazard_count, highest_score, highest_residual
+    FROM (
+      SELECT * FROM (
+        SELECT *, coalesce(approved_review_on, $3) AS sort_date FROM risk_assessments
+        WHERE park_id = ANY ($2) AND deleted_at IS NULL
+        ORDER BY sort_date, id
+      ) AS sorted_assessments
+      JOIN risk_assessment_versions ON assessment_id = id AND version = ${DEFAULT_VERSION}
+      WHERE ${condition}
+      ORDER BY sort_date, id LIMIT ${limit + 1}
+    ) AS page,
+    LATERAL (
+      SELECT count(*) AS hazard_count, max(score) AS highest_score,
+        max(residual) AS highest_residual
+      FROM jsonb_to_recordset(hazards) AS hazard (score int, residual int)
+    ) AS scores
+    ORDER BY sort_date, id`;
+  return queryRows<RiskAssessmentSummary>(db, prepareListStatement(sql, query), values);
 }
 
 /** Sorts by review date. An assessment that has never been approved sorts as due today. */
