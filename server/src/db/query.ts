@@ -5,8 +5,14 @@ export type Database = pg.Pool | pg.PoolClient;
 
 export type Statement = string | { name: string; text: string };
 
+interface RowShape {
+  keys: string[];
+  /** Copying a complete object is faster than adding its keys one at a time. */
+  emptyRow: Record<string, null>;
+}
+
 const statementNames = new Map<string, string>();
-const keysByColumnName = new Map<string, string>();
+const rowShapesByColumnList = new Map<string, RowShape>();
 
 /**
  * Lets each connection reuse its plan for `text`. Use it only where one plan suits all values, so
@@ -23,12 +29,18 @@ function toQueryConfig(sql: Statement): pg.QueryConfig {
 }
 
 function toCamelCase(columnName: string): string {
-  let key = keysByColumnName.get(columnName);
-  if (key === undefined) {
-    key = columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
-    keysByColumnName.set(columnName, key);
+  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+function getRowShape(columnNames: string[]): RowShape {
+  const columnList = columnNames.join();
+  let shape = rowShapesByColumnList.get(columnList);
+  if (!shape) {
+    const keys = columnNames.map(toCamelCase);
+    shape = { keys, emptyRow: Object.fromEntries(keys.map(key => [key, null])) };
+    rowShapesByColumnList.set(columnList, shape);
   }
-  return key;
+  return shape;
 }
 
 /** Runs `sql` and returns its rows with camelCase keys. */
@@ -38,9 +50,7 @@ export async function queryRows<Row>(
   values: unknown[] = [],
 ): Promise<Row[]> {
   const result = await db.query<unknown[]>({ ...toQueryConfig(sql), values, rowMode: 'array' });
-  const keys = result.fields.map(field => toCamelCase(field.name));
-  // Copying a complete object is faster than adding its keys one at a time.
-  const emptyRow = Object.fromEntries(keys.map(key => [key, null]));
+  const { keys, emptyRow } = getRowShape(result.fields.map(field => field.name));
   return result.rows.map(columns => {
     const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => {

@@ -7,7 +7,6 @@ import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
 import { requireNotCompleted } from '../tasks/messages.js';
 import { getStartOfDay } from '../tasks/periods.js';
-import type { Task } from '../tasks/schemas.js';
 import { evaluateAnswers } from './evaluation.js';
 import type { CreateCheckRecordBody } from './schemas.js';
 import {
@@ -16,6 +15,7 @@ import {
   lockTaskWithVersion,
   type NewCheckRecord,
   type RecordSubject,
+  type SubmittedTask,
 } from './submissionQueries.js';
 
 type Submission = CreateCheckRecordBody & { completedAt: Date };
@@ -26,7 +26,7 @@ function createVersionError() {
 }
 
 /** An edit that adds a due time moves `availableAt` later, which an offline phone cannot know. */
-function getAvailableAt(task: Task, answeredVersion: number | undefined): Date {
+function getAvailableAt(task: SubmittedTask, answeredVersion: number | undefined): Date {
   const wasEdited = answeredVersion !== undefined && answeredVersion < (task.templateVersion ?? 0);
   return wasEdited ? min([task.availableAt, getStartOfDay(task.dueAt, 0)]) : task.availableAt;
 }
@@ -46,9 +46,10 @@ async function resolveTaskChecklist(
   taskId: string,
   { templateVersion, completedAt, isExtra = false }: Submission,
 ): Promise<Checklist> {
-  const lockedTask = await lockTaskWithVersion(context, taskId, templateVersion);
-  const { answeredVersion, ...task } = requireVisible(context.actor, lockedTask, 'task');
-  if (task.templateId && !answeredVersion) {
+  const lockedTask = await lockTaskWithVersion(context.db, taskId, templateVersion);
+  const task = requireVisible(context.actor, lockedTask, 'task');
+  const { parkId, moduleKey, templateId, assetId, answeredVersion } = task;
+  if (templateId && !answeredVersion) {
     throw createVersionError();
   }
   if (!isExtra) {
@@ -56,7 +57,10 @@ async function resolveTaskChecklist(
     requireAvailable(getAvailableAt(task, templateVersion), completedAt, context.now);
   }
   return {
-    ...task,
+    parkId,
+    moduleKey,
+    templateId,
+    assetId,
     isExtra,
     taskId: isExtra ? null : taskId,
     dueAt: isExtra ? null : task.dueAt,

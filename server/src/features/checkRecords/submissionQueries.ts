@@ -1,7 +1,6 @@
 import { type Database, prepareStatement, queryOptionalRow } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
-import { TASK_COLUMNS } from '../tasks/queries.js';
 import type { Task } from '../tasks/schemas.js';
 import { RECORD_COLUMNS } from './queries.js';
 import type { CheckRecord } from './schemas.js';
@@ -23,21 +22,36 @@ export type RecordSubject = Pick<
 export type NewCheckRecord = RecordSubject &
   Pick<CheckRecord, 'answers' | 'note' | 'photoIds' | 'completedAt' | 'clientId'>;
 
+export type SubmittedTask = Pick<
+  Task,
+  | 'parkId'
+  | 'moduleKey'
+  | 'templateId'
+  | 'templateVersion'
+  | 'assetId'
+  | 'title'
+  | 'availableAt'
+  | 'dueAt'
+  | 'completedAt'
+  | 'completedByName'
+>;
+
 interface AnsweredVersion {
   /** Null if the requested version does not exist, and for a one-off task. */
   answeredVersion: { version: number; title: string; items: CheckItem[] } | null;
 }
 
 /** Locks the task, whatever its status. `version` defaults to the task's own. */
-export function lockTaskWithVersion({ db, now }: ActorContext, taskId: string, version?: number) {
-  return queryOptionalRow<Task & AnsweredVersion>(
+export function lockTaskWithVersion(db: Database, taskId: string, version?: number) {
+  return queryOptionalRow<SubmittedTask & AnsweredVersion>(
     db,
-    prepareStatement(`SELECT ${TASK_COLUMNS},
+    prepareStatement(`SELECT park_id, module_key, template_id, template_version, asset_id, title,
+       available_at, due_at, completed_at, completed_by_name,
        (SELECT to_json(versions) FROM check_template_versions AS versions
-        WHERE template_id = tasks.template_id AND version = coalesce($3, tasks.template_version))
+        WHERE template_id = tasks.template_id AND version = coalesce($2, tasks.template_version))
          AS answered_version
-     FROM tasks WHERE id = $2 FOR NO KEY UPDATE`),
-    [now, taskId, version],
+     FROM tasks WHERE id = $1 FOR NO KEY UPDATE`),
+    [taskId, version],
   );
 }
 

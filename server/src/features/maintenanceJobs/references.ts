@@ -1,4 +1,4 @@
-import type { Database } from '../../db/query.js';
+import { type Database, prepareStatement } from '../../db/query.js';
 import { createFieldError } from '../../http/errors.js';
 import type { CreateJobBody } from './schemas.js';
 
@@ -20,10 +20,10 @@ export async function validateReferences(db: Database, parkId: string, reference
     if (!id) {
       continue;
     }
-    const { rowCount } = await db.query(`SELECT FROM ${tableName} WHERE id = $1 AND park_id = $2`, [
-      id,
-      parkId,
-    ]);
+    const { rowCount } = await db.query(
+      prepareStatement(`SELECT FROM ${tableName} WHERE id = $1 AND park_id = $2`),
+      [id, parkId],
+    );
     if (rowCount === 0) {
       throw createFieldError(fieldName, `That ${label} isn’t at this park.`);
     }

@@ -8,7 +8,8 @@ export function formatCheckLabel({ title, assetName }: Pick<Task, 'title' | 'ass
 }
 
 /** Throws a 409 that names who completed `task` and when. */
-export function requireNotCompleted({ completedAt, completedByName }: Task): void {
+export function requireNotCompleted(task: Pick<Task, 'completedAt' | 'completedByName'>): void {
+  const { completedAt, completedByName } = task;
   if (completedAt) {
     throw new ApiError(
       'task_already_completed',
