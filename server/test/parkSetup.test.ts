@@ -44,6 +44,33 @@ describe('the starter library', () => {
 
     expect(starters).toEqual(STARTER_TEMPLATES.filter(starter => starter.moduleKey === 'gas'));
   });
+
+  it('summarises every template with its item count', async () => {
+    const { listItems } = await createSetupFixture();
+
+    expect(await listItems('/starter-summaries')).toMatchObject(
+      STARTER_TEMPLATES.map(({ key, items }) => ({ key, itemCount: items.length })),
+    );
+  });
+
+  it('lists the key of a template that the park has added', async () => {
+    const { client, park, applySetup } = await createSetupFixture();
+    await applySetup(selectHotTubs(1));
+
+    const { body } = await client.get(`/parks/${park.id}/starter-keys`).expect(200);
+
+    expect(body.starterKeys).toContain('hot-tub-chlorine-test');
+  });
+
+  it('omits the key of a deleted template', async () => {
+    const { client, park, applySetup, findWaterTest } = await createSetupFixture();
+    await applySetup(selectHotTubs(1));
+    await client.delete(`/check-templates/${(await findWaterTest()).id}`).expect(204);
+
+    const { body } = await client.get(`/parks/${park.id}/starter-keys`).expect(200);
+
+    expect(body.starterKeys).not.toContain('hot-tub-chlorine-test');
+  });
 });
 
 describe('park set-up', () => {

@@ -157,6 +157,30 @@ describe('listing training', () => {
   });
 });
 
+describe('trainee names', () => {
+  const listNames = async (member, query) =>
+    (await listEveryPage(member, '/trainee-names', query)).map(({ displayName }) => displayName);
+
+  it('are those of a manager’s parks, in order across pages', async () => {
+    expect(await listNames(manager, { limit: 1 })).toEqual([
+      'Dylan Morgan',
+      'Lena Górska',
+      'Ruth Okafor',
+      'Sam Taylor',
+    ]);
+  });
+
+  it('are only their own for staff', async () => {
+    expect(await listNames(staff)).toEqual(['Lena Górska']);
+  });
+
+  it('exclude a removed member', async () => {
+    await admin.client.delete(`/members/${staff.memberId}`).expect(204);
+
+    expect(await listNames(admin)).not.toContain('Lena Górska');
+  });
+});
+
 describe('certificates', () => {
   let record, fileId;
   beforeEach(async () => {

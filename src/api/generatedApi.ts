@@ -282,6 +282,13 @@ const injectedRtkApi = api
         query: queryArg => ({ url: `/closed-periods/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['ClosedPeriods', 'CheckTemplates', 'Tasks'],
       }),
+      listStarterSummaries: build.query<
+        ListStarterSummariesApiResponse,
+        ListStarterSummariesApiArg
+      >({
+        query: () => ({ url: `/starter-summaries` }),
+        providesTags: ['StarterLibrary'],
+      }),
       listStarterTemplates: build.query<
         ListStarterTemplatesApiResponse,
         ListStarterTemplatesApiArg
@@ -293,6 +300,10 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['StarterLibrary'],
+      }),
+      listStarterKeys: build.query<ListStarterKeysApiResponse, ListStarterKeysApiArg>({
+        query: queryArg => ({ url: `/parks/${queryArg.id}/starter-keys` }),
+        providesTags: ['CheckTemplates'],
       }),
       getParkSetup: build.query<GetParkSetupApiResponse, GetParkSetupApiArg>({
         query: queryArg => ({ url: `/parks/${queryArg.id}/setup` }),
@@ -682,6 +693,17 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['Training', 'Members'],
+      }),
+      listTraineeNames: build.query<ListTraineeNamesApiResponse, ListTraineeNamesApiArg>({
+        query: queryArg => ({
+          url: `/trainee-names`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            parkId: queryArg.parkId,
+          },
+        }),
+        providesTags: ['Members'],
       }),
       getTrainingRecord: build.query<GetTrainingRecordApiResponse, GetTrainingRecordApiArg>({
         query: queryArg => ({ url: `/training-records/${queryArg.id}` }),
@@ -1187,12 +1209,23 @@ export type DeleteClosedPeriodApiResponse = unknown;
 export type DeleteClosedPeriodApiArg = {
   id: string;
 };
+export type ListStarterSummariesApiResponse = /** status 200 Success */ {
+  items: StarterSummary[];
+  nextCursor: string | null;
+};
+export type ListStarterSummariesApiArg = void;
 export type ListStarterTemplatesApiResponse = /** status 200 Success */ {
   items: StarterTemplate[];
   nextCursor: string | null;
 };
 export type ListStarterTemplatesApiArg = {
   moduleKey?: ModuleKey;
+};
+export type ListStarterKeysApiResponse = /** status 200 Success */ {
+  starterKeys: string[];
+};
+export type ListStarterKeysApiArg = {
+  id: string;
 };
 export type GetParkSetupApiResponse = /** status 200 Success */ {
   facilities: SetupFacility[];
@@ -1682,6 +1715,15 @@ export type ListTraineesApiArg = {
   memberId?: string;
   search?: string;
 };
+export type ListTraineeNamesApiResponse = /** status 200 Success */ {
+  items: TraineeName[];
+  nextCursor: string | null;
+};
+export type ListTraineeNamesApiArg = {
+  cursor?: string;
+  limit?: number;
+  parkId?: string;
+};
 export type GetTrainingRecordApiResponse = /** status 200 Success */ TrainingRecord;
 export type GetTrainingRecordApiArg = {
   id: string;
@@ -2080,6 +2122,16 @@ export type ClosedPeriod = {
   /** The last closed day. */
   endsOn: string;
   note: string;
+};
+export type StarterSummary = {
+  moduleKey: ModuleKey;
+  title: string;
+  recurrence: Recurrence;
+  recurrenceInterval: number;
+  dueTimes: string[];
+  key: string;
+  summary: string;
+  itemCount: number;
 };
 export type StarterTemplate = {
   moduleKey: ModuleKey;
@@ -2616,6 +2668,12 @@ export type Trainee = {
   role: Role;
   counts: ExpiryCounts;
 };
+export type TraineeName = {
+  /** The id of the member. */
+  id: string;
+  displayName: string;
+  role: Role;
+};
 export type NotificationKind =
   | 'due'
   | 'overdue'
@@ -2792,7 +2850,9 @@ export const {
   useCreateClosedPeriodMutation,
   useUpdateClosedPeriodMutation,
   useDeleteClosedPeriodMutation,
+  useListStarterSummariesQuery,
   useListStarterTemplatesQuery,
+  useListStarterKeysQuery,
   useGetParkSetupQuery,
   useApplyParkSetupMutation,
   useGetParkWorkQuery,
@@ -2839,6 +2899,7 @@ export const {
   useListTrainingRecordsQuery,
   useCreateTrainingRecordMutation,
   useListTraineesQuery,
+  useListTraineeNamesQuery,
   useGetTrainingRecordQuery,
   useUpdateTrainingRecordMutation,
   useDeleteTrainingRecordMutation,

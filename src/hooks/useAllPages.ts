@@ -4,7 +4,8 @@ import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 import { useRemainingPages } from './useRemainingPages';
 
-const MAX_PAGE_SIZE = 500;
+/** A request's cost grows with its row count. Most parks' lists fit in one page. */
+const DEFAULT_PAGE_SIZE = 150;
 
 /** Loads every page of a cursor list. `data` is undefined unless it holds the whole list. */
 export function useAllPages<
@@ -13,7 +14,7 @@ export function useAllPages<
 >(endpoint: QueryEndpoint<Data, Args>, args: NoInfer<Args> | SkipToken): QueryResult<Data> {
   const query = usePagedQuery(
     endpoint,
-    args === skipToken ? skipToken : { ...args, limit: MAX_PAGE_SIZE },
+    args === skipToken ? skipToken : { limit: DEFAULT_PAGE_SIZE, ...args },
   );
   useRemainingPages(query);
   const { data, error, fetchedAt, isFetching, hasNextPage, refetch } = query;

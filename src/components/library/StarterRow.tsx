@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { StarterTemplate } from '../../api/generatedApi';
+import type { StarterSummary } from '../../api/generatedApi';
 import { describeFrequency } from '../../utils/schedule';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../common/ListRow';
 
 interface StarterRowProps {
   parkId: string;
-  starter: StarterTemplate;
+  starter: StarterSummary;
   isAdded?: boolean;
 }
 
@@ -24,7 +24,7 @@ export function StarterRow({ parkId, starter, isAdded }: StarterRowProps) {
     >
       <View className="mt-1.5 flex-row flex-wrap gap-1.5">
         <Badge label={describeFrequency(starter)} />
-        <Badge label={t('templates.itemCount', { count: starter.items.length })} />
+        <Badge label={t('templates.itemCount', { count: starter.itemCount })} />
         {isAdded && <Badge tone="success" icon="check" label={t('library.added')} />}
       </View>
     </ListRow>

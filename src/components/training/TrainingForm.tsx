@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,8 @@ import { toMemberOption } from '../team/memberOptions';
 import { createTrainingSchema } from './trainingSchema';
 import { useSaveTraining } from './useSaveTraining';
 
+const TRAINEE_PAGE_SIZE = 250;
+
 export interface TrainingPrefill {
   /** Limits the people to choose from. */
   parkId?: string;
@@ -39,7 +42,10 @@ interface TrainingFormProps {
 export function TrainingForm({ prefill = {}, record, onSaved }: TrainingFormProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const trainees = useAllPages(api.endpoints.listTrainees, { parkId: prefill.parkId });
+  const trainees = useAllPages(
+    api.endpoints.listTraineeNames,
+    record ? skipToken : { parkId: prefill.parkId, limit: TRAINEE_PAGE_SIZE },
+  );
   const options = useMemo(
     () =>
       (trainees.data?.items ?? [])

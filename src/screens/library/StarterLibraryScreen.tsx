@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, type StarterTemplate } from '../../api/generatedApi';
+import { api, type StarterSummary } from '../../api/generatedApi';
 import { Card } from '../../components/common/Card';
 import { ChipBar } from '../../components/common/ChipBar';
 import { GroupedList } from '../../components/common/GroupedList';
@@ -17,7 +17,6 @@ import { StarterRow } from '../../components/library/StarterRow';
 import { toModuleOption } from '../../components/modules/moduleOptions';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { usePark } from '../../hooks/useMembership';
-import { useModuleTemplates } from '../../hooks/useModuleTemplates';
 import type { ScreenProps } from '../../navigation/types';
 import { MODULE_KEYS } from '../../utils/modules';
 import { matchesSearch } from '../../utils/search';
@@ -29,13 +28,13 @@ export function StarterLibraryScreen({ navigation, route }: ScreenProps<'Starter
   const park = usePark(parkId);
   const [moduleFilter, setModuleFilter] = useState(route.params.moduleKey);
   const [searchText, setSearchText] = useState('');
-  const query = useApiQuery(api.endpoints.listStarterTemplates, {});
-  const addedKeys = useModuleTemplates(parkId).data?.items.map(template => template.starterKey);
+  const query = useApiQuery(api.endpoints.listStarterSummaries, undefined);
+  const addedKeys = useApiQuery(api.endpoints.listStarterKeys, { id: parkId }).data?.starterKeys;
   const moduleOptions = MODULE_KEYS.filter(key => park?.enabledModules.includes(key)).map(key =>
     toModuleOption(key, 32),
   );
 
-  function getSections(starters: StarterTemplate[]) {
+  function getSections(starters: StarterSummary[]) {
     return moduleOptions
       .filter(({ value }) => moduleFilter === undefined || value === moduleFilter)
       .map(({ value, label, leading }) => ({

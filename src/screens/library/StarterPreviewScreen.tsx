@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function StarterPreviewScreen({ route }: ScreenProps<'StarterPreview'>) {
   const { parkId, moduleKey, starterKey } = route.params;
   const { t } = useTranslation();
-  const libraryQuery = useApiQuery(api.endpoints.listStarterTemplates, {});
+  const libraryQuery = useApiQuery(api.endpoints.listStarterTemplates, { moduleKey });
   const assetsQuery = useAssets(parkId, moduleKey);
   const starterQuery = {
     ...libraryQuery,

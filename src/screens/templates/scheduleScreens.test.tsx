@@ -40,10 +40,17 @@ const HANDLERS = {
   'GET /check-templates/template-1': TEMPLATE,
   'POST /check-templates': TEMPLATE,
   'PATCH /check-templates/template-1': TEMPLATE,
-  'GET /starter-templates': buildPage([
-    buildStarterTemplate(),
-    buildStarterTemplate({ key: 'alarm', moduleKey: 'fire', title: 'Fire alarm test' }),
+  'GET /starter-templates': buildPage([buildStarterTemplate()]),
+  'GET /starter-summaries': buildPage([
+    buildStarterTemplate({ itemCount: 1 }),
+    buildStarterTemplate({
+      key: 'alarm',
+      moduleKey: 'fire',
+      title: 'Fire alarm test',
+      itemCount: 1,
+    }),
   ]),
+  'GET /parks/park-1/starter-keys': { starterKeys: ['alarm'] },
   'GET /parks/park-1/setup': { facilities: [buildHotTubFacility()] },
   'POST /parks/park-1/setup': {
     createdTemplateCount: 1,
@@ -217,6 +224,12 @@ describe('the starter library', () => {
 
     expect(await screen.findByText('Fire alarm test')).toBeOnTheScreen();
     expect(screen.queryByText('Hot tub water test')).toBeNull();
+  });
+
+  it('marks a check that the park has added', async () => {
+    await openScreen(StarterLibraryScreen, { moduleKey: 'fire' });
+
+    expect(await screen.findByText('Added')).toBeOnTheScreen();
   });
 
   it('adds a copy for the assets of the matching type', async () => {

@@ -19,23 +19,22 @@ const earlierRecord = buildTrainingRecord({
   expiresOn: '2024-07-01',
   isSuperseded: true,
 });
+const trainees = [
+  { id: 'member-1', displayName: 'Lena Górska', role: 'staff', counts: buildExpiryCounts() },
+  {
+    id: 'member-2',
+    displayName: 'Tom Braithwaite',
+    role: 'staff',
+    counts: buildExpiryCounts({ expiring: 1 }),
+  },
+];
 const handlers = {
   'GET /training-records': buildExpiryPage([record, earlierRecord]),
   'GET /training-records/training-1': record,
   'PATCH /training-records/training-1': record,
   'POST /training-records/batch': { items: [] },
-  'GET /trainees': buildPage(
-    [
-      { id: 'member-1', displayName: 'Lena Górska', role: 'staff', counts: buildExpiryCounts() },
-      {
-        id: 'member-2',
-        displayName: 'Tom Braithwaite',
-        role: 'staff',
-        counts: buildExpiryCounts({ expiring: 1 }),
-      },
-    ],
-    { totalCount: 40, untrainedCount: 1 },
-  ),
+  'GET /trainees': buildPage(trainees, { totalCount: 40, untrainedCount: 1 }),
+  'GET /trainee-names': buildPage(trainees),
 };
 
 function renderTrainingScreen(component, options = {}) {

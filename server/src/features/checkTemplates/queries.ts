@@ -50,6 +50,17 @@ export function listStarterCopies(db: Database, parkId: string, now: Date) {
   );
 }
 
+/** Returns the key of each starter template that the park has a copy of. */
+export async function listStarterKeys(db: Database, parkId: string): Promise<string[]> {
+  const rows = await queryRows<{ starterKey: string }>(
+    db,
+    `SELECT DISTINCT starter_key FROM check_templates
+     WHERE park_id = $1 AND starter_key IS NOT NULL AND deleted_at IS NULL`,
+    [parkId],
+  );
+  return rows.map(row => row.starterKey);
+}
+
 /** Returns a module's templates, except those that check the whole park. */
 export function listPerAssetTemplates(
   db: Database,

@@ -2,18 +2,37 @@ import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { requireManager, requirePark } from '../auth/access.js';
+import { listStarterKeys } from '../checkTemplates/queries.js';
 import {
   applyParkSetupBodySchema,
   listStarterTemplatesQuerySchema,
   parkSetupResultSchema,
   parkSetupSchema,
+  starterKeysSchema,
+  starterSummarySchema,
   starterTemplateSchema,
 } from './schemas.js';
 import { listParkFacilities, toSetupFacility } from './setupOptions.js';
 import { applyParkSetup } from './setupService.js';
 import { STARTER_TEMPLATES } from './templates/index.js';
 
+const STARTER_SUMMARIES = STARTER_TEMPLATES.map(starter => ({
+  ...starter,
+  itemCount: starter.items.length,
+}));
+
 export const starterLibraryRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/starter-summaries',
+    operationId: 'listStarterSummaries',
+    summary: 'List the ready-made check templates without their items, in one page',
+    tags: ['StarterLibrary'],
+    access: 'member',
+    response: createPageSchema(starterSummarySchema),
+    handler: () => Promise.resolve({ items: STARTER_SUMMARIES, nextCursor: null }),
+  }),
+
   defineRoute({
     method: 'get',
     path: '/starter-templates',
@@ -28,6 +47,21 @@ export const starterLibraryRoutes = [
         starter => moduleKey === undefined || starter.moduleKey === moduleKey,
       );
       return Promise.resolve({ items, nextCursor: null });
+    },
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/parks/:id/starter-keys',
+    operationId: 'listStarterKeys',
+    summary: 'List the ready-made check templates that a park has added',
+    tags: ['CheckTemplates'],
+    access: 'member',
+    params: idParamsSchema,
+    response: starterKeysSchema,
+    async handler({ db, actor, params }) {
+      requirePark(actor, params.id);
+      return { starterKeys: await listStarterKeys(db, params.id) };
     },
   }),
 

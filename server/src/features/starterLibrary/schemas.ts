@@ -26,6 +26,13 @@ export const starterTemplateSchema = checkTemplateSchema
   })
   .meta({ id: 'StarterTemplate' });
 
+export const starterSummarySchema = starterTemplateSchema
+  .omit({ items: true, guidanceTitle: true, assetType: true, runsDuringClosedPeriod: true })
+  .extend({ itemCount: z.int() })
+  .meta({ id: 'StarterSummary' });
+
+export const starterKeysSchema = z.object({ starterKeys: z.array(z.string()) });
+
 export const listStarterTemplatesQuerySchema = z.object({ moduleKey: moduleKeySchema.optional() });
 
 const setupCheckSchema = starterTemplateSchema

@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { createPageSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listTrainingRecords } from './list.js';
 import {
   createTrainingBodySchema,
   traineeListQuerySchema,
+  traineeNameListQuerySchema,
+  traineeNameSchema,
   traineePageSchema,
   trainingBatchBodySchema,
   trainingListQuerySchema,
@@ -19,7 +22,7 @@ import {
   requireVisibleRecord,
   updateTrainingRecord,
 } from './service.js';
-import { listTrainees } from './trainees.js';
+import { listTraineeNames, listTrainees } from './trainees.js';
 
 export const trainingRecordRoutes = [
   defineRoute({
@@ -44,6 +47,18 @@ export const trainingRecordRoutes = [
     query: traineeListQuerySchema,
     response: traineePageSchema,
     handler: context => listTrainees(context, context.query),
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/trainee-names',
+    operationId: 'listTraineeNames',
+    summary: 'List the members whose training the caller can see, by name',
+    tags: ['Members'],
+    access: 'member',
+    query: traineeNameListQuerySchema,
+    response: createPageSchema(traineeNameSchema),
+    handler: context => listTraineeNames(context, context.query),
   }),
 
   defineRoute({

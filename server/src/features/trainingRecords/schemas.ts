@@ -70,6 +70,12 @@ export const traineePageSchema = createPageSchema(traineeSchema).extend({
   untrainedCount: z.int().describe('Those of them who have no course.'),
 });
 
+export const traineeNameSchema = traineeSchema.omit({ counts: true }).meta({ id: 'TraineeName' });
+
+export const traineeNameListQuerySchema = createPageQuerySchema(createTextSchema('name')).extend({
+  parkId: idSchema.optional(),
+});
+
 const editableFields = {
   course: createRequiredTextSchema('course'),
   completedOn: dateSchema,
@@ -101,6 +107,8 @@ export type TrainingRecord = z.output<typeof trainingRecordSchema>;
 export type TrainingListQuery = z.output<typeof trainingListQuerySchema>;
 export type Trainee = z.output<typeof traineeSchema>;
 export type TraineeListQuery = z.output<typeof traineeListQuerySchema>;
+export type TraineeName = z.output<typeof traineeNameSchema>;
+export type TraineeNameListQuery = z.output<typeof traineeNameListQuerySchema>;
 export type CreateTrainingBody = z.output<typeof createTrainingBodySchema>;
 export type UpdateTrainingBody = z.output<typeof updateTrainingBodySchema>;
 export type TrainingBatchBody = z.output<typeof trainingBatchBodySchema>;

@@ -7,7 +7,7 @@ import { requirePark } from '../auth/access.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
 import { buildExpiryCounts } from '../documents/expiry.js';
 import type { Member } from '../members/schemas.js';
-import type { Trainee, TraineeListQuery } from './schemas.js';
+import type { Trainee, TraineeListQuery, TraineeName, TraineeNameListQuery } from './schemas.js';
 
 export type VisibleTrainee = Pick<Member, 'id' | 'displayName' | 'parkIds' | 'status'>;
 
@@ -37,6 +37,24 @@ export function findVisibleTrainee({ db, actor }: ActorContext, memberId: string
      WHERE id = $1 AND ${buildTraineeScope(actor, bind)}`,
     values,
   );
+}
+
+/** Returns the people in scope by name. Unlike listTrainees, it reads no training records. */
+export async function listTraineeNames({ db, actor }: ActorContext, query: TraineeNameListQuery) {
+  const { parkId, cursor, limit } = query;
+  const { values, bind } = createParameters(limit + 1);
+  const condition = joinConditions([
+    buildTraineeScope(actor, bind, parkId),
+    `status <> 'removed'`,
+    cursor && `(lower(display_name), id) > (lower(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
+  ]);
+  const rows = await queryRows<TraineeName>(
+    db,
+    `SELECT id, display_name, role FROM members WHERE ${condition}
+     ORDER BY lower(display_name), id LIMIT $1`,
+    values,
+  );
+  return toPage(rows, limit, row => row.displayName);
 }
 
 type TraineeRow = Trainee & { totalCount: number; untrainedCount: number };

@@ -46,6 +46,7 @@ export const EXPECTED_STATUSES = {
   leaveOrganisation:          [401,  403,  204,  204,  204,  204,  204,  204],
   listParks:                  [401,  403,  200,  200,  200,  200,  200,  200],
   listParkProgress:           [401,  403,  200,  200,  200,  200,  200,  200],
+  listStarterSummaries:       [401,  403,  200,  200,  200,  200,  200,  200],
   listStarterTemplates:       [401,  403,  200,  200,  200,  200,  200,  200],
 
   // Admins run the organisation, its parks and its team. Only they can see an invitation.
@@ -67,6 +68,7 @@ export const EXPECTED_STATUSES = {
   listModules:                [401,  403,  404,  404,  200,  200,  200,  200],
   listAssets:                 [401,  403,  404,  404,  200,  200,  200,  200],
   getAsset:                   [401,  403,  404,  404,  200,  200,  200,  200],
+  listStarterKeys:            [401,  403,  404,  404,  200,  200,  200,  200],
   listCheckTemplates:         [401,  403,  404,  404,  200,  200,  200,  200],
   getCheckTemplate:           [401,  403,  404,  404,  200,  200,  200,  200],
   listClosedPeriods:          [401,  403,  404,  404,  200,  200,  200,  200],
@@ -133,6 +135,7 @@ export const EXPECTED_STATUSES = {
 
   // Staff see only their own training, and managers record that of their parks' people.
   listTrainees:               [401,  403,  404,  404,  200,  200,  200,  200],
+  listTraineeNames:           [401,  403,  404,  404,  200,  200,  200,  200],
   listTrainingRecords:        [401,  403,  404,  404,  200,  200,  200,  200],
   getTrainingRecord:          [401,  403,  404,  404,  404,  200,  200,  200],
   createTrainingRecord:       [401,  403,  422,  422,  403,  403,  201,  201],

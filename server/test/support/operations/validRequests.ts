@@ -46,6 +46,7 @@ export const VALID_REQUESTS = {
   getPark: buildItemRequest(parkId),
   updatePark: buildItemRequest(parkId, { ...park, enabledModules: ['fire'] }),
   deletePark: { params: { id: parkId }, query: { name: 'Birch Park' } },
+  listStarterKeys: buildItemRequest(parkId),
   getParkSetup: buildItemRequest(parkId),
   applyParkSetup: buildItemRequest(parkId, { facilities: [{ key: 'play-area', assetCount: 2 }] }),
 
@@ -72,6 +73,7 @@ export const VALID_REQUESTS = {
   updateAsset: buildItemRequest(ids.asset, { active: false, photoId: ids.newPhoto }),
   deleteAsset: buildItemRequest(ids.asset),
 
+  listStarterSummaries: {},
   listStarterTemplates: { query: { moduleKey: 'fire' } },
   listCheckTemplates: parkListRequest,
   getCheckTemplate: buildItemRequest(ids.template),
@@ -147,6 +149,7 @@ export const VALID_REQUESTS = {
   deleteRiskAssessment: buildItemRequest(ids.riskAssessment),
 
   listTrainees: parkListRequest,
+  listTraineeNames: parkListRequest,
   listTrainingRecords: parkListRequest,
   getTrainingRecord: buildItemRequest(ids.trainingRecord),
   createTrainingRecord: {
