@@ -970,7 +970,7 @@ export type ListMembersApiResponse = /** status 200 Success */ {
 };
 export type ListMembersApiArg = {
   cursor?: string;
-  /** Defaults to 25, or with parkId to the whole team of that park */
+  /** Defaults to 20, or with parkId to the whole team of that park */
   limit?: number;
   role?: Role;
   search?: string;

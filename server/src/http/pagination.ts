@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { prepareStatement, type Statement } from '../db/query.js';
 import { idSchema } from './schemas.js';
 
-/** About three phone screens of rows. A page's cost grows with its row count. */
-export const DEFAULT_PAGE_SIZE = 25;
+/** Two or three phone screens of rows. A page's cost grows with its row count. */
+export const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 500;
 /** Each combination of filters is a statement, and each connection keeps a plan for it. */
 const MAX_PREPARED_LIST_COUNT = 200;
