@@ -47,16 +47,20 @@ UPDATE task_search_texts SET park_org_id = org_id FROM parks WHERE parks.id = pa
 CREATE TRIGGER task_search_texts_copy_org_id BEFORE INSERT ON task_search_texts
   FOR EACH ROW EXECUTE FUNCTION copy_park_org_id();
 
--- No B-tree has `ARRAY[park_id]`, so a condition on it can use only these indexes. The middle
--- columns are the list's filters. Every search reads an index's whole pending list, so that is kept
--- small or switched off.
+CREATE FUNCTION to_week_start(instant timestamptz) RETURNS timestamptz LANGUAGE sql IMMUTABLE
+  RETURN date_bin('7 days', instant, 'epoch');
+
+-- No B-tree has `ARRAY[park_id]`, so a condition on it can use only these indexes. The week lets a
+-- search try the start of its list first; a scan skips rows by the columns in order, so it precedes
+-- the list's filters and the terms. Every search reads an index's whole pending list, so that is
+-- kept small or switched off.
 CREATE INDEX incidents_search ON incidents USING gin
-  ((ARRAY[park_id]), status, type, severity, riddor,
+  ((ARRAY[park_id]), to_week_start(occurred_at), status, type, severity, riddor,
     to_search_terms(park_org_id, search_text || ' ' || people_search_text))
   WITH (gin_pending_list_limit = 256);
 CREATE INDEX maintenance_jobs_search ON maintenance_jobs USING gin
-  ((ARRAY[park_id]), assignee_id, module_key, status, priority,
-    to_search_terms(park_org_id, search_text))
+  ((ARRAY[park_id]), (CASE WHEN sort_rank > 0 THEN 'infinity' ELSE to_week_start(created_at) END),
+    assignee_id, module_key, status, priority, to_search_terms(park_org_id, search_text))
   WITH (gin_pending_list_limit = 256);
 CREATE INDEX documents_search ON documents USING gin
   ((ARRAY[park_id]), module_key, category, to_search_terms(park_org_id, search_text))
@@ -66,7 +70,7 @@ CREATE INDEX task_search_texts_search ON task_search_texts USING gin
   ((ARRAY[park_id]), to_search_terms(park_org_id, search_text)) WITH (fastupdate = off);
 
 -- With statistics, the planner would scan the table for a term that is in nearly every row.
-ALTER INDEX incidents_search ALTER 6 SET STATISTICS 0;
-ALTER INDEX maintenance_jobs_search ALTER 6 SET STATISTICS 0;
+ALTER INDEX incidents_search ALTER 7 SET STATISTICS 0;
+ALTER INDEX maintenance_jobs_search ALTER 7 SET STATISTICS 0;
 ALTER INDEX documents_search ALTER 4 SET STATISTICS 0;
 ALTER INDEX task_search_texts_search ALTER 2 SET STATISTICS 0;

@@ -9,6 +9,7 @@ import {
   postJob,
 } from './support/incidentFixtures.js';
 import { listEveryPage } from './support/pagination.js';
+import { pool } from './support/testServer.js';
 
 const buildTitles = length => Array.from({ length }, (_, index) => `Leaking tap ${100 + index}`);
 
@@ -149,6 +150,45 @@ describe.each([3, 12])('search across %i parks', parkCount => {
 
       expect(await searchIds(manager, path, 'barrier')).toEqual([]);
     });
+  });
+});
+
+describe('search of matches that are older than six weeks', () => {
+  const TIMES = ['2027-07-01', '2027-06-20', '2027-06-01', '2027-01-01'].map(
+    date => `${date}T09:00:00Z`,
+  );
+  const BACKDATE_SQL = {
+    '/incidents': 'UPDATE incidents SET occurred_at = $2 WHERE id = $1',
+    '/maintenance-jobs': `UPDATE maintenance_jobs SET status = 'done', created_at = $2 WHERE id = $1`,
+  };
+
+  it.each(['/incidents', '/maintenance-jobs'])('pages through %s in order', async path => {
+    const { admin, park } = await createParkTeamFixture();
+    const createRecord = title => RECORD_FACTORIES[path](admin, park.id, title);
+    await Promise.all(TITLES.map(createRecord));
+    const matches = await Promise.all(TIMES.map(() => createRecord('Broken barrier')));
+    await Promise.all(
+      matches.map(({ id }, index) => pool.query(BACKDATE_SQL[path], [id, TIMES[index]])),
+    );
+
+    expect(await searchIds(admin, path, 'barrier')).toEqual(matches.map(({ id }) => id));
+  });
+
+  it('lists an old unfinished job before recent done ones', async () => {
+    const { admin, park } = await createParkTeamFixture();
+    const createJob = title => postJob(admin, { parkId: park.id, title, priority: 'low' });
+    await Promise.all(TITLES.map(createJob));
+    const [openJob, ...doneJobs] = await Promise.all(TIMES.map(() => createJob('Broken barrier')));
+    await pool.query(`UPDATE maintenance_jobs SET created_at = '2026-01-01' WHERE id = $1`, [
+      openJob.id,
+    ]);
+    await Promise.all(
+      doneJobs.map(({ id }) => pool.query(BACKDATE_SQL['/maintenance-jobs'], [id, TIMES[0]])),
+    );
+
+    const [firstId] = await searchIds(admin, '/maintenance-jobs', 'barrier');
+
+    expect(firstId).toBe(openJob.id);
   });
 });
 

@@ -1,3 +1,4 @@
+import { subWeeks } from 'date-fns';
 import { joinConditions, type SqlParameters } from './parameters.js';
 import { buildFragments, joinFragments } from './search.js';
 
@@ -12,6 +13,8 @@ const PARK_ROWS_PER_MATCH = 9;
 const INITIAL_MATCH_COUNT = 3;
 /** A scan is never abandoned if more rows of `textTable` than this match for each park. */
 const MAX_PARK_TEXT_COUNT = 10;
+/** With `recent`, a search of several parks tries this much of the history before all of it. */
+const RECENT_WEEK_COUNT = 6;
 
 interface SearchPageOptions {
   /** Has a GIN index on `ARRAY[park_id]` and `to_search_terms(park_org_id, indexedText)`. */
@@ -32,6 +35,8 @@ interface SearchPageOptions {
   condition: string;
   /** Further conditions. To be fast, each is an equality on a column of the text index. */
   filter?: string;
+  /** For a long history. `week` is a column of the text index that never increases along `order`. */
+  recent?: { week: string; now: Date };
   /** An ORDER BY list of columns, not expressions, that ends with `id`. */
   order: string;
   rowCount: number;
@@ -60,9 +65,7 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string, indexCo
          OFFSET ${MAX_PARK_TEXT_COUNT * parkCount})`
     : 'true';
 
-  function selectMatches(parkCondition: string, scannedParkCount: number): string {
-    // A shorter scan leaves more matches to the text index. The square root balances the two costs.
-    const rowsPerMatch = Math.ceil(PARK_ROWS_PER_MATCH * Math.sqrt(scannedParkCount));
+  function selectMatches(parkCondition: string, rowsPerMatch: number): string {
     // A null LIMIT is no limit. Hidden, it makes the planner expect the scan to stop early.
     return `
       SELECT * FROM (
@@ -80,28 +83,34 @@ function selectFromListScan(options: SearchPageOptions, isMatch: string, indexCo
   }
 
   const orgId = selectForOrganisation('org_id', parkIds);
+  // A shorter scan leaves more matches to the text index, which `recent` makes cheaper to read. The
+  // square root balances the two costs.
+  const orgRowsPerMatch = Math.ceil(
+    (PARK_ROWS_PER_MATCH * Math.sqrt(parkCount)) / (options.recent ? 2 : 1),
+  );
   return parkCount > MAX_SEPARATE_PARK_COUNT
-    ? selectMatches(`park_org_id = ${orgId} AND ${buildParkFilter(parkIds)}`, parkCount)
+    ? selectMatches(`park_org_id = ${orgId} AND ${buildParkFilter(parkIds)}`, orgRowsPerMatch)
     : `SELECT matches.* FROM unnest((SELECT ${parkIds}::uuid[])) AS listed_park_id,
-         LATERAL (${selectMatches('park_id = listed_park_id', 1)}) AS matches
+         LATERAL (${selectMatches('park_id = listed_park_id', PARK_ROWS_PER_MATCH)}) AS matches
        ORDER BY ${order} LIMIT ${rowCount}`;
 }
 
-/** Returns the condition on the text index. Every match passes it, and so can other rows. */
-function buildIndexCondition(options: SearchPageOptions, fragmentsByWord: string[][]): string {
+/** Returns a tsquery that every match passes, and so can other rows. It reads `org_id`. */
+function buildTermQuery(fragmentsByWord: string[][]): string {
+  const toQuery = (fragment: string) => `to_search_query(org_id, ${fragment})`;
+  return fragmentsByWord.map(fragments => `(${fragments.map(toQuery).join(' || ')})`).join(' && ');
+}
+
+function buildIndexCondition(options: SearchPageOptions): string {
   const { indexedText = 'search_text', parkIds, parkCount, filter } = options;
-  const buildTermQuery = (fragment: string) => `to_search_query(org_id, ${fragment})`;
-  const termQuery = fragmentsByWord
-    .map(fragments => `(${fragments.map(buildTermQuery).join(' || ')})`)
-    .join(' && ');
   return joinConditions([
-    `to_search_terms(park_org_id, ${indexedText}) @@ ${selectForOrganisation(termQuery, parkIds)}`,
+    `to_search_terms(park_org_id, ${indexedText}) @@ (SELECT terms FROM term_query)`,
     parkCount <= MAX_SEPARATE_PARK_COUNT && `ARRAY[park_id] && (SELECT ${parkIds}::uuid[])`,
     filter,
   ]);
 }
 
-/** Selects the ids of the page from the rows that pass `indexCondition`. */
+/** Selects an array of the ids of the page, from the rows that pass `indexCondition`. */
 function selectFromTextIndex(options: SearchPageOptions, isMatch: string, indexCondition: string) {
   const { table, textTable, parkIds, condition, order, rowCount } = options;
   // OFFSET 0 keeps the other conditions out of the subquery, so that it reads no other index.
@@ -109,10 +118,30 @@ function selectFromTextIndex(options: SearchPageOptions, isMatch: string, indexC
     ? `SELECT * FROM ${table}
        WHERE text_key = ANY (ARRAY(SELECT text_key FROM ${textTable} WHERE ${indexCondition}))`
     : `SELECT * FROM ${table} WHERE ${indexCondition} OFFSET 0`;
-  return `
+  return `ARRAY(
     SELECT id FROM (${candidatesSql}) AS ${table}
     WHERE ${buildParkFilter(parkIds)} AND ${condition} AND ${isMatch}
-    ORDER BY ${order} LIMIT ${rowCount}`;
+    ORDER BY ${order} LIMIT ${rowCount})`;
+}
+
+/** Like selectFromTextIndex, but reads older matches only if the recent ones leave the page short. */
+function selectRecentFirst(
+  options: SearchPageOptions,
+  isMatch: string,
+  indexCondition: string,
+  bind: SqlParameters['bind'],
+) {
+  const { recent, parkCount, rowCount } = options;
+  const allIds = selectFromTextIndex(options, isMatch, indexCondition);
+  if (!recent || parkCount === 1) {
+    return allIds;
+  }
+  const firstWeek = bind(subWeeks(recent.now, RECENT_WEEK_COUNT));
+  const isRecent = `${recent.week} >= (SELECT ${firstWeek}::timestamptz)`;
+  const recentIds = selectFromTextIndex(options, isMatch, `${indexCondition} AND ${isRecent}`);
+  return `(
+    SELECT CASE WHEN cardinality(ids) = ${rowCount} THEN ids ELSE ${allIds} END
+    FROM (SELECT ${recentIds} AS ids OFFSET 0) AS recent_page)`;
 }
 
 /**
@@ -130,10 +159,12 @@ export function buildSearchPageSql(
   const { buildMatch = (fragment: string) => `strpos(search_text, ${fragment}) > 0` } = options;
   const fragmentsByWord = buildFragments(words, bind);
   const isMatch = joinFragments(fragmentsByWord, fragment => buildMatch(`(SELECT ${fragment})`));
-  const indexCondition = buildIndexCondition(options, fragmentsByWord);
-  const indexSql = selectFromTextIndex(options, isMatch, indexCondition);
+  const termQuerySql = selectForOrganisation(buildTermQuery(fragmentsByWord), options.parkIds);
+  const indexCondition = buildIndexCondition(options);
+  const indexedIds = selectRecentFirst(options, isMatch, indexCondition, bind);
   return `
+    WITH term_query (terms) AS MATERIALIZED ${termQuerySql}
     SELECT * FROM ${options.sourceTable ?? options.table} WHERE id = ANY ((
-      SELECT CASE WHEN bool_or(is_abandoned) THEN ARRAY(${indexSql}) ELSE array_agg(id) END
+      SELECT CASE WHEN bool_or(is_abandoned) THEN ${indexedIds} ELSE array_agg(id) END
       FROM (${selectFromListScan(options, isMatch, indexCondition)}) AS page)::uuid[])`;
 }

@@ -14,7 +14,7 @@ const IS_OPEN = `status IN ('open', 'investigating')`;
 
 /** Returns up to `limit + 1` rows, newest first. */
 export function listVisibleIncidents(context: ActorContext, query: ListIncidentsQuery) {
-  const { db, actor } = context;
+  const { db, actor, now } = context;
   const { cursor, search } = query;
   const { values, bind } = createParameters(...getParkVisibilityValues(context));
 
@@ -32,7 +32,6 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
     query.parkId && `id = ${bind(query.parkId)}`,
     query.isParkDeleted !== undefined && `(deleted_at IS NOT NULL) = ${bind(query.isParkDeleted)}`,
   ]);
-  const selectParkIds = `SELECT id FROM parks WHERE ${parkCondition}`;
   const filter = joinConditions([
     query.isOpen !== undefined && (query.isOpen ? IS_OPEN : `status = 'closed'`),
     // A prepared statement uses a partial index only if its text implies the index's predicate.
@@ -52,16 +51,19 @@ export function listVisibleIncidents(context: ActorContext, query: ListIncidents
     table: 'incidents',
     indexedText: `search_text || ' ' || people_search_text`,
     buildMatch: buildSearchMatch,
-    parkIds: `ARRAY(${selectParkIds})`,
+    parkIds: '(SELECT ids FROM listed_parks)',
     parkCount: query.parkId ? 1 : actor.parkIds.length,
     condition,
     filter,
+    recent: { week: 'to_week_start(occurred_at)', now },
     order: LIST_ORDER,
     rowCount: query.limit + 1,
   };
   const pageSql = search
     ? buildSearchPageSql(search, bind, pageOptions)
     : buildParkPageSql(pageOptions);
-  const sql = `SELECT ${INCIDENT_COLUMNS} FROM (${pageSql}) AS incidents ORDER BY ${LIST_ORDER}`;
+  const sql = `
+    WITH listed_parks (ids) AS (SELECT ARRAY(SELECT id FROM parks WHERE ${parkCondition}))
+    SELECT ${INCIDENT_COLUMNS} FROM (${pageSql}) AS incidents ORDER BY ${LIST_ORDER}`;
   return queryRows<IncidentRow>(db, prepareListOrSearchStatement(sql, query), values);
 }

@@ -8,9 +8,10 @@ import type { Job, ListJobsQuery } from './schemas.js';
 
 const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
 const IS_OPEN = 'sort_rank > 0';
+const LIST_WEEK = `CASE WHEN ${IS_OPEN} THEN 'infinity' ELSE to_week_start(created_at) END`;
 
 /** Returns up to `limit + 1` rows: unfinished jobs by priority and due time, then done ones. */
-export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) {
+export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery, now: Date) {
   const { cursor, search } = query;
   const { values, bind } = createParameters(parkIds);
   const filter = joinConditions([
@@ -36,6 +37,7 @@ export function listJobs(db: Database, parkIds: string[], query: ListJobsQuery) 
     condition,
     filter,
     isIndexedAcrossParks: query.assetId !== undefined,
+    recent: { week: LIST_WEEK, now },
     order: LIST_ORDER,
     rowCount: query.limit + 1,
   };

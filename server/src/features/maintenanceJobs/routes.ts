@@ -22,8 +22,8 @@ export const maintenanceJobRoutes = [
     access: 'member',
     query: listJobsQuerySchema,
     response: createPageSchema(jobSchema),
-    async handler({ db, actor, query }) {
-      const rows = await listJobs(db, resolveParkIds(actor, query.parkId), query);
+    async handler({ db, actor, query, now }) {
+      const rows = await listJobs(db, resolveParkIds(actor, query.parkId), query, now);
       return toPage(rows, query.limit, ({ sortRank, createdAt }) => ({ sortRank, createdAt }));
     },
   }),
