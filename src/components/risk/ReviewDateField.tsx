@@ -41,7 +41,7 @@ export function ReviewDateField<Values extends FieldValues>(
           onChange={field.onChange}
         />
       </Field>
-      <ChipBar shouldWrap>{REVIEW_INTERVAL_MONTHS.map(renderInterval)}</ChipBar>
+      <ChipBar>{REVIEW_INTERVAL_MONTHS.map(renderInterval)}</ChipBar>
     </View>
   );
 }
