@@ -1,11 +1,12 @@
-import { type SkipToken, skipToken } from '@reduxjs/toolkit/query';
+import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { isAccessError } from '../api/errors';
-import { listPages, type Page } from '../api/pagedApi';
+import type { Page } from '../api/pagedApi';
 import { useAppSelector } from '../store/hooks';
 import { getResponseKey } from '../store/slices/responsesSlice';
 import type { QueryEndpoint, QueryResult } from './useApiQuery';
 import { useIsOnline } from './useIsOnline';
+import { mergePages, usePages } from './usePages';
 import { useRemainingPages } from './useRemainingPages';
 import { useSavedResponse } from './useSavedResponse';
 
@@ -18,12 +19,6 @@ export interface PagedQueryResult<Data> extends QueryResult<Data> {
   isTruncated: boolean;
   /** Does nothing on the last page, during a request, or after an error until a refetch succeeds. */
   fetchNextPage(): void;
-}
-
-/** Returns the first page with the items of all `pages`, and the cursor of the last. */
-function mergePages<Data extends Page<unknown>>(pages: Data[] = []): Data | undefined {
-  const items = pages.flatMap(page => page.items);
-  return pages[0] && { ...pages[0], items, nextCursor: pages[pages.length - 1]?.nextCursor };
 }
 
 /** Merges the first page, and each later one that ends within MAX_SAVED_ITEM_COUNT. */
@@ -42,12 +37,8 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   { shouldPreload = false } = {},
 ): PagedQueryResult<Data> {
   const isOnline = useIsOnline();
-  const query = listPages.useInfiniteQuery(
-    args === skipToken ? skipToken : { endpointName: endpoint.name, args },
-  );
-  const { error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
-  const pages = query.currentData?.pages as Data[] | undefined;
-  const loadedData = useMemo(() => mergePages(pages), [pages]);
+  const query = usePages(endpoint, args);
+  const { pages, loadedData, error, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   const dataToSave = useMemo(() => mergeSavedPages(pages), [pages]);
 
   const key = getResponseKey(endpoint.name, args);
@@ -66,9 +57,6 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
   );
   const data = hasLongerSavedList && error ? saved.data : (loadedData ?? saved.data);
 
-  // A list asks for the next page on each render at its end, which would repeat a failure for ever.
-  const canFetchNextPage = hasNextPage && !isFetching && !error;
-
   const result = {
     ...saved,
     data: isAccessError(error) ? undefined : data,
@@ -76,11 +64,7 @@ export function usePagedQuery<Data extends Page<unknown>, Args extends { cursor?
     isFetchingNextPage,
     isTruncated: Boolean(data?.nextCursor) && (!isOnline || Boolean(error)),
     refetch: query.refetch,
-    fetchNextPage() {
-      if (canFetchNextPage) {
-        fetchNextPage();
-      }
-    },
+    fetchNextPage,
   };
   useRemainingPages(result, isPreloading);
   return result;

@@ -21,6 +21,7 @@ import { toMemberOption } from '../team/memberOptions';
 import { createTrainingSchema } from './trainingSchema';
 import { useSaveTraining } from './useSaveTraining';
 
+/** A name has few fields, so a page can hold more rows than usual. */
 const TRAINEE_PAGE_SIZE = 250;
 
 export interface TrainingPrefill {
