@@ -47,6 +47,7 @@ UPDATE task_search_texts SET park_org_id = org_id FROM parks WHERE parks.id = pa
 CREATE TRIGGER task_search_texts_copy_org_id BEFORE INSERT ON task_search_texts
   FOR EACH ROW EXECUTE FUNCTION copy_park_org_id();
 
+-- For grouping only: these weeks start on Thursday at 00:00 UTC.
 CREATE FUNCTION to_week_start(instant timestamptz) RETURNS timestamptz LANGUAGE sql IMMUTABLE
   RETURN date_bin('7 days', instant, 'epoch');
 

@@ -171,7 +171,9 @@ describe('search of matches that are older than six weeks', () => {
       matches.map(({ id }, index) => pool.query(BACKDATE_SQL[path], [id, TIMES[index]])),
     );
 
-    expect(await searchIds(admin, path, 'barrier')).toEqual(matches.map(({ id }) => id));
+    const ids = await listIds(admin, path, { search: 'barrier', limit: 3 });
+
+    expect(ids).toEqual(matches.map(({ id }) => id));
   });
 
   it('lists an old unfinished job before recent done ones', async () => {

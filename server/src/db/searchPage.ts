@@ -13,7 +13,7 @@ const PARK_ROWS_PER_MATCH = 9;
 const INITIAL_MATCH_COUNT = 3;
 /** A scan is never abandoned if more rows of `textTable` than this match for each park. */
 const MAX_PARK_TEXT_COUNT = 10;
-/** With `recent`, a search of several parks tries this much of the history before all of it. */
+/** With `recent`, a search of several parks tries up to this much history before all of it. */
 const RECENT_WEEK_COUNT = 6;
 
 interface SearchPageOptions {
@@ -136,8 +136,8 @@ function selectRecentFirst(
   if (!recent || parkCount === 1) {
     return allIds;
   }
-  const firstWeek = bind(subWeeks(recent.now, RECENT_WEEK_COUNT));
-  const isRecent = `${recent.week} >= (SELECT ${firstWeek}::timestamptz)`;
+  const recentStartTime = bind(subWeeks(recent.now, RECENT_WEEK_COUNT));
+  const isRecent = `${recent.week} >= (SELECT ${recentStartTime}::timestamptz)`;
   const recentIds = selectFromTextIndex(options, isMatch, `${indexCondition} AND ${isRecent}`);
   return `(
     SELECT CASE WHEN cardinality(ids) = ${rowCount} THEN ids ELSE ${allIds} END

@@ -8,6 +8,7 @@ import type { Job, ListJobsQuery } from './schemas.js';
 
 const LIST_ORDER = 'sort_rank DESC, created_at DESC, id DESC';
 const IS_OPEN = 'sort_rank > 0';
+/** Must equal the expression in the index `maintenance_jobs_search`. */
 const LIST_WEEK = `CASE WHEN ${IS_OPEN} THEN 'infinity' ELSE to_week_start(created_at) END`;
 
 /** Returns up to `limit + 1` rows: unfinished jobs by priority and due time, then done ones. */
