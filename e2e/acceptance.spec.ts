@@ -84,7 +84,7 @@ test('2. a new daily pool check has a task for today in the pool module', async 
   await page.getByRole('radio', { name: 'Daily' }).click();
   await pressButtons(page, 'Save check', /^Water test(?!.*Due tomorrow)/);
 
-  await expect(page.getByText(/Due today \d\d:\d\d/)).toBeVisible();
+  await expect(page.getByText(/Due today\s\d\d:\d\d/)).toBeVisible();
   expect(await manager.api.listItems(`/check-templates?parkId=${park.id}`)).toMatchObject([
     { moduleKey: 'pool_hottub', recurrence: 'daily', items: [{ label: 'pH', min: 7.2, max: 7.8 }] },
   ]);

@@ -34,7 +34,7 @@ test('a park with a pool and 60 hot tubs gets its schedule in 15 taps or fewer',
 
   await expect(page.getByRole('heading', { name: 'Birch Park is ready' })).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
-  const { items: templates } = await admin.api.get(`/check-templates?parkId=${park.id}`);
+  const templates = await admin.api.listItems(`/check-templates?parkId=${park.id}&limit=100`);
   const nextDueAt = expect.any(String);
   expect(templates).toContainEqual(
     expect.objectContaining({ title: 'Pool water test', activeAssetCount: 1, nextDueAt }),
