@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export function findButton(name) {
   return screen.findByRole('button', { name });
@@ -6,6 +6,11 @@ export function findButton(name) {
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
+}
+
+/** Chooses `instant` in the open date or time picker. */
+export function confirmPicker(instant) {
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(instant));
 }
 
 /** Resolves to the body of the only request that the mock `api` has received for `route`. */

@@ -72,6 +72,7 @@ export function DashboardScreen() {
         <ErrorState error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />
       );
     }
+    // Unlike the other states, a skeleton has its own padding.
     return (
       <View className="-m-4">
         <ParkListSkeleton />

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildFileBytes } from '../../../dev/fakes/fileBytes';
 import { buildDocument, buildExpiryCounts, buildExpiryPage } from '../../../jest/documentFactories';
 import { buildPage } from '../../../jest/factories';
-import { findButton, queryButton } from '../../../jest/queries';
+import { confirmPicker, findButton, queryButton } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { CoverageLink } from '../../components/documents/CoverageLink';
 import { DocumentCoverageScreen } from './DocumentCoverageScreen';
@@ -154,7 +154,7 @@ describe('the upload form', () => {
     const { user } = await renderDocumentScreen(DocumentUploadScreen, { params: {} });
 
     await user.press(await findButton(/^Expiry date/));
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2027-07-15'));
+    confirmPicker('2027-07-15');
 
     expect(await screen.findByText(/on or after the issue date/)).toBeOnTheScreen();
   });

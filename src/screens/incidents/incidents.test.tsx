@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPage } from '../../../jest/factories';
 import { buildIncident, buildJob } from '../../../jest/incidentFactories';
-import { findButton, queryButton, waitForRequestBody } from '../../../jest/queries';
+import { confirmPicker, findButton, queryButton, waitForRequestBody } from '../../../jest/queries';
 import { renderScreen } from '../../../jest/render';
 import { incidentScreens } from '../../navigation/groups/incidentScreens';
 import { Stack, STACK_OPTIONS } from '../../navigation/stack';
@@ -81,7 +81,7 @@ describe('the report form', () => {
     const { api, user } = await renderScreen(IncidentReportScreen);
     await fillRequiredFields(user);
     await user.press(await findButton(/^When/));
-    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(Date.now() + 120_000));
+    confirmPicker(Date.now() + 120_000);
 
     await user.press(await findButton('Submit report'));
 
