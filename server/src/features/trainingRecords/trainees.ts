@@ -28,6 +28,10 @@ export function buildTraineeScope(actor: Actor, bind: SqlParameters['bind'], par
   ]);
 }
 
+function buildCurrentTraineeScope(actor: Actor, bind: SqlParameters['bind'], parkId?: string) {
+  return `${buildTraineeScope(actor, bind, parkId)} AND members.status <> 'removed'`;
+}
+
 /** Returns the member, even a removed one, if the actor can see their training. */
 export function findVisibleTrainee({ db, actor }: ActorContext, memberId: string) {
   const { values, bind } = createParameters(memberId);
@@ -44,8 +48,7 @@ export async function listTraineeNames({ db, actor }: ActorContext, query: Train
   const { parkId, cursor, limit } = query;
   const { values, bind } = createParameters(limit + 1);
   const condition = joinConditions([
-    buildTraineeScope(actor, bind, parkId),
-    `status <> 'removed'`,
+    buildCurrentTraineeScope(actor, bind, parkId),
     cursor && `(lower(display_name), id) > (lower(${bind(cursor.sortKey)}), ${bind(cursor.id)})`,
   ]);
   const rows = await queryRows<TraineeName>(
@@ -66,8 +69,7 @@ export async function listTrainees({ db, actor, now }: ActorContext, query: Trai
   const { parkId, memberId, search, cursor, limit } = query;
   const { values, bind } = createParameters();
   const condition = joinConditions([
-    buildTraineeScope(actor, bind, parkId),
-    `status <> 'removed'`,
+    buildCurrentTraineeScope(actor, bind, parkId),
     memberId && `members.id = ${bind(memberId)}`,
     buildSearchCondition(search, bind, pattern => `search_name LIKE ${pattern}`),
   ]);
