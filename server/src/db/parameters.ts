@@ -1,8 +1,10 @@
+/** Appends `value` to a statement's values and returns its placeholder, such as "$3". */
+export type Bind = (value: unknown) => string;
+
 /** The values of a statement whose text depends on the filters of a request. */
-export interface SqlParameters {
+interface SqlParameters {
   values: unknown[];
-  /** Appends `value` and returns its placeholder, such as "$3". */
-  bind(value: unknown): string;
+  bind: Bind;
 }
 
 export function createParameters(...values: unknown[]): SqlParameters {

@@ -1,11 +1,9 @@
-import { joinConditions, type SqlParameters } from './parameters.js';
+import { joinConditions, type Bind } from './parameters.js';
 
 const MAX_SHORT_WORD_LENGTH = 2;
 const LETTER_AND_DIGIT_PATTERN = /\p{L}\d|\d\p{L}/u;
 /** Matches two words that could be the halves of one, such as "hook up". */
 const SPLIT_WORD_PATTERN = /\p{L} \p{L}|\d \d/u;
-
-type Bind = SqlParameters['bind'];
 
 const isShortWord = (word: string) => word.length <= MAX_SHORT_WORD_LENGTH;
 

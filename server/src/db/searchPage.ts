@@ -1,5 +1,5 @@
 import { subWeeks } from 'date-fns';
-import { joinConditions, type SqlParameters } from './parameters.js';
+import { joinConditions, type Bind } from './parameters.js';
 import { buildFragments, joinFragments } from './search.js';
 
 // Each "(SELECT value)" in this file hides the value, so that a prepared statement settles on one
@@ -129,7 +129,7 @@ function selectRecentFirst(
   options: SearchPageOptions,
   isMatch: string,
   indexCondition: string,
-  bind: SqlParameters['bind'],
+  bind: Bind,
 ) {
   const { recent, parkCount, rowCount } = options;
   const allIds = selectFromTextIndex(options, isMatch, indexCondition);
@@ -153,7 +153,7 @@ function selectRecentFirst(
  */
 export function buildSearchPageSql(
   words: string[],
-  bind: SqlParameters['bind'],
+  bind: Bind,
   options: SearchPageOptions,
 ): string {
   const { buildMatch = (fragment: string) => `strpos(search_text, ${fragment}) > 0` } = options;

@@ -1,4 +1,4 @@
-import { joinConditions, type SqlParameters } from '../../db/parameters.js';
+import { joinConditions, type Bind } from '../../db/parameters.js';
 import { EXPIRY_KEY } from './expiry.js';
 import type { DocumentListQuery } from './schemas.js';
 
@@ -10,14 +10,14 @@ export const SORT_KEY = `${EXPIRY_KEY}, sort_title`;
 /** Returns the SQL values of SORT_KEY and `id` at `cursor`. */
 export function buildCursorKey(
   { sortKey, id }: NonNullable<ListRequest['cursor']>,
-  bind: SqlParameters['bind'],
+  bind: Bind,
 ): string {
   const expiresOn = bind(sortKey.expiresOn ?? 'infinity');
   return `${expiresOn}, to_natural_sort_key(${bind(sortKey.title)}), ${bind(id)}`;
 }
 
 /** Returns the condition for every filter of `request` but its parks, `expiryStatus` and `search`. */
-export function buildFilterCondition(request: ListRequest, bind: SqlParameters['bind']): string {
+export function buildFilterCondition(request: ListRequest, bind: Bind): string {
   return joinConditions([
     request.moduleKey && `module_key = ${bind(request.moduleKey)}`,
     request.category && `category = ${bind(request.category)}`,

@@ -1,4 +1,4 @@
-import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
+import { createParameters, joinConditions, type Bind } from '../../db/parameters.js';
 import { buildParkPageSql } from '../../db/parkPage.js';
 import { type Database, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
@@ -11,8 +11,6 @@ import { TASK_COLUMNS } from './queries.js';
 import type { ListTasksQuery, Task } from './schemas.js';
 
 // In this file's SQL, $1 is the current time and $2 the park ids.
-
-type Bind = SqlParameters['bind'];
 
 const SEARCH_OPTIONS = {
   table: 'task_search_entries',

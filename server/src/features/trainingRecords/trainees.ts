@@ -1,4 +1,4 @@
-import { createParameters, joinConditions, type SqlParameters } from '../../db/parameters.js';
+import { createParameters, joinConditions, type Bind } from '../../db/parameters.js';
 import { queryOptionalRow, queryRows } from '../../db/query.js';
 import { buildSearchCondition } from '../../db/search.js';
 import { prepareListStatement, toPage } from '../../http/pagination.js';
@@ -15,7 +15,7 @@ export type VisibleTrainee = Pick<Member, 'id' | 'displayName' | 'parkIds' | 'st
  * Returns a condition on `members` for whose training `actor` can see: staff their own, a manager
  * that of their parks' people, and an admin everyone's.
  */
-export function buildTraineeScope(actor: Actor, bind: SqlParameters['bind'], parkId?: string) {
+export function buildTraineeScope(actor: Actor, bind: Bind, parkId?: string) {
   if (parkId) {
     requirePark(actor, parkId);
   }
@@ -28,7 +28,7 @@ export function buildTraineeScope(actor: Actor, bind: SqlParameters['bind'], par
   ]);
 }
 
-function buildCurrentTraineeScope(actor: Actor, bind: SqlParameters['bind'], parkId?: string) {
+function buildCurrentTraineeScope(actor: Actor, bind: Bind, parkId?: string) {
   return `${buildTraineeScope(actor, bind, parkId)} AND members.status <> 'removed'`;
 }
 
