@@ -3,7 +3,7 @@ import { enqueueMail } from '../../mail/queue.js';
 import { formatCalendarDate, formatParkTime } from '../../utils/time.js';
 import type { ActorContext } from '../auth/actor.js';
 import { listParkManagers } from '../notifications/recipients.js';
-import { notifyOtherUsers } from '../notifications/service.js';
+import { notifyOtherManagers } from '../notifications/service.js';
 import { INCIDENT_TYPE_NAMES, SEVERITY_NAMES } from './labels.js';
 import { getRiddorDueDate } from './riddor.js';
 import type { IncidentRow } from './schemas.js';
@@ -46,8 +46,7 @@ export function isEscalation(before: IncidentRow, after: IncidentRow): boolean {
 export async function alertManagers(context: ActorContext, incident: IncidentRow) {
   const { db } = context;
   const { id, parkId, severity, riddor } = incident;
-  const managers = await listParkManagers(db, parkId);
-  await notifyOtherUsers(context, managers, {
+  await notifyOtherManagers(context, {
     kind: 'incident',
     targetType: 'incident',
     targetId: id,
@@ -61,7 +60,7 @@ export async function alertManagers(context: ActorContext, incident: IncidentRow
   });
   if (severity === 'high' || riddor) {
     const mail = buildIncidentMail(incident);
-    for (const manager of managers) {
+    for (const manager of await listParkManagers(db, parkId)) {
       await enqueueMail(db, { ...mail, to: manager.email });
     }
   }

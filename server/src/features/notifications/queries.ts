@@ -1,5 +1,6 @@
+import type { Bind } from '../../db/parameters.js';
 import { type Database, prepareStatement, queryOptionalRow, queryRows } from '../../db/query.js';
-import type { Session } from '../auth/actor.js';
+import type { ActorContext, Session } from '../auth/actor.js';
 import { type ListNotificationsQuery, MAX_UNREAD_COUNT, type Notification } from './schemas.js';
 
 export interface NewNotification extends Pick<
@@ -15,9 +16,11 @@ export interface AddressedNotification extends NewNotification {
   userId: string;
 }
 
-const INSERT_FROM_JSON = `
+const INSERT_INTO_NOTIFICATIONS = `
   INSERT INTO notifications (user_id, kind, target_type, target_id, park_id, module_key, title,
-    body, due_at, deduplication_key, created_at)
+    body, due_at, deduplication_key, created_at)`;
+
+const INSERT_FROM_JSON = `${INSERT_INTO_NOTIFICATIONS}
   SELECT *, $2 FROM json_to_recordset($1) AS items ("userId" uuid, kind text, "targetType" text,
     "targetId" uuid, "parkId" uuid, "moduleKey" text, title text, body text, "dueAt" timestamptz,
     "deduplicationKey" text)
@@ -56,6 +59,25 @@ export async function upsertNotificationBatch(
        excluded.target_id, excluded.module_key, excluded.title, excluded.body)`,
     [JSON.stringify(notifications), now],
   );
+}
+
+/**
+ * Returns a statement that notifies the managers of the notification's park, except the actor, if
+ * the SQL `condition` holds.
+ */
+export function buildManagerNotificationInsert(
+  { actor, now }: ActorContext,
+  notification: NewNotification,
+  bind: Bind,
+  condition = 'true',
+): string {
+  const { kind, targetType, targetId, parkId, moduleKey, title, body, dueAt } = notification;
+  const values = [kind, targetType, targetId, parkId, moduleKey, title, body, dueAt];
+  return `${INSERT_INTO_NOTIFICATIONS}
+    SELECT user_id, ${values.map(bind).join()}, ${bind(notification.deduplicationKey)}, ${bind(now)}
+    FROM park_managers
+    WHERE park_id = ${bind(parkId)} AND user_id <> ${bind(actor.userId)} AND ${condition}
+    ON CONFLICT (user_id, deduplication_key) DO NOTHING`;
 }
 
 /** Notifies each of `userIds` of one event. */
