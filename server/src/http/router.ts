@@ -9,7 +9,7 @@ import { type Access, getSuccessStatuses, type Route } from './route.js';
 import { parseInput } from './validation.js';
 import type { Database } from '../db/query.js';
 
-const parseJsonBody = express.json({ limit: '1mb' });
+const parseJsonBody = promisify(express.json({ limit: '1mb' }));
 
 async function identifyCaller(access: Access, db: Database, request: Request, now: Date) {
   if (access === 'public') {
@@ -32,7 +32,8 @@ async function handleRequest(
   const now = clock.getNow();
   const caller = await identifyCaller(route.access, pool, request, now);
   if (route.body) {
-    await promisify(route.bodyFormat?.parser ?? parseJsonBody)(request, response);
+    const parseBody = route.bodyFormat ? promisify(route.bodyFormat.parser) : parseJsonBody;
+    await parseBody(request, response);
   }
   const input = {
     params: route.params && parseInput(route.params, request.params),
@@ -56,10 +57,19 @@ async function handleRequest(
   }
 }
 
+function compileSchemas(route: Route): Route {
+  return {
+    ...route,
+    query: route.query && z.compile(route.query),
+    body: route.body && z.compile(route.body),
+    response: route.response && z.compile(route.response),
+  };
+}
+
 export function createRouter(routes: Route[], dependencies: Dependencies): Router {
   const router = Router();
   for (const route of routes) {
-    const compiledRoute = { ...route, response: route.response && z.compile(route.response) };
+    const compiledRoute = compileSchemas(route);
     router[route.method](route.path, (request, response) =>
       handleRequest(compiledRoute, dependencies, request, response),
     );
