@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createAssetFixture } from './support/assetFixtures.js';
 import { buildAnswers, createCheckFixture, getTask, postRecord } from './support/checkFixtures.js';
-import { uploadFileFixture } from './support/fileFixtures.js';
+import { PDF_CONTENT, uploadFileFixture } from './support/fileFixtures.js';
 import { clock, pool, START_TIME } from './support/testServer.js';
 
 describe('POST /check-records', () => {
@@ -111,6 +111,35 @@ describe('POST /check-records', () => {
 
     expect(body.photoIds).toEqual([photoId]);
     await manager.client.get(`/files/${photoId}`).expect(200);
+  });
+
+  it('refuses a photo that another user uploaded', async () => {
+    const { staff, manager, park, task } = await createCheckFixture();
+    const photoIds = [await uploadFileFixture(manager, park.id)];
+
+    const { body } = await postRecord(staff, { taskId: task.id, photoIds });
+
+    expect(body.code).toBe('file_missing');
+  });
+
+  it('refuses a PDF as a photo', async () => {
+    const { staff, park, task } = await createCheckFixture();
+    const photoIds = [await uploadFileFixture(staff, park.id, PDF_CONTENT)];
+
+    const { body } = await postRecord(staff, { taskId: task.id, photoIds });
+
+    expect(body.code).toBe('unsupported_file_type');
+  });
+
+  it('reports a job from it that arrived first', async () => {
+    const { staff, park, task } = await createCheckFixture();
+    const clientId = randomUUID();
+    const jobBody = { parkId: park.id, title: 'Dose the pool', sourceRecordClientId: clientId };
+    await staff.client.post('/maintenance-jobs').send(jobBody).expect(201);
+
+    const { body } = await postRecord(staff, { taskId: task.id, clientId }).expect(201);
+
+    expect(body.hasJob).toBe(true);
   });
 });
 

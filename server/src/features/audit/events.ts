@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createParameters, type Bind } from '../../db/parameters.js';
 import { prepareStatement } from '../../db/query.js';
 import type { ActorContext } from '../auth/actor.js';
 
@@ -50,23 +51,23 @@ export interface AuditEventInput {
   detail?: string;
 }
 
+/** Returns a statement that records `event` if the SQL `condition` holds. */
+export function buildAuditInsert(
+  { actor, now }: ActorContext,
+  event: AuditEventInput,
+  bind: Bind,
+  condition = 'true',
+): string {
+  return `INSERT INTO audit_events (org_id, park_id, actor_id, actor_name, action, entity_type,
+      entity_id, entity_label, detail, created_at)
+    SELECT ${bind(actor.orgId)}, ${bind(event.parkId)}, ${bind(actor.userId)},
+      ${bind(actor.displayName)}, ${bind(event.action)}, ${bind(event.entityType)},
+      ${bind(event.entityId)}, ${bind(event.entityLabel)}, ${bind(event.detail)}, ${bind(now)}
+    WHERE ${condition}`;
+}
+
 /** Call in the transaction that makes the change. */
-export async function recordAuditEvent({ db, actor, now }: ActorContext, event: AuditEventInput) {
-  await db.query(
-    prepareStatement(`INSERT INTO audit_events (org_id, park_id, actor_id, actor_name, action, entity_type,
-       entity_id, entity_label, detail, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`),
-    [
-      actor.orgId,
-      event.parkId,
-      actor.userId,
-      actor.displayName,
-      event.action,
-      event.entityType,
-      event.entityId,
-      event.entityLabel,
-      event.detail,
-      now,
-    ],
-  );
+export async function recordAuditEvent(context: ActorContext, event: AuditEventInput) {
+  const { values, bind } = createParameters();
+  await context.db.query(prepareStatement(buildAuditInsert(context, event, bind)), values);
 }

@@ -8,7 +8,7 @@ import { getPeriodStart } from '../tasks/periods.js';
 import type { CheckRecord, ListCheckRecordsQuery } from './schemas.js';
 
 /** Selects a CheckRecord from a relation named `records`. */
-export const RECORD_COLUMNS = `
+const RECORD_COLUMNS = `
   records.id, records.park_id, records.module_key, records.task_id, records.due_at,
   records.is_extra, records.template_id, records.template_version, records.asset_id, records.title,
   records.answers, records.note, records.photo_ids, records.failed_count, records.completed_by,

@@ -53,6 +53,8 @@ export const checkRecordRoutes = [
     body: createCheckRecordBodySchema,
     response: checkRecordSchema,
     statuses: [201, 200],
+    // A submission writes in one statement.
+    isTransactional: false,
     async handler(context) {
       const { record, isCreated } = await submitCheckRecord(context, context.body);
       context.response.status(isCreated ? 201 : 200);

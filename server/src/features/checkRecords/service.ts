@@ -3,39 +3,39 @@ import { formatDateAtTime } from '../../utils/time.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireCreatorOrManager, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
-import { attachFiles } from '../files/attachments.js';
-import { listParkManagers } from '../notifications/recipients.js';
-import { notifyOtherUsers } from '../notifications/service.js';
+import type { NewNotification } from '../notifications/queries.js';
 import { lockParkSchedule } from '../scheduling/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
 import { formatCheckLabel } from '../tasks/messages.js';
 import { reopenTask } from '../tasks/queries.js';
+import { insertCheckRecord } from './insertion.js';
 import { findCheckRecord, findCheckRecordByClientId, markCheckRecordDeleted } from './queries.js';
 import type { CheckRecord, CreateCheckRecordBody } from './schemas.js';
-import { prepareCheckRecord } from './submission.js';
-import { insertCheckRecord, type NewCheckRecord } from './submissionQueries.js';
+import { type NewCheckRecord, prepareCheckRecord } from './submission.js';
 
-function describeFailures({ failedCount }: CheckRecord): string {
+const MAX_SUBMISSION_ATTEMPT_COUNT = 5;
+
+function describeFailures({ failedCount }: NewCheckRecord): string {
   return `${failedCount} ${failedCount === 1 ? 'answer' : 'answers'} failed.`;
 }
 
-function recordCheckEvent(
-  context: ActorContext,
-  record: CheckRecord,
-  event: Pick<AuditEventInput, 'action' | 'detail'>,
-) {
-  return recordAuditEvent(context, {
-    ...event,
+function createCheckEvent(
+  record: NewCheckRecord,
+  action: AuditEventInput['action'],
+  detail?: string,
+): AuditEventInput {
+  return {
+    action,
     entityType: 'check_record',
     entityId: record.id,
     entityLabel: formatCheckLabel(record),
     parkId: record.parkId,
-  });
+    detail,
+  };
 }
 
-async function notifyManagersOfFailure(context: ActorContext, record: CheckRecord) {
-  const managers = await listParkManagers(context.db, record.parkId);
-  await notifyOtherUsers(context, managers, {
+function createFailureNotification(record: NewCheckRecord): NewNotification {
+  return {
     kind: 'failed_check',
     targetType: 'check_record',
     targetId: record.id,
@@ -44,45 +44,45 @@ async function notifyManagersOfFailure(context: ActorContext, record: CheckRecor
     title: `Check failed: ${formatCheckLabel(record)}`,
     body: `${describeFailures(record)} Signed off by ${record.completedByName}.`,
     deduplicationKey: `failed_check:${record.id}`,
-  });
+  };
 }
 
-/** Returns undefined if `clientId` is a repeat. */
-async function createCheckRecord(context: ActorContext, newRecord: NewCheckRecord) {
-  const record = await insertCheckRecord(context, newRecord);
-  if (!record) {
-    return undefined;
-  }
+/** Returns undefined if `insertCheckRecord` wrote nothing. */
+async function createCheckRecord(context: ActorContext, body: CreateCheckRecordBody) {
+  const record = await prepareCheckRecord(context, body);
   const hasFailed = record.failedCount > 0;
-  await attachFiles(context, { ...record, type: 'check_record' }, record.photoIds);
-  await recordCheckEvent(context, record, {
-    action: 'completed',
-    detail: hasFailed ? describeFailures(record) : undefined,
-  });
-  if (hasFailed) {
-    await notifyManagersOfFailure(context, record);
-  }
-  return record;
+  const detail = hasFailed ? describeFailures(record) : undefined;
+  const auditEvent = createCheckEvent(record, 'completed', detail);
+  const notification = hasFailed ? createFailureNotification(record) : undefined;
+  return insertCheckRecord(context, record, auditEvent, notification);
 }
 
 /**
- * Looks for an earlier record with this `clientId` only after a conflict or a refusal, which
- * saves the first submission a round trip.
+ * Validates again if a concurrent request changed the task. Looks for an earlier record with this
+ * `clientId` only after a conflict or a refusal, which saves a round trip.
  */
 export async function submitCheckRecord(context: ActorContext, body: CreateCheckRecordBody) {
   const { db, actor } = context;
   const findEarlierRecord = () => findCheckRecordByClientId(db, actor.userId, body.clientId);
 
-  const newRecord = await prepareCheckRecord(context, body).catch(async (error: unknown) => {
-    if (error instanceof ApiError && (await findEarlierRecord())) {
-      return undefined;
+  for (let attemptIndex = 0; attemptIndex < MAX_SUBMISSION_ATTEMPT_COUNT; attemptIndex += 1) {
+    const record = await createCheckRecord(context, body).catch(async (error: unknown) => {
+      if (error instanceof ApiError && (await findEarlierRecord())) {
+        return undefined;
+      }
+      throw error;
+    });
+    if (record) {
+      return { record, isCreated: true };
     }
-    throw error;
-  });
-  const record = newRecord && (await createCheckRecord(context, newRecord));
-  return record
-    ? { record, isCreated: true }
-    : { record: requireVisible(actor, await findEarlierRecord(), 'record'), isCreated: false };
+    const earlierRecord = await findEarlierRecord();
+    if (earlierRecord) {
+      return { record: requireVisible(actor, earlierRecord, 'record'), isCreated: false };
+    }
+  }
+  throw new Error(
+    `Submission with clientId ${body.clientId} conflicted ${MAX_SUBMISSION_ATTEMPT_COUNT} times`,
+  );
 }
 
 /** Reconciling removes the task again if it is a future one that its schedule no longer has. */
@@ -106,8 +106,6 @@ export async function deleteCheckRecord(context: ActorContext, recordId: string)
     return;
   }
   await reopenRecordTask(context, record);
-  await recordCheckEvent(context, record, {
-    action: 'deleted',
-    detail: `Signed off by ${record.completedByName} on ${formatDateAtTime(record.completedAt)}.`,
-  });
+  const detail = `Signed off by ${record.completedByName} on ${formatDateAtTime(record.completedAt)}.`;
+  await recordAuditEvent(context, createCheckEvent(record, 'deleted', detail));
 }

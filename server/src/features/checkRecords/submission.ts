@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { min } from 'date-fns';
 import { createFieldError } from '../../http/errors.js';
 import { MAX_PHOTO_COUNT } from '../../http/schemas.js';
@@ -8,18 +9,41 @@ import type { CheckItem } from '../checkTemplates/schemas.js';
 import { requireNotCompleted } from '../tasks/messages.js';
 import { getStartOfDay } from '../tasks/periods.js';
 import { evaluateAnswers } from './evaluation.js';
-import type { CreateCheckRecordBody } from './schemas.js';
+import type { CheckRecord, CreateCheckRecordBody } from './schemas.js';
 import {
+  findParkAsset,
+  findTaskWithVersion,
   findTemplateWithVersion,
-  isAssetOfPark,
-  lockTaskWithVersion,
-  type NewCheckRecord,
-  type RecordSubject,
   type SubmittedTask,
 } from './submissionQueries.js';
 
+export type NewCheckRecord = Omit<CheckRecord, 'hasJob'> & {
+  /** The `changed_xid` that the record's task had when it was validated. */
+  taskChangedXid?: string;
+};
+
 type Submission = CreateCheckRecordBody & { completedAt: Date };
-type Checklist = RecordSubject & { items: CheckItem[] };
+
+/** The fields that a record takes from its task or template. */
+type RecordSubject = Pick<
+  NewCheckRecord,
+  | 'parkId'
+  | 'moduleKey'
+  | 'taskId'
+  | 'taskChangedXid'
+  | 'dueAt'
+  | 'isExtra'
+  | 'templateId'
+  | 'templateVersion'
+  | 'assetId'
+  | 'assetName'
+  | 'title'
+>;
+
+interface Checklist {
+  subject: RecordSubject;
+  items: CheckItem[];
+}
 
 function createVersionError() {
   return createFieldError('templateVersion', 'This version of the check doesn’t exist.');
@@ -46,9 +70,9 @@ async function resolveTaskChecklist(
   taskId: string,
   { templateVersion, completedAt, isExtra = false }: Submission,
 ): Promise<Checklist> {
-  const lockedTask = await lockTaskWithVersion(context.db, taskId, templateVersion);
-  const task = requireVisible(context.actor, lockedTask, 'task');
-  const { parkId, moduleKey, templateId, assetId, answeredVersion } = task;
+  const foundTask = await findTaskWithVersion(context.db, taskId, templateVersion);
+  const task = requireVisible(context.actor, foundTask, 'task');
+  const { parkId, moduleKey, templateId, assetId, assetName, answeredVersion } = task;
   if (templateId && !answeredVersion) {
     throw createVersionError();
   }
@@ -56,18 +80,20 @@ async function resolveTaskChecklist(
     requireNotCompleted(task);
     requireAvailable(getAvailableAt(task, templateVersion), completedAt, context.now);
   }
-  return {
+  const subject = {
     parkId,
     moduleKey,
     templateId,
     assetId,
+    assetName,
     isExtra,
     taskId: isExtra ? null : taskId,
+    taskChangedXid: task.changedXid,
     dueAt: isExtra ? null : task.dueAt,
     templateVersion: answeredVersion?.version ?? null,
     title: answeredVersion?.title ?? task.title,
-    items: answeredVersion?.items ?? [],
   };
+  return { subject, items: answeredVersion?.items ?? [] };
 }
 
 /** The template's current recurrence is not checked: it may have changed since the check. */
@@ -83,10 +109,11 @@ async function resolveOnDemandChecklist(
   if (!answeredVersion) {
     throw createVersionError();
   }
-  if (assetId && !(await isAssetOfPark(db, assetId, parkId))) {
+  const asset = assetId ? await findParkAsset(db, assetId, parkId) : undefined;
+  if (assetId && !asset) {
     throw createFieldError('assetId', 'Choose an asset at this park.');
   }
-  return {
+  const subject = {
     parkId,
     moduleKey,
     taskId: null,
@@ -95,19 +122,21 @@ async function resolveOnDemandChecklist(
     templateId,
     templateVersion: answeredVersion.version,
     assetId: assetId ?? null,
+    assetName: asset?.name ?? null,
     title: answeredVersion.title,
-    items: answeredVersion.items,
   };
+  return { subject, items: answeredVersion.items };
 }
 
-/** Validates and evaluates `body`, leaving its task locked. Writes nothing. */
+/** Validates and evaluates `body`. Writes and locks nothing. */
 export async function prepareCheckRecord(
   context: ActorContext,
   body: CreateCheckRecordBody,
 ): Promise<NewCheckRecord> {
-  const completedAt = min([body.completedAt ?? context.now, context.now]);
+  const { actor, now } = context;
+  const completedAt = min([body.completedAt ?? now, now]);
   const submission = { ...body, completedAt };
-  const { items, ...subject } = body.taskId
+  const { items, subject } = body.taskId
     ? await resolveTaskChecklist(context, body.taskId, submission)
     : await resolveOnDemandChecklist(context, submission);
 
@@ -117,5 +146,17 @@ export async function prepareCheckRecord(
   if (photoIds.length > MAX_PHOTO_COUNT) {
     throw createFieldError('photoIds', `Add up to ${MAX_PHOTO_COUNT} photos.`);
   }
-  return { ...subject, answers, photoIds, completedAt, note: body.note, clientId: body.clientId };
+  return {
+    id: randomUUID(),
+    answers,
+    failedCount: answers.filter(answer => answer.failed).length,
+    note: body.note,
+    photoIds,
+    completedBy: actor.userId,
+    completedByName: actor.displayName,
+    completedAt,
+    receivedAt: now,
+    clientId: body.clientId,
+    ...subject,
+  };
 }
