@@ -48,7 +48,6 @@ export async function listVisibleMembers({ db, actor }: ActorContext, query: Lis
        WHERE org_id = $1 AND ${condition}
        ORDER BY ${SORT_KEY} LIMIT ${bind(limit && limit + 1)}
      ) AS members
-     JOIN users ON users.id = user_id
      ORDER BY ${SORT_KEY}`,
     values,
   );

@@ -8,13 +8,11 @@ import {
 import type { Member } from './schemas.js';
 
 // pg parses JSON several times faster than an array.
-export const MEMBER_COLUMNS = `members.id, org_id, user_id, email, display_name, role,
-  to_json(park_ids) AS park_ids, status, is_welcome_pending, invited_at`;
+export const MEMBER_COLUMNS = `members.id, org_id, user_id, display_name, role,
+  to_json(park_ids) AS park_ids, status, is_welcome_pending, invited_at,
+  (SELECT email FROM users WHERE id = user_id) AS email`;
 
-const SELECT_MEMBERS = `
-  SELECT ${MEMBER_COLUMNS}
-  FROM members
-  JOIN users ON users.id = members.user_id`;
+const SELECT_MEMBERS = `SELECT ${MEMBER_COLUMNS} FROM members`;
 
 type NewMember = Pick<Member, 'orgId' | 'userId' | 'displayName' | 'role' | 'parkIds' | 'status'>;
 
@@ -56,7 +54,7 @@ export function findMember(db: Database, orgId: string, memberId: string) {
 export function lockMember(db: Database, orgId: string, memberId: string) {
   return queryOptionalRow<Member>(
     db,
-    `${SELECT_MEMBERS} WHERE org_id = $1 AND members.id = $2 FOR NO KEY UPDATE OF members`,
+    `${SELECT_MEMBERS} WHERE org_id = $1 AND members.id = $2 FOR NO KEY UPDATE`,
     [orgId, memberId],
   );
 }
