@@ -144,4 +144,10 @@ describe('oversized input', () => {
 
     expect(body.message).toBe('Keep the title to 120 characters.');
   });
+
+  it('is refused for more than 30 combining marks in a row', async () => {
+    const { body } = await postTitle(`a${'\u0316'.repeat(31)}`).expect(422);
+
+    expect(body.message).toBe('The title contains a character that can’t be saved.');
+  });
 });

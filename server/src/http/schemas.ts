@@ -7,6 +7,9 @@ export const MAX_PHOTO_COUNT = 20;
 const YEAR_RANGE_MESSAGE = 'Choose a date between 1950 and 2099.';
 const isInYearRange = (isoText: string) => isoText >= '1950' && isoText < '2100';
 
+/** Unicode's stream-safe format allows 30 in a row. Normalisation is quadratic in a longer run. */
+const EXCESS_COMBINING_MARKS_PATTERN = /(?<!\p{M})\p{M}{31}/u;
+
 export const idSchema = z.guid().toLowerCase();
 
 /** An id in a response. It comes from the database, so matching its format would only cost time. */
@@ -32,21 +35,19 @@ export const timestampInputSchema = z.iso
 
 export const booleanQuerySchema = z.stringbool().meta({ type: 'boolean' });
 
+/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
+function isValidText(text: string): boolean {
+  return !text.includes('\0') && text.isWellFormed() && !EXCESS_COMBINING_MARKS_PATTERN.test(text);
+}
+
 /** Trimmed text that may be empty. `label` is the user's word for the field, such as "title". */
 export function createTextSchema(label: string, maxLength = MAX_NAME_LENGTH) {
-  return (
-    z
-      .string(`Enter the ${label}.`)
-      .trim()
-      // Normalisation is quadratic in a run of combining marks, so oversized text must skip it.
-      .overwrite(text => (text.length > 2 * maxLength ? text : text.normalize()))
-      .max(maxLength, `Keep the ${label} to ${maxLength.toLocaleString('en-GB')} characters.`)
-      // PostgreSQL stores neither NUL nor an unpaired surrogate.
-      .refine(
-        text => !text.includes('\0') && text.isWellFormed(),
-        `The ${label} contains a character that can’t be saved.`,
-      )
-  );
+  return z
+    .string(`Enter the ${label}.`)
+    .trim()
+    .overwrite(text => (isValidText(text) ? text.normalize() : text))
+    .max(maxLength, `Keep the ${label} to ${maxLength.toLocaleString('en-GB')} characters.`)
+    .refine(isValidText, `The ${label} contains a character that can’t be saved.`);
 }
 
 export function createRequiredTextSchema(label: string, maxLength = MAX_NAME_LENGTH) {
