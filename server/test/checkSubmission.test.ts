@@ -117,18 +117,20 @@ describe('POST /check-records', () => {
     const { staff, manager, park, task } = await createCheckFixture();
     const photoIds = [await uploadFileFixture(manager, park.id)];
 
-    const { body } = await postRecord(staff, { taskId: task.id, photoIds });
+    const { body } = await postRecord(staff, { taskId: task.id, photoIds }).expect(422);
 
     expect(body.code).toBe('file_missing');
+    expect(await getTask(staff, task.id)).toMatchObject({ completedRecordId: null });
   });
 
   it('refuses a PDF as a photo', async () => {
     const { staff, park, task } = await createCheckFixture();
     const photoIds = [await uploadFileFixture(staff, park.id, PDF_CONTENT)];
 
-    const { body } = await postRecord(staff, { taskId: task.id, photoIds });
+    const { body } = await postRecord(staff, { taskId: task.id, photoIds }).expect(422);
 
     expect(body.code).toBe('unsupported_file_type');
+    expect(await getTask(staff, task.id)).toMatchObject({ completedRecordId: null });
   });
 
   it('reports a job from it that arrived first', async () => {
@@ -140,6 +142,18 @@ describe('POST /check-records', () => {
     const { body } = await postRecord(staff, { taskId: task.id, clientId }).expect(201);
 
     expect(body.hasJob).toBe(true);
+  });
+
+  it('reports no job if the one that arrived first has been deleted', async () => {
+    const { staff, park, task } = await createCheckFixture();
+    const clientId = randomUUID();
+    const jobBody = { parkId: park.id, title: 'Dose the pool', sourceRecordClientId: clientId };
+    const { body: job } = await staff.client.post('/maintenance-jobs').send(jobBody).expect(201);
+    await staff.client.delete(`/maintenance-jobs/${job.id}`).expect(204);
+
+    const { body } = await postRecord(staff, { taskId: task.id, clientId }).expect(201);
+
+    expect(body.hasJob).toBe(false);
   });
 });
 

@@ -2,14 +2,10 @@ import { createParameters, joinConditions, type Bind } from '../../db/parameters
 import { prepareStatement, queryOptionalRow } from '../../db/query.js';
 import { type AuditEventInput, buildAuditInsert } from '../audit/events.js';
 import type { Actor, ActorContext } from '../auth/actor.js';
-import {
-  buildAttachableCondition,
-  type FileOwner,
-  requireAttachableFiles,
-} from '../files/attachments.js';
+import { buildAttachableCondition } from '../files/attachments.js';
 import { buildManagerNotificationInsert, type NewNotification } from '../notifications/queries.js';
 import type { CheckRecord } from './schemas.js';
-import type { NewCheckRecord } from './submission.js';
+import { type NewCheckRecord, toFileOwner } from './submission.js';
 
 // These follow a CTE named `record`, which is empty if the record was not inserted.
 const IS_INSERTED = 'EXISTS (SELECT FROM record)';
@@ -30,11 +26,10 @@ function buildJobUpdate({ clientId }: NewCheckRecord, bind: Bind): string {
     RETURNING jobs.deleted_at`;
 }
 
-function toFileOwner({ id, parkId }: NewCheckRecord): FileOwner {
-  return { type: 'check_record', id, parkId };
-}
-
-/** Returns a condition that locks the task and photos, and holds if the record can take them. */
+/**
+ * Returns a condition that locks the task and photos, and holds if the task is unchanged and the
+ * photos are attachable. A change of a task's status, times or check updates its `changed_xid`.
+ */
 function buildPrecondition(actor: Actor, record: NewCheckRecord, bind: Bind): string {
   const { taskId, taskChangedXid, photoIds } = record;
   return joinConditions([
@@ -75,9 +70,9 @@ function buildRecordInsert(actor: Actor, record: NewCheckRecord, bind: Bind): st
 }
 
 /**
- * Writes `record` and all that follows from it in one statement, which is atomic without the round
- * trips of a transaction. Writes nothing and returns undefined if `clientId` is a repeat, or if the
- * task has changed since `record` was prepared. Throws if a photo cannot be attached.
+ * Inserts `record`, its audit event and notifications, and updates its task, jobs and photos. One
+ * statement is atomic without the round trips of a transaction. Writes nothing and returns
+ * undefined if `clientId` is a repeat or the precondition fails.
  */
 export async function insertCheckRecord(
   context: ActorContext,
@@ -103,9 +98,5 @@ export async function insertCheckRecord(
   const sql = `WITH ${writes.join()}
     SELECT EXISTS (SELECT FROM linked_jobs WHERE deleted_at IS NULL) AS has_job FROM record`;
   const row = await queryOptionalRow<{ hasJob: boolean }>(db, prepareStatement(sql), values);
-  if (!row) {
-    await requireAttachableFiles(context, toFileOwner(record), record.photoIds);
-    return undefined;
-  }
-  return { hasJob: row.hasJob, ...record };
+  return row && { hasJob: row.hasJob, ...record };
 }

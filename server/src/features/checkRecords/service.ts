@@ -3,6 +3,7 @@ import { formatDateAtTime } from '../../utils/time.js';
 import { type AuditEventInput, recordAuditEvent } from '../audit/events.js';
 import { requireCreatorOrManager, requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
+import { requireAttachableFiles } from '../files/attachments.js';
 import type { NewNotification } from '../notifications/queries.js';
 import { lockParkSchedule } from '../scheduling/queries.js';
 import { reconcileTasks } from '../scheduling/service.js';
@@ -11,9 +12,9 @@ import { reopenTask } from '../tasks/queries.js';
 import { insertCheckRecord } from './insertion.js';
 import { findCheckRecord, findCheckRecordByClientId, markCheckRecordDeleted } from './queries.js';
 import type { CheckRecord, CreateCheckRecordBody } from './schemas.js';
-import { type NewCheckRecord, prepareCheckRecord } from './submission.js';
+import { type NewCheckRecord, prepareCheckRecord, toFileOwner } from './submission.js';
 
-const MAX_SUBMISSION_ATTEMPT_COUNT = 5;
+export const MAX_SUBMISSION_ATTEMPT_COUNT = 5;
 
 function describeFailures({ failedCount }: NewCheckRecord): string {
   return `${failedCount} ${failedCount === 1 ? 'answer' : 'answers'} failed.`;
@@ -47,9 +48,7 @@ function createFailureNotification(record: NewCheckRecord): NewNotification {
   };
 }
 
-/** Returns undefined if `insertCheckRecord` wrote nothing. */
-async function createCheckRecord(context: ActorContext, body: CreateCheckRecordBody) {
-  const record = await prepareCheckRecord(context, body);
+function saveCheckRecord(context: ActorContext, record: NewCheckRecord) {
   const hasFailed = record.failedCount > 0;
   const detail = hasFailed ? describeFailures(record) : undefined;
   const auditEvent = createCheckEvent(record, 'completed', detail);
@@ -58,26 +57,35 @@ async function createCheckRecord(context: ActorContext, body: CreateCheckRecordB
 }
 
 /**
- * Validates again if a concurrent request changed the task. Looks for an earlier record with this
- * `clientId` only after a conflict or a refusal, which saves a round trip.
+ * A valid first submission takes one read and one write. Only if it is refused or writes nothing
+ * does this look for the cause: a repeated `clientId`, a changed task, or an unusable photo.
  */
 export async function submitCheckRecord(context: ActorContext, body: CreateCheckRecordBody) {
   const { db, actor } = context;
-  const findEarlierRecord = () => findCheckRecordByClientId(db, actor.userId, body.clientId);
-
   for (let attemptIndex = 0; attemptIndex < MAX_SUBMISSION_ATTEMPT_COUNT; attemptIndex += 1) {
-    const record = await createCheckRecord(context, body).catch(async (error: unknown) => {
-      if (error instanceof ApiError && (await findEarlierRecord())) {
-        return undefined;
+    let refusal: ApiError | undefined;
+    try {
+      const newRecord = await prepareCheckRecord(context, body);
+      if (attemptIndex > 0) {
+        await requireAttachableFiles(context, toFileOwner(newRecord), newRecord.photoIds);
       }
-      throw error;
-    });
-    if (record) {
-      return { record, isCreated: true };
+      const record = await saveCheckRecord(context, newRecord);
+      if (record) {
+        return { record, isCreated: true };
+      }
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      refusal = error;
     }
-    const earlierRecord = await findEarlierRecord();
+
+    const earlierRecord = await findCheckRecordByClientId(db, actor.userId, body.clientId);
     if (earlierRecord) {
       return { record: requireVisible(actor, earlierRecord, 'record'), isCreated: false };
+    }
+    if (refusal) {
+      throw refusal;
     }
   }
   throw new Error(

@@ -6,6 +6,7 @@ import { formatDateAtTime, MAX_CLOCK_SKEW_MS } from '../../utils/time.js';
 import { requireVisible } from '../auth/access.js';
 import type { ActorContext } from '../auth/actor.js';
 import type { CheckItem } from '../checkTemplates/schemas.js';
+import type { FileOwner } from '../files/attachments.js';
 import { requireNotCompleted } from '../tasks/messages.js';
 import { getStartOfDay } from '../tasks/periods.js';
 import { evaluateAnswers } from './evaluation.js';
@@ -43,6 +44,10 @@ type RecordSubject = Pick<
 interface Checklist {
   subject: RecordSubject;
   items: CheckItem[];
+}
+
+export function toFileOwner({ id, parkId }: NewCheckRecord): FileOwner {
+  return { type: 'check_record', id, parkId };
 }
 
 function createVersionError() {

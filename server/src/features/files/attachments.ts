@@ -29,7 +29,7 @@ function buildAllowedTypeCondition(owner: FileOwner): string {
   return owner.type === 'document' ? 'true' : `mime_type LIKE 'image/%'`;
 }
 
-/** Returns a condition that locks the files, and holds if `owner` may take all the unique `fileIds`. */
+/** Returns a condition that locks the files, and holds if all are attachable. `fileIds` are unique. */
 export function buildAttachableCondition(
   actor: Actor,
   owner: FileOwner,
