@@ -35,7 +35,7 @@ export const timestampInputSchema = z.iso
 
 export const booleanQuerySchema = z.stringbool().meta({ type: 'boolean' });
 
-/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
+/** False for NUL or an unpaired surrogate, which PostgreSQL cannot store, and for excess marks. */
 function isValidText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed() && !EXCESS_COMBINING_MARKS_PATTERN.test(text);
 }

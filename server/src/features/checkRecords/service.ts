@@ -57,8 +57,8 @@ function saveCheckRecord(context: ActorContext, record: NewCheckRecord) {
 }
 
 /**
- * A valid first submission takes one read and one write. Only if it is refused or writes nothing
- * does this look for the cause: a repeated `clientId`, a changed task, or an unusable photo.
+ * Looks for a repeated `clientId`, a changed task or an unattachable photo only after an attempt is
+ * refused or writes nothing, which saves a valid first submission those round trips.
  */
 export async function submitCheckRecord(context: ActorContext, body: CreateCheckRecordBody) {
   const { db, actor } = context;

@@ -2,7 +2,7 @@ import type { MailMessage } from '../../mail/message.js';
 import { enqueueMail } from '../../mail/queue.js';
 import { formatCalendarDate, formatParkTime } from '../../utils/time.js';
 import type { ActorContext } from '../auth/actor.js';
-import { listParkManagers } from '../notifications/recipients.js';
+import { listParkManagerEmails } from '../notifications/recipients.js';
 import { notifyOtherManagers } from '../notifications/service.js';
 import { INCIDENT_TYPE_NAMES, SEVERITY_NAMES } from './labels.js';
 import { getRiddorDueDate } from './riddor.js';
@@ -60,8 +60,8 @@ export async function alertManagers(context: ActorContext, incident: IncidentRow
   });
   if (severity === 'high' || riddor) {
     const mail = buildIncidentMail(incident);
-    for (const manager of await listParkManagers(db, parkId)) {
-      await enqueueMail(db, { ...mail, to: manager.email });
+    for (const email of await listParkManagerEmails(db, parkId)) {
+      await enqueueMail(db, { ...mail, to: email });
     }
   }
 }

@@ -1,17 +1,11 @@
-import { type Database, prepareStatement, queryRows } from '../../db/query.js';
+import { type Database, queryRows } from '../../db/query.js';
 
-interface Recipient {
-  userId: string;
-  email: string;
-}
-
-/** Returns the managers and admins assigned to `parkId`, or every admin if there are none. */
-export function listParkManagers(db: Database, parkId: string): Promise<Recipient[]> {
-  return queryRows<Recipient>(
+/** Covers the managers and admins assigned to `parkId`, or every admin if there are none. */
+export async function listParkManagerEmails(db: Database, parkId: string): Promise<string[]> {
+  const rows = await queryRows<{ email: string }>(
     db,
-    prepareStatement(
-      'SELECT user_id, email FROM park_managers JOIN users ON users.id = user_id WHERE park_id = $1',
-    ),
+    'SELECT email FROM park_managers JOIN users ON users.id = user_id WHERE park_id = $1',
     [parkId],
   );
+  return rows.map(row => row.email);
 }
